@@ -1,0 +1,21 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const alias = { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) };
+
+function project(name: string, folder: string, options = {}) {
+  return { resolve: { alias }, test: { name, include: [`${folder}/**/*.test.ts`], ...options } };
+}
+
+const slow = { testTimeout: 120_000, hookTimeout: 120_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      project('domain-east', 'packages/domain/test', { env: { TZ: 'Asia/Tokyo' } }),
+      project('domain-west', 'packages/domain/test', { env: { TZ: 'America/Los_Angeles' } }),
+      project('server', 'apps/server/test', slow),
+      project('together', 'tests', slow),
+    ],
+  },
+});
