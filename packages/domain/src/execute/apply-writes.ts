@@ -1,0 +1,102 @@
+import { dequal } from 'dequal';
+import { isOwned } from '../model/owned';
+import { fieldValue, perTable, type Photo, type Row, type Table, type Tree } from '../model/rows';
+import { Refusal } from '../wire/refusal';
+import type { Condition, Create, Update, Write } from '../wire/writes';
+import type { Draft } from './draft';
+import { mergeStory } from './merge-story';
+import { idsIn, REFERENCES } from './references';
+
+/** The references that each table's rows must have right. */
+export const CHECKED_REFERENCES = perTable((table) =>
+  REFERENCES.filter((reference) => reference.checked && reference.table === table),
+);
+
+function holds(draft: Draft, { table, id, equals }: Condition): boolean {
+  const row = draft.get(table, id);
+  if (!row) return false;
+  return Object.entries(equals).every(([name, value]) => dequal(fieldValue(row, name), value));
+}
+
+function refuseUnknown(draft: Draft, table: Table, id: string, field: string): void {
+  if (draft.absence(table, id) !== 'never') return;
+  throw new Refusal(400, field, `This account has no such row in ${table}`);
+}
+
+/** Clears links to deleted rows. Gives nothing when the row's own tree is deleted. */
+function linked<Values extends object>(
+  draft: Draft,
+  table: Table,
+  values: Values,
+  path: string,
+): Values | undefined {
+  let result = values;
+  for (const reference of CHECKED_REFERENCES[table]) {
+    const [id] = idsIn(values, reference);
+    if (id === undefined || draft.get(reference.target, id)) continue;
+    refuseUnknown(draft, reference.target, id, `${path}.${reference.field}`);
+    if (reference.onDelete === 'cascade') return undefined;
+    result = { ...result, [reference.field]: null };
+  }
+  return result;
+}
+
+function store(draft: Draft, table: Table, row: Row): void {
+  if (table !== 'photos') return draft.put(table, row);
+  const photo = row as Photo;
+  draft.put(table, { ...photo, uploadState: draft.uploadState(photo) });
+}
+
+function applyCreate(draft: Draft, { table, row }: Create, path: string): void {
+  if (draft.get(table, row.id)) return;
+  if (!isOwned(table) && draft.absence(table, row.id) === 'deleted') return;
+  const values = linked(draft, table, row, `${path}.row`);
+  if (values) store(draft, table, values);
+}
+
+function applyUpdate(draft: Draft, { table, id, set, base }: Update, path: string): void {
+  if ((set.id ?? id) !== id) throw new Refusal(400, `${path}.set.id`, 'An id cannot be changed');
+  const row = draft.get(table, id);
+  if (!row) return refuseUnknown(draft, table, id, `${path}.id`);
+  const values = linked(draft, table, set, `${path}.set`);
+  if (!values) return;
+  const updated = { ...row, ...values } as Row;
+  if (base?.story !== undefined && 'story' in values && 'story' in updated) {
+    updated.story = mergeStory(base.story, (row as Tree).story, updated.story);
+  }
+  store(draft, table, updated);
+}
+
+function applyDelete(draft: Draft, table: Table, id: string): void {
+  const row = draft.get(table, id);
+  if (!row) return;
+  draft.delete(table, row);
+  for (const reference of REFERENCES) {
+    if (reference.target !== table) continue;
+    for (const referrer of draft.referrers(reference, id)) {
+      if (reference.onDelete === 'cascade') {
+        draft.delete(reference.table, referrer);
+        continue;
+      }
+      const rest = idsIn(referrer, reference).filter((other) => other !== id);
+      const value = reference.onDelete === 'unlist' ? rest : null;
+      draft.put(reference.table, { ...referrer, [reference.field]: value });
+    }
+  }
+}
+
+/**
+ * The rules of `POST /batch`. The server, the app's view of its outbox and the in-memory API all
+ * run this one function. It throws a `Refusal` part-way, so the caller then drops the draft.
+ */
+export function applyWrites(draft: Draft, writes: readonly Write[]): Draft {
+  writes.forEach((write, index) => {
+    if (write.when && !holds(draft, write.when)) return;
+    const path = `writes.${index}`;
+    if (write.table === 'settings') draft.settings = { ...draft.settings, ...write.set };
+    else if (write.op === 'create') applyCreate(draft, write, path);
+    else if (write.op === 'update') applyUpdate(draft, write, path);
+    else applyDelete(draft, write.table, write.id);
+  });
+  return draft;
+}

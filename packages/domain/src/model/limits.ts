@@ -1,0 +1,44 @@
+/** Text lengths count Unicode code points. */
+export const LIMITS = {
+  gardenName: 60,
+  treeName: 80,
+  shortText: 200,
+  notes: 10_000,
+  story: 100_000,
+  recordPhotos: 6,
+  components: 12,
+  batchWrites: 50_000,
+  batchBytes: 32 * 1024 * 1024,
+  pageRows: 10_000,
+  photoBytes: 30_000_000,
+  photoPixels: 50_000_000,
+} as const;
+
+export interface Range {
+  min: number;
+  max: number;
+  /** The minimum itself is outside the range. */
+  aboveMin?: boolean;
+  whole?: boolean;
+}
+
+export const RANGES = {
+  size: { min: 0, max: 1000, aboveMin: true },
+  pot: { min: 0.5, max: 300 },
+  parts: { min: 0, max: 100, aboveMin: true },
+  repeatDays: { min: 1, max: 3650, whole: true },
+  year: { min: 1, max: 9999, whole: true },
+  pixels: { min: 1, max: LIMITS.photoPixels, whole: true },
+} as const satisfies Record<string, Range>;
+
+export function inRange(value: number, { min, max, aboveMin, whole }: Range): boolean {
+  if (whole && !Number.isInteger(value)) return false;
+  return (aboveMin ? value > min : value >= min) && value <= max;
+}
+
+export function rangeMessage(label: string, range: Range, unit = ''): string {
+  const span = range.aboveMin
+    ? `above ${range.min} and at most ${range.max}`
+    : `between ${range.min} and ${range.max}`;
+  return `${label} must be ${range.whole ? 'a whole number ' : ''}${span}${unit && ` ${unit}`}`;
+}

@@ -1,0 +1,168 @@
+import * as v from 'valibot';
+import {
+  choiceField,
+  dayField,
+  idField,
+  listField,
+  nameField,
+  numberField,
+  objectMessage,
+  orEmpty,
+  orNull,
+  textField,
+  timeField,
+} from './fields';
+import { LIMITS, RANGES } from './limits';
+import { HIDEABLE_PROPERTIES, PROPERTY_FIELDS } from './properties';
+import { RECORD_TYPES, WORK_TYPES } from './work-types';
+
+const garden = {
+  id: idField,
+  name: nameField('Name', LIMITS.gardenName),
+  sortIndex: v.pipe(v.number('Order must be a number'), v.finite('Order must be finite')),
+  createdAt: timeField,
+};
+
+const bonsai = {
+  id: idField,
+  ...PROPERTY_FIELDS,
+  /** Where it stood before its last move. The nil UUID stands for no garden. */
+  previousGardenId: orNull(idField),
+  story: orEmpty(textField('Story', LIMITS.story)),
+  coverPhotoId: orNull(idField),
+  createdAt: timeField,
+  updatedAt: timeField,
+};
+
+const change = v.strictObject(
+  {
+    field: textField('Field'),
+    from: textField('Old value', LIMITS.notes),
+    to: textField('New value', LIMITS.notes),
+  },
+  objectMessage,
+);
+
+const TOO_MANY_PHOTOS = `A record takes at most ${LIMITS.recordPhotos} photos`;
+
+const record = {
+  id: idField,
+  bonsaiId: idField,
+  type: choiceField('Type', RECORD_TYPES),
+  date: dayField('Date'),
+  notes: orEmpty(textField('Notes', LIMITS.notes)),
+  photoIds: v.nullish(listField(idField, LIMITS.recordPhotos, TOO_MANY_PHOTOS), () => []),
+  change: orNull(change),
+  fromTodoId: orNull(idField),
+  batchId: orNull(idField),
+  createdAt: timeField,
+};
+
+const todo = {
+  id: idField,
+  bonsaiId: idField,
+  type: choiceField('Type', WORK_TYPES),
+  title: orEmpty(textField('Title')),
+  dueOn: dayField('Due date'),
+  repeatDays: orNull(numberField('Repeat', RANGES.repeatDays, 'days')),
+  status: choiceField('Status', ['open', 'done']),
+  doneRecordId: orNull(idField),
+  batchId: orNull(idField),
+  /** Names the Action that closed it, for as long as that Action alone may take it back. */
+  completionId: orNull(idField),
+  createdAt: timeField,
+};
+
+const FILES = '/files/';
+const NOT_A_PATH = `A storage path is ${FILES} and a UUID`;
+
+export const storagePathOf = (fileId: string): string => FILES + fileId;
+export const fileIdOf = (storagePath: string): string => storagePath.slice(FILES.length);
+
+const photo = {
+  id: idField,
+  bonsaiId: idField,
+  storagePath: v.pipe(
+    v.string(NOT_A_PATH),
+    v.check((path) => path.startsWith(FILES) && v.is(idField, fileIdOf(path)), NOT_A_PATH),
+  ),
+  width: numberField('Width', RANGES.pixels),
+  height: numberField('Height', RANGES.pixels),
+  takenOn: dayField('Photo date'),
+  // The server owns this, so whatever is sent passes.
+  uploadState: v.fallback(v.picklist(['pending', 'uploaded']), 'pending'),
+  createdAt: orNull(timeField),
+};
+
+export const COMPONENT_FIELDS = {
+  type: nameField('Component'),
+  parts: numberField('Parts', RANGES.parts),
+};
+export const COMPONENT_COUNT_MESSAGE = `A mix has 1 to ${LIMITS.components} components`;
+
+const substrate = {
+  id: idField,
+  name: nameField('Name'),
+  components: v.pipe(
+    listField(
+      v.strictObject(COMPONENT_FIELDS, objectMessage),
+      LIMITS.components,
+      COMPONENT_COUNT_MESSAGE,
+    ),
+    v.minLength(1, COMPONENT_COUNT_MESSAGE),
+  ),
+  createdAt: timeField,
+};
+
+export const SETTINGS_FIELDS = {
+  visibleProperties: listField(textField('Property'), 100, 'At most 100 properties are listed'),
+  logPropertyChanges: v.boolean('This must be true or false'),
+  showAllGarden: v.boolean('This must be true or false'),
+  units: choiceField('Units', ['cm', 'in']),
+};
+
+/** Each table's fields, with the tables that others point at first. */
+export const ROW_FIELDS = {
+  gardens: garden,
+  substrates: substrate,
+  bonsai,
+  photos: photo,
+  todos: todo,
+  records: record,
+};
+
+type Values<Fields extends v.ObjectEntries> = {
+  [Name in keyof Fields]: v.InferOutput<Fields[Name]>;
+};
+
+export type Table = keyof typeof ROW_FIELDS;
+export type Rows = { [T in Table]: Values<(typeof ROW_FIELDS)[T]> };
+export type Row<T extends Table = Table> = Rows[T];
+
+export type Garden = Rows['gardens'];
+export type Substrate = Rows['substrates'];
+export type Tree = Rows['bonsai'];
+export type Photo = Rows['photos'];
+export type Todo = Rows['todos'];
+export type TreeRecord = Rows['records'];
+export type PropertyChange = NonNullable<TreeRecord['change']>;
+export type Settings = Values<typeof SETTINGS_FIELDS>;
+export type Units = Settings['units'];
+
+export const TABLES = Object.keys(ROW_FIELDS) as readonly Table[];
+
+export function perTable<Value>(make: (table: Table) => Value): Record<Table, Value> {
+  return Object.fromEntries(TABLES.map((table) => [table, make(table)])) as Record<Table, Value>;
+}
+
+/** For code that is driven by a list of field names. */
+export function fieldValue(row: object, name: string): unknown {
+  return (row as Record<string, unknown>)[name];
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  visibleProperties: HIDEABLE_PROPERTIES.map((property) => property.key),
+  logPropertyChanges: true,
+  showAllGarden: true,
+  units: 'cm',
+};

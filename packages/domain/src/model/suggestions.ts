@@ -1,0 +1,32 @@
+export const STYLE_SUGGESTIONS: readonly string[] = [
+  'Formal upright (chokkan)',
+  'Informal upright (moyogi)',
+  'Slanting (shakan)',
+  'Cascade (kengai)',
+  'Semi-cascade (han-kengai)',
+  'Literati (bunjin)',
+  'Broom (hokidachi)',
+  'Windswept (fukinagashi)',
+  'Twin trunk (sokan)',
+  'Clump (kabudachi)',
+  'Forest (yose-ue)',
+  'Raft (ikadabuki)',
+  'Root over rock (sekijoju)',
+  'In rock (ishitsuki)',
+  'Exposed root (neagari)',
+];
+
+export const SOIL_SUGGESTIONS: readonly string[] = [
+  'akadama',
+  'pumice',
+  'lava',
+  'kanuma',
+  'kiryu',
+  'pine bark',
+  'zeolite',
+  'fired clay',
+  'grit',
+  'perlite',
+  'sphagnum',
+  'compost',
+];

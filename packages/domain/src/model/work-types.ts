@@ -1,0 +1,24 @@
+/** The kinds of work, as a button names each and as the history tells of it. */
+const WORK = {
+  water: { action: 'Water', done: 'Watered' },
+  fertilise: { action: 'Fertilise', done: 'Fertilised' },
+  prune: { action: 'Prune', done: 'Pruned' },
+  pinch: { action: 'Pinch', done: 'Pinched' },
+  wire: { action: 'Wire', done: 'Wired' },
+  unwire: { action: 'Unwire', done: 'Unwired' },
+  repot: { action: 'Repot', done: 'Repotted' },
+  pest: { action: 'Pest', done: 'Treated for pests' },
+  photo: { action: 'Photo', done: 'Photographed' },
+  note: { action: 'Note', done: 'Noted' },
+} as const;
+
+export type WorkType = keyof typeof WORK;
+export type RecordType = WorkType | 'propertyChange';
+
+export const WORK_TYPES = Object.keys(WORK) as readonly WorkType[];
+export const RECORD_TYPES: readonly RecordType[] = [...WORK_TYPES, 'propertyChange'];
+
+export const TYPE_LABELS: Record<RecordType, { action: string; done: string }> = {
+  ...WORK,
+  propertyChange: { action: 'Changes', done: 'Changed' },
+};

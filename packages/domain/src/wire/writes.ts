@@ -1,0 +1,88 @@
+import { isOwned } from '../model/owned';
+import type { Row, Settings, Table } from '../model/rows';
+
+/** A write is skipped unless this row exists and these fields match. */
+export interface Condition {
+  table: Table;
+  id: string;
+  equals: Record<string, unknown>;
+}
+
+interface Guarded {
+  when?: Condition;
+}
+
+interface Aimed<T extends Table> extends Guarded {
+  table: T;
+  id: string;
+  /** The row as the user saw it, so that a device need not search its history. Never sent. */
+  seen?: Row<T>;
+}
+
+export interface Create<T extends Table = Table> extends Guarded {
+  op: 'create';
+  table: T;
+  row: Row<T>;
+}
+
+export interface Update<T extends Table = Table> extends Aimed<T> {
+  op: 'update';
+  set: Partial<Row<T>>;
+  base?: { story?: string };
+}
+
+export interface Delete<T extends Table = Table> extends Aimed<T> {
+  op: 'delete';
+}
+
+export interface SettingsUpdate extends Guarded {
+  op: 'update';
+  table: 'settings';
+  set: Partial<Settings>;
+}
+
+export type RowWrite = Create | Update | Delete;
+export type Write = RowWrite | SettingsUpdate;
+
+export interface Batch {
+  id: string;
+  writes: Write[];
+  /** The epoch that the device last synced in. A server that was restored since answers 409. */
+  epoch?: string;
+}
+
+function aim<T extends Table>(table: T, row: Row<T>): Aimed<T> {
+  return { table, id: row.id, ...(isOwned(table) && { seen: row }) };
+}
+
+export function create<T extends Table>(table: T, row: Row<T>): Create<T> {
+  return { op: 'create', table, row };
+}
+
+export function update<T extends Table>(table: T, row: Row<T>, set: Partial<Row<T>>): Update<T> {
+  return { op: 'update', ...aim(table, row), set };
+}
+
+export function remove<T extends Table>(table: T, row: Row<T>): Delete<T> {
+  return { op: 'delete', ...aim(table, row) };
+}
+
+export function onlyWhile<T extends Table>(
+  table: T,
+  id: string,
+  equals: Partial<Row<T>>,
+): { when: Condition } {
+  return { when: { table, id, equals } };
+}
+
+export function targetId(write: RowWrite): string {
+  return write.op === 'create' ? write.row.id : write.id;
+}
+
+export function toWire(writes: readonly Write[]): Write[] {
+  return writes.map((write) => {
+    if (!('seen' in write)) return write;
+    const { seen: _, ...sent } = write;
+    return sent;
+  });
+}
