@@ -1,0 +1,47 @@
+import type {
+  Batch,
+  Credentials,
+  ResetConfirmation,
+  SignedIn,
+  SyncPage,
+  SyncQuery,
+  Tokens,
+} from '@bonsai/domain';
+
+/** No answer came. The server may still have done what was asked. */
+export class Unreachable extends Error {
+  constructor() {
+    super('The server cannot be reached. Check the connection and try again.');
+  }
+}
+
+export class SessionExpired extends Error {
+  constructor() {
+    super('Your sign-in has expired. Sign in again.');
+  }
+}
+
+export interface TokenKeeper {
+  read(): Promise<Tokens | null>;
+  write(tokens: Tokens): Promise<void>;
+}
+
+/** A photo as `FormData` takes it. React Native streams the second shape from disk. */
+export type UploadPart = Blob | { uri: string; name: string; type: string };
+
+export type PhotoSize = 'thumb' | 'full';
+
+/** Every call rejects with a `Refusal`, `Unreachable` or `SessionExpired`. */
+export interface Api {
+  isHealthy(): Promise<boolean>;
+  signUp(credentials: Credentials): Promise<SignedIn>;
+  signIn(credentials: Credentials): Promise<SignedIn>;
+  signOut(refreshToken: string): Promise<void>;
+  requestReset(email: string): Promise<void>;
+  confirmReset(confirmation: ResetConfirmation): Promise<void>;
+  deleteAccount(): Promise<void>;
+  sendBatch(batch: Batch): Promise<void>;
+  sync(query: SyncQuery): Promise<SyncPage>;
+  uploadPhoto(photoId: string, file: UploadPart): Promise<void>;
+  fetchPhoto(storagePath: string, size: PhotoSize): Promise<Uint8Array>;
+}
