@@ -1,0 +1,53 @@
+import type { Moment } from '../model/collection';
+import type { Photo, Todo, Tree, TreeRecord } from '../model/rows';
+import { create, type Create, type Write } from '../wire/writes';
+
+/** The rows to copy along with a tree. Photo rows share their stored files with the originals. */
+export interface Belongings {
+  photos: readonly Photo[];
+  records: readonly TreeRecord[];
+  todos: readonly Todo[];
+}
+
+export function cloneTree(
+  tree: Tree,
+  name: string,
+  { photos, records, todos }: Belongings,
+  moment: Moment,
+): [Create<'bonsai'>, ...Write[]] {
+  const copies = new Map([...photos, ...records, ...todos].map(({ id }) => [id, moment.newId()]));
+  const copyOf = (id: string | null): string | null => copies.get(id ?? '') ?? null;
+  const bonsaiId = moment.newId();
+  const copy = <Owned extends { id: string }>(row: Owned): Owned => ({
+    ...row,
+    id: copyOf(row.id),
+    bonsaiId,
+  });
+  return [
+    create('bonsai', {
+      ...tree,
+      id: bonsaiId,
+      name,
+      coverPhotoId: copyOf(tree.coverPhotoId),
+      createdAt: moment.now,
+      updatedAt: moment.now,
+    }),
+    ...photos.map((photo) => create('photos', copy(photo))),
+    ...records.map((record) =>
+      create('records', {
+        ...copy(record),
+        photoIds: record.photoIds.flatMap((id) => copyOf(id) ?? []),
+        fromTodoId: copyOf(record.fromTodoId),
+        batchId: null,
+      }),
+    ),
+    ...todos.map((todo) =>
+      create('todos', {
+        ...copy(todo),
+        doneRecordId: copyOf(todo.doneRecordId),
+        batchId: null,
+        completionId: null,
+      }),
+    ),
+  ];
+}

@@ -1,0 +1,37 @@
+import type { Collection, Moment } from '../model/collection';
+import { compareText } from '../model/owned';
+import type { Garden, Tree } from '../model/rows';
+import { create, remove, type Create, type Write } from '../wire/writes';
+import { updateChanged } from './changed-values';
+
+type Gardens = Collection['gardens'];
+
+export function orderedGardens(gardens: Gardens): Garden[] {
+  return [...gardens.values()].sort(
+    (a, b) =>
+      a.sortIndex - b.sortIndex || compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id),
+  );
+}
+
+export function addGarden(name: string, gardens: Gardens, moment: Moment): [Create<'gardens'>] {
+  const sortIndex = (orderedGardens(gardens).at(-1)?.sortIndex ?? -1) + 1;
+  return [create('gardens', { id: moment.newId(), name, sortIndex, createdAt: moment.now })];
+}
+
+export function renameGarden(garden: Garden, name: string): Write[] {
+  return updateChanged('gardens', garden, { name });
+}
+
+/** Numbers the gardens afresh, since two devices may have given two of them one index. */
+export function shiftGarden(garden: Garden, step: -1 | 1, gardens: Gardens): Write[] {
+  const order = orderedGardens(gardens);
+  const from = order.findIndex(({ id }) => id === garden.id);
+  if (from < 0 || !order[from + step]) return [];
+  order.splice(from + step, 0, ...order.splice(from, 1));
+  return order.flatMap((each, sortIndex) => updateChanged('gardens', each, { sortIndex }));
+}
+
+/** Only the trees named go with it. One that another device added meanwhile becomes unassigned. */
+export function deleteGarden(garden: Garden, withTrees: readonly Tree[]): Write[] {
+  return [...withTrees.map((tree) => remove('bonsai', tree)), remove('gardens', garden)];
+}

@@ -1,0 +1,34 @@
+import { NIL } from 'uuid';
+import type { Collection, Moment } from '../model/collection';
+import type { Tree } from '../model/rows';
+import type { Write } from '../wire/writes';
+import { changeTrees, type TreeEdit } from './change-trees';
+
+export function moveTrees(
+  treeIds: readonly string[],
+  gardenId: string | null,
+  collection: Collection,
+  moment: Moment,
+): Write[] {
+  const edits = treeIds.map((treeId) => ({ treeId, values: { gardenId } }));
+  return changeTrees(edits, collection, moment);
+}
+
+export interface WayBack {
+  /** For `changeTrees`. */
+  edits: TreeEdit[];
+  /** Trees that stay, because the garden they came from is gone. */
+  stranded: Tree[];
+}
+
+/** Where each tree stood before its last move. One that never moved is in neither list. */
+export function wayBack(trees: readonly Tree[], gardens: Collection['gardens']): WayBack {
+  const way: WayBack = { edits: [], stranded: [] };
+  for (const tree of trees) {
+    if (tree.previousGardenId === null) continue;
+    const gardenId = tree.previousGardenId === NIL ? null : tree.previousGardenId;
+    if (gardenId !== null && !gardens.has(gardenId)) way.stranded.push(tree);
+    else if (gardenId !== tree.gardenId) way.edits.push({ treeId: tree.id, values: { gardenId } });
+  }
+  return way;
+}

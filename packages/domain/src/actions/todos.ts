@@ -1,0 +1,42 @@
+import type { Collection, Moment } from '../model/collection';
+import type { Todo } from '../model/rows';
+import { create, remove, type Write } from '../wire/writes';
+import { updateChanged } from './changed-values';
+import { batchIdFor } from './new-rows';
+import { livingTrees } from './records';
+
+export type Plan = Pick<Todo, 'type' | 'title' | 'dueOn' | 'repeatDays'>;
+
+export function newTodo(
+  values: Plan & Pick<Todo, 'id' | 'bonsaiId' | 'batchId'>,
+  moment: Moment,
+): Todo {
+  return {
+    ...values,
+    status: 'open',
+    doneRecordId: null,
+    completionId: null,
+    createdAt: moment.now,
+  };
+}
+
+export function planWork(
+  treeIds: readonly string[],
+  plan: Plan,
+  collection: Collection,
+  moment: Moment,
+): Write[] {
+  const trees = livingTrees(treeIds, collection);
+  const batchId = batchIdFor(trees, moment);
+  return trees.map((tree) =>
+    create('todos', newTodo({ ...plan, id: moment.newId(), bonsaiId: tree.id, batchId }, moment)),
+  );
+}
+
+export function editTodos(todos: readonly Todo[], plan: Plan): Write[] {
+  return todos.flatMap((todo) => updateChanged('todos', todo, plan));
+}
+
+export function deleteTodos(todos: readonly Todo[]): Write[] {
+  return todos.map((todo) => remove('todos', todo));
+}

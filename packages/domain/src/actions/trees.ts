@@ -1,0 +1,29 @@
+import type { Moment } from '../model/collection';
+import { PROPERTY_FIELDS, type PropertyValues } from '../model/properties';
+import type { Tree } from '../model/rows';
+import { create, remove, update, type Create, type Write } from '../wire/writes';
+
+const UNSET = Object.fromEntries(Object.keys(PROPERTY_FIELDS).map((field) => [field, null]));
+
+export function addTree(values: Partial<PropertyValues>, moment: Moment): [Create<'bonsai'>] {
+  const tree: Tree = {
+    id: moment.newId(),
+    ...({ ...UNSET, ...values } as PropertyValues),
+    previousGardenId: null,
+    story: '',
+    coverPhotoId: null,
+    createdAt: moment.now,
+    updatedAt: moment.now,
+  };
+  return [create('bonsai', tree)];
+}
+
+export function deleteTree(tree: Tree): Write[] {
+  return [remove('bonsai', tree)];
+}
+
+/** `base` is the text that the editor last sent or took in, which the server merges from. */
+export function writeStory(tree: Tree, story: string, base: string, moment: Moment): Write[] {
+  if (story === base) return [];
+  return [{ ...update('bonsai', tree, { story, updatedAt: moment.now }), base: { story: base } }];
+}

@@ -1,0 +1,67 @@
+import * as v from 'valibot';
+import type { Mix } from '../actions/substrates';
+import type { Plan } from '../actions/todos';
+import type { Day } from '../model/day';
+import { dayField } from '../model/fields';
+import { LIMITS, RANGES } from '../model/limits';
+import { COMPONENT_COUNT_MESSAGE, COMPONENT_FIELDS, ROW_FIELDS } from '../model/rows';
+import { TYPE_LABELS, WORK_TYPES, type WorkType } from '../model/work-types';
+import { readPastDay, trimmedField, typedField, type FormSchema } from './typed-field';
+import { readNumber, type Reading } from './typed-number';
+
+type NameForm = FormSchema<{ name: string }, { name: string }>;
+
+export const gardenNameForm: NameForm = v.object({ name: trimmedField(ROW_FIELDS.gardens.name) });
+export const treeNameForm: NameForm = v.object({ name: trimmedField(ROW_FIELDS.bonsai.name) });
+
+export const workTypeField: FormSchema<string, WorkType> = v.pipe(
+  v.string(),
+  v.picklist(WORK_TYPES, 'Choose a type of work'),
+);
+
+export const notesField = trimmedField(ROW_FIELDS.records.notes);
+
+export function pastDayField(today: Day): FormSchema<string, Day> {
+  return typedField((typed) => readPastDay(typed, 'Date', today));
+}
+
+export type TodoTexts = Record<keyof Plan, string>;
+
+export const todoForm: FormSchema<TodoTexts, Plan> = v.pipe(
+  v.object({
+    type: workTypeField,
+    title: trimmedField(ROW_FIELDS.todos.title),
+    dueOn: trimmedField(dayField('Due date')),
+    repeatDays: typedField((typed): Reading<number | null> =>
+      typed.trim() === ''
+        ? { value: null }
+        : readNumber(typed, 'Repeat', RANGES.repeatDays, 'days'),
+    ),
+  }),
+  v.transform((plan) => ({ ...plan, title: plan.title || TYPE_LABELS[plan.type].action })),
+);
+
+export interface MixTexts {
+  name: string;
+  components: { type: string; parts: string }[];
+}
+
+const readParts = (typed: string): Reading<number> => readNumber(typed, 'Parts', RANGES.parts);
+
+export const mixForm: FormSchema<MixTexts, Mix> = v.object({
+  name: trimmedField(ROW_FIELDS.substrates.name),
+  components: v.pipe(
+    v.array(v.object({ type: trimmedField(COMPONENT_FIELDS.type), parts: typedField(readParts) })),
+    v.minLength(1, COMPONENT_COUNT_MESSAGE),
+    v.maxLength(LIMITS.components, COMPONENT_COUNT_MESSAGE),
+  ),
+});
+
+/** Each row's percentage to one decimal, as it is typed. A row without valid parts has none. */
+export function mixPercentages(typedParts: readonly string[]): (number | null)[] {
+  const parts = typedParts
+    .map(readParts)
+    .map((reading) => ('value' in reading ? reading.value : 0));
+  const sum = parts.reduce((total, part) => total + part, 0);
+  return parts.map((part) => (part > 0 ? Math.round((part * 1000) / sum) / 10 : null));
+}

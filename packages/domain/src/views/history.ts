@@ -1,0 +1,71 @@
+import { groupBy, type Some } from '../model/group-by';
+import { PROPERTIES } from '../model/properties';
+import type { TreeRecord } from '../model/rows';
+
+export interface HistoryRow {
+  key: string;
+  /** One record, the entries of one save, a folded run, or one record of an unfolded run. */
+  kind: 'record' | 'changes' | 'run' | 'inRun';
+  records: Some<TreeRecord>;
+}
+
+const SHORTEST_RUN = 3;
+
+const isPlain = ({ type, notes, photoIds }: TreeRecord): boolean =>
+  type !== 'propertyChange' && notes === '' && photoIds.length === 0;
+
+export const sameSave = (a: TreeRecord, b: TreeRecord): boolean =>
+  a.bonsaiId === b.bonsaiId && a.createdAt === b.createdAt && a.date === b.date;
+
+const propertyRank = ({ change }: TreeRecord): number =>
+  PROPERTIES.findIndex(({ key }) => key === change?.field);
+
+function neighbours(records: readonly TreeRecord[]): Some<TreeRecord>[] {
+  const saveOf = (record: TreeRecord): string =>
+    record.type === 'propertyChange' ? `${record.date}/${record.createdAt}` : record.id;
+  const groups: Some<TreeRecord>[] = [];
+  for (const save of groupBy(records, saveOf).values()) {
+    const [record] = save;
+    const run = groups.at(-1);
+    if (run?.[0].type === record.type && isPlain(run[0]) && isPlain(record)) run.push(record);
+    else groups.push(save);
+  }
+  return groups;
+}
+
+/**
+ * One tree's history, from its records newest first. Plain records of one type that follow each
+ * other fold into a run, unless its key is among the `unfolded`.
+ */
+export function treeHistory(
+  records: readonly TreeRecord[],
+  unfolded: ReadonlySet<string>,
+): HistoryRow[] {
+  return neighbours(records).flatMap((group): HistoryRow[] => {
+    const [{ id, type }] = group;
+    const each = (kind: HistoryRow['kind']): HistoryRow[] =>
+      group.map((record) => ({ key: record.id, kind, records: [record] }));
+    if (type === 'propertyChange') {
+      group.sort((a, b) => propertyRank(a) - propertyRank(b));
+      return [{ key: id, kind: 'changes', records: group }];
+    }
+    if (group.length < SHORTEST_RUN) return each('record');
+    const key = `run/${id}`;
+    return [{ key, kind: 'run', records: group }, ...(unfolded.has(key) ? each('inRun') : [])];
+  });
+}
+
+/** The same for all the records that were saved as one piece of work. */
+export function batchKey({ id, batchId, bonsaiId, createdAt, type, date }: TreeRecord): string {
+  const alone = type === 'propertyChange' ? `${bonsaiId}/${createdAt}` : id;
+  return `${batchId ?? alone}/${type}/${date}`;
+}
+
+/** A garden's history, from its trees' records newest first. */
+export function batchesOf(records: readonly TreeRecord[]): Some<TreeRecord>[] {
+  return [...groupBy(records, batchKey).values()];
+}
+
+export function treeIdsOf(rows: readonly { bonsaiId: string }[]): string[] {
+  return [...new Set(rows.map((row) => row.bonsaiId))];
+}

@@ -1,0 +1,44 @@
+import { LAST_DAY } from '../model/day';
+import { compareText } from '../model/owned';
+import type { Todo, Tree } from '../model/rows';
+import { lastDone, type Summaries } from './summary';
+
+export const TREE_ORDERS = {
+  name: 'Name',
+  due: 'Next due',
+  thirst: 'Longest since watered',
+} as const;
+
+export type TreeOrder = keyof typeof TREE_ORDERS;
+
+let collator: Intl.Collator | undefined;
+
+/** "Juniper 2" comes before "Juniper 10". */
+export function byName(a: { id: string; name: string }, b: { id: string; name: string }): number {
+  collator ??= new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+  return collator.compare(a.name, b.name) || compareText(a.id, b.id);
+}
+
+export function nextDueByTree(openTodos: Iterable<Todo>): Map<string, Todo> {
+  const next = new Map<string, Todo>();
+  for (const todo of openTodos) {
+    const earliest = next.get(todo.bonsaiId);
+    if (!earliest || todo.dueOn < earliest.dueOn) next.set(todo.bonsaiId, todo);
+  }
+  return next;
+}
+
+/** Reorders trees that are already in order of name, which then settles ties. */
+export function orderTrees(
+  named: Tree[],
+  order: TreeOrder,
+  nextDue: ReadonlyMap<string, Todo>,
+  summaries: Summaries,
+): Tree[] {
+  if (order === 'name') return named;
+  const dayOf = ({ id }: Tree): string =>
+    order === 'due'
+      ? (nextDue.get(id)?.dueOn ?? LAST_DAY)
+      : (lastDone(summaries.get(id), 'water') ?? '');
+  return [...named].sort((a, b) => compareText(dayOf(a), dayOf(b)));
+}
