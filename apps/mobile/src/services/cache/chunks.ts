@@ -1,0 +1,56 @@
+import {
+  dayOf,
+  newestFirst,
+  type Day,
+  type OwnedRow,
+  type OwnedTable,
+  type Tallies,
+} from '@bonsai/domain';
+
+/** One stored run of a tree's rows: those from its day up to the next chunk's. */
+export interface Chunk {
+  table: OwnedTable;
+  number: number;
+  from: Day;
+  tallies: Tallies;
+}
+
+// Small enough to rewrite at each watering, large enough to keep iOS's one list of keys short.
+const CHUNK_ROWS = 100;
+
+/** What rows are counted and filtered by: a record's type, or a to-do's status. */
+export function kindOf(row: OwnedRow): string {
+  if ('status' in row) return row.status;
+  return 'type' in row ? row.type : 'photo';
+}
+
+export function tally(table: OwnedTable, rows: Iterable<OwnedRow>): Tallies {
+  const tallies: Tallies = {};
+  for (const row of rows) {
+    const day = dayOf(table, row);
+    const counted = (tallies[kindOf(row)] ??= [0, day]);
+    counted[0]++;
+    if (day > counted[1]) counted[1] = day;
+  }
+  return tallies;
+}
+
+/** `chunks` are one tree's, oldest first. */
+export function chunkFor(chunks: readonly Chunk[], table: OwnedTable, day: Day): Chunk | undefined {
+  return chunks.filter((chunk) => chunk.table === table && chunk.from <= day).at(-1);
+}
+
+/** Cuts rows into runs that fit a chunk, oldest first. One day's rows stay together. */
+export function splitByDay(table: OwnedTable, rows: OwnedRow[]): { from: Day; rows: OwnedRow[] }[] {
+  if (rows.length <= CHUNK_ROWS) return [{ from: '', rows }];
+  const runs: { from: Day; rows: OwnedRow[] }[] = [];
+  let lastDay: Day | undefined;
+  for (const row of rows.sort(newestFirst(table)).reverse()) {
+    const day = dayOf(table, row);
+    const run = runs.at(-1);
+    if (run && (run.rows.length < CHUNK_ROWS || day === lastDay)) run.rows.push(row);
+    else runs.push({ from: day, rows: [row] });
+    lastDay = day;
+  }
+  return runs;
+}

@@ -1,0 +1,86 @@
+import {
+  compareText,
+  dayOf,
+  FIRST_DAY,
+  LAST_DAY,
+  newestFirst,
+  type Day,
+  type Draft,
+  type OwnedRow,
+  type OwnedTable,
+  type Row,
+} from '@bonsai/domain';
+import { kindOf, type Chunk } from './chunks';
+import type { TreeLogs } from './tree-logs';
+
+export interface LogQuery<T extends OwnedTable = OwnedTable> {
+  table: T;
+  treeIds: readonly string[];
+  /** A record type, or a to-do status. */
+  kind?: string | undefined;
+  from?: Day;
+  until?: Day;
+  /** Stop at the end of the day that brings this many rows. */
+  limit?: number;
+}
+
+export interface LogPage<T extends OwnedTable = OwnedTable> {
+  /** Newest first. */
+  rows: Row<T>[];
+  hasMore: boolean;
+}
+
+function newestDay({ tallies }: Chunk, kind: string | undefined): Day {
+  const counted = kind === undefined ? Object.values(tallies) : [tallies[kind]];
+  return counted.reduce((newest, tally) => (tally && tally[1] > newest ? tally[1] : newest), '');
+}
+
+/** The oldest day needed to reach the limit, counting only days that are known in full. */
+function lastDayWithin(counts: Map<Day, number>, limit: number, unreadFrom: Day): Day | undefined {
+  let total = 0;
+  return [...counts.keys()]
+    .sort((a, b) => compareText(b, a))
+    .find((day) => day > unreadFrom && (total += counts.get(day) ?? 0) >= limit);
+}
+
+/** Reads chunks, newest first, until it has enough rows. `unsent` changes lie over what is stored. */
+export async function readLog<T extends OwnedTable>(
+  logs: TreeLogs,
+  { table, treeIds, kind, from = FIRST_DAY, until = LAST_DAY, limit = Infinity }: LogQuery<T>,
+  unsent?: Draft,
+): Promise<LogPage<T>> {
+  const rows: OwnedRow[] = [];
+  const counts = new Map<Day, number>();
+  const take = (row: OwnedRow): void => {
+    const day = dayOf(table, row);
+    if (day < from || day > until || (kind !== undefined && kindOf(row) !== kind)) return;
+    rows.push(row);
+    counts.set(day, (counts.get(day) ?? 0) + 1);
+  };
+
+  const unread = [...(await logs.chunkLists(treeIds))]
+    .flatMap(([treeId, list]) =>
+      list
+        .filter((chunk) => chunk.table === table && chunk.from <= until)
+        .map((chunk) => ({ treeId, chunk, newest: newestDay(chunk, kind) })),
+    )
+    .filter(({ newest }) => newest >= from)
+    .sort((a, b) => compareText(b.newest, a.newest));
+
+  const trees = new Set(treeIds);
+  // Copied, because a save may change the draft while chunks are being read.
+  const written = new Map(unsent?.written.of<OwnedTable>(table));
+  for (const row of written.values()) if (trees.has(row.bonsaiId)) take(row);
+  const isShadowed = (id: string): boolean => written.has(id) || !!unsent?.removed.get(table, id);
+
+  let oldest: Day | undefined;
+  for (let wave = limit === Infinity ? Infinity : treeIds.length; ; wave *= 2) {
+    for (const stored of await logs.rowsOf(unread.splice(0, wave))) {
+      for (const row of stored) if (!isShadowed(row.id)) take(row);
+    }
+    oldest = lastDayWithin(counts, limit, unread[0]?.newest ?? '');
+    if (oldest !== undefined || unread.length === 0) break;
+  }
+  const page = rows.filter((row) => dayOf(table, row) >= (oldest ?? '')).sort(newestFirst(table));
+  return { rows: page as Row<T>[], hasMore: unread.length > 0 || page.length < rows.length };
+}

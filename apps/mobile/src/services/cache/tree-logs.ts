@@ -1,0 +1,146 @@
+import {
+  compareText,
+  dayOf,
+  groupBy,
+  OWNED_TABLES,
+  placeOf,
+  type OwnedRow,
+  type Place,
+  type RowLists,
+} from '@bonsai/domain';
+import QuickLRU from 'quick-lru';
+import type { JsonStore } from '../storage/json-store';
+import { chunkFor, splitByDay, tally, type Chunk } from './chunks';
+import { storedList } from './damage';
+
+export interface TreeChunk {
+  treeId: string;
+  chunk: Chunk;
+}
+
+interface Change extends Place {
+  /** Absent when the row leaves this place. */
+  row?: OwnedRow;
+}
+
+const keyOf = ({ treeId, chunk }: TreeChunk): string => `${treeId}/${chunk.number}`;
+
+/**
+ * Each tree's records, to-dos and photos, in chunks by day, with a list of the chunks under the
+ * tree's id. Reading or changing a day costs one chunk, however long the history.
+ */
+export class TreeLogs {
+  private readonly lists = new Map<string, Chunk[]>();
+  private readonly recent = new QuickLRU<string, OwnedRow[]>({ maxSize: 600 });
+
+  constructor(private readonly store: JsonStore) {}
+
+  async chunkLists(treeIds: readonly string[]): Promise<Map<string, Chunk[]>> {
+    const missing = treeIds.filter((id) => !this.lists.has(id));
+    const stored = await this.store.get(missing);
+    missing.forEach((id, index) => this.lists.set(id, storedList(stored[index] ?? [])));
+    return new Map(treeIds.map((id) => [id, this.lists.get(id) ?? []]));
+  }
+
+  async rowsOf(chunks: readonly TreeChunk[]): Promise<OwnedRow[][]> {
+    const keys = chunks.map(keyOf);
+    const found = new Map(keys.map((key) => [key, this.recent.get(key)]));
+    const missing = keys.filter((key) => !found.get(key));
+    const stored = await this.store.get(missing);
+    missing.forEach((key, index) => {
+      const rows = storedList<OwnedRow>(stored[index]);
+      found.set(key, rows);
+      this.recent.set(key, rows);
+    });
+    return keys.map((key) => found.get(key) ?? []);
+  }
+
+  /** Safe to repeat after a crash at any point. Gives the new chunk lists of the trees it touched. */
+  async apply(left: readonly Place[], arrived: RowLists): Promise<Map<string, Chunk[]>> {
+    const changes: Change[] = [...left];
+    for (const table of OWNED_TABLES) {
+      for (const row of arrived[table]) changes.push({ ...placeOf(table, row), row });
+    }
+    const byTree = groupBy(changes, (change) => change.bonsaiId);
+    const before = await this.chunkLists([...byTree.keys()]);
+    const lists = new Map([...before].map(([treeId, chunks]) => [treeId, [...chunks]]));
+    const touched = [...byTree].flatMap(([treeId, ofTree]) =>
+      [...groupByChunk(lists.get(treeId) ?? [], ofTree)].map(([chunk, own]) => ({
+        treeId,
+        chunk,
+        own,
+      })),
+    );
+    const stored = touched.filter(({ treeId, chunk }) => before.get(treeId)?.includes(chunk));
+    const held = await this.rowsOf(stored);
+    const heldBy = new Map(stored.map(({ chunk }, index) => [chunk, held[index]]));
+
+    const written: [string, OwnedRow[]][] = [];
+    const outdated: string[] = [];
+    for (const { treeId, chunk, own } of touched) {
+      const list = lists.get(treeId) ?? [];
+      const runs = splitByDay(chunk.table, changed(heldBy.get(chunk) ?? [], own, chunk));
+      // A split goes to new keys, so the old chunk stays whole until the list stops naming it.
+      const firstNumber = runs.length === 1 ? chunk.number : nextNumber(list);
+      if (runs.length > 1) outdated.push(keyOf({ treeId, chunk }));
+      const replacements = runs.map(({ from, rows }, index): Chunk => {
+        const replacement = {
+          table: chunk.table,
+          number: firstNumber + index,
+          from: index === 0 ? chunk.from : from,
+          tallies: tally(chunk.table, rows),
+        };
+        written.push([keyOf({ treeId, chunk: replacement }), rows]);
+        return replacement;
+      });
+      list.splice(list.indexOf(chunk), 1, ...replacements);
+      list.sort((a, b) => compareText(a.from, b.from));
+    }
+
+    await this.store.set(written);
+    await this.store.set([...lists]);
+    for (const [key, rows] of written) this.recent.set(key, rows);
+    for (const [treeId, list] of lists) this.lists.set(treeId, list);
+    await this.store.remove(outdated);
+    return lists;
+  }
+
+  async drop(treeIds: string[]): Promise<void> {
+    const lists = await this.chunkLists(treeIds);
+    const keys = [...lists].flatMap(([treeId, list]) =>
+      list.map((chunk) => keyOf({ treeId, chunk })),
+    );
+    await this.store.remove(keys);
+    await this.store.remove(treeIds);
+    for (const treeId of treeIds) this.lists.delete(treeId);
+  }
+}
+
+const nextNumber = (list: Chunk[]): number => Math.max(-1, ...list.map(({ number }) => number)) + 1;
+
+/** Adds a table's first chunk to the list when it has none. */
+function groupByChunk(list: Chunk[], changes: Change[]): Map<Chunk, Change[]> {
+  const groups = new Map<Chunk, Change[]>();
+  for (const change of changes) {
+    let chunk = chunkFor(list, change.table, change.date);
+    if (!chunk) {
+      chunk = { table: change.table, number: nextNumber(list), from: '', tallies: {} };
+      list.unshift(chunk);
+    }
+    const group = groups.get(chunk) ?? [];
+    group.push(change);
+    groups.set(chunk, group);
+  }
+  return groups;
+}
+
+function changed(held: OwnedRow[], changes: Change[], { table }: Chunk): OwnedRow[] {
+  const rows = new Map(held.map((row) => [row.id, row]));
+  for (const { id, date, row } of changes) {
+    const present = rows.get(id);
+    if (row) rows.set(id, row);
+    // An earlier page may already have brought the row to another day of this chunk.
+    else if (present && dayOf(table, present) === date) rows.delete(id);
+  }
+  return [...rows.values()];
+}

@@ -1,0 +1,30 @@
+import type { Moment } from '@bonsai/domain';
+import type { UploadPart } from '../api/api';
+import type { KeyValueStore } from '../storage/storage';
+
+/** One account's photo files on the device, by name. */
+export interface PhotoFiles {
+  names(): Promise<string[]>;
+  write(name: string, bytes: Uint8Array): Promise<void>;
+  /** Moves a picture that the picker made into the app's own storage. */
+  keep(name: string, pickedUri: string): Promise<void>;
+  uri(name: string): Promise<string | undefined>;
+  uploadPart(name: string): Promise<UploadPart | undefined>;
+  remove(names: string[]): Promise<void>;
+}
+
+/** The other browser tabs that share this storage. A phone has none. */
+export interface Tabs {
+  exclusively<Result>(work: () => Promise<Result>): Promise<Result>;
+  announce(): void;
+  /** Gives the function that stops listening. */
+  listen(onAnnouncement: () => void): () => void;
+}
+
+/** All that one account's copy needs of the device. */
+export interface Device {
+  storage: KeyValueStore;
+  files: PhotoFiles;
+  tabs: Tabs;
+  moment: () => Moment;
+}

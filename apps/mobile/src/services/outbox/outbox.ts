@@ -1,0 +1,83 @@
+import { createdIds, withoutRows, type Write } from '@bonsai/domain';
+import type { JsonStore } from '../storage/json-store';
+
+export interface Unsent {
+  id: string;
+  /** What the keeper did, in their words. */
+  label: string;
+  savedAt: string;
+  writes: Write[];
+  /** Why it is set aside, if it is. */
+  refusal?: string | undefined;
+}
+
+export interface Entry extends Unsent {
+  key: string;
+}
+
+/** Rows that go back to a restored server go ahead of the changes that build on them. */
+export type Lane = 'ahead' | 'behind';
+
+const numberOf = (key: string): number => Number(key.split('/')[1]);
+
+function readable(key: string, stored: unknown): Entry {
+  if (Array.isArray((stored as Partial<Unsent> | null)?.writes))
+    return { ...(stored as Unsent), key };
+  const refusal = 'It is damaged on this device, and cannot be sent.';
+  return { key, id: key, label: 'An unreadable change', savedAt: '', writes: [], refusal };
+}
+
+/** The saved batches that the cache does not hold yet, in order, each under a key of its own. */
+export class Outbox {
+  entries: readonly Entry[] = [];
+
+  constructor(private readonly store: JsonStore) {}
+
+  async load(): Promise<void> {
+    const keys = (await this.store.keys()).sort();
+    const stored = await this.store.get(keys);
+    // Another tab may remove an entry between the two reads.
+    this.entries = keys.flatMap((key, at) =>
+      stored[at] === undefined ? [] : readable(key, stored[at]),
+    );
+  }
+
+  async add(unsent: Unsent, lane: Lane = 'behind'): Promise<void> {
+    const number = this.entries.reduce((last, { key }) => Math.max(last, numberOf(key)), 0) + 1;
+    const key = `${lane}/${String(number).padStart(9, '0')}/${unsent.id}`;
+    await this.store.set([[key, unsent]]);
+    const at = this.entries.findIndex((entry) => entry.key > key);
+    const entries = [...this.entries];
+    entries.splice(at < 0 ? entries.length : at, 0, { ...unsent, key });
+    this.entries = entries;
+  }
+
+  async amend(id: string, changes: Partial<Unsent>): Promise<void> {
+    const entry = this.entries.find((each) => each.id === id);
+    // An unreadable entry is left as it is stored.
+    if (!entry || entry.id === entry.key) return;
+    const { key, ...unsent } = { ...entry, ...changes };
+    await this.store.set([[key, unsent]]);
+    this.entries = this.entries.map((each) => (each.id === id ? { ...unsent, key } : each));
+  }
+
+  async remove(ids: ReadonlySet<string>): Promise<void> {
+    await this.store.remove(this.entries.filter(({ id }) => ids.has(id)).map(({ key }) => key));
+    this.entries = this.entries.filter(({ id }) => !ids.has(id));
+  }
+
+  /** Later batches lose the writes that needed its rows. It goes last, so a crash can repeat this. */
+  async discard(id: string): Promise<void> {
+    const [discarded, ...later] = this.entries.slice(
+      this.entries.findIndex((each) => each.id === id),
+    );
+    if (discarded?.id !== id) return;
+    const lost = new Set(createdIds(discarded.writes));
+    const trimmed = later.map((entry) => ({ entry, writes: withoutRows(entry.writes, lost) }));
+    for (const { entry, writes } of trimmed.reverse()) {
+      if (JSON.stringify(writes) !== JSON.stringify(entry.writes))
+        await this.amend(entry.id, { writes });
+    }
+    await this.remove(new Set([id]));
+  }
+}

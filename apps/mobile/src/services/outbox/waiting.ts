@@ -1,0 +1,23 @@
+import { createdIds, rowsNamedBy, targetId, type Write } from '@bonsai/domain';
+import type { Entry } from './outbox';
+
+const targetOf = (write: Write): string =>
+  write.table === 'settings' ? write.table : targetId(write);
+
+/**
+ * Walks the outbox in order and tells which batches stay behind: those that are set aside, and those
+ * that need their new rows or change the same ones. The rest of the queue goes on.
+ */
+export function holdBack(): (entry: Entry) => boolean {
+  const created = new Set<string>();
+  const changed = new Set<string>();
+  const waits = (write: Write): boolean =>
+    changed.has(targetOf(write)) || rowsNamedBy(write).some(({ id }) => created.has(id));
+
+  return ({ refusal, writes }) => {
+    if (refusal === undefined && (changed.size === 0 || !writes.some(waits))) return false;
+    for (const id of createdIds(writes)) created.add(id);
+    for (const write of writes) changed.add(targetOf(write));
+    return true;
+  };
+}

@@ -1,0 +1,87 @@
+import { fileIdOf, groupBy, Refusal, type Photo } from '@bonsai/domain';
+import { createStore } from 'zustand/vanilla';
+import type { Api } from '../api/api';
+import type { Replica } from '../sync/replica';
+
+const FAILURES = 'failed-uploads';
+
+/** Why each refused file was refused, by storage path. */
+export type UploadFailures = Readonly<Record<string, string>>;
+
+/**
+ * Sends the files that the server awaits and this device holds. The cache's pending Photo rows are
+ * the queue, so it outlives a restart, and no other write waits for it.
+ */
+export class Uploader {
+  readonly failures = createStore<UploadFailures>(() => ({}));
+  private readonly sent = new WeakSet<Photo>();
+  private busy = false;
+
+  constructor(
+    private readonly replica: Replica,
+    private readonly api: Api,
+    private readonly onUploaded: () => void,
+  ) {}
+
+  async open(): Promise<void> {
+    const [stored] = await this.replica.store.get([FAILURES]);
+    if (stored && typeof stored === 'object')
+      this.failures.setState(stored as UploadFailures, true);
+  }
+
+  /** How many files exist on this device alone. */
+  async countWaiting(): Promise<number> {
+    const held = new Set(await this.replica.device.files.names());
+    const paths = this.replica.pendingPhotos().map((photo) => fileIdOf(photo.storagePath));
+    return [...new Set(paths)].filter((name) => held.has(name)).length;
+  }
+
+  /** Rejects when the server cannot be reached. The files then stay pending. */
+  async uploadAll(): Promise<void> {
+    if (this.busy) return;
+    this.busy = true;
+    try {
+      const tried = new Set<string>();
+      for (let next = this.nextAwaited(tried); next; next = this.nextAwaited(tried)) {
+        tried.add(next[0]);
+        await this.upload(...next);
+      }
+    } finally {
+      this.busy = false;
+    }
+  }
+
+  forgetFailure(storagePath: string): Promise<void> {
+    const { [storagePath]: _, ...others } = this.failures.getState();
+    return this.keepFailures(others);
+  }
+
+  private nextAwaited(tried: Set<string>): [string, Photo[]] | undefined {
+    const failures = this.failures.getState();
+    const pending = this.replica.cache.shelves.rows.of('photos').values();
+    return [...groupBy(pending, (photo) => photo.storagePath)].find(
+      ([path, [photo]]) => !tried.has(path) && !(path in failures) && !this.sent.has(photo),
+    );
+  }
+
+  private async upload(storagePath: string, photos: Photo[]): Promise<void> {
+    const file = await this.replica.device.files.uploadPart(fileIdOf(storagePath));
+    const [photo] = photos;
+    if (!file || !photo) return;
+    try {
+      await this.api.uploadPhoto(photo.id, file);
+      this.sent.add(photo);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      // That row was just deleted. The next sync tells whether another still needs the file.
+      if (error.status === 404) return;
+      return this.keepFailures({ ...this.failures.getState(), [storagePath]: error.message });
+    }
+    this.onUploaded();
+  }
+
+  private async keepFailures(failures: UploadFailures): Promise<void> {
+    this.failures.setState(failures, true);
+    await this.replica.store.set([[FAILURES, failures]]);
+  }
+}

@@ -1,0 +1,123 @@
+import { createStore } from 'zustand/vanilla';
+import { SessionExpired, Unreachable, type Api } from '../api/api';
+import { CacheDamaged } from '../cache/damage';
+import { Pusher } from './push';
+import { recover } from './recover';
+import type { Replica } from './replica';
+
+export type SyncState =
+  { kind: 'ok' | 'offline' | 'expired' } | { kind: 'failing'; message: string };
+
+function stateAfter(error: unknown): SyncState {
+  if (error instanceof Unreachable) return { kind: 'offline' };
+  if (error instanceof SessionExpired) return { kind: 'expired' };
+  return { kind: 'failing', message: error instanceof Error ? error.message : String(error) };
+}
+
+/** Brings a replica and the server into agreement: the outbox goes out, then changes come in. */
+export class Syncer {
+  readonly state = createStore<SyncState>(() => ({ kind: 'ok' }));
+  private readonly pusher: Pusher;
+  private running: Promise<unknown> = Promise.resolve();
+  private queued: Promise<SyncState> | undefined;
+  private stopped = false;
+
+  constructor(
+    private readonly replica: Replica,
+    private readonly api: Api,
+  ) {
+    this.pusher = new Pusher(replica, api);
+  }
+
+  /** Never rejects. Calls made during a sync share the one that follows it. */
+  sync(): Promise<SyncState> {
+    this.queued ??= this.running.then(async () => {
+      this.queued = undefined;
+      const state = await this.exclusively(() => this.exchange()).then(
+        (): SyncState => ({ kind: 'ok' }),
+        stateAfter,
+      );
+      this.state.setState(state, true);
+      return state;
+    });
+    this.running = this.queued;
+    return this.queued;
+  }
+
+  /** From here on nothing that the server answers is stored. */
+  stop(): void {
+    this.stopped = true;
+  }
+
+  retry(id: string): Promise<void> {
+    return this.settle(() => this.replica.outbox.amend(id, { refusal: undefined }));
+  }
+
+  discard(id: string): Promise<void> {
+    return this.settle(() => this.replica.outbox.discard(id));
+  }
+
+  private async settle(change: () => Promise<void>): Promise<void> {
+    await this.replica.rebuild(change);
+    this.replica.device.tabs.announce();
+  }
+
+  private exclusively(work: () => Promise<void>): Promise<void> {
+    return this.replica.device.tabs.exclusively(() => (this.stopped ? Promise.resolve() : work()));
+  }
+
+  private async exchange(): Promise<void> {
+    const { replica } = this;
+    try {
+      // What looked like damage may have been another tab's sync.
+      if (await replica.cache.refresh()) {
+        replica.damaged = false;
+        await replica.reload();
+      }
+      if (replica.damaged) throw new CacheDamaged();
+      await this.pushAndPull();
+    } catch (error) {
+      if (!(error instanceof CacheDamaged)) throw error;
+      // What can still be read stays on show until the server can replace it.
+      if (!(await this.api.isHealthy())) throw new Unreachable();
+      await replica.cache.reset();
+      replica.damaged = false;
+      await this.pushAndPull();
+    }
+  }
+
+  private async pushAndPull(): Promise<void> {
+    const { replica, pusher } = this;
+    await pusher.push();
+    const acknowledged = new Set(pusher.acknowledged);
+    const outcome = await this.pull();
+    if (outcome === 'restored') {
+      pusher.acknowledged.clear();
+      return this.pushAndPull();
+    }
+    if (this.stopped || (outcome === 'unchanged' && acknowledged.size === 0)) return;
+    await this.settle(() => replica.outbox.remove(acknowledged));
+    for (const id of acknowledged) pusher.acknowledged.delete(id);
+  }
+
+  private async pull(): Promise<'changed' | 'unchanged' | 'restored'> {
+    const { replica } = this;
+    const { cache } = replica;
+    // A sync that is resumed ends at its old cursor, before the batches that were just sent.
+    let rounds = cache.state.next ? 2 : 1;
+    let changed = false;
+    while (rounds > 0) {
+      const { cursor, next, epoch } = cache.state;
+      const page = await this.api.sync({ since: cursor, page: next });
+      if (this.stopped) break;
+      if (epoch && page.epoch !== epoch) {
+        await recover(replica, this.api, page);
+        return 'restored';
+      }
+      if (await cache.storePage(page)) changed = true;
+      if (page.next) await replica.rebuild();
+      else rounds--;
+    }
+    return changed ? 'changed' : 'unchanged';
+  }
+}
