@@ -1,0 +1,17 @@
+import { eraseUnusedFiles } from './photos/erase-files';
+import type { Services } from './services';
+
+/** Removes what has outlived its use. Any number of servers may run it at once. */
+export async function cleanUp(services: Services): Promise<void> {
+  const { queries } = services.database;
+  const now = services.now();
+  await queries
+    .deleteFrom('tokens')
+    .where('accessUntil', '<=', now)
+    .where('refreshUntil', '<=', now)
+    .execute();
+  for (const table of ['resets', 'quotas'] as const) {
+    await queries.deleteFrom(table).where('until', '<=', now).execute();
+  }
+  await eraseUnusedFiles(services);
+}

@@ -1,0 +1,58 @@
+import type { Settings } from '@bonsai/domain';
+import type { Database, Scope } from '../database/database';
+import type { Services } from '../services';
+import { accountState, type AccountState } from './account-state';
+
+/**
+ * A cursor counts milliseconds, and a row's stamp microseconds. No two rows of an account share a
+ * stamp, so one number tells where a page ended.
+ */
+export const STAMPS_PER_MS = 1000;
+
+/** One transaction on one account, which it has to itself. */
+export class Change implements Scope {
+  readonly queries: Scope['queries'];
+  readonly dialect: Database['dialect'];
+  readonly account: number;
+  private stamp: number;
+
+  constructor(
+    scope: Scope,
+    readonly state: AccountState,
+    now: number,
+  ) {
+    this.queries = scope.queries;
+    this.dialect = scope.dialect;
+    this.account = state.id;
+    // The clock only keeps cursors close to real times. They rise even when it goes back.
+    this.stamp = Math.max(state.cursor, now - 1) * STAMPS_PER_MS;
+  }
+
+  nextStamp(): number {
+    return ++this.stamp;
+  }
+
+  /** Raises the account's cursor above every stamp that was handed out. */
+  async finish(settings?: Settings): Promise<void> {
+    const cursor = Math.ceil(this.nextStamp() / STAMPS_PER_MS);
+    await this.queries
+      .updateTable('accounts')
+      .set({
+        cursor,
+        ...(settings && { settings: JSON.stringify(settings), settingsCursor: cursor }),
+      })
+      .where('id', '=', this.account)
+      .execute();
+  }
+}
+
+export function changeAccount<Result>(
+  { database, now }: Services,
+  uid: string,
+  work: (change: Change) => Promise<Result>,
+): Promise<Result> {
+  return database.write(async (queries) => {
+    const scope = { queries, dialect: database.dialect };
+    return work(new Change(scope, await accountState(scope, uid, 'lock'), now()));
+  });
+}

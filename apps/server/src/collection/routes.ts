@@ -1,0 +1,32 @@
+import { parseOrRefuse, timeField } from '@bonsai/domain';
+import type { FastifyInstance } from 'fastify';
+import * as v from 'valibot';
+import { compressReplies } from '../http/compression';
+import type { Services } from '../services';
+import { withBatch } from './batch-body';
+import { commitBatch } from './commit-batch';
+import { syncPage } from './sync-page';
+
+const syncQuery = v.object({
+  since: v.optional(
+    v.pipe(timeField, v.transform(Date.parse), v.finite('This must be the cursor of a sync')),
+  ),
+  page: v.optional(v.string('This must be given once')),
+});
+
+export function batchRoute(app: FastifyInstance, services: Services): void {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', (_request, _body, done) => done(null));
+  app.post('/batch', async ({ raw, uid }) => {
+    await withBatch(raw, (batch) => commitBatch(services, uid, batch));
+    return {};
+  });
+}
+
+export async function syncRoute(app: FastifyInstance, { database }: Services): Promise<void> {
+  await compressReplies(app);
+  app.get('/sync', async ({ uid, query }, reply) => {
+    const page = await syncPage(database, uid, parseOrRefuse(syncQuery, query));
+    return reply.type('application/json; charset=utf-8').send(page);
+  });
+}

@@ -1,0 +1,121 @@
+import {
+  DAY_FIELD,
+  idsIn,
+  isOwned,
+  OWNED_TABLES,
+  perTable,
+  placeOf,
+  REFERENCES,
+  TABLES,
+  type Draft,
+  type OwnedRow,
+  type Place,
+  type Row,
+  type Table,
+} from '@bonsai/domain';
+import { sql } from 'kysely';
+import { inserter } from '../database/insert-rows';
+import type { Change } from './change';
+import { COLUMNS, columnValues } from './columns';
+import type { StoredSource } from './load-source';
+
+const PLACE_COLUMNS = ['account', 'stamp', 'bytes', 'table', 'id', 'bonsaiId', 'date'];
+const PLACE_BYTES = 140;
+
+const insertRows = perTable((table) =>
+  inserter(table, [...COLUMNS[table], 'bytes', 'account', 'stamp'], ['account', 'id']),
+);
+const insertTombstones = inserter('deleted', PLACE_COLUMNS, ['account', 'table', 'id']);
+const insertMoves = inserter('moved', PLACE_COLUMNS);
+const LISTING_COLUMNS = ['account', 'target', 'id'];
+const insertListings = inserter('listings', LISTING_COLUMNS, LISTING_COLUMNS);
+
+function placeValues(
+  change: Change,
+  place: { table: Table; id: string } & Partial<Omit<Place, 'table'>>,
+): unknown[] {
+  const { table, id, bonsaiId = null, date = null } = place;
+  return [change.account, change.nextStamp(), PLACE_BYTES, table, id, bonsaiId, date];
+}
+
+export async function storeRows(change: Change, table: Table, rows: Row[]): Promise<void> {
+  const values = rows.map((row) => {
+    const list = columnValues(table, row);
+    list.push(change.account, change.nextStamp());
+    return list;
+  });
+  await insertRows[table](change, values);
+  for (const reference of REFERENCES) {
+    if (reference.table !== table || reference.onDelete !== 'unlist') continue;
+    const listings = rows.flatMap((row) =>
+      idsIn(row, reference).map((target) => [change.account, target, row.id]),
+    );
+    await insertListings(change, listings);
+  }
+}
+
+async function removeRows(change: Change, table: Table, rows: Row[]): Promise<void> {
+  const places = rows.map((row) =>
+    isOwned(table) ? placeOf(table, row as OwnedRow) : { table, id: row.id },
+  );
+  await insertTombstones(
+    change,
+    places.map((place) => placeValues(change, place)),
+  );
+  await sql`delete from ${sql.table(table)} where account = ${change.account}
+    and ${change.dialect.among(
+      'id',
+      rows.map((row) => row.id),
+    )}`.execute(change.queries);
+}
+
+/** Removes what belongs to the deleted rows, however much that is, without reading it. */
+async function cascade({ queries, dialect, account }: Change, draft: Draft): Promise<void> {
+  for (const { table, field, target, onDelete } of REFERENCES) {
+    const ids = [...draft.removed.of(target).keys()];
+    if (onDelete !== 'cascade' || !isOwned(table) || ids.length === 0) continue;
+    const owned = sql`from ${sql.table(table)}
+      where account = ${account} and ${dialect.among(field, ids)}`;
+    await sql`insert into deleted (account, bytes, "table", id, "bonsaiId", date)
+      select account, 0, ${sql.lit(table)}, id, "bonsaiId", ${sql.ref(DAY_FIELD[table])}
+      ${owned}`.execute(queries);
+    await sql`delete ${owned}`.execute(queries);
+  }
+}
+
+/** Drops the tombstones of the rows that came back, and gives the places that they were deleted from. */
+async function unbury(change: Change, draft: Draft, source: StoredSource): Promise<Place[]> {
+  let places: Place[] = [];
+  for (const table of OWNED_TABLES) {
+    const back = [...source.tombstones[table].values()].filter(({ id }) =>
+      draft.touches(table, id),
+    );
+    if (back.length === 0) continue;
+    await sql`delete from deleted where account = ${change.account} and "table" = ${table}
+      and ${change.dialect.among(
+        'id',
+        back.map(({ id }) => id),
+      )}`.execute(change.queries);
+    places = places.concat(back as Place[]);
+  }
+  return places;
+}
+
+export async function storeDraft(
+  change: Change,
+  draft: Draft,
+  source: StoredSource,
+): Promise<void> {
+  const left = draft.leftPlaces().concat(await unbury(change, draft, source));
+  await insertMoves(
+    change,
+    left.map((place) => placeValues(change, place)),
+  );
+  for (const table of TABLES) {
+    const [written, removed] = [draft.written.of(table), draft.removed.of(table)];
+    if (written.size > 0) await storeRows(change, table, [...written.values()]);
+    if (removed.size > 0) await removeRows(change, table, [...removed.values()]);
+  }
+  await cascade(change, draft);
+  await change.finish(draft.settings === source.settings ? undefined : draft.settings);
+}

@@ -1,0 +1,83 @@
+import { DAY_FIELD, isOwned, OWNED_TABLES, TABLES, type Table } from '@bonsai/domain';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import { perDialect, type Scope } from '../database/database';
+import { jsonArrayOf, rowsAsJson } from './columns';
+
+export type ListName = Table | 'deleted' | 'moved';
+
+/** The lists of a sync, in the order that pages are filled. */
+export const LISTS: readonly ListName[] = [
+  ...TABLES.filter((table) => !isOwned(table)),
+  'deleted',
+  'moved',
+  ...TABLES.filter(isOwned),
+];
+
+export const tellsOfRemovals = (list: ListName): boolean => list === 'deleted' || list === 'moved';
+
+/** The stamps above `after`, up to and including `upTo`. */
+export interface Span {
+  account: number;
+  after: number;
+  upTo: number;
+}
+
+export interface Extent {
+  rows: number;
+  bytes: number;
+  last: number;
+}
+
+const isElsewhere = OWNED_TABLES.map(
+  (table) => `and not exists (select 1 from ${table} r where moved."table" = '${table}'
+    and r.account = moved.account and r.id = moved.id
+    and r."bonsaiId" = moved."bonsaiId" and r."${DAY_FIELD[table]}" = moved.date)`,
+);
+
+const FILTERS: Partial<Record<ListName, string>> = {
+  // A deleted tree stands for all that it had.
+  deleted: `and ("bonsaiId" is null or exists
+    (select 1 from bonsai b where b.account = deleted.account and b.id = deleted."bonsaiId"))`,
+  moved: isElsewhere.join(' '),
+};
+
+const asJson = perDialect((dialect): Record<ListName, Expression<Buffer>> => {
+  const places = jsonArrayOf(dialect, ['table', 'id', 'bonsaiId', 'date']);
+  return { ...rowsAsJson(dialect), deleted: places, moved: places };
+});
+
+function within(list: ListName, { account, after, upTo }: Span): RawBuilder<unknown> {
+  return sql`from ${sql.raw(list)} where account = ${account}
+    and stamp > ${after} and stamp <= ${upTo} ${sql.raw(FILTERS[list] ?? '')}`;
+}
+
+export async function countRows({ queries }: Scope, list: ListName, span: Span): Promise<number> {
+  const query = sql<{ n: number }>`select count(*) n ${within(list, span)}`;
+  return (await query.execute(queries)).rows[0]?.n ?? 0;
+}
+
+/** Measures the first `limit` rows of the span, from an index alone. */
+export async function measure(
+  { queries }: Scope,
+  list: ListName,
+  span: Span,
+  limit: number,
+): Promise<Extent> {
+  const { rows } = await sql<Extent>`
+    select count(*) "rows", coalesce(sum(bytes), 0) bytes, coalesce(max(stamp), ${span.after}) "last"
+    from (select stamp, bytes ${within(list, span)} order by stamp limit ${limit}) page`.execute(
+    queries,
+  );
+  return rows[0] as Extent;
+}
+
+/** The database builds the JSON, which spares making an object of each row. */
+export async function readJson(scope: Scope, list: ListName, span: Span): Promise<Buffer> {
+  const { rows } = await sql<{ json: Buffer }>`select ${asJson(scope.dialect)[list]} json
+    from (select * ${within(list, span)} order by stamp) page`.execute(scope.queries);
+  const json = rows[0]?.json as Buffer;
+  if (list !== 'deleted') return json;
+  // Only the rows of a tree have a place. The others carry no such fields.
+  const withoutNulls = (_name: string, value: unknown): unknown => value ?? undefined;
+  return Buffer.from(JSON.stringify(JSON.parse(json.toString()), withoutNulls));
+}

@@ -1,0 +1,34 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { withoutMessage, type Log } from '../log';
+import type { Database, Dialect } from './database';
+import type { Schema } from './schema';
+
+const dialect: Dialect = {
+  serialKey: sql`serial primary key`,
+  lockSchema: sql`select pg_advisory_xact_lock(hashtext('bonsai-records'))`,
+  forUpdate: sql`for update`,
+  parameter: (position) => `$${position}`,
+  among: (column, values) => sql`${sql.ref(column)} = any(${values})`,
+  jsonArray(columns, holdsJson) {
+    const pairs = columns.map((name) => `'${name}', "${name}"${holdsJson(name) ? '::json' : ''}`);
+    const array = `coalesce(json_agg(json_build_object(${pairs.join()}))::text, '[]')`;
+    return sql.raw(`convert_to(${array}, 'UTF8')`);
+  },
+};
+
+export function openPostgres(connectionString: string, log: Log): Database {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  // A connection that breaks, in use or idle, would otherwise end the process.
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  pool.on('error', (error) => log(`A database connection broke: ${withoutMessage(error)}`));
+  const queries = new Kysely<Schema>({ dialect: new PostgresDialect({ pool }) });
+  return {
+    queries,
+    dialect,
+    read: (work) => queries.transaction().setIsolationLevel('repeatable read').execute(work),
+    write: (work) => queries.transaction().execute(work),
+  };
+}

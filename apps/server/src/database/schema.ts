@@ -1,0 +1,59 @@
+import type { OwnedTable, Table } from '@bonsai/domain';
+import type { Generated, Kysely } from 'kysely';
+
+/** A row that `/sync` lists. Times and stamps are explained in collection/change.ts. */
+interface Stamped {
+  account: number;
+  id: string;
+  stamp: number;
+  /** Roughly its length as JSON, so that a page can be bounded before it is built. */
+  bytes: number;
+}
+
+/** The other columns of these tables are the domain's `ROW_FIELDS`. */
+type RowTables = Record<Exclude<Table, 'photos'>, Stamped> & {
+  photos: Stamped & { storagePath: string };
+};
+
+export interface Schema extends RowTables {
+  server: { format: number; epoch: string };
+  accounts: {
+    /** A short stand-in for `uid`, which halves the size of every index. */
+    id: Generated<number>;
+    uid: string;
+    email: string;
+    passwordHash: string;
+    createdAt: string;
+    settings: string;
+    settingsCursor: number;
+    cursor: number;
+    restoredCursor: number | null;
+  };
+  /** One row for each pair of tokens. The pairs that descend from one sign-in share `session`. */
+  tokens: {
+    accessHash: string;
+    refreshHash: string;
+    parentHash: string | null;
+    session: string;
+    account: number;
+    accessUntil: number;
+    refreshUntil: number;
+  };
+  resets: { account: number; codeHash: string; tries: number; until: number };
+  quotas: { key: string; used: number; until: number };
+  batches: { account: number; id: string };
+  /** Rows that went with their tree have no stamp, so `/sync` never meets them. */
+  deleted: Omit<Stamped, 'stamp'> & {
+    table: Table;
+    stamp: number | null;
+    bonsaiId: string | null;
+    date: string | null;
+  };
+  moved: Stamped & { table: OwnedTable; bonsaiId: string; date: string };
+  /** Finds the rows whose list of ids holds, or once held, `target`. */
+  listings: { account: number; target: string; id: string };
+  /** A file without an account is being uploaded, or waits to be erased. */
+  files: { key: string; account: number | null; storagePath: string; eraseAt: number | null };
+}
+
+export type Queries = Kysely<Schema>;

@@ -1,0 +1,50 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, sql, SqliteDialect, type SqliteDatabase } from 'kysely';
+import type { Database, Dialect } from './database';
+import type { Schema } from './schema';
+import { sharedCommit } from './shared-commit';
+
+const dialect: Dialect = {
+  serialKey: sql`integer primary key autoincrement`,
+  lockSchema: sql`select 1`,
+  forUpdate: sql``,
+  parameter: () => '?',
+  among: (column, values) =>
+    sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
+  jsonArray(columns, holdsJson) {
+    const pairs = columns.map((name) => `'${name}', ${holdsJson(name) ? 'json' : ''}("${name}")`);
+    return sql.raw(`cast(json_group_array(json_object(${pairs.join()})) as blob)`);
+  },
+};
+
+/** Kysely prepares each statement afresh. The server has a bounded set of them, so all are kept. */
+function reusingStatements(file: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => void file.close(),
+    prepare(text) {
+      // SQLite rolls back by itself when the disk is full. A second rollback would hide that error.
+      if (text === 'rollback' && !file.inTransaction) return file.prepare('select 1');
+      const statement = statements.get(text) ?? file.prepare(text);
+      statements.set(text, statement);
+      return statement;
+    },
+  };
+}
+
+export function openSqlite(path: string): Database {
+  const file = new Sqlite(path);
+  file.pragma('journal_mode = WAL');
+  // A WAL file reopens at NORMAL, which does not flush at a commit.
+  file.pragma('synchronous = FULL');
+  file.pragma('fullfsync = ON');
+  file.pragma('secure_delete = ON');
+  const database = reusingStatements(file);
+  const queries = new Kysely<Schema>({ dialect: new SqliteDialect({ database }) });
+  return {
+    queries,
+    dialect,
+    read: (work) => queries.transaction().execute(work),
+    write: sharedCommit(queries),
+  };
+}

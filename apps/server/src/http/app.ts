@@ -1,0 +1,64 @@
+import cors from '@fastify/cors';
+import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
+import { accountRoute, authRoutes } from '../accounts/routes';
+import { uidOfToken } from '../accounts/tokens';
+import { batchRoute, syncRoute } from '../collection/routes';
+import { photoRoutes } from '../photos/routes';
+import type { Services } from '../services';
+import { MINUTE } from '../time';
+import { answerErrors } from './errors';
+import { webBuild } from './web-build';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** The signed-in account. */
+    uid: string;
+  }
+}
+
+type Routes = (app: FastifyInstance, services: Services) => void | Promise<void>;
+
+/** Each group gets its own scope, so that its parsers and hooks stay with it. */
+function mount(app: FastifyInstance, services: Services, groups: Routes[]): void {
+  for (const routes of groups) app.register(async (scope) => routes(scope, services));
+}
+
+function signedIn(app: FastifyInstance, services: Services): void {
+  app.decorateRequest('uid', '');
+  app.addHook('onRequest', async (request) => {
+    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    request.uid = await uidOfToken(services, token ?? '');
+  });
+  mount(app, services, [accountRoute, batchRoute, syncRoute, photoRoutes]);
+}
+
+function healthRoute(app: FastifyInstance, { database }: Services): void {
+  app.get('/health', async () => {
+    await database.queries.selectFrom('server').select('format').execute();
+    return { status: 'ok' };
+  });
+}
+
+export function buildApp(services: Services): FastifyInstance {
+  const app = Fastify({
+    trustProxy: services.config.trustedProxies.length > 0 && services.config.trustedProxies,
+    bodyLimit: 16 * 1024,
+    connectionTimeout: 2 * MINUTE,
+    return503OnClosing: false,
+    frameworkErrors: (_error, _request, reply: FastifyReply) =>
+      void reply.status(400).send({ field: null, message: 'The address is malformed' }),
+  });
+  answerErrors(app, services.log);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('Cache-Control', 'no-store').header('X-Content-Type-Options', 'nosniff');
+    done();
+  });
+  // Tokens travel in a header and never in a cookie, so another origin gains nothing by calling.
+  app.register(cors, {
+    methods: ['GET', 'POST', 'DELETE'],
+    exposedHeaders: ['Retry-After'],
+    maxAge: 7200,
+  });
+  mount(app, services, [healthRoute, authRoutes, signedIn, webBuild]);
+  return app;
+}

@@ -1,0 +1,74 @@
+import { Refusal } from '@bonsai/domain';
+import { changeAccount } from '../collection/change';
+import { loadRows } from '../collection/load-source';
+import { storeRows } from '../collection/store-draft';
+import type { Services } from '../services';
+import { DAY } from '../time';
+import type { CleanImage } from './clean-image';
+import { eraseFiles } from './erase-files';
+import { newKey, thumbKey } from './file-keys';
+import { keepFiles } from './file-rows';
+
+export async function pathOfPhoto(
+  { database }: Services,
+  uid: string,
+  id: string,
+): Promise<string> {
+  const photo = await database.queries
+    .selectFrom('photos')
+    .innerJoin('accounts', 'accounts.id', 'photos.account')
+    .select('storagePath')
+    .where('uid', '=', uid)
+    .where('photos.id', '=', id)
+    .executeTakeFirst();
+  if (!photo) throw new Refusal(404, null, 'There is no such photo');
+  return photo.storagePath;
+}
+
+/** Gives the file to the account and marks its rows, unless the path has a file: the first stands. */
+function adopt(
+  services: Services,
+  uid: string,
+  storagePath: string,
+  key: string,
+): Promise<boolean> {
+  return changeAccount(services, uid, async (change) => {
+    if ((await keepFiles(change, [storagePath])).size > 0) return false;
+    const owned = { account: change.account, eraseAt: null };
+    await change.queries
+      .insertInto('files')
+      .values({ key, storagePath, ...owned })
+      .onConflict((conflict) => conflict.column('key').doUpdateSet(owned))
+      .execute();
+    const sharing = await loadRows(
+      change,
+      'photos',
+      change.dialect.among('storagePath', [storagePath]),
+    );
+    await storeRows(
+      change,
+      'photos',
+      sharing.map((photo) => ({ ...photo, uploadState: 'uploaded' })),
+    );
+    await change.finish();
+    return true;
+  });
+}
+
+export async function addFile(
+  services: Services,
+  uid: string,
+  storagePath: string,
+  { format, full, thumb }: CleanImage,
+): Promise<void> {
+  const { database, files, now } = services;
+  const key = newKey(uid, storagePath, format);
+  // Noted first, so that whatever a crash leaves behind is erased in the end.
+  await database.queries
+    .insertInto('files')
+    .values({ key, storagePath, eraseAt: now() + DAY })
+    .execute();
+  await files.put(thumbKey(key), thumb);
+  await files.put(key, full);
+  if (!(await adopt(services, uid, storagePath, key))) await eraseFiles(services, [{ key }]);
+}

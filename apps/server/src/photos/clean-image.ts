@@ -1,0 +1,49 @@
+import { LIMITS, Refusal } from '@bonsai/domain';
+import sharp from 'sharp';
+
+const THUMB_SHORT_SIDE = 480;
+const THUMB_LONG_SIDE = 4 * THUMB_SHORT_SIDE;
+
+// No other decoder ever sees an upload.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] });
+sharp.cache(false);
+sharp.concurrency(1);
+
+export interface CleanImage {
+  format: 'jpeg' | 'png';
+  full: Buffer;
+  thumb: Buffer;
+}
+
+function notAnImage(): never {
+  throw new Refusal(415, 'file', 'The file must be a whole JPEG, PNG or WebP image');
+}
+
+/** Encodes the pixels afresh and upright, which leaves behind the location and all other metadata. */
+export async function cleanImage(path: string): Promise<CleanImage> {
+  const upload = sharp(path, { limitInputPixels: false, failOn: 'error', autoOrient: true });
+  const found = await upload.metadata().catch(notAnImage);
+  const { width, height } = found.autoOrient;
+  if (width * height > LIMITS.photoPixels) {
+    const limit = `A photo can have at most ${LIMITS.photoPixels / 1e6} megapixels`;
+    throw new Refusal(413, 'file', limit);
+  }
+  // These two encoders work strip by strip. WebP's, or optimised JPEG coding, holds the whole picture.
+  const format = found.format === 'png' || found.hasAlpha ? 'png' : 'jpeg';
+  const encoder =
+    format === 'png' ? upload.png() : upload.jpeg({ quality: 90, optimiseCoding: false });
+  const full = await encoder.toBuffer().catch(notAnImage);
+  const scale = Math.min(
+    1,
+    THUMB_SHORT_SIDE / Math.min(width, height),
+    THUMB_LONG_SIDE / Math.max(width, height),
+  );
+  const scaled = (side: number): number => Math.max(1, Math.round(side * scale));
+  const thumb = await sharp(full)
+    .resize(scaled(width), scaled(height), { fit: 'fill' })
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer();
+  return { format, full, thumb };
+}

@@ -1,0 +1,19 @@
+import { sql } from 'kysely';
+import type { Change } from '../collection/change';
+
+/** For queries on `files`: some photo row points at this file. */
+export const IS_IN_USE = sql<boolean>`exists (select 1 from photos
+  where photos.account = files.account and photos."storagePath" = files."storagePath")`;
+
+/** Gives those of the paths that have a file, and calls off any erasure that was planned for them. */
+export async function keepFiles(change: Change, storagePaths: string[]): Promise<Set<string>> {
+  if (storagePaths.length === 0) return new Set();
+  const rows = await change.queries
+    .updateTable('files')
+    .set('eraseAt', null)
+    .where('account', '=', change.account)
+    .where(change.dialect.among('storagePath', storagePaths))
+    .returning('storagePath')
+    .execute();
+  return new Set(rows.map((row) => row.storagePath));
+}
