@@ -21,6 +21,9 @@ import {
 } from '@bonsai/domain';
 import type { UploadPart } from './api';
 
+// Above zero, so that a sync since 1970 holds the settings too.
+const FIRST_STAMP = 1;
+
 /** One account's tables in the in-memory API. A sync is always a single page. */
 export class MemoryAccount {
   private readonly rows = new RowSet();
@@ -30,7 +33,7 @@ export class MemoryAccount {
   private readonly batchIds = new Set<string>();
   private readonly files = new Map<string, UploadPart>();
   private settings: Settings = DEFAULT_SETTINGS;
-  private stamp = 0;
+  private stamp = FIRST_STAMP;
 
   constructor(private readonly epoch: string) {}
 
@@ -64,9 +67,11 @@ export class MemoryAccount {
     return file;
   }
 
-  changes({ since }: SyncQuery): SyncPage {
-    const after = since ? Date.parse(since) : -1;
-    const isNew = (key: string): boolean => (this.stamps.get(key) ?? 0) > after;
+  changes({ since, page }: SyncQuery): SyncPage {
+    const after = since ? Date.parse(since) : 0;
+    if (Number.isNaN(after)) throw new Refusal(400, 'since', 'This must be the cursor of a sync');
+    if (page) throw new Refusal(400, 'page', 'There is no such page');
+    const isNew = (key: string): boolean => (this.stamps.get(key) ?? FIRST_STAMP) > after;
     const changedIn = (rows: RowSet, table: Table) =>
       [...rows.of(table).values()].filter((row) => isNew(table + row.id));
     const deleted = TABLES.flatMap((table) =>
