@@ -22,6 +22,7 @@ export * from './execute/row-set';
 export * from './execute/rows-named';
 export * from './forms/forms';
 export * from './forms/property-form';
+export * from './forms/server-address';
 export * from './forms/typed-field';
 export * from './forms/typed-number';
 export * from './model/collection';

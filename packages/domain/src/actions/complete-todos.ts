@@ -56,7 +56,7 @@ function successorOf(todo: Todo, batchId: string | null, moment: Moment): Todo |
  * A second device's Action clears it, so neither device can take back the other's work.
  */
 export function completeTodos(
-  todos: readonly [Todo, ...Todo[]],
+  todos: readonly Todo[],
   moment: Moment,
   { alsoOn = [], recorded = [] }: CompletionOptions = {},
 ): Completion {

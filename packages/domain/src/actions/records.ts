@@ -1,5 +1,6 @@
 import { NotPossible, type Collection, type Moment } from '../model/collection';
 import type { Day } from '../model/day';
+import type { Some } from '../model/group-by';
 import type { Photo, Tree, TreeRecord } from '../model/rows';
 import type { WorkType } from '../model/work-types';
 import { create, remove, type Write } from '../wire/writes';
@@ -60,7 +61,7 @@ export function recordRepot(
 
 /** Records that are corrected as one, with the rows that hang on them. */
 export interface RecordGroup {
-  records: readonly [TreeRecord, ...TreeRecord[]];
+  records: Some<TreeRecord>;
   photos: readonly Photo[];
   /** The change entries that were saved together with the records, as by a repot. */
   entries: readonly TreeRecord[];

@@ -9,10 +9,12 @@ import { TYPE_LABELS, WORK_TYPES, type WorkType } from '../model/work-types';
 import { readPastDay, trimmedField, typedField, type FormSchema } from './typed-field';
 import { readNumber, type Reading } from './typed-number';
 
-type NameForm = FormSchema<{ name: string }, { name: string }>;
+type NameSchema = FormSchema<{ name: string }, { name: string }>;
 
-export const gardenNameForm: NameForm = v.object({ name: trimmedField(ROW_FIELDS.gardens.name) });
-export const treeNameForm: NameForm = v.object({ name: trimmedField(ROW_FIELDS.bonsai.name) });
+export const gardenNameSchema: NameSchema = v.object({
+  name: trimmedField(ROW_FIELDS.gardens.name),
+});
+export const treeNameSchema: NameSchema = v.object({ name: trimmedField(ROW_FIELDS.bonsai.name) });
 
 export const workTypeField: FormSchema<string, WorkType> = v.pipe(
   v.string(),
@@ -27,7 +29,7 @@ export function pastDayField(today: Day): FormSchema<string, Day> {
 
 export type TodoTexts = Record<keyof Plan, string>;
 
-export const todoForm: FormSchema<TodoTexts, Plan> = v.pipe(
+export const todoSchema: FormSchema<TodoTexts, Plan> = v.pipe(
   v.object({
     type: workTypeField,
     title: trimmedField(ROW_FIELDS.todos.title),
@@ -41,6 +43,14 @@ export const todoForm: FormSchema<TodoTexts, Plan> = v.pipe(
   v.transform((plan) => ({ ...plan, title: plan.title || TYPE_LABELS[plan.type].action })),
 );
 
+/** A title that only repeats the type opens empty, so that it follows a change of type. */
+export function todoTexts(todo: Plan | undefined, today: Day): TodoTexts {
+  if (!todo) return { type: '', title: '', dueOn: today, repeatDays: '' };
+  const { type, title, dueOn, repeatDays } = todo;
+  const ownTitle = title === TYPE_LABELS[type].action ? '' : title;
+  return { type, title: ownTitle, dueOn, repeatDays: `${repeatDays ?? ''}` };
+}
+
 export interface MixTexts {
   name: string;
   components: { type: string; parts: string }[];
@@ -48,7 +58,7 @@ export interface MixTexts {
 
 const readParts = (typed: string): Reading<number> => readNumber(typed, 'Parts', RANGES.parts);
 
-export const mixForm: FormSchema<MixTexts, Mix> = v.object({
+export const mixSchema: FormSchema<MixTexts, Mix> = v.object({
   name: trimmedField(ROW_FIELDS.substrates.name),
   components: v.pipe(
     v.array(v.object({ type: trimmedField(COMPONENT_FIELDS.type), parts: typedField(readParts) })),

@@ -1,6 +1,7 @@
 import { groupBy, type Some } from '../model/group-by';
-import { PROPERTIES } from '../model/properties';
+import { findProperty, PROPERTIES } from '../model/properties';
 import type { TreeRecord } from '../model/rows';
+import { TYPE_LABELS } from '../model/work-types';
 
 export interface HistoryRow {
   key: string;
@@ -35,11 +36,11 @@ function neighbours(records: readonly TreeRecord[]): Some<TreeRecord>[] {
 
 /**
  * One tree's history, from its records newest first. Plain records of one type that follow each
- * other fold into a run, unless its key is among the `unfolded`.
+ * other fold into a run, which lists them only if its key is among the `unfolded`.
  */
 export function treeHistory(
   records: readonly TreeRecord[],
-  unfolded: ReadonlySet<string>,
+  unfolded: ReadonlySet<string> | 'flat',
 ): HistoryRow[] {
   return neighbours(records).flatMap((group): HistoryRow[] => {
     const [{ id, type }] = group;
@@ -49,7 +50,7 @@ export function treeHistory(
       group.sort((a, b) => propertyRank(a) - propertyRank(b));
       return [{ key: id, kind: 'changes', records: group }];
     }
-    if (group.length < SHORTEST_RUN) return each('record');
+    if (unfolded === 'flat' || group.length < SHORTEST_RUN) return each('record');
     const key = `run/${id}`;
     return [{ key, kind: 'run', records: group }, ...(unfolded.has(key) ? each('inRun') : [])];
   });
@@ -68,4 +69,12 @@ export function batchesOf(records: readonly TreeRecord[]): Some<TreeRecord>[] {
 
 export function treeIdsOf(rows: readonly { bonsaiId: string }[]): string[] {
   return [...new Set(rows.map((row) => row.bonsaiId))];
+}
+
+/** "Fertilised", or for change entries "Garden changed". */
+export function batchTitle(records: Some<TreeRecord>): string {
+  const [{ type, change }] = records;
+  const property = findProperty(change?.field ?? '');
+  const onlyOne = property && records.every((record) => record.change?.field === property.key);
+  return onlyOne ? `${property.label} changed` : TYPE_LABELS[type].done;
 }

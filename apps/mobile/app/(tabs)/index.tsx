@@ -1,0 +1,1 @@
+export { GardensScreen as default } from '@/features/gardens/GardensScreen';

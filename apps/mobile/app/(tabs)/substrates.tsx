@@ -1,0 +1,1 @@
+export { SubstratesScreen as default } from '@/features/substrates/SubstratesScreen';

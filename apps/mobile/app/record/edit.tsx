@@ -1,0 +1,1 @@
+export { RecordEditScreen as default } from '@/features/records/RecordEditScreen';

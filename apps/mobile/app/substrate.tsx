@@ -1,0 +1,1 @@
+export { SubstrateScreen as default } from '@/features/substrates/SubstrateScreen';

@@ -1,0 +1,1 @@
+export { TreeEditScreen as default } from '@/features/trees/TreeEditScreen';

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { RADIUS, SPACE, themedStyles } from '@/core/theme';
+import type { Action } from './Button';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A chip that only shows something. */
+export function Tag({ label, chosen }: { label: string; chosen?: boolean | undefined }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.tag, chosen && styles.chosen]}>
+      <Text kind="chip" colour={chosen ? 'onGreen' : 'secondary'} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** With `chosen` given, it is one choice among several. */
+export function Chip({ label, onPress, chosen }: Action & { chosen?: boolean }): ReactNode {
+  const choice = chosen !== undefined && { role: 'radio' as const, 'aria-checked': chosen };
+  return (
+    <Touchable onPress={onPress} {...choice}>
+      <Tag label={label} chosen={chosen} />
+    </Touchable>
+  );
+}
+
+export function ChipRow({
+  children,
+  gutter,
+}: {
+  children: ReactNode;
+  gutter?: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      style={styles.scroller}
+      contentContainerStyle={[styles.row, gutter && styles.gutter]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  tag: {
+    maxWidth: 260,
+    alignItems: 'center',
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
+    borderRadius: RADIUS.chip,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  chosen: { borderColor: palette.green, backgroundColor: palette.green },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  row: { gap: SPACE.s, alignItems: 'center' },
+  gutter: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
+}));

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+import { SPACE, themedStyles, usePalette } from '@/core/theme';
+import { IconButton } from './Button';
+import { useInputStyles } from './form/input-styles';
+import { Icon } from './icons/Icon';
+
+interface Props {
+  label: string;
+  text: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchField({ label, text, onChange }: Props): ReactNode {
+  const styles = useStyles();
+  const input = useInputStyles();
+  return (
+    <View style={styles.box}>
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={usePalette().placeholder}
+        value={text}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[input.box, input.text, styles.input]}
+      />
+      <View style={styles.lens}>
+        <Icon name="search" size={20} colour="secondary" />
+      </View>
+      {text !== '' && (
+        <View style={styles.clear}>
+          <IconButton icon="close" label="Clear search" onPress={() => onChange('')} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  box: { flex: 1, justifyContent: 'center' },
+  input: { paddingLeft: 40, paddingRight: 44 },
+  lens: { position: 'absolute', left: SPACE.m, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+}));

@@ -1,0 +1,53 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Button } from '../Button';
+import { goBack, Screen } from '../Screen';
+import { Problem } from '../Text';
+import { useLeaveGuard } from './use-leave-guard';
+import { useSubmit } from './use-submit';
+
+interface Props<Texts extends FieldValues, Values> {
+  title: string;
+  form: UseFormReturn<Texts, unknown, Values>;
+  button: string;
+  /** May give where to go afterwards. Otherwise the keeper is back where they started. */
+  save: (values: Values) => Promise<(() => void) | void>;
+  onInvalid?: () => void;
+  /** A `FormScroll`, or a list. */
+  children: ReactNode;
+}
+
+/** The one form shell: a fixed button above the keyboard, and a guard on unsaved changes. */
+export function FormScreen<Texts extends FieldValues, Values>({
+  title,
+  form,
+  button,
+  save,
+  onInvalid,
+  children,
+}: Props<Texts, Values>): ReactNode {
+  const { isDirty, errors, submitCount } = useFormState({ control: form.control });
+  const invalid = Object.keys(errors).length > 0;
+  const afterSubmit = useEffectEvent(() => invalid && onInvalid?.());
+  useEffect(() => void afterSubmit(), [submitCount]);
+  const liftGuard = useLeaveGuard(isDirty);
+  const { submit, problem } = useSubmit(form, async (values) => {
+    const leave = (await save(values)) ?? goBack;
+    liftGuard();
+    leave();
+  });
+  const marked = invalid ? 'Not saved yet. See what is marked above.' : undefined;
+  const footer = (
+    <>
+      <Problem>{problem ?? marked}</Problem>
+      <Button label={button} onPress={submit} />
+    </>
+  );
+  return (
+    <FormProvider {...form}>
+      <Screen title={title} footer={footer}>
+        {children}
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,42 @@
+import { useActionSheet } from '@expo/react-native-action-sheet';
+import { use, useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SchemeContext, TYPE, usePalette } from '@/core/theme';
+import { useOverlays, type Menu } from './overlays';
+import { attempt } from './toast';
+
+/** Shows a menu as the platform's action sheet. */
+export function MenuView({ menu }: { menu: Menu }): null {
+  const { showActionSheetWithOptions } = useActionSheet();
+  const palette = usePalette();
+  const userInterfaceStyle = use(SchemeContext);
+  const { bottom } = useSafeAreaInsets();
+
+  const show = useEffectEvent(({ title, items }: Menu) => {
+    const options = {
+      title,
+      options: [...items.map((item) => item.label), 'Cancel'],
+      cancelButtonIndex: items.length,
+      destructiveButtonIndex: items.flatMap((item, index) => (item.destructive ? index : [])),
+      destructiveColor: palette.danger,
+      userInterfaceStyle,
+      textStyle: { ...TYPE.body, color: palette.text },
+      titleTextStyle: { ...TYPE.name, color: palette.text, maxWidth: '100%' as const },
+      containerStyle: {
+        paddingBottom: bottom,
+        borderTopLeftRadius: RADIUS.sheet,
+        borderTopRightRadius: RADIUS.sheet,
+        backgroundColor: palette.page,
+      },
+      // Only as a modal does it answer Android's Back button.
+      useModal: Platform.OS === 'android',
+    };
+    showActionSheetWithOptions(options, (index = items.length) => {
+      useOverlays.setState({ menu: null });
+      attempt(() => items[index]?.onPress());
+    });
+  });
+  useEffect(() => show(menu), [menu]);
+  return null;
+}

@@ -1,0 +1,39 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { DialogView } from './DialogView';
+import { MenuView } from './MenuView';
+import { useOverlays } from './overlays';
+import { SheetView } from './SheetView';
+
+const dropSheet = (): void => useOverlays.setState({ sheet: null });
+
+/** Draws sheets, dialogs and menus over the screens, which are out of reach meanwhile. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const { sheet, dialog, menu } = useOverlays();
+  const covered = (!!sheet && !sheet.closing) || !!dialog || !!menu;
+  // `inert` also keeps a browser's keyboard focus out.
+  const hidden = { 'aria-hidden': covered, ...(Platform.OS === 'web' && { inert: covered }) };
+  return (
+    <ActionSheetProvider useNativeDriver={Platform.OS !== 'web'}>
+      <View style={styles.fill}>
+        <View style={styles.fill} {...hidden}>
+          {children}
+        </View>
+        {sheet && (
+          <SheetView
+            key={sheet.key}
+            title={sheet.title}
+            content={sheet.content}
+            closing={sheet.closing}
+            onClosed={dropSheet}
+          />
+        )}
+        {dialog && <DialogView {...dialog} />}
+        {menu && <MenuView menu={menu} />}
+      </View>
+    </ActionSheetProvider>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

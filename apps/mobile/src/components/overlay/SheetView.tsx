@@ -1,0 +1,101 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  useBottomSheetTimingConfigs,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MOTION_MS, RADIUS, SPACE, themedStyles } from '@/core/theme';
+import { IconButton } from '../Button';
+import { InputContext } from '../form/input-context';
+import { Row } from '../Layout';
+import { Text } from '../Text';
+import { closeSheet, type Sheet } from './overlays';
+import { SheetInput } from './sheet-input';
+import { useDismissKey } from './use-dismiss-key';
+
+// The library's own background and handle announce themselves as sliders.
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+interface Props extends Sheet {
+  closing: boolean;
+  onClosed: () => void;
+}
+
+export function SheetView({ title, content, closing, onClosed }: Props): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef<BottomSheet>(null);
+  const timing = useBottomSheetTimingConfigs({ duration: MOTION_MS });
+  useDismissKey(closeSheet);
+  useEffect(() => {
+    if (!closing) return;
+    sheet.current?.close();
+    // A sheet that is closed before it has been laid out never reports it.
+    const timer = setTimeout(onClosed, MOTION_MS);
+    return () => clearTimeout(timer);
+  }, [closing, onClosed]);
+
+  return (
+    <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={closeSheet}
+        style={[StyleSheet.absoluteFill, !closing && styles.scrim]}
+      />
+      <BottomSheet
+        ref={sheet}
+        enablePanDownToClose
+        onClose={closeSheet}
+        animationConfigs={timing}
+        topInset={insets.top + SPACE.xl}
+        keyboardBlurBehavior="restore"
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        accessible={null}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      >
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.l }}
+        >
+          <Row style={styles.header}>
+            <Text kind="title" level={1} numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={closeSheet} />
+          </Row>
+          <InputContext value={SheetInput}>{content}</InputContext>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: { backgroundColor: palette.scrim },
+  background: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: palette.page,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: SPACE.s,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.strongBorder,
+  },
+  header: { paddingLeft: SPACE.l, paddingRight: SPACE.xs },
+  title: { flex: 1 },
+}));

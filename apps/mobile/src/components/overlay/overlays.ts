@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+
+export interface Sheet {
+  title: string;
+  content: ReactNode;
+}
+
+export interface Question {
+  title: string;
+  message: string;
+  /** The button that goes ahead. */
+  confirm: string;
+  cancel?: string;
+  harmless?: boolean;
+}
+
+export interface MenuItem {
+  label: string;
+  onPress: () => unknown;
+  destructive?: boolean;
+}
+
+export interface Menu {
+  title: string;
+  items: MenuItem[];
+}
+
+interface Overlays {
+  sheet: (Sheet & { key: number; closing: boolean }) | null;
+  dialog: (Question & { answer: (yes: boolean) => void }) | null;
+  menu: Menu | null;
+}
+
+/** What lies over the screens. `OverlayHost` draws it. */
+export const useOverlays = create<Overlays>(() => ({ sheet: null, dialog: null, menu: null }));
+
+let sheetsOpened = 0;
+
+export function openSheet(sheet: Sheet): void {
+  useOverlays.setState({ sheet: { ...sheet, key: ++sheetsOpened, closing: false } });
+}
+
+/** Tells whether it was still open, so that the second tap of a double tap can be ignored. */
+export function closeSheet(): boolean {
+  const { sheet } = useOverlays.getState();
+  if (!sheet || sheet.closing) return false;
+  Keyboard.dismiss();
+  useOverlays.setState({ sheet: { ...sheet, closing: true } });
+  return true;
+}
+
+export function openMenu(title: string, items: (MenuItem | false | undefined)[]): void {
+  if (useOverlays.getState().menu) return;
+  useOverlays.setState({ menu: { title, items: items.filter((item) => !!item) } });
+}
+
+export function ask(question: Question): Promise<boolean> {
+  return new Promise((resolve) => {
+    const answer = (yes: boolean): void => {
+      useOverlays.setState({ dialog: null });
+      resolve(yes);
+    };
+    Keyboard.dismiss();
+    useOverlays.setState({ dialog: { ...question, answer } });
+  });
+}

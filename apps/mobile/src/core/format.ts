@@ -1,0 +1,57 @@
+import { daysBetween, yearOf, type Day } from '@bonsai/domain';
+
+// Days are formatted in UTC, so that the device's time zone cannot shift them.
+const DAY = { day: 'numeric', month: 'short', timeZone: 'UTC' } as const;
+const dayThisYear = new Intl.DateTimeFormat(undefined, DAY);
+const dayWithYear = new Intl.DateTimeFormat(undefined, { ...DAY, year: 'numeric' });
+const grouped = new Intl.NumberFormat();
+const ungrouped = new Intl.NumberFormat(undefined, {
+  useGrouping: false,
+  maximumFractionDigits: 8,
+});
+
+const utcNoon = (day: Day): Date => new Date(`${day}T12:00:00Z`);
+
+/** Without grouping, so that it can be typed back. */
+export function formatNumber(value: number): string {
+  return ungrouped.format(value);
+}
+
+export function formatDay(day: Day): string {
+  return dayWithYear.format(utcNoon(day));
+}
+
+export function shortDay(day: Day, today: Day): string {
+  return (yearOf(day) === yearOf(today) ? dayThisYear : dayWithYear).format(utcNoon(day));
+}
+
+const NEAR_DAYS: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+/** "today", "yesterday", or the date. */
+export function nearDay(day: Day, today: Day): string {
+  return NEAR_DAYS[daysBetween(today, day)] ?? shortDay(day, today);
+}
+
+/** As `nearDay`, but counts the days within two weeks: "5 days ago", "in 3 days". */
+export function relativeDay(day: Day, today: Day): string {
+  const ahead = daysBetween(today, day);
+  if (Math.abs(ahead) < 2 || Math.abs(ahead) > 14) return nearDay(day, today);
+  return ahead > 0 ? `in ${count(ahead, 'day')}` : `${count(-ahead, 'day')} ago`;
+}
+
+export function count(howMany: number, one: string, many = `${one}s`): string {
+  return `${grouped.format(howMany)} ${howMany === 1 ? one : many}`;
+}
+
+export function capitalise(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Joins the parts that are there with a middle dot. */
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function messageOf(error: unknown): string {
+  return error instanceof Error ? error.message : 'Something went wrong. Try again.';
+}

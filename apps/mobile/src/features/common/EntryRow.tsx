@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from '@/components/icons/Icon';
+import { Column, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { RADIUS, SPACE, themedStyles } from '@/core/theme';
+
+interface Props {
+  icon: IconName | undefined;
+  title: string;
+  when?: string;
+  /** Says what a tap does: opens a menu or a page, or unfolds. */
+  hint: IconName;
+  onPress: () => void;
+  /** Further lines of text. */
+  children?: ReactNode;
+  /** What can be tapped apart from the row. */
+  below?: ReactNode;
+}
+
+/** A row of history or of to-dos. */
+export function EntryRow({ icon, title, when, hint, onPress, children, below }: Props): ReactNode {
+  const styles = useStyles();
+  const isFold = hint === 'down' || hint === 'up';
+  return (
+    <View style={styles.entry}>
+      <Touchable
+        onPress={onPress}
+        onLongPress={hint === 'more' ? onPress : undefined}
+        style={styles.main}
+        {...(isFold && { 'aria-expanded': hint === 'up' })}
+      >
+        <View style={icon ? styles.badge : styles.indent}>
+          {icon && <Icon name={icon} size={22} colour="green" />}
+        </View>
+        <Column grow style={styles.text}>
+          <Row wrap style={styles.heading}>
+            <Text kind={icon ? 'strong' : 'meta'} style={styles.title}>
+              {title}
+            </Text>
+            {when && (
+              <Text kind="figure" colour="secondary">
+                {when}
+              </Text>
+            )}
+          </Row>
+          {children}
+        </Column>
+        <View style={styles.hint}>
+          <Icon name={hint} size={20} colour="secondary" />
+        </View>
+      </Touchable>
+      {below && <View style={styles.below}>{below}</View>}
+    </View>
+  );
+}
+
+const BADGE = 40;
+
+const useStyles = themedStyles((palette) => ({
+  entry: { borderBottomWidth: 1, borderColor: palette.border },
+  main: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACE.m,
+    paddingVertical: SPACE.m,
+    paddingLeft: SPACE.l,
+    paddingRight: SPACE.m,
+  },
+  badge: {
+    width: BADGE,
+    height: BADGE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.input,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  indent: { width: BADGE },
+  text: { alignSelf: 'center' },
+  heading: { justifyContent: 'space-between', columnGap: SPACE.s },
+  title: { flexShrink: 1, maxWidth: '100%' },
+  hint: { alignSelf: 'center' },
+  below: {
+    gap: SPACE.s,
+    paddingBottom: SPACE.m,
+    paddingRight: SPACE.l,
+    paddingLeft: SPACE.l + BADGE + SPACE.m,
+  },
+}));

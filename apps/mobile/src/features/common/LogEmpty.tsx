@@ -1,0 +1,18 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { EmptyState } from '@/components/EmptyState';
+import { Column } from '@/components/Layout';
+import { Problem } from '@/components/Text';
+
+interface Props extends ComponentProps<typeof EmptyState> {
+  log: { rows: unknown[] | undefined; problem: string | undefined };
+}
+
+/** What a list of history shows without rows: nothing while it is read, then guidance or the fault. */
+export function LogEmpty({ log, ...guidance }: Props): ReactNode {
+  if (log.rows) return <EmptyState {...guidance} />;
+  return (
+    <Column padded>
+      <Problem>{log.problem}</Problem>
+    </Column>
+  );
+}

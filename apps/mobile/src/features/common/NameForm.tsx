@@ -1,0 +1,39 @@
+import type { FormSchema } from '@bonsai/domain';
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { InlineForm } from '@/components/form/InlineForm';
+import { TextField } from '@/components/form/TextField';
+import { Column } from '@/components/Layout';
+
+interface Props {
+  schema: FormSchema<{ name: string }, { name: string }>;
+  name: string;
+  example: string;
+  button: string;
+  save: (name: string) => Promise<unknown>;
+  children?: ReactNode;
+}
+
+/** The content of a sheet that asks for one name. */
+export function NameForm({ schema, name, example, button, save, children }: Props): ReactNode {
+  const form = useForm({ resolver: valibotResolver(schema), defaultValues: { name } });
+  return (
+    <Column padded>
+      <InlineForm form={form} button={button} save={(values) => save(values.name)}>
+        {(submit) => (
+          <>
+            <TextField
+              name="name"
+              label="Name"
+              placeholder={example}
+              autoFocus
+              onSubmitEditing={submit}
+            />
+            {children}
+          </>
+        )}
+      </InlineForm>
+    </Column>
+  );
+}

@@ -1,0 +1,98 @@
+import { TYPE_LABELS, WORK_TYPES, type WorkType } from '@bonsai/domain';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { Field } from '@/components/form/Field';
+import { Icon, type IconName } from '@/components/icons/Icon';
+import { Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { RADIUS, SPACE, themedStyles } from '@/core/theme';
+
+interface TileProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  /** Given in a form, where the tiles are small and one of them stays chosen. */
+  chosen?: boolean;
+  wide?: boolean;
+}
+
+export function Tile({ icon, label, onPress, chosen, wide }: TileProps): ReactNode {
+  const styles = useStyles();
+  const inForm = chosen !== undefined;
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[
+        styles.tile,
+        inForm ? styles.small : styles.large,
+        wide && styles.wide,
+        chosen && styles.chosen,
+      ]}
+      {...(inForm && { role: 'radio', 'aria-checked': chosen })}
+    >
+      <Icon name={icon} size={inForm ? 24 : 32} colour={chosen ? 'onGreen' : 'green'} />
+      <Text kind={inForm ? 'chip' : 'label'} colour={chosen ? 'onGreen' : 'text'} centred>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TypeGrid({
+  onChoose,
+  children,
+}: {
+  onChoose: (type: WorkType) => void;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Row gap="s" wrap>
+      {WORK_TYPES.map((type) => (
+        <Tile
+          key={type}
+          icon={type}
+          label={TYPE_LABELS[type].action}
+          onPress={() => onChoose(type)}
+        />
+      ))}
+      {children}
+    </Row>
+  );
+}
+
+export function TypeField(): ReactNode {
+  const { field, fieldState } = useController<{ type: string }>({ name: 'type' });
+  return (
+    <Field label="Type" problem={fieldState.error?.message}>
+      <Row gap="xs" wrap role="radiogroup" aria-label="Type">
+        {WORK_TYPES.map((type) => (
+          <Tile
+            key={type}
+            icon={type}
+            label={TYPE_LABELS[type].action}
+            chosen={field.value === type}
+            onPress={() => field.onChange(type)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingVertical: SPACE.s,
+    borderRadius: RADIUS.input,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  small: { minWidth: '18.5%', minHeight: 68 },
+  large: { minWidth: '31%', minHeight: 104 },
+  wide: { minWidth: '64.2%', flexGrow: 2, backgroundColor: palette.tint },
+  chosen: { borderColor: palette.green, backgroundColor: palette.green },
+}));

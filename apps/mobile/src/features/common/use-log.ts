@@ -1,0 +1,31 @@
+import type { OwnedTable, Row } from '@bonsai/domain';
+import { useCallback, useState } from 'react';
+import { readHistory, useHistory } from '@/stores/history';
+
+export interface Log<T extends OwnedTable> {
+  /** Newest first. Absent while the first page is being read. */
+  rows: Row<T>[] | undefined;
+  problem: string | undefined;
+  loadMore: () => void;
+}
+
+/** Rows of some trees' history, read as far as the list has been scrolled. */
+export function useLog<T extends OwnedTable>(
+  table: T,
+  treeIds: readonly string[],
+  { kind, pageSize = Infinity }: { kind?: string | undefined; pageSize?: number } = {},
+): Log<T> {
+  const [limit, setLimit] = useState(pageSize);
+  const ids = treeIds.join();
+  const { value, problem } = useHistory(
+    useCallback(
+      () => readHistory({ table, treeIds: ids ? ids.split(',') : [], kind, limit }),
+      [table, ids, kind, limit],
+    ),
+  );
+  // Doubling keeps the whole cost of a long scroll in step with its length.
+  const loadMore = (): void => {
+    if (value?.hasMore) setLimit(Math.max(limit, 2 * value.rows.length));
+  };
+  return { rows: value?.rows, problem, loadMore };
+}

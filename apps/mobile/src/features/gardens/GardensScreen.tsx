@@ -1,0 +1,55 @@
+import { gardenOverviews } from '@bonsai/domain';
+import { useMemo, type ReactNode } from 'react';
+import { useShallow } from 'zustand/shallow';
+import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
+import { Screen } from '@/components/Screen';
+import { useToday } from '@/core/use-today';
+import { useCollection } from '@/stores/collection';
+import { useQueue } from '@/stores/queue';
+import { GardenRow } from './GardenRow';
+import { createGarden } from './name-garden';
+
+function NoGardens(): ReactNode {
+  const unheard = useCollection((view) => !view.synced);
+  const fetching = useQueue((queue) => queue.sync.kind === 'ok') && unheard;
+  if (fetching)
+    return (
+      <EmptyState heading="Fetching your collection" line="This takes a moment on a new device." />
+    );
+  return (
+    <EmptyState
+      heading="Create your first garden"
+      line="A garden is wherever trees stand together: a bench, a balcony, a greenhouse."
+      action={{ label: 'Create a garden', onPress: () => createGarden() }}
+    />
+  );
+}
+
+export function GardensScreen(): ReactNode {
+  const today = useToday();
+  const view = useCollection(
+    useShallow(({ gardens, trees, settings, summaries, openTodos }) => ({
+      gardens,
+      trees,
+      settings,
+      summaries,
+      openTodos,
+    })),
+  );
+  const overviews = useMemo(
+    () => gardenOverviews(view, view.summaries, view.openTodos.values(), today),
+    [view, today],
+  );
+  return (
+    <Screen title="Gardens" place="tab">
+      <List
+        data={overviews}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <GardenRow overview={item} today={today} />}
+        ListFooterComponent={view.gardens.size === 0 ? NoGardens : null}
+        fab={{ icon: 'plus', label: 'New garden', onPress: () => createGarden() }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import {
+  countOf,
+  deleteGarden,
+  orderedGardens,
+  shiftGarden,
+  treesIn,
+  type Garden,
+} from '@bonsai/domain';
+import { ask, openMenu } from '@/components/overlay/overlays';
+import { count } from '@/core/format';
+import { useCollection } from '@/stores/collection';
+import { commit, save } from '../common/commit';
+import { askNewName } from './name-garden';
+
+async function askHowToDelete(garden: Garden): Promise<void> {
+  const view = useCollection.getState();
+  const trees = treesIn(garden.id, view);
+  const title = `Delete ${garden.name}?`;
+  const remove = (doomed: typeof trees): Promise<void> =>
+    commit(`Deleted ${garden.name}`, () => deleteGarden(garden, doomed), 'for good');
+  if (trees.length === 0) {
+    if (await ask({ title, message: 'It has no trees.', confirm: 'Delete garden' }))
+      await remove([]);
+    return;
+  }
+
+  const records = trees.reduce(
+    (sum, { id }) => sum + countOf(view.summaries.get(id)?.records ?? {}),
+    0,
+  );
+  const everything = `Delete ${count(trees.length, 'tree')} and ${count(records, 'record')}`;
+  const removeAll = async (): Promise<void> => {
+    const message =
+      'Its trees go with it, with their records, to-dos and photos. This cannot be undone.';
+    if (await ask({ title, message, confirm: everything })) await remove(trees);
+  };
+  openMenu(title, [
+    {
+      label: trees.length === 1 ? 'Keep its tree' : `Keep its ${count(trees.length, 'tree')}`,
+      onPress: () => remove([]),
+    },
+    { label: everything, destructive: true, onPress: removeAll },
+  ]);
+}
+
+export function openGardenMenu(garden: Garden): void {
+  const order = orderedGardens(useCollection.getState().gardens);
+  const shift = (step: -1 | 1) => () =>
+    save(`Reordered ${garden.name}`, ({ gardens }) => shiftGarden(garden, step, gardens));
+  openMenu(garden.name, [
+    { label: 'Rename', onPress: () => askNewName(garden) },
+    order[0]?.id !== garden.id && { label: 'Move up', onPress: shift(-1) },
+    order.at(-1)?.id !== garden.id && { label: 'Move down', onPress: shift(1) },
+    { label: 'Delete', destructive: true, onPress: () => askHowToDelete(garden) },
+  ]);
+}

@@ -1,0 +1,43 @@
+import { addGarden, gardenNameSchema, renameGarden, type Garden } from '@bonsai/domain';
+import { closeSheet, openSheet } from '@/components/overlay/overlays';
+import { commit, save } from '../common/commit';
+import { NameForm } from '../common/NameForm';
+
+function askName(
+  title: string,
+  name: string,
+  button: string,
+  onName: (name: string) => Promise<void>,
+): void {
+  const saveAndClose = async (typed: string): Promise<void> => {
+    await onName(typed);
+    closeSheet();
+  };
+  openSheet({
+    title,
+    content: (
+      <NameForm
+        schema={gardenNameSchema}
+        name={name}
+        example="Bench A"
+        button={button}
+        save={saveAndClose}
+      />
+    ),
+  });
+}
+
+export function createGarden(onCreated?: (id: string) => void): void {
+  askName('New garden', '', 'Create garden', async (name) => {
+    const { writes } = await save(`Created ${name}`, ({ gardens }, moment) =>
+      addGarden(name, gardens, moment),
+    );
+    onCreated?.(writes[0].row.id);
+  });
+}
+
+export function askNewName(garden: Garden): void {
+  askName('Rename garden', garden.name, 'Rename', (name) =>
+    commit(`Renamed to ${name}`, () => renameGarden(garden, name)),
+  );
+}

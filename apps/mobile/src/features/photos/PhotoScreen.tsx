@@ -1,0 +1,75 @@
+import { deletePhoto, setCover, type Photo, type Tree } from '@bonsai/domain';
+import { useState, type ReactNode } from 'react';
+import { Button, IconButton } from '@/components/Button';
+import { Column, Row } from '@/components/Layout';
+import { attempt } from '@/components/overlay/toast';
+import { goBack, Screen } from '@/components/Screen';
+import { Meta } from '@/components/Text';
+import { dotted, formatDay } from '@/core/format';
+import { useCollection } from '@/stores/collection';
+import { readHistory } from '@/stores/history';
+import { commit } from '../common/commit';
+import { photoPage } from '../common/destinations';
+import { Gone } from '../common/Gone';
+import { useLog } from '../common/use-log';
+import { useOnce } from '../common/use-once';
+import { PhotoImage } from './PhotoImage';
+import { UploadFailures, useUploadLabel } from './upload-state';
+
+async function remove(photo: Photo, tree: Tree): Promise<void> {
+  goBack();
+  const { rows } = await readHistory({ table: 'records', treeIds: [tree.id] });
+  await commit(dotted('Photo deleted', tree.name), () => deletePhoto(photo, rows));
+}
+
+function PhotoView({ photo: opened }: { photo: Photo }): ReactNode {
+  const [shown, show] = useState(opened);
+  const tree = useCollection((view) => view.trees.get(shown.bonsaiId));
+  const isCover = useCollection(
+    (view) => view.summaries.get(shown.bonsaiId)?.cover?.id === shown.id,
+  );
+  const { rows = [] } = useLog('photos', [shown.bonsaiId]);
+  const index = rows.findIndex(({ id }) => id === shown.id);
+  const photo = rows[index] ?? shown;
+  const [newer, older] = [rows[index - 1], rows[index + 1]];
+  const state = useUploadLabel(photo);
+  const once = useOnce();
+  if (!tree) return <Gone what="photo" />;
+
+  const makeCover = (): Promise<void> =>
+    commit(dotted('Cover changed', tree.name), (_, moment) => setCover(tree, photo, moment));
+  const footer = (
+    <>
+      <UploadFailures photos={[photo]} />
+      <Row gap="s" wrap>
+        <Column grow>
+          <Button
+            look="tinted"
+            label="Set as cover"
+            disabled={isCover}
+            onPress={() => attempt(makeCover)}
+          />
+        </Column>
+        <Button look="danger" label="Delete" onPress={() => once(() => remove(photo, tree))} />
+      </Row>
+    </>
+  );
+  return (
+    <Screen title={tree.name} footer={footer}>
+      <PhotoImage photo={photo} size="full" whole drawing={160} style={{ flex: 1 }} />
+      <Row>
+        <Column grow>
+          {newer && <IconButton icon="back" label="Newer photo" onPress={() => show(newer)} />}
+        </Column>
+        <Meta centred style={{ flex: 4, paddingVertical: 14 }}>
+          {dotted(formatDay(photo.takenOn), state, isCover && 'Cover')}
+        </Meta>
+        <Column grow>
+          {older && <IconButton icon="forward" label="Older photo" onPress={() => show(older)} />}
+        </Column>
+      </Row>
+    </Screen>
+  );
+}
+
+export const PhotoScreen = photoPage.receive(PhotoView);

@@ -1,0 +1,49 @@
+import { LIMITS, type Picture } from '@bonsai/domain';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/Button';
+import { Field } from '@/components/form/Field';
+import { Row } from '@/components/Layout';
+import { RADIUS, themedStyles } from '@/core/theme';
+import { choosePictures } from './choose-pictures';
+import { PhotoImage } from './PhotoImage';
+
+export function PicturesField(): ReactNode {
+  const styles = useStyles();
+  const { field } = useController<{ pictures: Picture[] }, 'pictures'>({ name: 'pictures' });
+  const { value: pictures, onChange } = field;
+  const room = LIMITS.recordPhotos - pictures.length;
+  return (
+    <Field label={`Photos (${pictures.length} of ${LIMITS.recordPhotos})`}>
+      <Row gap="s" wrap>
+        {pictures.map((picture, index) => (
+          <View key={picture.storagePath}>
+            <PhotoImage photo={{ uploadState: 'pending', ...picture }} style={styles.picture} />
+            <View style={styles.corner}>
+              <IconButton
+                look="tinted"
+                icon="close"
+                label={`Remove photo ${index + 1}`}
+                onPress={() => onChange(pictures.filter((other) => other !== picture))}
+              />
+            </View>
+          </View>
+        ))}
+        {room > 0 && (
+          <Button
+            look="outline"
+            icon="photo"
+            label="Add photo"
+            onPress={() => choosePictures(room, (added) => onChange([...pictures, ...added]))}
+          />
+        )}
+      </Row>
+    </Field>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  picture: { width: 112, height: 112, borderRadius: RADIUS.input },
+  corner: { position: 'absolute', top: 0, right: 0 },
+}));

@@ -1,0 +1,169 @@
+import {
+  fieldsOf,
+  typedBefore,
+  type LengthKind,
+  type Property,
+  type TextKind,
+  type Units,
+} from '@bonsai/domain';
+import { useMemo, type ReactNode } from 'react';
+import { useController, useFormState, get, type FieldError } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { DayInput } from '@/components/form/DayInput';
+import { Field } from '@/components/form/Field';
+import { PickerBox } from '@/components/form/PickerBox';
+import { FormInput, TextField } from '@/components/form/TextField';
+import { Column, Row } from '@/components/Layout';
+import { Meta } from '@/components/Text';
+import { useToday } from '@/core/use-today';
+import { useCollection } from '@/stores/collection';
+import { Suggestions } from '../common/Suggestions';
+import { pickGarden } from '../gardens/pick-garden';
+import { pickSubstrate } from '../substrates/pick-substrate';
+
+interface FieldProps<Kind = Property> {
+  property: Property & Kind;
+  name: string;
+}
+
+function TextProperty({
+  property,
+  name,
+  autoFocus,
+}: FieldProps<TextKind> & { autoFocus: boolean }): ReactNode {
+  const trees = useCollection((view) => view.trees);
+  const { suggestions, label, example } = property;
+  const candidates = useMemo(
+    () =>
+      suggestions ? [...typedBefore(trees.values(), fieldsOf(property)[0]), ...suggestions] : [],
+    [trees, property, suggestions],
+  );
+  return (
+    <TextField name={name} label={label} placeholder={example} autoFocus={autoFocus}>
+      <Suggestions name={name} candidates={candidates} />
+    </TextField>
+  );
+}
+
+function LengthProperty({
+  property,
+  name: path,
+  units,
+}: FieldProps<LengthKind> & { units: Units }): ReactNode {
+  const sides = Object.entries(property.sides).map(([field, label]) => ({
+    name: `${path}.${field}`,
+    label,
+  }));
+  const { errors } = useFormState({ name: sides.map(({ name }) => name) });
+  const problems = sides.flatMap(
+    ({ name }) => (get(errors, name) as FieldError | undefined)?.message ?? [],
+  );
+  return (
+    <Field label={`${property.label} (${units})`} problem={problems.join('\n')}>
+      <Row gap="s" style={{ alignItems: 'flex-start' }}>
+        {sides.map(({ name, label }) => (
+          <Column key={name} grow gap="xs">
+            <FormInput name={name} label={`${label} (${units})`} inputMode="decimal" />
+            {sides.length > 1 && <Meta aria-hidden>{label}</Meta>}
+          </Column>
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+function PickedProperty({
+  property: { kind, label },
+  name,
+  unset,
+}: FieldProps & { unset: string }): ReactNode {
+  const today = useToday();
+  const { field, fieldState } = useController<Record<string, string>>({ name });
+  const { value, onChange } = field;
+  const linked = useCollection((view) =>
+    (kind === 'garden' ? view.gardens : view.substrates).get(value),
+  );
+  return (
+    <Field label={label} problem={fieldState.error?.message}>
+      {kind === 'garden' && (
+        <PickerBox
+          label={label}
+          value={linked?.name ?? 'Unassigned'}
+          onPress={() => pickGarden('Garden', value, (id) => onChange(id ?? ''))}
+        />
+      )}
+      {kind === 'substrate' && (
+        <PickerBox
+          label={label}
+          value={linked?.name ?? unset}
+          onPress={() => pickSubstrate(value, unset, onChange)}
+        />
+      )}
+      {kind === 'day' && (
+        <Row gap="s" style={{ alignItems: 'flex-start' }}>
+          <Column grow>
+            <DayInput label={label} day={value} latest={today} onChange={onChange} />
+          </Column>
+          {value !== '' && (
+            <Button
+              look="plain"
+              label="Clear"
+              spoken={`Clear ${label.toLowerCase()}`}
+              onPress={() => onChange('')}
+            />
+          )}
+        </Row>
+      )}
+    </Field>
+  );
+}
+
+interface Props {
+  properties: readonly Property[];
+  /** Where the form keeps their texts. */
+  path: string;
+  units: Units;
+  /** What no substrate is called. */
+  unset?: string;
+  focusName?: boolean;
+}
+
+/** A field for each property, of its kind. */
+export function PropertyFields({
+  properties,
+  path,
+  units,
+  unset = 'None',
+  focusName = false,
+}: Props): ReactNode {
+  return properties.map((property) => {
+    const { key } = property;
+    const name = `${path}.${fieldsOf(property)[0]}`;
+    switch (property.kind) {
+      case 'name':
+      case 'text':
+        return (
+          <TextProperty
+            key={key}
+            property={property}
+            name={name}
+            autoFocus={focusName && property.kind === 'name'}
+          />
+        );
+      case 'length':
+        return <LengthProperty key={key} property={property} name={path} units={units} />;
+      case 'year':
+        return (
+          <TextField
+            key={key}
+            name={name}
+            label={property.label}
+            placeholder="1998"
+            inputMode="numeric"
+          />
+        );
+      default:
+        return <PickedProperty key={key} property={property} name={name} unset={unset} />;
+    }
+  });
+}

@@ -1,0 +1,84 @@
+import {
+  findProperty,
+  growthOf,
+  isMeasure,
+  loggedText,
+  showValue,
+  type Tree,
+} from '@bonsai/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Column } from '@/components/Layout';
+import { List } from '@/components/List';
+import { Screen } from '@/components/Screen';
+import { Meta, Text } from '@/components/Text';
+import { localDay } from '@/core/clock';
+import { formatDay } from '@/core/format';
+import { useCollection } from '@/stores/collection';
+import { openTreeEditor } from '../common/destinations';
+import { EntryRow } from '../common/EntryRow';
+import { Gone } from '../common/Gone';
+import { LogEmpty } from '../common/LogEmpty';
+import { treeRoute } from '../common/tree-route';
+import { useFormats } from '../common/use-formats';
+import { useLog } from '../common/use-log';
+import { openEntryMenu } from './entry-menu';
+import { GrowthChart } from './GrowthChart';
+
+function Timeline({ tree }: { tree: Tree }): ReactNode {
+  const { key } = useLocalSearchParams<{ key: string }>();
+  const view = useCollection();
+  const formats = useFormats();
+  const log = useLog('records', [tree.id], { kind: 'propertyChange' });
+  const property = findProperty(key);
+  if (!property) return <Gone />;
+
+  const entries = log.rows?.filter(({ change }) => change?.field === key) ?? [];
+  const show = (text = ''): string => showValue(property, text, formats);
+  const line = view.settings.logPropertyChanges
+    ? 'Each change that you save is kept here, with its date.'
+    : 'Turn on “Log property changes” in Settings to keep them here.';
+  return (
+    <Screen title={property.label}>
+      <List
+        data={entries}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <EntryRow
+            icon="propertyChange"
+            title={show(item.change?.to)}
+            when={formatDay(item.date)}
+            hint="more"
+            onPress={() => openEntryMenu([item], formats)}
+          >
+            <Meta>{`was ${show(item.change?.from)}`}</Meta>
+          </EntryRow>
+        )}
+        ListHeaderComponent={
+          <>
+            {isMeasure(property) && (
+              <GrowthChart
+                label={property.label}
+                points={growthOf(entries, localDay(new Date(tree.createdAt)))}
+              />
+            )}
+            <Column padded>
+              <Meta>{`${tree.name}, now`}</Meta>
+              <Text kind="title">{show(loggedText(property, tree, view))}</Text>
+            </Column>
+          </>
+        }
+        ListEmptyComponent={
+          <LogEmpty
+            log={log}
+            heading="No changes logged"
+            line={line}
+            action={{ label: 'Edit bonsai', onPress: () => openTreeEditor(tree.id) }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+export const PropertyScreen = treeRoute(Timeline);

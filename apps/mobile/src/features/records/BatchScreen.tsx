@@ -1,0 +1,126 @@
+import {
+  batchTitle,
+  byName,
+  picturesOf,
+  repeatToday,
+  showChange,
+  treeIdsOf,
+  type RecordGroup,
+  type TreeRecord,
+  type WorkType,
+} from '@bonsai/domain';
+import { router } from 'expo-router';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { Group, GroupRow } from '@/components/Group';
+import { Column, Row } from '@/components/Layout';
+import { List } from '@/components/List';
+import { goBack, Screen } from '@/components/Screen';
+import { Problem, Text } from '@/components/Text';
+import { count, formatDay } from '@/core/format';
+import { useCollection } from '@/stores/collection';
+import { useHistory } from '@/stores/history';
+import { batchPage, openTree, recordEditor } from '../common/destinations';
+import { Gone } from '../common/Gone';
+import { useFormats } from '../common/use-formats';
+import { useOnce } from '../common/use-once';
+import { PhotoStrip } from '../photos/PhotoTile';
+import { BatchTreesEditor } from './BatchTreesEditor';
+import { deleteGroup, readBatch, readGroup } from './record-groups';
+import { commitWork } from './record-work';
+
+function BatchView({
+  group,
+  onEditTrees,
+}: {
+  group: RecordGroup;
+  onEditTrees: () => void;
+}): ReactNode {
+  const trees = useCollection((view) => view.trees);
+  const formats = useFormats();
+  const once = useOnce();
+  const { records } = group;
+  const [{ type, date, notes }] = records;
+  const treeIds = treeIdsOf(records);
+  const rows = useMemo(
+    () =>
+      records
+        .map((record) => ({ ...record, name: trees.get(record.bonsaiId)?.name ?? '' }))
+        .sort(byName),
+    [records, trees],
+  );
+
+  const andLeave = (work: () => Promise<void>) => () =>
+    once(() => {
+      goBack();
+      return work();
+    });
+  const repeat = (work: WorkType): Promise<void> =>
+    commitWork(work, treeIds, (view, moment) => repeatToday(group, view, moment));
+  const edit = (): void =>
+    recordEditor.open({ group, leaveBatch: false, leave: () => router.dismiss(2) });
+  const isWork = type !== 'propertyChange';
+  const pictures = picturesOf(group);
+  return (
+    <Screen
+      title={batchTitle(records)}
+      footer={isWork && <Button label="Repeat today" onPress={andLeave(() => repeat(type))} />}
+    >
+      <List
+        data={rows}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: { name, change, bonsaiId } }) => (
+          <GroupRow
+            label={name}
+            value={change ? showChange(change, formats) : undefined}
+            onPress={() => openTree(bonsaiId)}
+          />
+        )}
+        ListHeaderComponent={
+          <>
+            <Column padded gap="m">
+              <Text kind="strong">{formatDay(date)}</Text>
+              {notes !== '' && <Text>{notes}</Text>}
+              {pictures.length > 0 && <PhotoStrip photos={pictures} />}
+              <Row gap="s" wrap>
+                {isWork && <Button look="outline" label="Edit" onPress={edit} />}
+                {isWork && (
+                  <Button look="outline" label="Add or drop trees" onPress={onEditTrees} />
+                )}
+                <Button
+                  look="danger"
+                  label={isWork ? 'Delete' : 'Delete these entries'}
+                  onPress={andLeave(() => deleteGroup(records))}
+                />
+              </Row>
+            </Column>
+            <Group heading={count(treeIds.length, 'tree')} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+function Batch({ record }: { record: TreeRecord }): ReactNode {
+  const [editingTrees, setEditingTrees] = useState(false);
+  const stopEditing = useCallback(() => setEditingTrees(false), []);
+  const { value: group, problem } = useHistory(
+    useCallback(async () => {
+      const [first, ...rest] = await readBatch(record);
+      return first ? readGroup([first, ...rest]) : null;
+    }, [record]),
+  );
+  if (group === null) return <Gone what="record" />;
+  if (!group) {
+    return (
+      <Screen title={batchTitle([record])}>
+        <Problem>{problem}</Problem>
+      </Screen>
+    );
+  }
+  if (editingTrees) return <BatchTreesEditor group={group} onDone={stopEditing} />;
+  return <BatchView group={group} onEditTrees={() => setEditingTrees(true)} />;
+}
+
+export const BatchScreen = batchPage.receive(Batch);

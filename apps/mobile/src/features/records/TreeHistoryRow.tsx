@@ -1,0 +1,81 @@
+import { showChange, TYPE_LABELS, type Day, type HistoryRow, type Photo } from '@bonsai/domain';
+import type { ReactNode } from 'react';
+import { attempt } from '@/components/overlay/toast';
+import { Meta, Text } from '@/components/Text';
+import { capitalise, count, nearDay, shortDay } from '@/core/format';
+import { EntryRow } from '../common/EntryRow';
+import { useFormats } from '../common/use-formats';
+import { PhotoStrip } from '../photos/PhotoTile';
+import { openEntryMenu } from '../properties/entry-menu';
+import { openRecordMenu } from './record-menu';
+
+interface Props {
+  row: HistoryRow;
+  today: Day;
+  photos: ReadonlyMap<string, Photo>;
+  unfolded: boolean;
+  onFold: (key: string) => void;
+}
+
+export function TreeHistoryRow({
+  row: { key, kind, records },
+  today,
+  photos,
+  unfolded,
+  onFold,
+}: Props): ReactNode {
+  const formats = useFormats();
+  const [record] = records;
+  const { type, date, notes } = record;
+  const title = TYPE_LABELS[type].done;
+  const when = capitalise(nearDay(date, today));
+
+  if (kind === 'changes') {
+    return (
+      <EntryRow
+        icon={type}
+        title={title}
+        when={when}
+        hint="more"
+        onPress={() => openEntryMenu(records, formats)}
+      >
+        {records.map(
+          ({ id, change }) =>
+            change && (
+              <Text key={id} kind="meta">
+                {showChange(change, formats)}
+              </Text>
+            ),
+        )}
+      </EntryRow>
+    );
+  }
+  if (kind === 'run') {
+    const first = records.at(-1)?.date ?? date;
+    const span = first === date ? when : `${shortDay(first, today)} – ${shortDay(date, today)}`;
+    return (
+      <EntryRow
+        icon={type}
+        title={title}
+        when={span}
+        hint={unfolded ? 'up' : 'down'}
+        onPress={() => onFold(key)}
+      >
+        <Meta>{count(records.length, 'time')}</Meta>
+      </EntryRow>
+    );
+  }
+  const own = record.photoIds.flatMap((id) => photos.get(id) ?? []);
+  return (
+    <EntryRow
+      icon={kind === 'inRun' ? undefined : type}
+      title={title}
+      when={when}
+      hint="more"
+      onPress={() => attempt(() => openRecordMenu(record))}
+      below={own.length > 0 && <PhotoStrip photos={own} />}
+    >
+      {notes !== '' && <Text kind="meta">{notes}</Text>}
+    </EntryRow>
+  );
+}

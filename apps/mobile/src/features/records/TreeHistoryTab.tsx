@@ -1,0 +1,65 @@
+import { treeHistory, type Tree } from '@bonsai/domain';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { List } from '@/components/List';
+import { useToday } from '@/core/use-today';
+import { recordForm } from '../common/destinations';
+import { LogEmpty } from '../common/LogEmpty';
+import { toggled } from '../common/toggled';
+import { useLog } from '../common/use-log';
+import { TreeHistoryRow } from './TreeHistoryRow';
+import { useTypeFilter } from './use-type-filter';
+
+/** A page of records can fold into a few rows, which the list would never scroll to the end of. */
+const ROWS_TO_FILL_SCREEN = 12;
+
+export function TreeHistoryTab({ tree, header }: { tree: Tree; header: ReactElement }): ReactNode {
+  const today = useToday();
+  const treeIds = [tree.id];
+  const [kind, chips] = useTypeFilter(treeIds);
+  const [unfolded, setUnfolded] = useState<ReadonlySet<string>>(new Set());
+  const log = useLog('records', treeIds, { kind, pageSize: 200 });
+  const photoRows = useLog('photos', treeIds).rows;
+  const photos = useMemo(() => new Map(photoRows?.map((photo) => [photo.id, photo])), [photoRows]);
+  // With one type chosen, every record would fold into a single row.
+  const rows = useMemo(
+    () => treeHistory(log.rows ?? [], kind ? 'flat' : unfolded),
+    [log.rows, kind, unfolded],
+  );
+  useEffect(() => {
+    if (rows.length < ROWS_TO_FILL_SCREEN) log.loadMore();
+  });
+
+  const add = (): void => recordForm.open({ treeIds });
+  return (
+    <List
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      renderItem={({ item }) => (
+        <TreeHistoryRow
+          row={item}
+          today={today}
+          photos={photos}
+          unfolded={unfolded.has(item.key)}
+          onFold={(key) => setUnfolded(toggled(unfolded, key))}
+        />
+      )}
+      onEndReached={log.loadMore}
+      ListHeaderComponent={
+        <>
+          {header}
+          {chips}
+        </>
+      }
+      ListEmptyComponent={
+        <LogEmpty
+          log={log}
+          heading="No records yet"
+          line="Work that you record on this tree is kept here."
+          action={{ label: 'Add the first record', onPress: add }}
+        />
+      }
+      fab={{ icon: 'plus', label: 'Add record', onPress: add }}
+    />
+  );
+}

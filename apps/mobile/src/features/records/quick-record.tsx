@@ -1,0 +1,45 @@
+import { recordWork, type WorkType } from '@bonsai/domain';
+import type { ReactNode } from 'react';
+import { Column } from '@/components/Layout';
+import { closeSheet, openSheet } from '@/components/overlay/overlays';
+import { attempt } from '@/components/overlay/toast';
+import { Meta } from '@/components/Text';
+import { SPACE } from '@/core/theme';
+import { recordForm, type Chosen } from '../common/destinations';
+import { TreeChips } from '../common/TreeChips';
+import { Tile, TypeGrid } from '../common/TypeGrid';
+import { whoOf } from '../common/words';
+import { commitWork } from './record-work';
+
+/** These would say nothing without their text or picture, so they lead to the form. */
+const NEED_DETAILS: readonly WorkType[] = ['note', 'photo'];
+
+function QuickRecord(chosen: Chosen): ReactNode {
+  const { treeIds, onSaved } = chosen;
+  const record = async (type: WorkType): Promise<void> => {
+    if (!closeSheet()) return;
+    if (NEED_DETAILS.includes(type)) return recordForm.open({ ...chosen, type });
+    await commitWork(type, treeIds, (view, moment) =>
+      recordWork(treeIds, { type, date: moment.today }, view, moment),
+    );
+    onSaved?.();
+  };
+  return (
+    <Column gap="m" style={{ paddingHorizontal: SPACE.l }}>
+      <Meta>One tap records it for today.</Meta>
+      {treeIds.length > 1 && <TreeChips treeIds={treeIds} />}
+      <TypeGrid onChoose={(type) => attempt(() => record(type))}>
+        <Tile
+          wide
+          icon="pen"
+          label="Add details"
+          onPress={() => closeSheet() && recordForm.open(chosen)}
+        />
+      </TypeGrid>
+    </Column>
+  );
+}
+
+export function quickRecord(chosen: Chosen, title = whoOf(chosen.treeIds)): void {
+  openSheet({ title, content: <QuickRecord {...chosen} /> });
+}

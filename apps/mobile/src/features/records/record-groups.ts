@@ -1,0 +1,56 @@
+import {
+  batchKey,
+  deleteRecords,
+  groupBy,
+  sameSave,
+  treeIdsOf,
+  type RecordGroup,
+  type Some,
+  type TreeRecord,
+} from '@bonsai/domain';
+import { dotted } from '@/core/format';
+import { useCollection } from '@/stores/collection';
+import { readHistory } from '@/stores/history';
+import { commit } from '../common/commit';
+import { whoOf } from '../common/words';
+
+/** The records that were saved as one piece of work with this one, whichever gardens they are in. */
+export async function readBatch(record: TreeRecord): Promise<TreeRecord[]> {
+  const { type, date } = record;
+  const treeIds = [...useCollection.getState().trees.keys()];
+  const { rows } = await readHistory({
+    table: 'records',
+    treeIds,
+    kind: type,
+    from: date,
+    until: date,
+  });
+  const key = batchKey(record);
+  return rows.filter((other) => batchKey(other) === key);
+}
+
+export async function readGroup(records: Some<TreeRecord>): Promise<RecordGroup> {
+  const [{ date, type }] = records;
+  const withPhotos = treeIdsOf(records.filter((record) => record.photoIds.length > 0));
+  const repotted = type === 'repot' ? treeIdsOf(records) : [];
+  const photos = await readHistory({ table: 'photos', treeIds: withPhotos });
+  const changes = await readHistory({
+    table: 'records',
+    treeIds: repotted,
+    kind: 'propertyChange',
+    from: date,
+    until: date,
+  });
+  const recordsOf = groupBy(records, (record) => record.bonsaiId);
+  const entries = changes.rows.filter((entry) =>
+    recordsOf.get(entry.bonsaiId)?.some((record) => sameSave(record, entry)),
+  );
+  return { records, photos: photos.rows, entries };
+}
+
+export async function deleteGroup(records: Some<TreeRecord>): Promise<void> {
+  const { photos } = await readGroup(records);
+  await commit(dotted('Record deleted', whoOf(treeIdsOf(records))), () =>
+    deleteRecords(records, photos),
+  );
+}

@@ -1,0 +1,84 @@
+import { changeSettings, HIDEABLE_PROPERTIES, showProperty, type Settings } from '@bonsai/domain';
+import { Mutex } from 'async-mutex';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { Group, GroupRow, Toggle } from '@/components/Group';
+import { Row } from '@/components/Layout';
+import { attempt } from '@/components/overlay/toast';
+import { Screen } from '@/components/Screen';
+import { SPACE } from '@/core/theme';
+import { useCollection } from '@/stores/collection';
+import { useSession } from '@/stores/session';
+import { save, type Change } from '../common/commit';
+import { confirmDeleteAccount, confirmSignOut } from './leave-account';
+
+// The shown properties are one list, so each toggle has to start from the last one's result.
+const inTurn = new Mutex();
+const apply = (change: Change): void =>
+  attempt(() => inTurn.runExclusive(() => save('Settings', change)));
+const set = (values: Partial<Settings>): void => apply(() => changeSettings(values));
+
+export function SettingsScreen(): ReactNode {
+  const settings = useCollection((view) => view.settings);
+  const unsent = useCollection((view) => view.unsent.length);
+  const { email, server } = useSession();
+  return (
+    <Screen title="Settings" place="tab">
+      <ScrollView contentContainerStyle={{ paddingBottom: SPACE.xl }}>
+        <Group heading="General">
+          <Toggle
+            label="Show All My Bonsai"
+            hint="One garden that covers every tree"
+            on={settings.showAllGarden}
+            onChange={(showAllGarden) => set({ showAllGarden })}
+          />
+          <Toggle
+            label="Log property changes"
+            hint="Each edit goes into the tree’s history"
+            on={settings.logPropertyChanges}
+            onChange={(logPropertyChanges) => set({ logPropertyChanges })}
+          />
+          <GroupRow label="Units">
+            <Row gap="s" role="radiogroup" aria-label="Units">
+              {(['cm', 'in'] as const).map((units) => (
+                <Chip
+                  key={units}
+                  label={units}
+                  chosen={settings.units === units}
+                  onPress={() => set({ units })}
+                />
+              ))}
+            </Row>
+          </GroupRow>
+        </Group>
+        <Group heading="Shown on a bonsai">
+          {HIDEABLE_PROPERTIES.map(({ key, label }) => (
+            <Toggle
+              key={key}
+              label={label}
+              on={settings.visibleProperties.includes(key)}
+              onChange={(shown) => apply((view) => showProperty(key, shown, view.settings))}
+            />
+          ))}
+        </Group>
+        <Group heading="Account">
+          <GroupRow label="E-mail" value={email} />
+          <GroupRow label="Server" value={server} />
+          <GroupRow
+            label="Unsent changes"
+            value={unsent > 0 ? `${unsent}` : 'None'}
+            onPress={() => router.navigate('/unsent')}
+          />
+          <GroupRow label="Sign out" onPress={() => attempt(confirmSignOut)} />
+          <GroupRow
+            label="Delete account"
+            colour="danger"
+            onPress={() => attempt(confirmDeleteAccount)}
+          />
+        </Group>
+      </ScrollView>
+    </Screen>
+  );
+}

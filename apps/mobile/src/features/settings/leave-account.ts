@@ -1,0 +1,35 @@
+import { ask } from '@/components/overlay/overlays';
+import { count } from '@/core/format';
+import { currentAccount, deleteAccount, signOut } from '@/stores/session';
+
+export async function confirmSignOut(): Promise<void> {
+  const { replica, uploader } = currentAccount();
+  const changes = replica.outbox.entries.length;
+  const photos = await uploader.countWaiting();
+  const unsent = [
+    changes > 0 && count(changes, 'change'),
+    photos > 0 && count(photos, 'photo'),
+  ].filter(Boolean);
+  const question =
+    unsent.length > 0
+      ? {
+          message: `${unsent.join(' and ')} did not reach the server yet, and will be lost.`,
+          confirm: 'Sign out and lose them',
+        }
+      : {
+          message: 'Your collection is removed from this device, and stays on the server.',
+          confirm: 'Sign out',
+          harmless: true,
+        };
+  if (await ask({ title: 'Sign out?', ...question })) await signOut();
+}
+
+export async function confirmDeleteAccount(): Promise<void> {
+  const sure = await ask({
+    title: 'Delete your account?',
+    message:
+      'Every garden, tree, record and photo is erased from the server and this device. This cannot be undone.',
+    confirm: 'Delete everything',
+  });
+  if (sure) await deleteAccount();
+}

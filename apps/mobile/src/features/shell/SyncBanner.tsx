@@ -1,0 +1,54 @@
+import { router, usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { count } from '@/core/format';
+import { SPACE, themedStyles } from '@/core/theme';
+import type { SyncState } from '@/services/sync/syncer';
+import { useCollection } from '@/stores/collection';
+import { useQueue } from '@/stores/queue';
+
+function statusOf(sync: SyncState, progress: number | null): string | undefined {
+  if (sync.kind === 'offline') return 'Offline – changes will sync';
+  if (sync.kind === 'failing') return `Not synced yet. ${sync.message}`;
+  return progress === null ? undefined : `Fetching your records: ${Math.floor(progress * 100)}%`;
+}
+
+export function SyncBanner(): ReactNode {
+  const styles = useStyles();
+  const status = statusOf(
+    useQueue((queue) => queue.sync),
+    useCollection((view) => view.progress),
+  );
+  const refused = useCollection((view) => view.unsent.filter((entry) => entry.refusal).length);
+  const onList = usePathname() === '/unsent';
+  return (
+    <>
+      {status && (
+        <View role="status" style={styles.banner}>
+          <Text kind="meta" centred>
+            {status}
+          </Text>
+        </View>
+      )}
+      {refused > 0 && !onList && (
+        <Touchable onPress={() => router.navigate('/unsent')} style={styles.banner}>
+          <Text kind="label" colour="danger" centred>
+            {`${count(refused, 'change was', 'changes were')} not accepted. See unsent changes`}
+          </Text>
+        </Touchable>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  banner: {
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.xs,
+    borderBottomWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.inset,
+  },
+}));

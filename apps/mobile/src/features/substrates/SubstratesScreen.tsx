@@ -1,0 +1,76 @@
+import { byName, cloneSubstrate, deleteSubstrate, recipeOf, type Substrate } from '@bonsai/domain';
+import { useMemo, type ReactNode } from 'react';
+import { IconButton } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Column, Row } from '@/components/Layout';
+import { List } from '@/components/List';
+import { ask, openMenu } from '@/components/overlay/overlays';
+import { Screen } from '@/components/Screen';
+import { Meta, Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { count, formatNumber } from '@/core/format';
+import { useCollection } from '@/stores/collection';
+import { commit } from '../common/commit';
+import { substrateForm } from '../common/destinations';
+
+async function confirmDelete(substrate: Substrate): Promise<void> {
+  const trees = [...useCollection.getState().trees.values()];
+  const users = trees.filter((tree) => tree.substrateId === substrate.id).length;
+  const message =
+    users > 0
+      ? `${count(users, 'tree uses', 'trees use')} it, and will be left with no substrate.`
+      : 'No tree uses it.';
+  if (!(await ask({ title: `Delete ${substrate.name}?`, message, confirm: 'Delete' }))) return;
+  await commit(`Deleted ${substrate.name}`, () => deleteSubstrate(substrate), 'for good');
+}
+
+function SubstrateRow({ substrate }: { substrate: Substrate }): ReactNode {
+  const edit = (): void => substrateForm.open({ substrate });
+  const menu = (): void =>
+    openMenu(substrate.name, [
+      {
+        label: 'Clone',
+        onPress: () =>
+          commit(`Cloned ${substrate.name}`, (_, moment) => cloneSubstrate(substrate, moment)),
+      },
+      { label: 'Edit', onPress: edit },
+      { label: 'Delete', destructive: true, onPress: () => confirmDelete(substrate) },
+    ]);
+  return (
+    <Card>
+      <Row>
+        <Touchable onPress={edit} onLongPress={menu} style={{ flex: 1 }}>
+          <Column padded>
+            <Text kind="name">{substrate.name}</Text>
+            <Meta>{recipeOf(substrate, formatNumber)}</Meta>
+          </Column>
+        </Touchable>
+        <IconButton icon="more" label={`Menu for ${substrate.name}`} onPress={menu} />
+      </Row>
+    </Card>
+  );
+}
+
+export function SubstratesScreen(): ReactNode {
+  const substrates = useCollection((view) => view.substrates);
+  const named = useMemo(() => [...substrates.values()].sort(byName), [substrates]);
+  const add = (): void => substrateForm.open({});
+  return (
+    <Screen title="Substrates" place="tab">
+      <List
+        data={named}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <SubstrateRow substrate={item} />}
+        ListEmptyComponent={
+          <EmptyState
+            heading="No substrates yet"
+            line="Keep a soil mix once, and pick it whenever you repot."
+            action={{ label: 'Add the first substrate', onPress: add }}
+          />
+        }
+        fab={{ icon: 'plus', label: 'Add substrate', onPress: add }}
+      />
+    </Screen>
+  );
+}

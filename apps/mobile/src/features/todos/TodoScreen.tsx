@@ -1,0 +1,71 @@
+import {
+  addDays,
+  editTodos,
+  planWork,
+  todoSchema,
+  todoTexts,
+  TYPE_LABELS,
+  type Todo,
+  type WorkType,
+} from '@bonsai/domain';
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { DayField } from '@/components/form/DayField';
+import { FormScreen } from '@/components/form/FormScreen';
+import { FormScroll } from '@/components/form/FormScroll';
+import { TextField } from '@/components/form/TextField';
+import { count, dotted } from '@/core/format';
+import { useToday } from '@/core/use-today';
+import { commit } from '../common/commit';
+import { todoForm, type Chosen } from '../common/destinations';
+import { TreeChips } from '../common/TreeChips';
+import { TypeField } from '../common/TypeGrid';
+import { whoOf } from '../common/words';
+
+function TodoForm({ treeIds, todos, onSaved }: Chosen & { todos?: readonly Todo[] }): ReactNode {
+  const today = useToday();
+  const form = useForm({
+    resolver: valibotResolver(todoSchema),
+    defaultValues: todoTexts(todos?.[0], today),
+  });
+  const type = useWatch({ control: form.control, name: 'type' }) as WorkType | '';
+  return (
+    <FormScreen
+      title={todos ? 'Edit to-do' : 'Add to-do'}
+      form={form}
+      button={`${todos ? 'Save' : 'Plan'} for ${count(treeIds.length, 'tree')}`}
+      save={async (plan) => {
+        await commit(
+          dotted(`${todos ? 'Changed' : 'Planned'}: ${plan.title}`, whoOf(treeIds)),
+          (view, moment) =>
+            todos ? editTodos(todos, plan) : planWork(treeIds, plan, view, moment),
+        );
+        onSaved?.();
+      }}
+    >
+      <FormScroll>
+        <TreeChips treeIds={treeIds} />
+        <TypeField />
+        <TextField
+          name="title"
+          label="Title"
+          placeholder={type ? TYPE_LABELS[type].action : 'Check the wire'}
+        />
+        <DayField
+          name="dueOn"
+          label="Due date"
+          shortcuts={{ Today: today, Tomorrow: addDays(today, 1), 'In a week': addDays(today, 7) }}
+        />
+        <TextField
+          name="repeatDays"
+          label="Repeat every (days)"
+          placeholder="No repeat"
+          inputMode="numeric"
+        />
+      </FormScroll>
+    </FormScreen>
+  );
+}
+
+export const TodoScreen = todoForm.receive(TodoForm);

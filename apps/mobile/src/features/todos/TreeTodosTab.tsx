@@ -1,0 +1,58 @@
+import { titleOf, todoGroups, type Tree } from '@bonsai/domain';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { List } from '@/components/List';
+import { useToday } from '@/core/use-today';
+import { useCollection } from '@/stores/collection';
+import { todoForm } from '../common/destinations';
+import { LogEmpty } from '../common/LogEmpty';
+import { useLog } from '../common/use-log';
+import { useOnce } from '../common/use-once';
+import { actionTodos } from './action-todos';
+import { TodoRow } from './TodoRow';
+
+export function TreeTodosTab({ tree, header }: { tree: Tree; header: ReactElement }): ReactNode {
+  const today = useToday();
+  const once = useOnce();
+  const openTodos = useCollection((view) => view.openTodos);
+  const done = useLog('todos', [tree.id], { kind: 'done', pageSize: 50 });
+  const todos = useMemo(() => {
+    const open = todoGroups(
+      [...openTodos.values()].filter((todo) => todo.bonsaiId === tree.id),
+    ).flat();
+    // The history is read a moment later than an Undo reopens a to-do.
+    return [...open, ...(done.rows ?? []).filter(({ id }) => !openTodos.has(id))];
+  }, [openTodos, done.rows, tree.id]);
+
+  const add = (): void => todoForm.open({ treeIds: [tree.id] });
+  return (
+    <List
+      data={todos}
+      keyExtractor={(todo) => todo.id}
+      renderItem={({ item }) => (
+        <TodoRow todos={[item]} today={today}>
+          {item.status === 'open' && (
+            <Button
+              look="tinted"
+              icon="check"
+              label="Action"
+              spoken={`Action: ${titleOf(item)}`}
+              onPress={() => once(() => actionTodos([item]))}
+            />
+          )}
+        </TodoRow>
+      )}
+      onEndReached={done.loadMore}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <LogEmpty
+          log={done}
+          heading="Nothing planned"
+          line="A to-do becomes a record when you action it."
+          action={{ label: 'Add the first to-do', onPress: add }}
+        />
+      }
+      fab={{ icon: 'plus', label: 'Add to-do', onPress: add }}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { derivedId, type User } from '@bonsai/domain';
+import type { Api } from './api/api';
+import { createHttpApi } from './api/http-api';
+import { storedTokens } from './api/tokens';
+import { moment } from './device/moment';
+import { photoFilesOf } from './device/photo-files';
+import { tabsOf } from './device/tabs';
+import { PhotoSource } from './photos/photo-source';
+import { sweepPhotoFiles } from './photos/sweep';
+import { Uploader } from './photos/uploader';
+import { deviceStorage } from './storage/device-storage';
+import { keepInSync, type SyncLoop } from './sync/keep-in-sync';
+import { Replica } from './sync/replica';
+import { Syncer, type SyncState } from './sync/syncer';
+
+export interface Identity {
+  server: string;
+  user: User;
+}
+
+/** Names all that the device keeps of one account on one server. Short, as it begins every key. */
+export function scopeOf({ server, user }: Identity): string {
+  return derivedId(server, user.uid).slice(-12);
+}
+
+/** Everything that runs while one account is signed in. */
+export class Account {
+  readonly api: Api;
+  readonly tokens;
+  readonly replica: Replica;
+  readonly syncer: Syncer;
+  readonly uploader: Uploader;
+  readonly photos: PhotoSource;
+  private loop: SyncLoop | undefined;
+  private stopListening: (() => void) | undefined;
+
+  constructor(readonly identity: Identity) {
+    const scope = scopeOf(identity);
+    const device = {
+      storage: deviceStorage,
+      files: photoFilesOf(scope),
+      tabs: tabsOf(scope),
+      moment,
+    };
+    this.tokens = storedTokens(scope);
+    this.api = createHttpApi(identity.server, this.tokens);
+    this.replica = new Replica(scope, device);
+    this.syncer = new Syncer(this.replica, this.api);
+    this.uploader = new Uploader(this.replica, this.api, () => void this.syncNow());
+    this.photos = new PhotoSource(device.files, this.api);
+  }
+
+  async open(): Promise<void> {
+    await Promise.all([this.replica.open(), this.uploader.open()]);
+    this.stopListening = this.replica.device.tabs.listen(() => void this.replica.reload());
+    this.loop = keepInSync(this.identity.server, () => this.syncWithPhotos());
+  }
+
+  async syncNow(): Promise<void> {
+    await this.loop?.syncNow();
+  }
+
+  close(): void {
+    this.loop?.stop();
+    this.syncer.stop();
+    this.stopListening?.();
+  }
+
+  private async syncWithPhotos(): Promise<SyncState> {
+    const state = await this.syncer.sync();
+    // Not awaited, so that a slow upload holds up nothing. What fails is tried at the next sync.
+    if (state.kind === 'ok') this.seeToPhotos().catch(() => undefined);
+    return state;
+  }
+
+  private async seeToPhotos(): Promise<void> {
+    await this.uploader.uploadAll();
+    const { unsent, synced, progress } = this.replica.view.getState();
+    if (synced && progress === null && unsent.length === 0) await sweepPhotoFiles(this.replica);
+  }
+}

@@ -1,0 +1,6 @@
+export function watchConnection(_server: string, onChange: () => void): () => void {
+  const watching = new AbortController();
+  window.addEventListener('online', onChange, { signal: watching.signal });
+  window.addEventListener('offline', onChange, { signal: watching.signal });
+  return () => watching.abort();
+}

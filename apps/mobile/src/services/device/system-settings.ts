@@ -1,0 +1,1 @@
+export { openSettings as openSystemSettings } from 'expo-linking';
