@@ -7,7 +7,7 @@ import { changedValues } from './changed-values';
 
 function revertFields(table: Table, before: Row, after: Row, moment: Moment): Write[] {
   const touch = table === 'bonsai' ? { updatedAt: moment.now } : {};
-  return Object.entries(changedValues(after, before))
+  return Object.entries<unknown>(changedValues(after, before))
     .filter(([name]) => name !== 'updatedAt')
     .map(([name, value]) => ({
       ...update(table, after, { [name]: value, ...touch }),

@@ -13,7 +13,7 @@ export interface InputProps extends TextInputProps {
 }
 
 export function useProblem(name: string): string | undefined {
-  const error = get(useFormState({ name }).errors, name) as FieldError | undefined;
+  const error = get<FieldError | undefined>(useFormState({ name }).errors, name);
   return error?.message ?? error?.root?.message;
 }
 

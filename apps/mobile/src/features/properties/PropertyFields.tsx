@@ -56,7 +56,7 @@ function LengthProperty({
   }));
   const { errors } = useFormState({ name: sides.map(({ name }) => name) });
   const problems = sides.flatMap(
-    ({ name }) => (get(errors, name) as FieldError | undefined)?.message ?? [],
+    ({ name }) => get<FieldError | undefined>(errors, name)?.message ?? [],
   );
   return (
     <Field label={`${property.label} (${units})`} problem={problems.join('\n')}>
