@@ -4,6 +4,7 @@ packages:
   - tests
   - e2e
   - bench
+  - scripts
 
 onlyBuiltDependencies:
   - better-sqlite3
