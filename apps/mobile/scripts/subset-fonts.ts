@@ -6,6 +6,10 @@ import subsetFont from 'subset-font';
 
 const APP = join(__dirname, '..');
 const FOLDER = join(APP, 'assets/fonts');
+const LICENCES = join(APP, 'public/licences');
+
+// A font's own fields for its licence and that licence's address, which so ship in every build.
+const KEPT = { targetFormat: 'sfnt' as const, preserveNameIds: [13, 14] };
 
 const FONTS = [
   ['@expo-google-fonts/noto-serif-jp', 'NotoSerifJP', '500Medium'],
@@ -21,17 +25,14 @@ const span = (first: number, last: number): string =>
 const CHARACTERS = span(0x20, 0x17f) + span(0x1ea0, 0x1ef9) + '–→€';
 
 async function main(): Promise<void> {
-  await mkdir(FOLDER, { recursive: true });
+  for (const folder of [FOLDER, LICENCES]) await mkdir(folder, { recursive: true });
   for (const [source, family, weight] of FONTS) {
     const file = `${family}_${weight}.ttf`;
-    if (existsSync(join(FOLDER, file))) continue;
     const from = join(APP, 'node_modules', source);
-    await copyFile(join(from, 'LICENSE_FONT'), join(FOLDER, `${family}-licence.txt`));
+    await copyFile(join(from, 'LICENSE_FONT'), join(LICENCES, `${family}.txt`));
+    if (existsSync(join(FOLDER, file))) continue;
     const whole = await readFile(join(from, weight, file));
-    await writeFile(
-      join(FOLDER, file),
-      await subsetFont(whole, CHARACTERS, { targetFormat: 'sfnt' }),
-    );
+    await writeFile(join(FOLDER, file), await subsetFont(whole, CHARACTERS, KEPT));
   }
 }
 
