@@ -42,10 +42,9 @@ const MIXES = [
 ];
 
 /** Three years of a small collection, made by the same functions that the app calls. */
-export class SampleCollection {
+class SampleCollection {
   readonly keeper = new Keeper();
-  /** How to paint each photo, by its storage path. */
-  readonly paintings = new Map<string, () => Promise<Buffer>>();
+  readonly paintings = new Map<string, Promise<Buffer>>();
   private readonly gardenIds = new Map<string, string>();
   private mixIds: string[] = [];
 
@@ -170,7 +169,7 @@ export class SampleCollection {
       const foliage = KINDS[Math.floor(index / TREES_PER_KIND)]?.[4] ?? 'green';
       this.keeper.act(day, (_, moment) => {
         const storagePath = storagePathOf(moment.newId());
-        this.paintings.set(storagePath, () => paintTree(index + 1, foliage, growth));
+        this.paintings.set(storagePath, paintTree(index + 1, foliage, growth));
         return addPhotos(tree, [{ storagePath, ...PORTRAIT, takenOn: day }], moment);
       });
     });
@@ -191,4 +190,16 @@ export class SampleCollection {
       );
     }
   }
+}
+
+export interface Sample {
+  keeper: Keeper;
+  /** Each photo's file, by its storage path. */
+  paintings: Map<string, Buffer>;
+}
+
+export async function makeSample(today: Day): Promise<Sample> {
+  const { keeper, paintings } = new SampleCollection(today);
+  const painted = [...paintings].map(async ([path, jpeg]) => [path, await jpeg] as const);
+  return { keeper, paintings: new Map(await Promise.all(painted)) };
 }

@@ -1,0 +1,128 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+type Name = string | RegExp;
+
+/** The app as a keeper uses it: by what its controls are called. It counts the taps. */
+export class Phone {
+  taps = 0;
+
+  constructor(readonly page: Page) {}
+
+  control(role: Parameters<Page['getByRole']>[0], name: Name): Locator {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  button(name: Name): Locator {
+    return this.control('button', name);
+  }
+
+  /** A row, by the words that it begins with. */
+  row(start: string): Locator {
+    return this.button(new RegExp(`^${start.replace(/[()+.]/g, '\\$&')}(?!\\w| \\(copy)`));
+  }
+
+  field(label: string): Locator {
+    return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
+  }
+
+  text(text: Name): Locator {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  async tap(target: Name | Locator): Promise<void> {
+    const isName = typeof target === 'string' || target instanceof RegExp;
+    await (isName ? this.button(target) : target).tap();
+    this.taps++;
+  }
+
+  open = (start: string) => this.tap(this.row(start));
+  tab = (name: string) => this.tap(this.control('tab', name));
+  pick = (name: Name) => this.tap(this.control('radio', name));
+  tick = (tree: string) => this.tap(this.control('checkbox', `Select ${tree}`));
+  toggle = (name: string) => this.tap(this.control('switch', name));
+  back = () => this.tap('Back');
+
+  /** Chooses from a menu, which takes no taps while it slides in. */
+  async choose(item: Name): Promise<void> {
+    const choice = this.button(item).last();
+    await this.menuAtRest();
+    await this.tap(choice);
+  }
+
+  async menuAtRest(): Promise<void> {
+    await this.button('Cancel').evaluate(async (cancel) => {
+      const isFading = (element: Element | null): boolean =>
+        !!element && (getComputedStyle(element).opacity !== '1' || isFading(element.parentElement));
+      while (isFading(cancel)) await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
+    });
+  }
+
+  async longPress(target: Locator): Promise<void> {
+    await target.hover();
+    const { x, y, width, height } = (await target.boundingBox())!;
+    const touch = await this.page.context().newCDPSession(this.page);
+    const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+    await this.menuAtRest();
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  async fill(fields: Record<string, string>): Promise<void> {
+    for (const [label, text] of Object.entries(fields)) await this.field(label).fill(text);
+  }
+
+  async see(...texts: Name[]): Promise<void> {
+    for (const text of texts) await expect(this.text(text).first()).toBeVisible();
+  }
+
+  async miss(...texts: Name[]): Promise<void> {
+    for (const text of texts) await expect(this.text(text)).toHaveCount(0);
+  }
+
+  async home(): Promise<void> {
+    await this.page.goto('/');
+    await expect(this.control('heading', 'Gardens')).toBeVisible();
+  }
+
+  async openTree(name: string, tab?: string): Promise<void> {
+    await this.home();
+    await this.open('All My Bonsai');
+    await this.open(name);
+    if (tab) await this.tab(tab);
+  }
+
+  async signIn({ email, password }: { email: string; password: string }): Promise<void> {
+    await this.page.goto('/');
+    await this.fill({ 'E-mail': email, Password: password });
+    await this.tap('Sign in');
+    await expect(this.control('heading', 'Gardens')).toBeVisible();
+    await this.miss('Fetching your');
+    this.taps = 0;
+  }
+
+  async addFromGallery(
+    ...files: { name: string; mimeType: string; buffer: Buffer }[]
+  ): Promise<void> {
+    await this.tap('Add photo');
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap('Choose from gallery');
+    await (await chooser).setFiles(files);
+  }
+
+  setOffline = (offline: boolean) => this.page.context().setOffline(offline);
+
+  /** Syncs as a change of network does, in place of waiting for the next interval. */
+  sync = () => this.page.evaluate(() => window.dispatchEvent(new Event('online')));
+
+  /** The texts of the rows on show, from top to bottom. A list recycles its elements in any order. */
+  async column(rows: Locator): Promise<string[]> {
+    const placed = await rows.evaluateAll((elements) =>
+      elements.map((element) => ({
+        top: element.getBoundingClientRect().top,
+        text: (element as HTMLElement).innerText.replace(/\s+/g, ' '),
+      })),
+    );
+    return placed.sort((a, b) => a.top - b.top).map(({ text }) => text);
+  }
+}
