@@ -13,7 +13,7 @@ export const newId = (): string => randomUUID();
 const createdAt = '2026-05-01T08:00:00.000Z';
 
 /** A maker of valid rows, in which every field that is not given is null. */
-function maker<T extends Table>(table: T, usual: () => Partial<Row<T>>) {
+function maker<T extends Table>(table: T, usual: () => { [Name in keyof Row<T>]?: unknown }) {
   const blank = Object.fromEntries(Object.keys(ROW_FIELDS[table]).map((name) => [name, null]));
   return (values: Partial<Row<T>> = {}) =>
     ({ ...blank, id: newId(), createdAt, ...usual(), ...values }) as Row<T>;

@@ -29,7 +29,8 @@ async function startStack(
   settings: Env,
   drop?: () => Promise<void>,
 ): Promise<Stack> {
-  const env = { DATA_DIR: await tempFolder(), ...settings };
+  const folder = await tempFolder();
+  const env = { DATA_DIR: folder, ...settings };
   const log: string[] = [];
   let ahead = 0;
   let turn = 0;
@@ -59,7 +60,7 @@ async function startStack(
     },
     async close() {
       await stop();
-      await rm(env.DATA_DIR, { recursive: true });
+      await rm(folder, { recursive: true });
       await drop?.();
     },
   };
@@ -67,7 +68,7 @@ async function startStack(
 
 export const startEmbedded = (env: Env = {}): Promise<Stack> => startStack(1, env);
 
-export async function queryPostgres(url: string, text: string): Promise<unknown[]> {
+async function queryPostgres(url: string, text: string): Promise<unknown[]> {
   const client = new pg.Client(url);
   await client.connect();
   return (await client.query(text).finally(() => client.end())).rows;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Tokens } from '@bonsai/domain';
 import { sql } from 'kysely';
 import { notSignedIn } from '../collection/account-state';
+import { compiledOnce } from '../database/compiled-once';
 import type { Scope } from '../database/database';
 import type { Queries, Schema } from '../database/schema';
 import type { Services } from '../services';
@@ -32,10 +33,14 @@ export function startSession(queries: Queries, account: number, now: number): Pr
   return issue(queries, { account, session: randomUUID(), parentHash: null }, now);
 }
 
-export async function uidOfToken({ database, now }: Services, token: string): Promise<string> {
-  const { rows } = await sql<{ uid: string }>`
+const ownerOf = compiledOnce(
+  (_, hash: string, now: number) => sql<{ uid: string }>`
     select uid from tokens join accounts on accounts.id = tokens.account
-    where "accessHash" = ${digest(token)} and "accessUntil" > ${now()}`.execute(database.queries);
+    where "accessHash" = ${hash} and "accessUntil" > ${now}`,
+);
+
+export async function uidOfToken({ database, now }: Services, token: string): Promise<string> {
+  const { rows } = await ownerOf(database, digest(token), now());
   if (!rows[0]) throw notSignedIn();
   return rows[0].uid;
 }

@@ -1,4 +1,6 @@
 import type { Settings } from '@bonsai/domain';
+import { sql } from 'kysely';
+import { compiledOnce } from '../database/compiled-once';
 import type { Database, Scope } from '../database/database';
 import type { Services } from '../services';
 import { accountState, type AccountState } from './account-state';
@@ -9,12 +11,26 @@ import { accountState, type AccountState } from './account-state';
  */
 export const STAMPS_PER_MS = 1000;
 
+/**
+ * Rows are indexed by era, then by tree. Indexed by tree alone, a record on each of 500 trees would
+ * rewrite 500 pages of the index. This way it rewrites the few pages of the present era.
+ */
+const ROWS_PER_ERA = 4096;
+
+const advance = compiledOnce(
+  (_, account: number, cursor: number, rowsWritten: number) =>
+    sql`update accounts set cursor = ${cursor}, "rowsWritten" = ${rowsWritten} where id = ${account}`,
+);
+
 /** One transaction on one account, which it has to itself. */
 export class Change implements Scope {
   readonly queries: Scope['queries'];
   readonly dialect: Database['dialect'];
   readonly account: number;
+  /** How much JSON it has read. */
+  loaded = 0;
   private stamp: number;
+  private rowsWritten: number;
 
   constructor(
     scope: Scope,
@@ -24,6 +40,7 @@ export class Change implements Scope {
     this.queries = scope.queries;
     this.dialect = scope.dialect;
     this.account = state.id;
+    this.rowsWritten = state.rowsWritten;
     // The clock only keeps cursors close to real times. They rise even when it goes back.
     this.stamp = Math.max(state.cursor, now - 1) * STAMPS_PER_MS;
   }
@@ -32,15 +49,22 @@ export class Change implements Scope {
     return ++this.stamp;
   }
 
+  nextEra(): number {
+    return Math.floor(this.rowsWritten++ / ROWS_PER_ERA);
+  }
+
+  allEras(): number[] {
+    return [...Array(Math.ceil(this.rowsWritten / ROWS_PER_ERA)).keys()];
+  }
+
   /** Raises the account's cursor above every stamp that was handed out. */
   async finish(settings?: Settings): Promise<void> {
     const cursor = Math.ceil(this.nextStamp() / STAMPS_PER_MS);
+    await advance(this, this.account, cursor, this.rowsWritten);
+    if (!settings) return;
     await this.queries
       .updateTable('accounts')
-      .set({
-        cursor,
-        ...(settings && { settings: JSON.stringify(settings), settingsCursor: cursor }),
-      })
+      .set({ settings: JSON.stringify(settings), settingsCursor: cursor })
       .where('id', '=', this.account)
       .execute();
   }

@@ -14,27 +14,17 @@ import {
   type Table,
   type Write,
 } from '@bonsai/domain';
-import { sql, type Expression } from 'kysely';
+import { sql } from 'kysely';
+import { isAmong } from '../database/database';
 import { keepFiles } from '../photos/file-rows';
 import type { Change } from './change';
-import { rowsAsJson } from './columns';
+import { existingIds, rowsById, rowsWhere, tombstonesById } from './find-rows';
 
 type Ids = Record<Table, Set<string>>;
 
 export interface StoredSource extends Source {
   /** What is left of the deleted rows that the batch names. */
   tombstones: Record<Table, Map<string, Deletion>>;
-}
-
-export async function loadRows<T extends Table>(
-  { queries, dialect, account }: Change,
-  table: T,
-  condition: Expression<boolean>,
-): Promise<Row<T>[]> {
-  const { rows } = await sql<{ json: Buffer }>`
-    select ${rowsAsJson(dialect)[table]} json from ${sql.table(table)}
-    where account = ${account} and ${condition}`.execute(queries);
-  return JSON.parse(String(rows[0]?.json)) as Row<T>[];
 }
 
 function idsOf(writes: readonly Write[]): Record<'named' | 'read' | 'deleted', Ids> {
@@ -50,34 +40,17 @@ function idsOf(writes: readonly Write[]): Record<'named' | 'read' | 'deleted', I
   return { named, read, deleted };
 }
 
-/** Of a row that is only linked to, the executor asks no more than whether it is there. */
-async function loadLinked(change: Change, table: Table, ids: string[]): Promise<Row[]> {
-  const { rows } = await sql<Row>`select id from ${sql.table(table)}
-    where account = ${change.account} and ${change.dialect.among('id', ids)}`.execute(
-    change.queries,
-  );
-  return rows;
-}
-
-async function loadTombstones(change: Change, table: Table, ids: string[]): Promise<Deletion[]> {
-  const { rows } = await sql<Deletion>`select "table", id, "bonsaiId", date from deleted
-    where account = ${change.account} and "table" = ${table}
-    and ${change.dialect.among('id', ids)}`.execute(change.queries);
-  return rows;
-}
-
 /** Loads the rows that a delete changes. Those that it takes along are removed without being read. */
 async function loadReferrers(change: Change, deleted: Ids, into: RowSet): Promise<void> {
-  const { dialect, account } = change;
   for (const { table, field, target, onDelete } of REFERENCES) {
     if (onDelete === 'cascade' || deleted[target].size === 0) continue;
     const ids = [...deleted[target]];
     const condition =
       onDelete === 'clear'
-        ? dialect.among(field, ids)
+        ? isAmong(change, field, ids)
         : sql<boolean>`id in (select id from listings
-            where account = ${account} and ${dialect.among('target', ids)})`;
-    for (const row of await loadRows(change, table, condition)) into.put(table, row);
+            where account = ${change.account} and ${isAmong(change, 'target', ids)})`;
+    for (const row of await rowsWhere(change, table, condition)) into.put(table, row);
   }
 }
 
@@ -96,18 +69,14 @@ export async function loadSource(change: Change, writes: readonly Write[]): Prom
   const rows = new RowSet();
   const tombstones = perTable(() => new Map<string, Deletion>());
   for (const table of TABLES) {
+    if (named[table].size === 0) continue;
     const ids = [...named[table]];
     const linked = ids.filter((id) => !read[table].has(id));
-    if (linked.length > 0) {
-      for (const row of await loadLinked(change, table, linked)) rows.put(table, row);
-    }
-    if (read[table].size > 0) {
-      const condition = change.dialect.among('id', [...read[table]]);
-      for (const row of await loadRows(change, table, condition)) rows.put(table, row);
-    }
+    // Of a row that is only linked to, the executor asks no more than whether it is there.
+    for (const row of await existingIds(change, table, linked)) rows.put(table, row as Row);
+    for (const row of await rowsById(change, table, [...read[table]])) rows.put(table, row);
     const missing = ids.filter((id) => !rows.get(table, id));
-    if (missing.length === 0) continue;
-    for (const row of await loadTombstones(change, table, missing))
+    for (const row of await tombstonesById(change, table, missing))
       tombstones[table].set(row.id, row);
   }
   await loadReferrers(change, deleted, rows);

@@ -14,6 +14,7 @@ import {
   type Table,
 } from '@bonsai/domain';
 import { sql } from 'kysely';
+import { isAmong } from '../database/database';
 import { inserter } from '../database/insert-rows';
 import type { Change } from './change';
 import { COLUMNS, columnValues } from './columns';
@@ -23,7 +24,7 @@ const PLACE_COLUMNS = ['account', 'stamp', 'bytes', 'table', 'id', 'bonsaiId', '
 const PLACE_BYTES = 140;
 
 const insertRows = perTable((table) =>
-  inserter(table, [...COLUMNS[table], 'bytes', 'account', 'stamp'], ['account', 'id']),
+  inserter(table, [...COLUMNS[table], 'bytes', 'account', 'stamp', 'era'], ['account', 'id']),
 );
 const insertTombstones = inserter('deleted', PLACE_COLUMNS, ['account', 'table', 'id']);
 const insertMoves = inserter('moved', PLACE_COLUMNS);
@@ -41,7 +42,7 @@ function placeValues(
 export async function storeRows(change: Change, table: Table, rows: Row[]): Promise<void> {
   const values = rows.map((row) => {
     const list = columnValues(table, row);
-    list.push(change.account, change.nextStamp());
+    list.push(change.account, change.nextStamp(), change.nextEra());
     return list;
   });
   await insertRows[table](change, values);
@@ -63,19 +64,22 @@ async function removeRows(change: Change, table: Table, rows: Row[]): Promise<vo
     places.map((place) => placeValues(change, place)),
   );
   await sql`delete from ${sql.table(table)} where account = ${change.account}
-    and ${change.dialect.among(
+    and ${isAmong(
+      change,
       'id',
       rows.map((row) => row.id),
     )}`.execute(change.queries);
 }
 
 /** Removes what belongs to the deleted rows, however much that is, without reading it. */
-async function cascade({ queries, dialect, account }: Change, draft: Draft): Promise<void> {
+async function cascade(change: Change, draft: Draft): Promise<void> {
+  const { queries, account } = change;
   for (const { table, field, target, onDelete } of REFERENCES) {
     const ids = [...draft.removed.of(target).keys()];
     if (onDelete !== 'cascade' || !isOwned(table) || ids.length === 0) continue;
     const owned = sql`from ${sql.table(table)}
-      where account = ${account} and ${dialect.among(field, ids)}`;
+      where account = ${account} and ${isAmong(change, 'era', change.allEras())}
+      and ${isAmong(change, field, ids)}`;
     await sql`insert into deleted (account, bytes, "table", id, "bonsaiId", date)
       select account, 0, ${sql.lit(table)}, id, "bonsaiId", ${sql.ref(DAY_FIELD[table])}
       ${owned}`.execute(queries);
@@ -92,7 +96,8 @@ async function unbury(change: Change, draft: Draft, source: StoredSource): Promi
     );
     if (back.length === 0) continue;
     await sql`delete from deleted where account = ${change.account} and "table" = ${table}
-      and ${change.dialect.among(
+      and ${isAmong(
+        change,
         'id',
         back.map(({ id }) => id),
       )}`.execute(change.queries);

@@ -1,18 +1,24 @@
 import type { Expression, RawBuilder } from 'kysely';
 import type { Queries } from './schema';
 
+/** What `Dialect.list` gives. */
+export type List = string | readonly (string | number)[];
+
 /** The few phrases that SQLite and PostgreSQL spell differently. */
 export interface Dialect {
   /** The type of a primary key that numbers itself and never reuses a number. */
   serialKey: RawBuilder<unknown>;
+  /** Ends the definition of a table that is nothing but its key, so that it is stored once. */
+  storedByKey: RawBuilder<unknown>;
   /** Keeps two starting servers from migrating at once. */
   lockSchema: RawBuilder<unknown>;
   /** Ends a `select` whose rows no other transaction may change meanwhile. */
   forUpdate: RawBuilder<unknown>;
   /** The placeholder of a statement's parameter, counted from 1. */
   parameter(position: number): string;
-  /** "Is one of these". The list is one parameter, whatever its length. */
-  among(column: string, values: readonly string[]): RawBuilder<boolean>;
+  /** Makes one parameter of a list, whatever its length. */
+  list(values: readonly (string | number)[]): List;
+  among(column: string, list: List): RawBuilder<boolean>;
   /** Gathers the selected rows into the UTF-8 bytes of a JSON array of objects. */
   jsonArray(columns: readonly string[], holdsJson: (column: string) => boolean): Expression<Buffer>;
 }
@@ -29,7 +35,7 @@ export interface Database {
   write<Result>(work: Work<Result>): Promise<Result>;
 }
 
-/** A transaction, with the phrases of the database that it runs on. */
+/** The database or a transaction, with the phrases of the database that it runs on. */
 export interface Scope {
   queries: Queries;
   dialect: Dialect;
@@ -42,4 +48,12 @@ export function perDialect<Value>(build: (dialect: Dialect) => Value): (dialect:
     if (!built.has(dialect)) built.set(dialect, build(dialect));
     return built.get(dialect) as Value;
   };
+}
+
+export function isAmong(
+  { dialect }: Pick<Scope, 'dialect'>,
+  column: string,
+  values: readonly (string | number)[],
+): RawBuilder<boolean> {
+  return dialect.among(column, dialect.list(values));
 }

@@ -27,16 +27,17 @@ export function inserter(
         columns.map((_, column) => dialect.parameter(row * columns.length + column + 1)).join(),
       );
       const values = `values (${tuples.join('),(')})`;
-      return { size, text: `insert into ${table} (${quoted(columns)}) ${values} ${conflict}` };
+      const text = `insert into ${table} (${quoted(columns)}) ${values} ${conflict}`;
+      return { size, query: CompiledQuery.raw(text) };
     }),
   );
 
   return async ({ queries, dialect }, rows) => {
     let start = 0;
-    for (const { size, text } of statements(dialect)) {
+    for (const { size, query } of statements(dialect)) {
       for (; start + size <= rows.length; start += size) {
-        const values = ([] as unknown[]).concat(...rows.slice(start, start + size));
-        await queries.executeQuery(CompiledQuery.raw(text, values));
+        const parameters = ([] as unknown[]).concat(...rows.slice(start, start + size));
+        await queries.executeQuery({ ...query, parameters });
       }
     }
   };

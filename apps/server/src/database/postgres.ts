@@ -6,10 +6,12 @@ import type { Schema } from './schema';
 
 const dialect: Dialect = {
   serialKey: sql`serial primary key`,
+  storedByKey: sql``,
   lockSchema: sql`select pg_advisory_xact_lock(hashtext('bonsai-records'))`,
   forUpdate: sql`for update`,
   parameter: (position) => `$${position}`,
-  among: (column, values) => sql`${sql.ref(column)} = any(${values})`,
+  list: (values) => values,
+  among: (column, list) => sql`${sql.ref(column)} = any(${list})`,
   jsonArray(columns, holdsJson) {
     const pairs = columns.map((name) => `'${name}', "${name}"${holdsJson(name) ? '::json' : ''}`);
     const array = `coalesce(json_agg(json_build_object(${pairs.join()}))::text, '[]')`;

@@ -1,7 +1,7 @@
 import type { OwnedTable, Table } from '@bonsai/domain';
 import type { Generated, Kysely } from 'kysely';
 
-/** A row that `/sync` lists. Times and stamps are explained in collection/change.ts. */
+/** A row that `/sync` lists. Stamps are explained in collection/change.ts. */
 interface Stamped {
   account: number;
   id: string;
@@ -10,7 +10,7 @@ interface Stamped {
   bytes: number;
 }
 
-/** The other columns of these tables are the domain's `ROW_FIELDS`. */
+/** The other columns of these tables are `era` and the domain's `ROW_FIELDS`. */
 type RowTables = Record<Exclude<Table, 'photos'>, Stamped> & {
   photos: Stamped & { storagePath: string };
 };
@@ -28,6 +28,7 @@ export interface Schema extends RowTables {
     settingsCursor: number;
     cursor: number;
     restoredCursor: number | null;
+    rowsWritten: Generated<number>;
   };
   /** One row for each pair of tokens. The pairs that descend from one sign-in share `session`. */
   tokens: {

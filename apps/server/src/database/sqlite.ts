@@ -6,11 +6,12 @@ import { sharedCommit } from './shared-commit';
 
 const dialect: Dialect = {
   serialKey: sql`integer primary key autoincrement`,
+  storedByKey: sql`without rowid`,
   lockSchema: sql`select 1`,
   forUpdate: sql``,
   parameter: () => '?',
-  among: (column, values) =>
-    sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
+  list: (values) => JSON.stringify(values),
+  among: (column, list) => sql`${sql.ref(column)} in (select value from json_each(${list}))`,
   jsonArray(columns, holdsJson) {
     const pairs = columns.map((name) => `'${name}', ${holdsJson(name) ? 'json' : ''}("${name}")`);
     return sql.raw(`cast(json_group_array(json_object(${pairs.join()})) as blob)`);
@@ -39,6 +40,10 @@ export function openSqlite(path: string): Database {
   file.pragma('synchronous = FULL');
   file.pragma('fullfsync = ON');
   file.pragma('secure_delete = ON');
+  // A statement of many rows keeps an undo log, which would otherwise go to a temporary file.
+  file.pragma('temp_store = MEMORY');
+  // In pages. At the default of 1,000, every second large batch would wait for a checkpoint.
+  file.pragma('wal_autocheckpoint = 16000');
   const database = reusingStatements(file);
   const queries = new Kysely<Schema>({ dialect: new SqliteDialect({ database }) });
   return {

@@ -6,7 +6,7 @@ import { batchRoute, syncRoute } from '../collection/routes';
 import { photoRoutes } from '../photos/routes';
 import type { Services } from '../services';
 import { MINUTE } from '../time';
-import { answerErrors } from './errors';
+import { answerErrors, BODY_BYTES } from './errors';
 import { webBuild } from './web-build';
 
 declare module 'fastify' {
@@ -42,7 +42,7 @@ function healthRoute(app: FastifyInstance, { database }: Services): void {
 export function buildApp(services: Services): FastifyInstance {
   const app = Fastify({
     trustProxy: services.config.trustedProxies.length > 0 && services.config.trustedProxies,
-    bodyLimit: 16 * 1024,
+    bodyLimit: BODY_BYTES,
     connectionTimeout: 2 * MINUTE,
     return503OnClosing: false,
     frameworkErrors: (_error, _request, reply: FastifyReply) =>

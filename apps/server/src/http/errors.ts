@@ -3,6 +3,9 @@ import type { FastifyError, FastifyInstance } from 'fastify';
 import { TooManyRequests } from '../accounts/quotas';
 import { withoutMessage, type Log } from '../log';
 
+/** For the bodies that have no limit of their own. */
+export const BODY_BYTES = 16 * 1024;
+
 // From the file system, SQLite and PostgreSQL.
 const DISK_FULL = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', '53100'];
 
@@ -10,6 +13,9 @@ function asRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
   if (DISK_FULL.includes(error.code)) {
     return new Refusal(507, null, 'The disk of the server is full. Nothing of this was saved.');
+  }
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return new Refusal(413, null, `This body can be at most ${BODY_BYTES / 1024} KiB`);
   }
   const status = error.statusCode ?? 500;
   if (status < 500) return new Refusal(status, null, error.message);

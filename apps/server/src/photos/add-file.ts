@@ -1,7 +1,8 @@
 import { Refusal } from '@bonsai/domain';
 import { changeAccount } from '../collection/change';
-import { loadRows } from '../collection/load-source';
+import { rowsWhere } from '../collection/find-rows';
 import { storeRows } from '../collection/store-draft';
+import { isAmong } from '../database/database';
 import type { Services } from '../services';
 import { DAY } from '../time';
 import type { CleanImage } from './clean-image';
@@ -40,10 +41,10 @@ function adopt(
       .values({ key, storagePath, ...owned })
       .onConflict((conflict) => conflict.column('key').doUpdateSet(owned))
       .execute();
-    const sharing = await loadRows(
+    const sharing = await rowsWhere(
       change,
       'photos',
-      change.dialect.among('storagePath', [storagePath]),
+      isAmong(change, 'storagePath', [storagePath]),
     );
     await storeRows(
       change,

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
+import { isAmong } from '../database/database';
 import type { Services } from '../services';
 import { DAY } from '../time';
 import { thumbKey } from './file-keys';
@@ -18,7 +19,10 @@ export async function eraseFiles(
     await files.remove(key);
     await files.remove(thumbKey(key));
   });
-  await database.queries.deleteFrom('files').where(database.dialect.among('key', keys)).execute();
+  await database.queries
+    .deleteFrom('files')
+    .where(isAmong(database, 'key', keys))
+    .execute();
 }
 
 export async function eraseUnusedFiles(services: Services): Promise<void> {

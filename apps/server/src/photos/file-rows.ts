@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Change } from '../collection/change';
+import { isAmong } from '../database/database';
 
 /** For queries on `files`: some photo row points at this file. */
 export const IS_IN_USE = sql<boolean>`exists (select 1 from photos
@@ -12,7 +13,7 @@ export async function keepFiles(change: Change, storagePaths: string[]): Promise
     .updateTable('files')
     .set('eraseAt', null)
     .where('account', '=', change.account)
-    .where(change.dialect.among('storagePath', storagePaths))
+    .where(isAmong(change, 'storagePath', storagePaths))
     .returning('storagePath')
     .execute();
   return new Set(rows.map((row) => row.storagePath));

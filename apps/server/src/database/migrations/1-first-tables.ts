@@ -31,7 +31,6 @@ const OTHER_TABLES = {
   resets: `account integer primary key references accounts on delete cascade,
     "codeHash" text not null, tries integer not null, until bigint not null`,
   quotas: `key text primary key, used integer not null, until bigint not null`,
-  batches: `account integer not null, id text not null, primary key (account, id)`,
   deleted: `account integer not null, "table" text not null, id text not null, stamp bigint,
     bytes integer not null, "bonsaiId" text, date text, primary key (account, "table", id)`,
   moved: `${STAMPED}, "table" text not null, "bonsaiId" text not null, date text not null`,
@@ -45,10 +44,7 @@ const LOOKUPS = [
   ['bonsai', 'gardenId'],
   ['bonsai', 'substrateId'],
   ['bonsai', 'coverPhotoId'],
-  ['photos', 'bonsaiId'],
   ['photos', 'storagePath'],
-  ['todos', 'bonsaiId'],
-  ['records', 'bonsaiId'],
   ['tokens', 'session'],
 ];
 
@@ -56,15 +52,21 @@ export async function firstTables({ queries, dialect }: Scope): Promise<void> {
   await sql`create table accounts (id ${dialect.serialKey}, uid text not null unique,
     email text not null unique, "passwordHash" text not null, "createdAt" text not null,
     settings text not null, "settingsCursor" bigint not null, cursor bigint not null,
-    "restoredCursor" bigint)`.execute(queries);
+    "restoredCursor" bigint, "rowsWritten" bigint not null default 0)`.execute(queries);
+  await sql`create table batches (account integer not null, id text not null,
+    primary key (account, id)) ${dialect.storedByKey}`.execute(queries);
   const statements = [
     ...Object.entries(ROW_TABLES).map(
       ([name, columns]) =>
-        `create table ${name} (${STAMPED}, ${columns}, primary key (account, id))`,
+        `create table ${name} (${STAMPED}, era integer not null, ${columns},
+          primary key (account, id))`,
     ),
     ...Object.entries(OTHER_TABLES).map(([name, columns]) => `create table ${name} (${columns})`),
     ...[...Object.keys(ROW_TABLES), 'deleted', 'moved'].map(
       (name) => `create index ${name}_by_stamp on ${name} (account, stamp, bytes)`,
+    ),
+    ...['photos', 'todos', 'records'].map(
+      (name) => `create index ${name}_by_tree on ${name} (account, era, "bonsaiId")`,
     ),
     ...LOOKUPS.map(
       ([name, column]) => `create index "${name}_by_${column}" on ${name} (account, "${column}")`,

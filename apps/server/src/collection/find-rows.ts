@@ -1,0 +1,82 @@
+import { perTable, Refusal, type Deletion, type Row, type Table } from '@bonsai/domain';
+import { sql, type Expression } from 'kysely';
+import { compiledOnce } from '../database/compiled-once';
+import type { List } from '../database/database';
+import type { Change } from './change';
+import { rowsAsJson } from './columns';
+
+// A short batch can name thousands of long stories. These bound the memory that it takes.
+const ROWS_AT_A_TIME = 128;
+const MAX_MIB = 100;
+
+const BY_ID = perTable((table) => ({
+  rows: compiledOnce(
+    (dialect, account: number, ids: List) =>
+      sql<{ json: Buffer }>`
+      select ${rowsAsJson(dialect)[table]} json from ${sql.table(table)}
+      where account = ${account} and ${dialect.among('id', ids)}`,
+  ),
+  ids: compiledOnce(
+    (dialect, account: number, ids: List) => sql<{ id: string }>`
+    select id from ${sql.table(table)} where account = ${account} and ${dialect.among('id', ids)}`,
+  ),
+  tombstones: compiledOnce(
+    (dialect, account: number, ids: List) => sql<Deletion>`
+    select "table", id, "bonsaiId", date from deleted
+    where account = ${account} and "table" = ${sql.lit(table)} and ${dialect.among('id', ids)}`,
+  ),
+}));
+
+export async function rowsById<T extends Table>(
+  change: Change,
+  table: T,
+  ids: string[],
+): Promise<Row<T>[]> {
+  const found: Row<T>[] = [];
+  for (let start = 0; start < ids.length; start += ROWS_AT_A_TIME) {
+    const some = change.dialect.list(ids.slice(start, start + ROWS_AT_A_TIME));
+    const json = String((await BY_ID[table].rows(change, change.account, some)).rows[0]?.json);
+    change.loaded += json.length;
+    if (change.loaded > MAX_MIB * 2 ** 20) {
+      throw new Refusal(
+        413,
+        null,
+        `The rows that one batch changes can hold at most ${MAX_MIB} MiB`,
+      );
+    }
+    found.push(...(JSON.parse(json) as Row<T>[]));
+  }
+  return found;
+}
+
+export async function rowsWhere<T extends Table>(
+  change: Change,
+  table: T,
+  condition: Expression<boolean>,
+): Promise<Row<T>[]> {
+  const { rows } = await sql<{ id: string }>`select id from ${sql.table(table)}
+    where account = ${change.account} and ${condition}`.execute(change.queries);
+  return rowsById(
+    change,
+    table,
+    rows.map(({ id }) => id),
+  );
+}
+
+export async function existingIds(
+  change: Change,
+  table: Table,
+  ids: string[],
+): Promise<{ id: string }[]> {
+  if (ids.length === 0) return [];
+  return (await BY_ID[table].ids(change, change.account, change.dialect.list(ids))).rows;
+}
+
+export async function tombstonesById(
+  change: Change,
+  table: Table,
+  ids: string[],
+): Promise<Deletion[]> {
+  if (ids.length === 0) return [];
+  return (await BY_ID[table].tombstones(change, change.account, change.dialect.list(ids))).rows;
+}

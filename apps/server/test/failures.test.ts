@@ -1,0 +1,101 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { create, remove } from '@bonsai/domain';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { aGarden, aPicture, aRecord, aTree } from '../../../tests/support/rows';
+import { readConfig } from '../src/config';
+import { buildApp } from '../src/http/app';
+import { closeServices, openServices } from '../src/services';
+import { call, scratchFolder, signUp, times } from './client';
+
+async function openedUp() {
+  const log: string[] = [];
+  const config = readConfig({ DATA_DIR: await scratchFolder() });
+  const services = await openServices(config, { now: Date.now, log: (line) => log.push(line) });
+  const app = buildApp(services);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  onTestFinished(() => app.close().then(() => closeServices(services)));
+  const target = { url: () => url };
+  const run = async (text: string) => (await sql.raw(text).execute(services.database.queries)).rows;
+  return { services, log, run, target, keeper: await signUp(target) };
+}
+
+const DISK_FULL = { status: 507, json: { message: expect.stringContaining('disk') } };
+
+test('the database flushes at every commit', async () => {
+  const { run } = await openedUp();
+  expect(await run('pragma synchronous')).toEqual([{ synchronous: 2 }]);
+});
+
+test('a full database refuses the batch whole, and takes it once there is room', async () => {
+  const { keeper, run } = await openedUp();
+  const before = await keeper.sync();
+  const writes = times(2000, () => create('records', aRecord({ bonsaiId: keeper.bonsaiId })));
+  await run('pragma max_page_count = 100');
+  expect(await keeper.post(writes)).toMatchObject(DISK_FULL);
+  expect(await keeper.sync()).toEqual(before);
+  await run('pragma max_page_count = 100000');
+  await keeper.send(writes);
+  expect((await keeper.sync()).records).toHaveLength(2000);
+});
+
+test('a full photo store leaves the photo pending, to be sent again', async () => {
+  const { keeper, services } = await openedUp();
+  vi.spyOn(services.files, 'put').mockRejectedValueOnce(
+    Object.assign(new Error(), { code: 'ENOSPC' }),
+  );
+  const { photo, answer } = await keeper.addPhoto();
+  expect(answer).toMatchObject(DISK_FULL);
+  expect((await keeper.sync()).photos).toEqual([photo]);
+  expect((await keeper.upload(photo.id, await aPicture().png().toBuffer())).status).toBe(200);
+});
+
+test('a database error part-way writes nothing, and its words reach neither log nor reply', async () => {
+  const { keeper, run, log } = await openedUp();
+  await run(
+    'create trigger fail before insert on records begin select raise(abort, new.notes); end',
+  );
+  const answer = await keeper.post([
+    create('gardens', aGarden()),
+    create('records', aRecord({ bonsaiId: keeper.bonsaiId, notes: 'Private' })),
+  ]);
+  expect(answer.status).toBe(500);
+  expect((await keeper.sync()).gardens).toEqual([]);
+  expect(log).toEqual([
+    expect.stringContaining('POST /batch answered 500: SqliteError SQLITE_CONSTRAINT'),
+  ]);
+  expect(`${log} ${answer.bytes}`).not.toContain('Private');
+});
+
+test('a short batch that would load more than memory holds is refused', async () => {
+  const { keeper, run } = await openedUp();
+  const garden = aGarden();
+  await keeper.send([
+    create('gardens', garden),
+    ...times(1100, () => create('bonsai', aTree({ gardenId: garden.id }))),
+  ]);
+  await run('update bonsai set story = hex(zeroblob(50000))');
+  expect(await keeper.post([remove('gardens', garden)])).toMatchObject({
+    status: 413,
+    json: { message: expect.stringContaining('100 MiB') },
+  });
+});
+
+test('passwords, tokens and codes are stored only as hashes', async () => {
+  const { keeper, services, target, log } = await openedUp();
+  await call(target, 'POST /auth/reset', { body: keeper.credentials });
+  const { dataDir } = services.config;
+  const names = (await readdir(dataDir)).filter((name) => name.includes('sqlite'));
+  const stored = (
+    await Promise.all(names.map((name) => readFile(join(dataDir, name), 'latin1')))
+  ).join();
+  expect(stored).toContain('$argon2id$');
+  const secrets = [
+    keeper.credentials.password,
+    keeper.accessToken,
+    keeper.refreshToken,
+    log[0]!.slice(-10),
+  ];
+  expect(secrets.filter((secret) => stored.includes(secret))).toEqual([]);
+});

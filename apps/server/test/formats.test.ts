@@ -1,0 +1,45 @@
+import { cp, readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import Sqlite from 'better-sqlite3';
+import { expect, test } from 'vitest';
+import { startEmbedded } from '../../../tests/support/stacks';
+import { restore } from '../src/backup/restore';
+import { readConfig } from '../src/config';
+import { startServer } from '../src/server';
+import { databaseIn } from '../src/services';
+import { call, clientOf, forThisTest, scratchFolder } from './client';
+
+// Each folder is the output of `backup` in its format, with the account's `GET /sync` beside it.
+const FIXTURES = fileURLToPath(new URL('fixtures', import.meta.url));
+
+async function copyOf(name: string) {
+  const folder = await scratchFolder();
+  await cp(join(FIXTURES, name), folder, { recursive: true });
+  return folder;
+}
+
+test.each(await readdir(FIXTURES))('%s opens whole', async (name) => {
+  const DATA_DIR = await copyOf(name);
+  const { credentials, sync } = JSON.parse(await readFile(join(DATA_DIR, 'expected.json'), 'utf8'));
+  const stack = await forThisTest(startEmbedded({ DATA_DIR }));
+  const keeper = clientOf(
+    stack,
+    (await call(stack, 'POST /auth/login', { body: credentials })).json.accessToken,
+  );
+  expect(await keeper.sync({ since: '1970-01-01T00:00:00.000Z' })).toMatchObject(sync);
+  expect((await keeper.request(`GET ${sync.photos[0].storagePath}`)).status).toBe(200);
+});
+
+test('a newer format is refused untouched, at a start and at a restore', async () => {
+  const newer = await copyOf('format-1');
+  new Sqlite(databaseIn(newer)).exec('update server set format = 999').close();
+  const before = await readFile(databaseIn(newer));
+  const config = readConfig({ DATA_DIR: newer, PORT: '0' });
+  await expect(startServer(config)).rejects.toThrow(/DATA_DIR.*format 999/);
+  await expect(restore(config, await copyOf('format-1'))).rejects.toThrow(/DATA_DIR.*format 999/);
+  await expect(restore(readConfig({ DATA_DIR: await scratchFolder() }), newer)).rejects.toThrow(
+    /backup.*format 999/,
+  );
+  expect((await readFile(databaseIn(newer))).equals(before)).toBe(true);
+});
