@@ -1,9 +1,14 @@
+import { fitsLength } from '../model/fields';
+import { LIMITS } from '../model/limits';
 import { isOwned } from '../model/owned';
 import { fieldValue, ROW_FIELDS, TABLES, type Row, type Table, type Tree } from '../model/rows';
 import type { SyncPage } from '../wire/sync';
-import { create, type Update, type Write } from '../wire/writes';
+import { create, update, type Update, type Write } from '../wire/writes';
 
 const DELETED = null;
+
+/** From an empty base the merge keeps the lines of both stories. */
+const KEEPING_BOTH = { base: { story: '' } };
 
 function fingerprint(table: Table, row: Row): string {
   const fields = Object.keys(ROW_FIELDS[table]).filter((name) => name !== 'uploadState');
@@ -36,22 +41,38 @@ export interface RestoredServer {
 }
 
 function isNewerHere(table: Table, row: Row, server: RestoredServer): boolean {
+  // Cursors come first, because `updatedAt` is only as good as the clock of the phone that set it.
+  if (!server.deviceIsAhead) return false;
   const theirs = table === 'bonsai' && server.all.trees.get(row.id);
   if (theirs && Date.parse((row as Tree).updatedAt) > Date.parse(theirs.updatedAt)) return true;
-  if (!server.deviceIsAhead) return false;
   const doneOnlyHere = table === 'todos' && server.all.openTodos.has(row.id);
   if (doneOnlyHere && fieldValue(row, 'status') === 'done') return true;
   return !server.sinceRestore.prints.has(table + row.id);
 }
 
-/** What gives one of a device's rows back to a server that was restored from a backup. */
-export function resend(table: Table, row: Row, server: RestoredServer): Write[] {
+function resendWhole(table: Table, row: Row, server: RestoredServer): Write[] {
   const theirs = server.all.prints.get(table + row.id);
   if (theirs === undefined) return [create(table, row)];
   if (theirs === fingerprint(table, row) || !isNewerHere(table, row, server)) return [];
   if (theirs === DELETED) return isOwned(table) ? [create(table, row)] : [];
   const write: Update = { op: 'update', table, id: row.id, set: row };
-  // From an empty base the merge keeps the lines of both stories.
   const bothWrote = table === 'bonsai' && server.sinceRestore.trees.has(row.id);
-  return [bothWrote ? { ...write, base: { story: '' } } : write];
+  return [bothWrote ? { ...write, ...KEEPING_BOTH } : write];
+}
+
+/** A merge can take a story past what one write may hold. Its parts then end at lines, if they can. */
+const STORY_PART = new RegExp(`([^]{1,${LIMITS.story}})(?:\\n|$)|[^]{${LIMITS.story}}`, 'gu');
+
+/** What gives one of a device's rows back to a server that was restored from a backup. */
+export function resend(table: Table, row: Row, server: RestoredServer): Write[] {
+  const writes = resendWhole(table, row, server);
+  if (writes.length === 0 || !('story' in row) || fitsLength(row.story, LIMITS.story))
+    return writes;
+  const [story = '', ...rest] = [...row.story.matchAll(STORY_PART)].map(
+    ([whole, lines]) => lines ?? whole,
+  );
+  return [
+    ...resendWhole(table, { ...row, story }, server),
+    ...rest.map((part) => ({ ...update('bonsai', row, { story: part }), ...KEEPING_BOTH })),
+  ];
 }

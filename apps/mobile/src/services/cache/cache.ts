@@ -15,7 +15,7 @@ import {
 } from '@bonsai/domain';
 import { Mutex } from 'async-mutex';
 import type { JsonStore } from '../storage/json-store';
-import { CacheDamaged } from './damage';
+import { CacheDamaged, readIntact } from './damage';
 import { readLog, type LogPage, type LogQuery } from './read-log';
 import { Shelves } from './shelves';
 import { TreeLogs } from './tree-logs';
@@ -27,6 +27,10 @@ export interface CacheState {
   cursor: string | null;
   /** Where a sync of several pages goes on. */
   next: string | null;
+  /** A sync is not stored to its end, so the cache may hold any part of what it brings. */
+  partial: boolean;
+  /** The outbox's batches whose result the cache holds. They go with the cursor, in one write. */
+  holds: string[];
   fetched: number;
   total: number;
   settings: Settings;
@@ -40,6 +44,8 @@ const UNSYNCED: CacheState = {
   epoch: null,
   cursor: null,
   next: null,
+  partial: false,
+  holds: [],
   fetched: 0,
   total: 0,
   settings: DEFAULT_SETTINGS,
@@ -55,6 +61,8 @@ const rowCount = (page: SyncPage): number =>
 export class Cache {
   state = UNSYNCED;
   shelves: Shelves;
+  /** Set when a read finds damage, for the next sync to repair. */
+  damaged = false;
   private logs: TreeLogs;
   private readonly lock = new Mutex();
 
@@ -63,27 +71,26 @@ export class Cache {
     private readonly newId: () => string,
   ) {
     this.shelves = Shelves.empty(store);
-    this.logs = new TreeLogs(store.within('trees'));
+    this.logs = this.openLogs();
   }
 
   /** Reads the stored cache, unless memory already agrees with it. Tells whether it did. */
   refresh(): Promise<boolean> {
-    return this.lock.runExclusive(async () => {
-      const [stored = UNSYNCED] = await this.store.get([STATE]);
-      const state = stored as Partial<CacheState> | null;
-      if (!Array.isArray(state?.shelves) || !state.settings) throw new CacheDamaged();
-      if (state.revision === this.state.revision) return false;
-      this.adopt(state as CacheState, await Shelves.load(this.store, state.shelves));
+    return this.exclusively(async () => {
+      const [state = UNSYNCED] = await readIntact<CacheState>(this.store, [STATE], () => true);
+      // The rest of a partial sync may have been written since, with no new revision.
+      if (state.revision === this.state.revision && !state.partial) return false;
+      this.adopt(state, await Shelves.load(this.store, state.shelves));
       return true;
     });
   }
 
   reset(): Promise<void> {
-    return this.lock.runExclusive(() => this.wipe());
+    return this.exclusively(() => this.wipe());
   }
 
   withLogs<Result>(use: (logs: TreeLogs) => Promise<Result>): Promise<Result> {
-    return this.lock.runExclusive(() => use(this.logs));
+    return this.exclusively(() => use(this.logs));
   }
 
   read<T extends OwnedTable>(query: LogQuery<T>, unsent?: Draft): Promise<LogPage<T>> {
@@ -91,28 +98,50 @@ export class Cache {
     return this.withLogs((logs) => readLog(logs, { ...query, treeIds }, unsent));
   }
 
-  /** Rows first and the cursor last, so that a crash between them only repeats the page. */
-  async storePage(page: SyncPage): Promise<boolean> {
-    const { cursor, next } = this.state;
-    if (cursor === page.cursor && !next && !page.next && rowCount(page) === 0) return false;
-    await this.lock.runExclusive(async () => {
+  /**
+   * Rows first and the cursor last, so that a crash between them only repeats the page. `holds` comes
+   * with the page that brings the cache up to date. Tells whether anything changed.
+   */
+  async storePage(page: SyncPage, holds?: string[]): Promise<boolean> {
+    const { cursor, partial } = this.state;
+    if (cursor === page.cursor && !partial && holds?.length === 0) return false;
+    await this.exclusively(async () => {
       // A first sync lists no deletions, so nothing of an earlier attempt at one may stay.
       if (!this.state.epoch) await this.wipe();
-      try {
-        await this.storeRows(page);
-        await this.storeState(page);
-      } catch (error) {
-        this.state = { ...this.state, revision: 'behind' };
-        throw error;
-      }
+      if (!this.state.partial) await this.storeState({ partial: true });
+      await this.storeRows(page);
+      await this.storeState({
+        epoch: page.epoch,
+        cursor: page.next ? this.state.cursor : page.cursor,
+        next: page.next,
+        partial: !holds,
+        holds: holds ?? [],
+        fetched: (this.state.next ? this.state.fetched : 0) + rowCount(page),
+        total: page.total ?? this.state.total,
+        settings: page.settings ?? this.state.settings,
+        shelves: [...this.shelves.names],
+      });
     });
     return true;
+  }
+
+  private exclusively<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.lock.runExclusive(work).catch((error: unknown) => {
+      this.damaged ||= error instanceof CacheDamaged;
+      throw error;
+    });
+  }
+
+  private openLogs(): TreeLogs {
+    return new TreeLogs(this.store.within('trees'), (id) => !!this.shelves.rows.get('bonsai', id));
   }
 
   private adopt(state: CacheState, shelves: Shelves): void {
     this.state = state;
     this.shelves = shelves;
-    this.logs = new TreeLogs(this.store.within('trees'));
+    this.logs = this.openLogs();
+    // What looked like damage may have been another tab's sync.
+    this.damaged = false;
   }
 
   private async wipe(): Promise<void> {
@@ -124,7 +153,10 @@ export class Cache {
   private async storeRows(page: SyncPage): Promise<void> {
     const { shelves, logs } = this;
     const felled = page.deleted.filter(({ table }) => table === 'bonsai').map(({ id }) => id);
-    const left = [...page.moved, ...page.deleted.filter((gone): gone is Place => 'date' in gone)];
+    const left = [
+      ...page.moved,
+      ...page.deleted.filter((gone): gone is Place => 'date' in gone),
+    ].filter(({ bonsaiId }) => !felled.includes(bonsaiId));
     const lists = await logs.apply(left, page);
     const covers = await this.coversAfter(page, left);
 
@@ -132,6 +164,7 @@ export class Cache {
     for (const table of TABLES) for (const row of page[table]) shelves.put(table, row);
     for (const { table, id } of page.deleted) shelves.delete(table, id);
     for (const treeId of new Set([...lists.keys(), ...covers.keys()])) {
+      if (!shelves.rows.get('bonsai', treeId)) continue;
       const { records, cover } = shelves.summaries.get(treeId) ?? EMPTY_SUMMARY;
       const chunks = lists.get(treeId)?.filter(({ table }) => table === 'records');
       shelves.setSummary(treeId, {
@@ -164,17 +197,8 @@ export class Cache {
     );
   }
 
-  private async storeState(page: SyncPage): Promise<void> {
-    const state: CacheState = {
-      revision: this.newId(),
-      epoch: page.epoch,
-      cursor: page.next ? this.state.cursor : page.cursor,
-      next: page.next,
-      fetched: (this.state.next ? this.state.fetched : 0) + rowCount(page),
-      total: page.total ?? this.state.total,
-      settings: page.settings ?? this.state.settings,
-      shelves: [...this.shelves.names],
-    };
+  private async storeState(changes: Partial<CacheState>): Promise<void> {
+    const state = { ...this.state, ...changes, revision: this.newId() };
     await this.store.set([[STATE, state]]);
     this.state = state;
   }

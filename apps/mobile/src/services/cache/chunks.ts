@@ -6,6 +6,7 @@ import {
   type OwnedTable,
   type Tallies,
 } from '@bonsai/domain';
+import { STORED_SIZES } from '../storage/storage';
 
 /** One stored run of a tree's rows: those from its day up to the next chunk's. */
 export interface Chunk {
@@ -14,9 +15,6 @@ export interface Chunk {
   from: Day;
   tallies: Tallies;
 }
-
-// Small enough to rewrite at each watering, large enough to keep iOS's one list of keys short.
-const CHUNK_ROWS = 100;
 
 /** What rows are counted and filtered by: a record's type, or a to-do's status. */
 export function kindOf(row: OwnedRow): string {
@@ -42,13 +40,14 @@ export function chunkFor(chunks: readonly Chunk[], table: OwnedTable, day: Day):
 
 /** Cuts rows into runs that fit a chunk, oldest first. One day's rows stay together. */
 export function splitByDay(table: OwnedTable, rows: OwnedRow[]): { from: Day; rows: OwnedRow[] }[] {
-  if (rows.length <= CHUNK_ROWS) return [{ from: '', rows }];
+  const { chunkRows } = STORED_SIZES;
+  if (rows.length <= chunkRows) return [{ from: '', rows }];
   const runs: { from: Day; rows: OwnedRow[] }[] = [];
   let lastDay: Day | undefined;
   for (const row of rows.sort(newestFirst(table)).reverse()) {
     const day = dayOf(table, row);
     const run = runs.at(-1);
-    if (run && (run.rows.length < CHUNK_ROWS || day === lastDay)) run.rows.push(row);
+    if (run && (run.rows.length < chunkRows || day === lastDay)) run.rows.push(row);
     else runs.push({ from: day, rows: [row] });
     lastDay = day;
   }

@@ -1,3 +1,6 @@
+import type { JsonStore } from '../storage/json-store';
+import { UNREADABLE } from '../storage/seal';
+
 /** The cache lacks something that it lists, or holds something unreadable. It is fetched again. */
 export class CacheDamaged extends Error {
   constructor() {
@@ -5,7 +8,15 @@ export class CacheDamaged extends Error {
   }
 }
 
-export function storedList<Item>(value: unknown): Item[] {
-  if (!Array.isArray(value)) throw new CacheDamaged();
-  return value as Item[];
+/** Gives `undefined` only for a key that `mayLack` allows to be missing. */
+export async function readIntact<Value>(
+  store: JsonStore,
+  keys: string[],
+  mayLack: (key: string) => boolean = () => false,
+): Promise<(Value | undefined)[]> {
+  const values = await store.get(keys).catch(() => keys.map(() => UNREADABLE));
+  const isDamaged = (key: string, index: number): boolean =>
+    values[index] === UNREADABLE || (values[index] === undefined && !mayLack(key));
+  if (keys.some(isDamaged)) throw new CacheDamaged();
+  return values as (Value | undefined)[];
 }

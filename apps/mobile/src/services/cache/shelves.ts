@@ -1,6 +1,6 @@
 import { RowSet, type Row, type Summary, type Table } from '@bonsai/domain';
 import type { JsonStore } from '../storage/json-store';
-import { storedList } from './damage';
+import { readIntact } from './damage';
 
 type Kind = Table | 'summaries';
 
@@ -31,10 +31,10 @@ export class Shelves {
 
   static async load(store: JsonStore, names: string[]): Promise<Shelves> {
     const shelves = new Shelves(store, new Set(names));
-    const stored = await store.get(names);
+    const stored = await readIntact<[string, unknown][]>(store, names);
     names.forEach((name, index) => {
       const kind = name.slice(0, -2) as Kind;
-      for (const [id, value] of storedList<[string, unknown]>(stored[index])) {
+      for (const [id, value] of stored[index] ?? []) {
         if (kind === 'summaries') shelves.summaries.set(id, value as Summary);
         else shelves.rows.put(kind, value as Row);
       }

@@ -11,7 +11,7 @@ import {
 import QuickLRU from 'quick-lru';
 import type { JsonStore } from '../storage/json-store';
 import { chunkFor, splitByDay, tally, type Chunk } from './chunks';
-import { storedList } from './damage';
+import { readIntact } from './damage';
 
 export interface TreeChunk {
   treeId: string;
@@ -33,12 +33,16 @@ export class TreeLogs {
   private readonly lists = new Map<string, Chunk[]>();
   private readonly recent = new QuickLRU<string, OwnedRow[]>({ maxSize: 600 });
 
-  constructor(private readonly store: JsonStore) {}
+  /** Every tree that `isCached` has a list, if only an empty one, so that a lost list shows. */
+  constructor(
+    private readonly store: JsonStore,
+    private readonly isCached: (treeId: string) => boolean,
+  ) {}
 
   async chunkLists(treeIds: readonly string[]): Promise<Map<string, Chunk[]>> {
     const missing = treeIds.filter((id) => !this.lists.has(id));
-    const stored = await this.store.get(missing);
-    missing.forEach((id, index) => this.lists.set(id, storedList(stored[index] ?? [])));
+    const stored = await readIntact<Chunk[]>(this.store, missing, (id) => !this.isCached(id));
+    missing.forEach((id, index) => this.lists.set(id, stored[index] ?? []));
     return new Map(treeIds.map((id) => [id, this.lists.get(id) ?? []]));
   }
 
@@ -46,9 +50,9 @@ export class TreeLogs {
     const keys = chunks.map(keyOf);
     const found = new Map(keys.map((key) => [key, this.recent.get(key)]));
     const missing = keys.filter((key) => !found.get(key));
-    const stored = await this.store.get(missing);
+    const stored = await readIntact<OwnedRow[]>(this.store, missing);
     missing.forEach((key, index) => {
-      const rows = storedList<OwnedRow>(stored[index]);
+      const rows = stored[index] ?? [];
       found.set(key, rows);
       this.recent.set(key, rows);
     });
@@ -62,7 +66,8 @@ export class TreeLogs {
       for (const row of arrived[table]) changes.push({ ...placeOf(table, row), row });
     }
     const byTree = groupBy(changes, (change) => change.bonsaiId);
-    const before = await this.chunkLists([...byTree.keys()]);
+    const newTrees = arrived.bonsai.map(({ id }) => id).filter((id) => !this.isCached(id));
+    const before = await this.chunkLists([...new Set([...byTree.keys(), ...newTrees])]);
     const lists = new Map([...before].map(([treeId, chunks]) => [treeId, [...chunks]]));
     const touched = [...byTree].flatMap(([treeId, ofTree]) =>
       [...groupByChunk(lists.get(treeId) ?? [], ofTree)].map(([chunk, own]) => ({
@@ -98,7 +103,9 @@ export class TreeLogs {
     }
 
     await this.store.set(written);
-    await this.store.set([...lists]);
+    await this.store.set(
+      [...lists].filter(([id, list]) => list.length > 0 || newTrees.includes(id)),
+    );
     for (const [key, rows] of written) this.recent.set(key, rows);
     for (const [treeId, list] of lists) this.lists.set(treeId, list);
     await this.store.remove(outdated);
@@ -118,12 +125,13 @@ export class TreeLogs {
 
 const nextNumber = (list: Chunk[]): number => Math.max(-1, ...list.map(({ number }) => number)) + 1;
 
-/** Adds a table's first chunk to the list when it has none. */
+/** Adds a table's first chunk to the list when a row arrives and it has none. */
 function groupByChunk(list: Chunk[], changes: Change[]): Map<Chunk, Change[]> {
   const groups = new Map<Chunk, Change[]>();
   for (const change of changes) {
     let chunk = chunkFor(list, change.table, change.date);
     if (!chunk) {
+      if (!change.row) continue;
       chunk = { table: change.table, number: nextNumber(list), from: '', tallies: {} };
       list.unshift(chunk);
     }

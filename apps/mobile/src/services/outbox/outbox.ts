@@ -1,5 +1,6 @@
 import { createdIds, withoutRows, type Write } from '@bonsai/domain';
 import type { JsonStore } from '../storage/json-store';
+import { UNREADABLE } from '../storage/seal';
 
 export interface Unsent {
   id: string;
@@ -21,8 +22,7 @@ export type Lane = 'ahead' | 'behind';
 const numberOf = (key: string): number => Number(key.split('/')[1]);
 
 function readable(key: string, stored: unknown): Entry {
-  if (Array.isArray((stored as Partial<Unsent> | null)?.writes))
-    return { ...(stored as Unsent), key };
+  if (stored !== UNREADABLE) return { ...(stored as Unsent), key };
   const refusal = 'It is damaged on this device, and cannot be sent.';
   return { key, id: key, label: 'An unreadable change', savedAt: '', writes: [], refusal };
 }
@@ -40,6 +40,12 @@ export class Outbox {
     this.entries = keys.flatMap((key, at) =>
       stored[at] === undefined ? [] : readable(key, stored[at]),
     );
+  }
+
+  /** Whether another tab has added or removed a batch, even if it closed before it could tell. */
+  async isBehind(): Promise<boolean> {
+    const stored = (await this.store.keys()).sort();
+    return stored.join() !== this.entries.map(({ key }) => key).join();
   }
 
   async add(unsent: Unsent, lane: Lane = 'behind'): Promise<void> {
@@ -61,7 +67,8 @@ export class Outbox {
     this.entries = this.entries.map((each) => (each.id === id ? { ...unsent, key } : each));
   }
 
-  async remove(ids: ReadonlySet<string>): Promise<void> {
+  async remove(batchIds: readonly string[]): Promise<void> {
+    const ids = new Set(batchIds);
     await this.store.remove(this.entries.filter(({ id }) => ids.has(id)).map(({ key }) => key));
     this.entries = this.entries.filter(({ id }) => !ids.has(id));
   }
@@ -78,6 +85,8 @@ export class Outbox {
       if (JSON.stringify(writes) !== JSON.stringify(entry.writes))
         await this.amend(entry.id, { writes });
     }
-    await this.remove(new Set([id]));
+    const emptied = trimmed.filter(({ entry, writes }) => entry.writes[0] && !writes[0]);
+    await this.remove(emptied.map(({ entry }) => entry.id));
+    await this.remove([id]);
   }
 }

@@ -5,10 +5,13 @@ import {
   EMPTY_SUMMARY,
   groupBy,
   isOwned,
+  placeOf,
   REFERENCES,
   RowSet,
   sumTallies,
+  type OwnedRow,
   type OwnedTable,
+  type Place,
   type Reference,
   type Row,
   type Summary,
@@ -18,6 +21,7 @@ import {
 } from '@bonsai/domain';
 import type { Cache } from '../cache/cache';
 import { chunkFor, tally } from '../cache/chunks';
+import { findRows } from '../cache/find-rows';
 
 const ownership = (table: OwnedTable): Reference =>
   REFERENCES.find((each) => each.table === table && each.onDelete === 'cascade') as Reference;
@@ -27,7 +31,7 @@ export class Overlay {
   readonly draft: Draft;
   /** For the trees whose history the unsent batches touch. */
   readonly summaries = new Map<string, Summary>();
-  /** The rows of history that those batches name, as they were seen. */
+  /** The stored rows of history that those batches name. */
   private readonly seen = new RowSet();
 
   constructor(private readonly cache: Cache) {
@@ -45,19 +49,36 @@ export class Overlay {
     });
   }
 
+  /** Reads the stored rows that these writes change. It comes before `preview` and `add`. */
+  async prepare(writes: readonly Write[]): Promise<void> {
+    const changed: Place[] = [];
+    const created: Place[] = [];
+    for (const write of writes) {
+      if (write.table === 'settings' || !isOwned(write.table)) continue;
+      const row = (write.op === 'create' ? write.row : write.seen) as OwnedRow | undefined;
+      if (!row || this.draft.touches(write.table, row.id)) continue;
+      if (this.draft.get(write.table, row.id)) continue;
+      (write.op === 'create' ? created : changed).push(placeOf(write.table, row));
+    }
+    for (const [table, row] of await findRows(this.cache, changed, 'anywhere')) {
+      this.seen.put(table, row);
+    }
+    // A sync that broke off may have stored a batch's new rows without counting them yet.
+    for (const [table, row] of await findRows(
+      this.cache,
+      this.cache.state.partial ? created : [],
+    )) {
+      this.seen.put(table, row);
+      this.draft.put(table, row);
+    }
+  }
+
   /** What these writes would change, with the overlay left as it is. */
   preview(writes: readonly Write[]): Draft {
-    for (const write of writes) {
-      if (!('seen' in write) || !write.seen || !isOwned(write.table)) continue;
-      const known =
-        this.draft.touches(write.table, write.id) || this.draft.get(write.table, write.id);
-      if (!known) this.seen.put(write.table, write.seen);
-    }
     return applyWrites(new Draft(this.draft), writes);
   }
 
   add(writes: readonly Write[]): void {
-    this.preview(writes);
     applyWrites(this.draft, writes);
   }
 

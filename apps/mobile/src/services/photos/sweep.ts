@@ -8,11 +8,13 @@ const DAYS_BETWEEN_SWEEPS = 7;
 interface Sweep {
   on?: Day;
   unused?: string[];
+  pieces?: string[];
 }
 
 /**
  * Erases the files that no photo used at two sweeps in a row, a week apart. The wait covers an Undo
- * and a form that is still open. Call it only when the cache is whole and the outbox is empty.
+ * and a form that is still open. The pieces that a crash left in storage go in the same way.
+ * Call it only when the cache is whole and the outbox is empty.
  */
 export async function sweepPhotoFiles(replica: Replica): Promise<void> {
   const { files, moment } = replica.device;
@@ -28,5 +30,7 @@ export async function sweepPhotoFiles(replica: Replica): Promise<void> {
   const unused = names.filter((name) => !used.has(fileIdOfName(name)));
   const unusedBefore = new Set(last.unused);
   await files.remove(unused.filter((name) => unusedBefore.has(name)));
-  await replica.store.set([[LAST_SWEEP, { on: today, unused } satisfies Sweep]]);
+  await replica.store.removeStrays(last.pieces ?? []);
+  const pieces = await replica.store.pieces();
+  await replica.store.set([[LAST_SWEEP, { on: today, unused, pieces } satisfies Sweep]]);
 }

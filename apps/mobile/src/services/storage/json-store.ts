@@ -1,15 +1,14 @@
-import { StorageFailed, type KeyValueStore } from './storage';
+import { seal, UNREADABLE, unseal } from './seal';
+import { StorageFailed, STORED_SIZES, type KeyValueStore } from './storage';
 
-// Android cannot read back large values. At three bytes a character, a piece stays under 512 KB.
-const PIECE_LENGTH = 170_000;
 const PIECE = '#';
-
-export const UNREADABLE = Symbol('unreadable');
+/** What stands under the key of a value in pieces: their common mark, and how many they are. */
+const HEAD = /^(#[\w-]+)\*(\d{1,6})$/;
 
 function cut(text: string): string[] {
   const pieces: string[] = [];
   for (let start = 0; start < text.length;) {
-    let end = start + PIECE_LENGTH;
+    let end = start + STORED_SIZES.pieceLength;
     // Half a surrogate pair would not survive being stored as UTF-8.
     if ((text.codePointAt(end - 1) ?? 0) > 0xffff) end--;
     pieces.push(text.slice(start, end));
@@ -18,17 +17,14 @@ function cut(text: string): string[] {
   return pieces;
 }
 
-function parse(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return UNREADABLE;
-  }
+function piecesNamedBy(key: string, text = ''): string[] {
+  const [, mark, count = 0] = HEAD.exec(text) ?? [];
+  return Array.from({ length: Number(count) }, (_, index) => `${key}${mark}.${index}`);
 }
 
 /**
  * JSON values of any size under one prefix. A long value is stored in pieces, and its own key, which
- * is written last, lists them. So each value is still replaced all at once.
+ * is written last, names them. So each value is still replaced all at once.
  */
 export class JsonStore {
   private readonly piecesOf = new Map<string, string[]>();
@@ -47,36 +43,36 @@ export class JsonStore {
   async get(keys: string[]): Promise<unknown[]> {
     if (keys.length === 0) return [];
     const texts = await this.store.get(keys.map((key) => this.prefix + key));
-    return Promise.all(keys.map((key, index) => this.decode(key, texts[index])));
+    return Promise.all(keys.map((key, index) => this.decode(this.prefix + key, texts[index])));
   }
 
   async set(entries: [key: string, value: unknown][]): Promise<void> {
     if (entries.length === 0) return;
     const pieces: [string, string][] = [];
-    const listed = new Map<string, string[]>();
-    const heads = entries.map(([key, value]): [string, string] => {
-      const text = JSON.stringify(value);
-      if (text.length <= PIECE_LENGTH) return [this.prefix + key, text];
-      const stem = `${this.prefix}${key}${PIECE}${this.newId()}`;
-      const own = cut(text).map((piece, index): [string, string] => [`${stem}.${index}`, piece]);
-      const names = own.map(([name]) => name);
-      pieces.push(...own);
-      listed.set(key, names);
-      return [this.prefix + key, PIECE + JSON.stringify(names)];
+    const heads = entries.map(([name, value]): [string, string] => {
+      const key = this.prefix + name;
+      const text = seal(key, value);
+      if (text.length <= STORED_SIZES.pieceLength) return [key, text];
+      const [mark, own] = [PIECE + this.newId(), cut(text)];
+      own.forEach((piece, index) => pieces.push([`${key}${mark}.${index}`, piece]));
+      return [key, `${mark}*${own.length}`];
     });
     try {
       if (pieces.length > 0) await this.store.set(pieces);
       await this.store.set(heads);
     } catch (error) {
+      // Half of a long value would keep a full device full.
+      await this.removeStrays(pieces.map(([key]) => key)).catch(() => undefined);
       throw new StorageFailed(error);
     }
-    await this.dropPieces(entries.map(([key]) => key));
-    for (const [key, names] of listed) this.piecesOf.set(key, names);
+    await this.dropPieces(heads.map(([key]) => key));
+    for (const [key, head] of heads) this.notePieces(key, head);
   }
 
-  async remove(keys: string[]): Promise<void> {
-    if (keys.length === 0) return;
-    await this.store.remove(keys.map((key) => this.prefix + key));
+  async remove(names: string[]): Promise<void> {
+    if (names.length === 0) return;
+    const keys = names.map((name) => this.prefix + name);
+    await this.store.remove(keys);
     await this.dropPieces(keys);
   }
 
@@ -91,14 +87,33 @@ export class JsonStore {
     this.piecesOf.clear();
   }
 
+  /** The full keys of all pieces, with those of a value that is being written just now. */
+  async pieces(): Promise<string[]> {
+    return (await this.store.keys(this.prefix)).filter((key) => key.includes(PIECE));
+  }
+
+  /** Removes those of these pieces that no value names, as a write that was cut short leaves them. */
+  async removeStrays(pieces: string[]): Promise<void> {
+    if (pieces.length === 0) return;
+    const keys = [...new Set(pieces.map((piece) => piece.slice(0, piece.indexOf(PIECE))))];
+    const heads = await this.store.get(keys);
+    const named = new Set(keys.flatMap((key, index) => piecesNamedBy(key, heads[index])));
+    const strays = pieces.filter((piece) => !named.has(piece));
+    if (strays.length > 0) await this.store.remove(strays);
+  }
+
   private async decode(key: string, text: string | undefined): Promise<unknown> {
     if (text === undefined) return undefined;
-    if (!text.startsWith(PIECE)) return parse(text);
-    const names = parse(text.slice(PIECE.length));
-    if (!Array.isArray(names)) return UNREADABLE;
-    this.piecesOf.set(key, names as string[]);
-    const pieces = await this.store.get(names as string[]);
-    return pieces.includes(undefined) ? UNREADABLE : parse(pieces.join(''));
+    const names = this.notePieces(key, text);
+    if (names.length === 0) return unseal(key, text);
+    const pieces = await this.store.get(names);
+    return pieces.includes(undefined) ? UNREADABLE : unseal(key, pieces.join(''));
+  }
+
+  private notePieces(key: string, head: string): string[] {
+    const names = piecesNamedBy(key, head);
+    if (names.length > 0) this.piecesOf.set(key, names);
+    return names;
   }
 
   /** The value itself is already settled, so failing here costs only space. */

@@ -11,3 +11,10 @@ export class StorageFailed extends Error {
     super('This device could not store it. Free some space and try again.', { cause });
   }
 }
+
+export const STORED_SIZES = {
+  /** Android cannot read back large values. At three bytes a character, this is under 512 KB. */
+  pieceLength: 170_000,
+  /** Few enough to rewrite at each watering, enough to keep iOS's one list of keys short. */
+  chunkRows: 100,
+};

@@ -1,6 +1,7 @@
-import { Refusal, toWire } from '@bonsai/domain';
+import { Refusal } from '@bonsai/domain';
 import type { Api } from '../api/api';
 import type { Entry } from '../outbox/outbox';
+import { toSend } from '../outbox/to-send';
 import { holdBack } from '../outbox/waiting';
 import type { Replica } from './replica';
 
@@ -14,6 +15,7 @@ const isPassing = ({ status }: Refusal): boolean =>
 export class Pusher {
   /** Acknowledged, but still in the outbox until the cache holds their result. */
   readonly acknowledged = new Set<string>();
+  private epoch: string | null = null;
   private readonly failures = new Map<string, number>();
 
   constructor(
@@ -23,6 +25,10 @@ export class Pusher {
 
   /** Throws when it is worth trying again later. */
   async push(): Promise<void> {
+    const { epoch } = this.replica.cache.state;
+    // What a server acknowledged before it was restored, it may have lost.
+    if (epoch !== this.epoch) this.acknowledged.clear();
+    this.epoch = epoch;
     const isHeld = holdBack();
     for (const entry of this.replica.outbox.entries) {
       if (this.acknowledged.has(entry.id) || isHeld(entry)) continue;
@@ -34,22 +40,23 @@ export class Pusher {
         if (error.field === 'epoch') return;
         if (!(await this.isFinal(entry, error))) throw error;
         const refusal = error.message;
-        await this.replica.rebuild(() => this.replica.outbox.amend(entry.id, { refusal }));
-        this.replica.device.tabs.announce();
+        await this.replica.settle(() => this.replica.outbox.amend(entry.id, { refusal }));
         isHeld({ ...entry, refusal });
       }
     }
   }
 
   private async send({ id, writes }: Entry): Promise<void> {
-    const { epoch } = this.replica.cache.state;
-    await this.api.sendBatch({ id, writes: toWire(writes), ...(epoch && { epoch }) });
+    const { epoch } = this;
+    await this.api.sendBatch({ id, writes: toSend(writes), ...(epoch && { epoch }) });
     this.acknowledged.add(id);
   }
 
   private async isFinal({ id }: Entry, refusal: Refusal): Promise<boolean> {
-    if (refusal.status !== 500) return !isPassing(refusal);
+    if (refusal.status !== 500 && isPassing(refusal)) return false;
+    // While the server is away, a proxy or a Wi-Fi login page may answer in its place.
     if (!(await this.api.isHealthy())) return false;
+    if (refusal.status !== 500) return true;
     const failures = (this.failures.get(id) ?? 0) + 1;
     this.failures.set(id, failures % TRIES_ON_500);
     return failures === TRIES_ON_500;

@@ -68,7 +68,7 @@ export async function recover(replica: Replica, api: Api, restored: SyncPage): P
     sinceRestore: await holdingsSince(api, backupCursor),
     deviceIsAhead: (cache.state.cursor ?? '') > backupCursor,
   });
-  await replica.rebuild(async () => {
+  await replica.settle(async () => {
     for (const batch of inBatches(writes)) {
       const { newId, now } = device.moment();
       const label = 'Sent back to the restored server';

@@ -2,7 +2,6 @@ import {
   LIMITS,
   NotPossible,
   parseBatch,
-  toWire,
   undoOf,
   type Collection,
   type OwnedTable,
@@ -20,10 +19,10 @@ import type { LogPage, LogQuery } from '../cache/read-log';
 import type { Device } from '../device/device';
 import { Outbox, type Entry } from '../outbox/outbox';
 import { Overlay } from '../outbox/overlay';
+import { toSend } from '../outbox/to-send';
 import { JsonStore } from '../storage/json-store';
-
-/** Raised whenever a stored shape changes, with a migration from the one before. */
-const FORMAT = 1;
+import type { KeyValueStore } from '../storage/storage';
+import { checkFormat } from './format';
 
 /** What the screens show: the cache, with the outbox applied in order. */
 export interface View extends Collection {
@@ -45,42 +44,57 @@ function refuseOversized(writes: Write[]): void {
   throw new NotPossible('One change can be at most 32 MiB. Choose fewer trees or records.');
 }
 
+/** The cache notes its own damage, and what is saved does not depend on it. */
+async function surviveDamage(work: Promise<unknown>): Promise<void> {
+  try {
+    await work;
+  } catch (error) {
+    if (!(error instanceof CacheDamaged)) throw error;
+  }
+}
+
 /** One account's collection on this device. It is read and changed without the server. */
 export class Replica {
   readonly store: JsonStore;
   readonly cache: Cache;
   readonly outbox: Outbox;
   readonly view;
-  /** Set when a read finds the cache damaged, for the next sync to repair. */
-  damaged = false;
   private overlay: Overlay;
   private readonly lock = new Mutex();
+  private erased = false;
 
   constructor(
-    scope: string,
+    private readonly scope: string,
     readonly device: Device,
   ) {
     const { newId } = device.moment();
-    this.store = new JsonStore(device.storage, `${scope}/`, newId);
+    const { storage } = device;
+    // A sync that is under way at sign-out must leave nothing behind.
+    const set: KeyValueStore['set'] = (entries) =>
+      this.erased ? Promise.reject(new Error('Signed out')) : storage.set(entries);
+    this.store = new JsonStore({ ...storage, set }, `${scope}/`, newId);
     this.cache = new Cache(this.store.within('cache'), newId);
     this.outbox = new Outbox(this.store.within('outbox'));
     this.overlay = new Overlay(this.cache);
     this.view = createStore<View>(() => this.compose(0));
   }
 
+  /** Whether a read has found damage, which the next sync repairs. */
+  get damaged(): boolean {
+    return this.cache.damaged;
+  }
+
   async open(): Promise<void> {
-    const [format] = await this.store.get(['format']);
-    if (typeof format === 'number' && format > FORMAT) {
-      throw new NotPossible('A newer version of the app stored this collection. Update the app.');
-    }
-    if (format !== FORMAT) await this.store.set([['format', FORMAT]]);
+    await checkFormat(this.device.storage, this.scope);
     await this.reload();
   }
 
   /** Takes in whatever is stored by now. */
   reload(): Promise<void> {
     return this.rebuild(async () => {
-      await Promise.all([this.outbox.load(), this.surviveDamage(this.cache.refresh())]);
+      // In this order, a batch that another tab moves from one to the other is never missed.
+      await this.outbox.load();
+      await surviveDamage(this.cache.refresh());
     });
   }
 
@@ -89,28 +103,24 @@ export class Replica {
     if (writes.length === 0) return [];
     const moment = this.device.moment();
     const id = moment.newId();
-    const sent = toWire(writes);
+    const sent = toSend(writes);
     parseBatch({ id, writes: sent });
     refuseOversized(sent);
     return this.lock.runExclusive(async () => {
+      await surviveDamage(this.overlay.prepare(writes));
       const changes = this.overlay.preview(writes);
       const undo = undoOf(changes, moment);
       await this.outbox.add({ id, label, savedAt: moment.now, writes });
       this.overlay.add(writes);
-      await this.surviveDamage(this.overlay.summarise(changes));
+      await surviveDamage(this.overlay.summarise(changes));
       this.publish();
       this.device.tabs.announce();
       return undo;
     });
   }
 
-  async read<T extends OwnedTable>(query: LogQuery<T>): Promise<LogPage<T>> {
-    try {
-      return await this.cache.read(query, this.overlay.draft);
-    } catch (error) {
-      this.damaged ||= error instanceof CacheDamaged;
-      throw error;
-    }
+  read<T extends OwnedTable>(query: LogQuery<T>): Promise<LogPage<T>> {
+    return this.cache.read(query, this.overlay.draft);
   }
 
   pendingPhotos(): Photo[] {
@@ -119,30 +129,39 @@ export class Replica {
     );
   }
 
-  /** Runs a change to the outbox with no save in between, and then lays it over the cache afresh. */
-  rebuild(change?: () => Promise<void>): Promise<void> {
-    return this.lock.runExclusive(async () => {
-      await change?.();
-      const overlay = new Overlay(this.cache);
-      for (const { writes } of this.outbox.entries) overlay.add(writes);
-      await this.surviveDamage(overlay.summarise(overlay.draft));
-      this.overlay = overlay;
-      this.publish();
-    });
+  /** Makes a change to the outbox or the cache with no save in between, and shows it in every tab. */
+  async settle(change: () => Promise<void>): Promise<void> {
+    await this.rebuild(change);
+    this.device.tabs.announce();
   }
 
   async erase(): Promise<void> {
-    await this.lock.runExclusive(() => this.store.clear());
+    await this.lock.runExclusive(() => {
+      this.erased = true;
+      return this.store.clear();
+    });
     await this.device.files.remove(await this.device.files.names());
   }
 
-  private async surviveDamage(work: Promise<unknown>): Promise<void> {
-    try {
-      await work;
-    } catch (error) {
-      if (!(error instanceof CacheDamaged)) throw error;
-      this.damaged = true;
-    }
+  /** Even a change that fails part-way is followed by laying the outbox over the cache afresh. */
+  private rebuild(change: () => Promise<void>): Promise<void> {
+    return this.lock.runExclusive(() =>
+      change().finally(async () => {
+        const overlay = new Overlay(this.cache);
+        for (const { writes } of this.unsent()) {
+          await surviveDamage(overlay.prepare(writes));
+          overlay.add(writes);
+        }
+        await surviveDamage(overlay.summarise(overlay.draft));
+        this.overlay = overlay;
+        this.publish();
+      }),
+    );
+  }
+
+  private unsent(): Entry[] {
+    const held = new Set(this.cache.state.holds);
+    return this.outbox.entries.filter(({ id }) => !held.has(id));
   }
 
   private compose(revision: number): View {
@@ -156,7 +175,7 @@ export class Replica {
       settings: overlay.draft.settings,
       openTodos: new Map(todos.filter(([, todo]) => todo.status === 'open')),
       summaries: new Map([...cache.shelves.summaries, ...overlay.summaries]),
-      unsent: this.outbox.entries,
+      unsent: this.unsent(),
       synced: epoch !== null,
       progress: next === null ? null : Math.min(1, fetched / Math.max(total, 1)),
       revision,

@@ -50,16 +50,11 @@ export class Syncer {
   }
 
   retry(id: string): Promise<void> {
-    return this.settle(() => this.replica.outbox.amend(id, { refusal: undefined }));
+    return this.replica.settle(() => this.replica.outbox.amend(id, { refusal: undefined }));
   }
 
   discard(id: string): Promise<void> {
-    return this.settle(() => this.replica.outbox.discard(id));
-  }
-
-  private async settle(change: () => Promise<void>): Promise<void> {
-    await this.replica.rebuild(change);
-    this.replica.device.tabs.announce();
+    return this.replica.settle(() => this.replica.outbox.discard(id));
   }
 
   private exclusively(work: () => Promise<void>): Promise<void> {
@@ -68,56 +63,40 @@ export class Syncer {
 
   private async exchange(): Promise<void> {
     const { replica } = this;
+    const { cache, outbox } = replica;
     try {
-      // What looked like damage may have been another tab's sync.
-      if (await replica.cache.refresh()) {
-        replica.damaged = false;
-        await replica.reload();
-      }
-      if (replica.damaged) throw new CacheDamaged();
+      if ((await cache.refresh()) || (await outbox.isBehind())) await replica.reload();
+      if (cache.damaged) throw new CacheDamaged();
+      await outbox.remove(cache.state.holds);
       await this.pushAndPull();
     } catch (error) {
       if (!(error instanceof CacheDamaged)) throw error;
       // What can still be read stays on show until the server can replace it.
       if (!(await this.api.isHealthy())) throw new Unreachable();
-      await replica.cache.reset();
-      replica.damaged = false;
+      await replica.settle(() => cache.reset());
       await this.pushAndPull();
     }
   }
 
   private async pushAndPull(): Promise<void> {
     const { replica, pusher } = this;
+    const { cache, outbox } = replica;
     await pusher.push();
-    const acknowledged = new Set(pusher.acknowledged);
-    const outcome = await this.pull();
-    if (outcome === 'restored') {
-      pusher.acknowledged.clear();
-      return this.pushAndPull();
-    }
-    if (this.stopped || (outcome === 'unchanged' && acknowledged.size === 0)) return;
-    await this.settle(() => replica.outbox.remove(acknowledged));
-    for (const id of acknowledged) pusher.acknowledged.delete(id);
-  }
-
-  private async pull(): Promise<'changed' | 'unchanged' | 'restored'> {
-    const { replica } = this;
-    const { cache } = replica;
     // A sync that is resumed ends at its old cursor, before the batches that were just sent.
-    let rounds = cache.state.next ? 2 : 1;
-    let changed = false;
-    while (rounds > 0) {
+    let resuming = cache.state.next !== null;
+    for (;;) {
       const { cursor, next, epoch } = cache.state;
       const page = await this.api.sync({ since: cursor, page: next });
-      if (this.stopped) break;
+      if (this.stopped) return;
       if (epoch && page.epoch !== epoch) {
         await recover(replica, this.api, page);
-        return 'restored';
+        return this.pushAndPull();
       }
-      if (await cache.storePage(page)) changed = true;
-      if (page.next) await replica.rebuild();
-      else rounds--;
+      const holds = page.next || resuming ? undefined : [...pusher.acknowledged];
+      if (await cache.storePage(page, holds))
+        await replica.settle(() => outbox.remove(holds ?? []));
+      if (holds) return pusher.acknowledged.clear();
+      resuming &&= page.next !== null;
     }
-    return changed ? 'changed' : 'unchanged';
   }
 }
