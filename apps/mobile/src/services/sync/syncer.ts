@@ -82,8 +82,6 @@ export class Syncer {
     const { replica, pusher } = this;
     const { cache, outbox } = replica;
     await pusher.push();
-    // A sync that is resumed ends at its old cursor, before the batches that were just sent.
-    let resuming = cache.state.next !== null;
     for (;;) {
       const { cursor, next, epoch } = cache.state;
       const page = await this.api.sync({ since: cursor, page: next });
@@ -92,11 +90,11 @@ export class Syncer {
         await recover(replica, this.api, page);
         return this.pushAndPull();
       }
-      const holds = page.next || resuming ? undefined : [...pusher.acknowledged];
+      // Several pages lack the rows that changed between them, so a sync ends with a single one.
+      const holds = next || page.next ? undefined : [...pusher.acknowledged];
       if (await cache.storePage(page, holds))
         await replica.settle(() => outbox.remove(holds ?? []));
       if (holds) return pusher.acknowledged.clear();
-      resuming &&= page.next !== null;
     }
   }
 }
