@@ -45,6 +45,7 @@ export class Phone {
   /** Chooses from a menu, which takes no taps while it slides in. */
   async choose(item: Name): Promise<void> {
     const choice = this.button(item).last();
+    await choice.waitFor();
     await this.menuAtRest();
     await this.tap(choice);
   }
@@ -53,7 +54,7 @@ export class Phone {
     await this.button('Cancel').evaluate(async (cancel) => {
       const isFading = (element: Element | null): boolean =>
         !!element && (getComputedStyle(element).opacity !== '1' || isFading(element.parentElement));
-      while (isFading(cancel)) await new Promise(requestAnimationFrame);
+      while (cancel.isConnected && isFading(cancel)) await new Promise(requestAnimationFrame);
       await new Promise(requestAnimationFrame);
     });
   }
