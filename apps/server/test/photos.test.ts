@@ -128,6 +128,14 @@ test.each([
   },
 );
 
+test('a very large progressive JPEG is stored at half its size', async () => {
+  const keeper = await signUp(await forThisTest(startEmbedded()));
+  const picture = aPicture(6000, 4200).withMetadata({ orientation: 6 });
+  const { photo } = await keeper.addPhoto(await picture.jpeg({ progressive: true }).toBuffer());
+  const { bytes } = await keeper.request(`GET ${photo.storagePath}`);
+  expect(await sharp(bytes).metadata()).toMatchObject({ width: 2100, height: 3000 });
+});
+
 test('what is not a whole photo within the limits is refused, and the row stays pending', async () => {
   const stack = await forThisTest(startEmbedded());
   const keeper = await signUp(stack);

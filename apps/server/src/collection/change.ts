@@ -27,7 +27,7 @@ export class Change implements Scope {
   readonly queries: Scope['queries'];
   readonly dialect: Database['dialect'];
   readonly account: number;
-  /** How much JSON it has read. */
+  /** How many bytes of rows it has read. */
   loaded = 0;
   private stamp: number;
   private rowsWritten: number;

@@ -35,7 +35,7 @@ export async function rowsById<T extends Table>(
   const found: Row<T>[] = [];
   for (let start = 0; start < ids.length; start += ROWS_AT_A_TIME) {
     const some = change.dialect.list(ids.slice(start, start + ROWS_AT_A_TIME));
-    const json = String((await BY_ID[table].rows(change, change.account, some)).rows[0]?.json);
+    const json = (await BY_ID[table].rows(change, change.account, some)).rows[0]?.json as Buffer;
     change.loaded += json.length;
     if (change.loaded > MAX_MIB * 2 ** 20) {
       throw new Refusal(
@@ -44,7 +44,7 @@ export async function rowsById<T extends Table>(
         `The rows that one batch changes can hold at most ${MAX_MIB} MiB`,
       );
     }
-    found.push(...(JSON.parse(json) as Row<T>[]));
+    found.push(...(JSON.parse(json.toString()) as Row<T>[]));
   }
   return found;
 }
