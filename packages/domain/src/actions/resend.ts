@@ -3,7 +3,8 @@ import { LIMITS } from '../model/limits';
 import { isOwned } from '../model/owned';
 import { fieldValue, ROW_FIELDS, TABLES, type Row, type Table, type Tree } from '../model/rows';
 import type { SyncPage } from '../wire/sync';
-import { create, update, type Update, type Write } from '../wire/writes';
+import { create, update, type Write } from '../wire/writes';
+import { changedValues } from './changed-values';
 
 const DELETED = null;
 
@@ -41,23 +42,33 @@ export interface RestoredServer {
 }
 
 function isNewerHere(table: Table, row: Row, server: RestoredServer): boolean {
-  // Cursors come first, because `updatedAt` is only as good as the clock of the phone that set it.
-  if (!server.deviceIsAhead) return false;
-  const theirs = table === 'bonsai' && server.all.trees.get(row.id);
-  if (theirs && Date.parse((row as Tree).updatedAt) > Date.parse(theirs.updatedAt)) return true;
   const doneOnlyHere = table === 'todos' && server.all.openTodos.has(row.id);
   if (doneOnlyHere && fieldValue(row, 'status') === 'done') return true;
   return !server.sinceRestore.prints.has(table + row.id);
 }
 
+/** Nothing tells which side changed a field, so a value beats none, and else the later edit stands. */
+function mergeTree(mine: Tree, theirs: Tree): Write[] {
+  const isLater = Date.parse(mine.updatedAt) > Date.parse(theirs.updatedAt);
+  const set = Object.entries(changedValues(theirs, mine)).filter(
+    ([name, value]) =>
+      value !== null && (isLater || name === 'story' || fieldValue(theirs, name) === null),
+  );
+  return set.length > 0
+    ? [{ ...update('bonsai', mine, Object.fromEntries(set)), ...KEEPING_BOTH }]
+    : [];
+}
+
 function resendWhole(table: Table, row: Row, server: RestoredServer): Write[] {
   const theirs = server.all.prints.get(table + row.id);
   if (theirs === undefined) return [create(table, row)];
-  if (theirs === fingerprint(table, row) || !isNewerHere(table, row, server)) return [];
+  // Cursors come first, because `updatedAt` is only as good as the clock of the phone that set it.
+  if (theirs === fingerprint(table, row) || !server.deviceIsAhead) return [];
+  const changedSince = table === 'bonsai' && server.sinceRestore.trees.get(row.id);
+  if (changedSince) return mergeTree(row as Tree, changedSince);
+  if (!isNewerHere(table, row, server)) return [];
   if (theirs === DELETED) return isOwned(table) ? [create(table, row)] : [];
-  const write: Update = { op: 'update', table, id: row.id, set: row };
-  const bothWrote = table === 'bonsai' && server.sinceRestore.trees.has(row.id);
-  return [bothWrote ? { ...write, ...KEEPING_BOTH } : write];
+  return [{ op: 'update', table, id: row.id, set: row }];
 }
 
 /** A merge can take a story past what one write may hold. Its parts then end at lines, if they can. */

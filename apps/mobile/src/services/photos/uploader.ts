@@ -15,6 +15,8 @@ export type UploadFailures = Readonly<Record<string, string>>;
 export class Uploader {
   readonly failures = createStore<UploadFailures>(() => ({}));
   private readonly sent = new WeakSet<Photo>();
+  /** How often each file was tried, so that one which never gets through goes last. */
+  private readonly tries = new Map<string, number>();
   private busy = false;
 
   constructor(
@@ -44,6 +46,7 @@ export class Uploader {
       const tried = new Set<string>();
       for (let next = this.nextAwaited(tried); next; next = this.nextAwaited(tried)) {
         tried.add(next[0]);
+        this.tries.set(next[0], this.triesOf(next[0]) + 1);
         await this.upload(...next);
       }
     } finally {
@@ -59,9 +62,13 @@ export class Uploader {
   private nextAwaited(tried: Set<string>): [string, Photo[]] | undefined {
     const failures = this.failures.getState();
     const pending = this.replica.cache.shelves.rows.of('photos').values();
-    return [...groupBy(pending, (photo) => photo.storagePath)].find(
-      ([path, [photo]]) => !tried.has(path) && !(path in failures) && !this.sent.has(photo),
-    );
+    return [...groupBy(pending, (photo) => photo.storagePath)]
+      .filter(([path, [photo]]) => !tried.has(path) && !(path in failures) && !this.sent.has(photo))
+      .sort(([a], [b]) => this.triesOf(a) - this.triesOf(b))[0];
+  }
+
+  private triesOf(storagePath: string): number {
+    return this.tries.get(storagePath) ?? 0;
   }
 
   private async upload(storagePath: string, photos: Photo[]): Promise<void> {

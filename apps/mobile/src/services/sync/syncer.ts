@@ -81,9 +81,14 @@ export class Syncer {
   private async pushAndPull(): Promise<void> {
     const { replica, pusher } = this;
     const { cache, outbox } = replica;
-    await pusher.push();
+    let pushed = false;
     for (;;) {
       const { cursor, next, epoch } = cache.state;
+      // A batch goes with the epoch, which a first page brings, so no restore can pass unnoticed.
+      if (!pushed && (epoch || outbox.entries.length === 0)) {
+        await pusher.push();
+        pushed = true;
+      }
       const page = await this.api.sync({ since: cursor, page: next });
       if (this.stopped) return;
       if (epoch && page.epoch !== epoch) {
@@ -91,7 +96,7 @@ export class Syncer {
         return this.pushAndPull();
       }
       // Several pages lack the rows that changed between them, so a sync ends with a single one.
-      const holds = next || page.next ? undefined : [...pusher.acknowledged];
+      const holds = pushed && !next && !page.next ? [...pusher.acknowledged] : undefined;
       if (await cache.storePage(page, holds))
         await replica.settle(() => outbox.remove(holds ?? []));
       if (holds) return pusher.acknowledged.clear();

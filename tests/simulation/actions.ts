@@ -1,0 +1,179 @@
+import * as domain from '@bonsai/domain';
+import type { App } from '../device/app';
+import { shownBy } from '../device/snapshot';
+
+/** Gives a whole number below `bound`. */
+export type Roll = (bound: number) => number;
+
+class NothingToChoose extends Error {}
+
+/** What a keeper sees and chooses from, on one device at one moment. */
+async function sceneOf(app: App, roll: Roll) {
+  const shown = await shownBy(app);
+  const moment = app.moment();
+  const one = <Item>(items: readonly Item[]) => {
+    if (items.length === 0) throw new NothingToChoose();
+    return items[roll(items.length)]!;
+  };
+  const some = <Item>(items: readonly Item[]) => {
+    const sure = one(items);
+    return items.filter((item) => item === sure || roll(3) > 0);
+  };
+  const day = () => domain.addDays(moment.today, -roll(12));
+  const words = () => `${one(['Moss', 'Érable', '盆栽', '🌳🌲'])} ${roll(1000)}`;
+  const pictures = (count: number) =>
+    Promise.all(Array.from({ length: count }, () => app.takePicture()));
+  const ownedBy = <Row extends { bonsaiId: string }>(rows: Row[], { id }: domain.Tree) =>
+    rows.filter(({ bonsaiId }) => bonsaiId === id);
+  const entries = shown.records.filter(({ type }) => type === 'propertyChange');
+  const maybeId = (rows: { id: string }[]) => one([null, ...rows.map(({ id }) => id)]);
+  return {
+    ...{ ...shown, view: app.view, moment, roll, one, some, day, words, pictures, ownedBy },
+    ...{ entries, maybeId },
+    treeIds: () => some(shown.bonsai).map(({ id }) => id),
+    work: () => ({ type: one(domain.WORK_TYPES), date: day(), notes: one(['', words()]) }),
+    plan: () => ({
+      type: one(domain.WORK_TYPES),
+      title: words(),
+      dueOn: day(),
+      repeatDays: one([null, 1, 7]),
+    }),
+    mix: () => ({ name: words(), components: [{ type: words(), parts: 1 + roll(9) }] }),
+    todoGroup() {
+      const todo = one(shown.openTodos);
+      const group = shown.openTodos.filter(({ batchId }) => batchId && batchId === todo.batchId);
+      return group.length > 0 && roll(3) > 0 ? group : [todo];
+    },
+    group(whole: boolean): domain.RecordGroup {
+      const record = one(shown.records.filter(({ type }) => type !== 'propertyChange'));
+      const key = domain.batchKey(record);
+      const rest = shown.records.filter((each) => each !== record && domain.batchKey(each) === key);
+      const records: domain.RecordGroup['records'] = [record, ...(whole ? rest : [])];
+      const own = entries.filter((entry) => records.some((each) => domain.sameSave(each, entry)));
+      return { records, photos: shown.photos, entries: own };
+    },
+  };
+}
+
+type Scene = Awaited<ReturnType<typeof sceneOf>>;
+type Outcome = domain.Write[] | domain.Completion;
+
+const ACTIONS = {
+  addGarden: (s) => domain.addGarden(s.words(), s.view.gardens, s.moment),
+  renameGarden: (s) => domain.renameGarden(s.one(s.gardens), s.words()),
+  shiftGarden: (s) => domain.shiftGarden(s.one(s.gardens), s.one([-1, 1]), s.view.gardens),
+  deleteGarden(s) {
+    const garden = s.one(s.gardens);
+    const trees = s.bonsai.filter(({ gardenId }) => gardenId === garden.id);
+    return domain.deleteGarden(garden, s.one([[], trees]));
+  },
+  addTree: (s) => domain.addTree({ name: s.words(), gardenId: s.maybeId(s.gardens) }, s.moment),
+  editTree(s) {
+    const values = s.one([
+      { name: s.words(), heightCm: 1 + s.roll(90) },
+      { species: s.words(), substrateId: s.maybeId(s.substrates) },
+    ]);
+    const backdating = { date: s.day(), entries: s.entries };
+    return domain.changeTrees(
+      [{ treeId: s.one(s.bonsai).id, values }],
+      s.view,
+      s.moment,
+      backdating,
+    );
+  },
+  measure(s) {
+    const edits = s.treeIds().map((treeId) => ({ treeId, values: { heightCm: 1 + s.roll(90) } }));
+    return domain.changeTrees(edits, s.view, s.moment);
+  },
+  restoreOldValue: (s) => domain.restoreOldValue(s.one(s.entries), s.view, s.moment),
+  move: (s) => domain.moveTrees(s.treeIds(), s.maybeId(s.gardens), s.view, s.moment),
+  moveBack: (s) =>
+    domain.changeTrees(domain.wayBack(s.bonsai, s.view.gardens).edits, s.view, s.moment),
+  deleteTree: (s) => domain.deleteTree(s.one(s.bonsai)),
+  clone(s) {
+    const tree = s.one(s.bonsai);
+    const belongings = {
+      photos: s.ownedBy(s.photos, tree),
+      records: s.one([[], s.ownedBy(s.records, tree)]),
+      todos: s.one([[], s.ownedBy(s.todos, tree)]),
+    };
+    return domain.cloneTree(tree, s.words(), belongings, s.moment);
+  },
+  writeStory(s) {
+    const tree = s.one(s.bonsai);
+    const line = `${s.moment.newId()} ${s.words().repeat(s.roll(40))}`;
+    return domain.writeStory(tree, `${tree.story}\n${line}`, tree.story, s.moment);
+  },
+  record: (s) => domain.recordWork(s.treeIds(), s.work(), s.view, s.moment),
+  async recordWithPhoto(s) {
+    const work = { ...s.work(), pictures: await s.pictures(1) };
+    return domain.recordWork(s.treeIds(), work, s.view, s.moment);
+  },
+  repot(s) {
+    const values = { substrateId: s.maybeId(s.substrates), potLengthCm: 10 + s.roll(20) };
+    const potting = { values, laterEntries: s.entries };
+    const work = { ...s.work(), type: 'repot' } as const;
+    return domain.recordRepot(s.treeIds(), work, potting, s.view, s.moment);
+  },
+  editRecords(s) {
+    const whole = s.one([true, false]);
+    const group = s.group(whole);
+    const work = { ...s.work(), pictures: s.one([[], domain.picturesOf(group)]) };
+    return domain.editRecords(group, work, !whole, s.view, s.moment);
+  },
+  deleteRecords: (s) => domain.deleteRecords(s.group(s.one([true, false])).records, s.photos),
+  deleteEntry: (s) => domain.deleteRecords([s.one(s.entries)], []),
+  regroup: (s) => domain.setBatchTrees(s.group(true), s.treeIds(), s.view, s.moment),
+  repeat: (s) => domain.repeatToday(s.group(true), s.view, s.moment),
+  plan: (s) => domain.planWork(s.treeIds(), s.plan(), s.view, s.moment),
+  editTodos: (s) => domain.editTodos(s.todoGroup(), s.plan()),
+  deleteTodos: (s) => domain.deleteTodos(s.one([s.todoGroup(), [s.one(s.todos)]])),
+  action(s) {
+    const options = s.one([
+      {},
+      { alsoOn: s.bonsai.map(({ id }) => id) },
+      { recorded: s.records.slice(0, 3) },
+    ]);
+    return domain.completeTodos(s.todoGroup(), s.moment, options);
+  },
+  async addPhotos(s) {
+    const tree = s.one(s.bonsai);
+    const taken = (await s.pictures(1 + s.roll(2))).map((each) => ({ ...each, takenOn: s.day() }));
+    return domain.addPhotos(tree, taken, s.moment);
+  },
+  setCover(s) {
+    const photo = s.one(s.photos);
+    return domain.setCover(s.view.trees.get(photo.bonsaiId)!, photo, s.moment);
+  },
+  deletePhoto: (s) => domain.deletePhoto(s.one(s.photos), s.records),
+  addSubstrate: (s) => domain.addSubstrate(s.mix(), s.moment),
+  editSubstrate: (s) => domain.editSubstrate(s.one(s.substrates), s.mix()),
+  cloneSubstrate: (s) => domain.cloneSubstrate(s.one(s.substrates), s.moment),
+  deleteSubstrate: (s) => domain.deleteSubstrate(s.one(s.substrates)),
+  settings: (s) =>
+    s.one([
+      domain.changeSettings({ units: s.one(['cm', 'in']) }),
+      domain.changeSettings({ logPropertyChanges: s.roll(3) > 0 }),
+      domain.showProperty('heightCm', s.one([true, false]), s.view.settings),
+    ]),
+} satisfies Record<string, (scene: Scene) => Outcome | Promise<Outcome>>;
+
+export type ActionName = keyof typeof ACTIONS;
+export const ACTION_NAMES = Object.keys(ACTIONS) as ActionName[];
+
+/** The writes of one user action, with its own Undo if it has one. None if it cannot be done. */
+export async function choose(name: ActionName, app: App, roll: Roll) {
+  try {
+    const outcome: Outcome = await ACTIONS[name](await sceneOf(app, roll));
+    return Array.isArray(outcome) ? { writes: outcome, undo: undefined } : outcome;
+  } catch (error) {
+    if (!(error instanceof NothingToChoose || error instanceof domain.NotPossible)) throw error;
+    return { writes: [], undo: undefined };
+  }
+}
+
+/** A seeded Lehmer generator. */
+export function rollsOf(seed: number): Roll {
+  let state = (seed % 2_147_483_646) + 1;
+  return (bound) => (state = (state * 48_271) % 2_147_483_647) % bound;
+}

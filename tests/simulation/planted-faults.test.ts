@@ -1,0 +1,57 @@
+import type { SyncPage } from '@bonsai/domain';
+import fc from 'fast-check';
+import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { Cache } from '@/services/cache/cache';
+import type { Entry } from '@/services/outbox/outbox';
+import { Pusher } from '@/services/sync/push';
+import { newId } from '../support/rows';
+import { startEmbedded, type Stack } from '../support/stacks';
+import { script } from './script';
+import { play } from './world';
+
+let stack: Stack;
+beforeAll(async () => void (stack = await startEmbedded()));
+afterAll(() => stack.close());
+afterEach(() => vi.restoreAllMocks());
+
+/** Puts `fault` in the place of one of the engine's methods, private or not. */
+function plant<Self extends object, Args extends unknown[]>(
+  prototype: Self,
+  method: string,
+  fault: (self: Self, real: (...args: Args) => Promise<unknown>, ...args: Args) => Promise<unknown>,
+) {
+  const methods = prototype as Record<string, (...args: Args) => Promise<unknown>>;
+  const real = methods[method]!;
+  vi.spyOn(methods, method).mockImplementation(function (this: Self, ...args: Args) {
+    return fault(this, real.bind(this), ...args);
+  } as never);
+}
+
+async function firstBrokenPromise() {
+  const property = fc.asyncProperty(script, (drawn) => play(stack, drawn));
+  const { errorInstance } = await fc.check(property, { numRuns: 100, seed: 1, endOnFailure: true });
+  return String(errorInstance);
+}
+
+test('it catches a batch that is sent again under a new id', async () => {
+  plant(Pusher.prototype, 'send', async (pusher, send, entry: Entry) => {
+    await send({ ...entry, id: newId() });
+    pusher.acknowledged.add(entry.id);
+  });
+  expect(await firstBrokenPromise()).toMatch('A batch was doubled');
+});
+
+test('it catches a cursor that is stored before its rows', async () => {
+  plant(Cache.prototype, 'storeRows', async (cache, storeRows, page: SyncPage) => {
+    if (!page.next) await cache['storeState']({ cursor: page.cursor, next: null });
+    await storeRows(page);
+  });
+  expect(await firstBrokenPromise()).toMatch(/rows are missing|half there|differs from a fresh/);
+});
+
+test('it catches a dropped request that counts as sent', async () => {
+  plant(Pusher.prototype, 'send', (pusher, send, entry: Entry) =>
+    send(entry).catch(() => pusher.acknowledged.add(entry.id)),
+  );
+  expect(await firstBrokenPromise()).toMatch(/rows are missing|Words are missing|batch is lost/);
+});

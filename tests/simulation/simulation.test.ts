@@ -1,0 +1,30 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { STACKS } from '../support/stacks';
+import { ACTION_NAMES } from './actions';
+import { script } from './script';
+import { play } from './world';
+
+const numRuns = Number(process.env.SIMULATION_RUNS ?? 200);
+const seed = Number(process.env.SIMULATION_SEED ?? 1);
+
+const TO_REACH = [
+  ...ACTION_NAMES,
+  ...['undo', 'dropped', 'reply lost', 'repeated', 'late', 'busy'],
+  ...['a kill in a save', 'a kill in a sync', 'a value in pieces', 'a chunk split'],
+  'a sync of several pages cut off',
+];
+
+test.each(STACKS)(
+  `three devices lose nothing in ${numRuns} runs against $name`,
+  { timeout: 0 },
+  async ({ start }) => {
+    const stack = await start();
+    const reached = new Set<string>();
+    const property = fc.asyncProperty(script, (drawn) =>
+      play(stack, drawn, (what) => reached.add(what)),
+    );
+    await fc.assert(property, { numRuns, seed, endOnFailure: true }).finally(() => stack.close());
+    expect(TO_REACH.filter((what) => !reached.has(what))).toEqual([]);
+  },
+);

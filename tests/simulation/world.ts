@@ -1,0 +1,205 @@
+import { derivedId, Refusal, type Write } from '@bonsai/domain';
+import { expect } from 'vitest';
+import { Unreachable, type Api } from '@/services/api/api';
+import { StorageFailed } from '@/services/storage/storage';
+import { App, Disk } from '../device/app';
+import { useSizes } from '../device/sizes';
+import { freshSync, shownBy, snapshotOf } from '../device/snapshot';
+import { connectTo, tokenKeeper } from '../support/backends';
+import { newCredentials } from '../support/rows';
+import type { Stack } from '../support/stacks';
+import { choose, rollsOf, type ActionName } from './actions';
+import { Ledger } from './ledger';
+import { DISK_OF_APP, type Deed, type Fate, type Script, type Step } from './script';
+
+const OVER_AN_HOUR = 3_700_000;
+const OPENING: ActionName[] = [
+  'addGarden',
+  'addGarden',
+  'addSubstrate',
+  'addTree',
+  'addTree',
+  'addTree',
+  'move',
+  'recordWithPhoto',
+  'record',
+  'plan',
+];
+const WITHOUT_UNDO = ['writeStory', 'deleteTree', 'deleteGarden', 'deleteSubstrate'];
+
+/** One account's devices, and the network between them and the real server. */
+class World {
+  private readonly ledger = new Ledger();
+  private readonly apps: App[] = [];
+  private readonly undos = new Map<number, Write[]>();
+  private fates: Fate[] = [];
+  private late: (() => Promise<unknown>)[] = [];
+  private losingTokens = false;
+  private ticks = 0;
+
+  constructor(
+    private readonly stack: Stack,
+    private readonly script: Script,
+    private readonly reach: (what: string) => void,
+  ) {}
+
+  async begin() {
+    const credentials = newCredentials();
+    const disks = [];
+    for (const way of ['signUp', 'signIn', 'signIn'] as const) {
+      const tokens = tokenKeeper(await connectTo(this.stack, tokenKeeper())[way](credentials));
+      const write: typeof tokens.write = async (next) => {
+        if (this.losingTokens) throw new Unreachable();
+        await tokens.write(next);
+      };
+      disks.push({ disk: new Disk(), api: connectTo(this.stack, { ...tokens, write }) });
+    }
+    for (const [index, number] of DISK_OF_APP.entries()) {
+      const { disk, api } = disks[number]!;
+      const year = 2026 + this.script.yearsWrong[index]!;
+      const app = new App(disk, this.overTheNetwork(api, disk), {
+        now: () => new Date(Date.UTC(year, 5, 20, 0, this.ticks++)).toISOString(),
+        newId: () => derivedId(`${this.script.seed}/${this.ticks++}`),
+      });
+      this.apps.push(await app.open());
+    }
+    for (const [seed, name] of OPENING.entries())
+      await this.act(0, { name, seed: seed + this.script.seed });
+    // The last device starts with nothing, so that its first sync meets the faults too.
+    for (const app of this.apps.slice(0, 2)) await app.sync();
+  }
+
+  async take(step: Step) {
+    const app = this.apps[step.app]!;
+    const { killAfter = Infinity, room = Infinity } = 'mishap' in step ? step.mishap : {};
+    app.writesLeft = killAfter;
+    app.disk.room = app.disk.used + room;
+    if ('deed' in step) await this.act(step.app, step.deed);
+    if ('sync' in step) await this.sync(app, step.sync);
+    if ('tokensExpire' in step) {
+      this.stack.passTime(OVER_AN_HOUR);
+      this.losingTokens = step.tokensExpire === 'reply lost';
+      await this.sync(app, []);
+      this.losingTokens = false;
+    }
+    app.writesLeft = app.disk.room = Infinity;
+    if (app.killed) this.reach('sync' in step ? 'a kill in a sync' : 'a kill in a save');
+    if (app.killed || 'restart' in step) this.apps[step.app] = await app.restart();
+    for (const each of this.apps) await each.hearOtherTabs();
+    await this.expectSound(step.app);
+  }
+
+  async end() {
+    for (const request of this.late.splice(0)) await request().catch(() => undefined);
+    for (const app of [...this.apps, ...this.apps, ...this.apps]) {
+      for (const path of Object.keys(app.uploader.failures.getState()))
+        await app.uploader.forgetFailure(path);
+      await app.hearOtherTabs();
+      expect(await app.sync()).toEqual({ kind: 'ok' });
+      expect(app.view.unsent, 'A batch was refused').toEqual([]);
+    }
+    const fresh = await freshSync(this.apps[0]!.api);
+    this.ledger.expectExactlyOnce();
+    this.ledger.expectKept(fresh);
+    expect(fresh, 'The server differs from its batches applied once').toEqual(this.ledger.replay());
+    for (const running of this.apps) {
+      expect(await shownBy(running), 'A device differs from a fresh sync').toEqual(fresh);
+      const app = await running.restart();
+      expect(await shownBy(app), 'A device differs from a fresh sync').toEqual(fresh);
+      expect(app.disk.keys('/outbox/').filter((key) => !key.includes('#'))).toEqual([]);
+      if (app.disk.keys('#').length > 0) this.reach('a value in pieces');
+      if (app.disk.keys('/trees/').some((key) => /\/[4-9]$/.test(key))) this.reach('a chunk split');
+    }
+  }
+
+  /** What holds at every moment, offline too. */
+  private async expectSound(index: number) {
+    const app = this.apps[index]!;
+    const { partial } = app.replica.cache.state;
+    // After a failed write, or while another tab's sync lies broken off, it takes a sync to tell.
+    if (partial || app.disk.apps.size > 1) await app.replica.reload();
+    const shown = await shownBy(app);
+    const whole = !app.replica.cache.state.partial;
+    this.ledger.expectKept(shown, { app: index, whole });
+    if (whole) expect(shown, 'A summary is wrong').toEqual(snapshotOf(shown));
+    if (app.view.progress !== null) this.reach('a sync of several pages cut off');
+  }
+
+  private async act(index: number, { name, seed }: Deed) {
+    const app = this.apps[index]!;
+    const { writes, undo } =
+      name === 'undo'
+        ? { writes: this.undos.get(index) ?? [], undo: [] }
+        : await choose(name, app, rollsOf(seed));
+    if (writes.length === 0) return;
+    const attempt = this.ledger.attempt(index, writes);
+    try {
+      const wayBack = await app.save(writes);
+      attempt.saved = true;
+      this.undos.set(index, WITHOUT_UNDO.includes(name) ? [] : (undo ?? wayBack));
+      this.reach(name);
+    } catch (error) {
+      if (!app.killed && !(error instanceof StorageFailed)) throw error;
+    }
+  }
+
+  private async sync(app: App, fates: readonly Fate[]) {
+    this.fates = [...fates];
+    const state = await app.sync();
+    this.fates = [];
+    expect(state.kind).not.toBe('expired');
+    if (state.kind === 'failing' && !app.killed) expect(state.message).toMatch(/Busy|some space/);
+  }
+
+  private overTheNetwork(api: Api, disk: Disk): Api {
+    const carry = async <Result>(request: () => Promise<Result>) => {
+      const fate = this.fates.shift() ?? 'arrives';
+      if (typeof fate === 'string') this.reach(fate);
+      if (fate === 'late') this.late.push(request);
+      if (fate === 'dropped' || fate === 'late') throw new Unreachable();
+      if (fate === 'busy') throw new Refusal(503, null, 'Busy');
+      if (fate === 'repeated') await request();
+      const reply = await request();
+      if (fate === 'reply lost') throw new Unreachable();
+      if (typeof fate === 'object') await this.interrupt(fate.app, fate.meanwhile, disk);
+      return reply;
+    };
+    return {
+      ...api,
+      sync: (query) => carry(() => api.sync(query)),
+      uploadPhoto: (id, file) => carry(() => api.uploadPhoto(id, file)),
+      sendBatch: (batch) =>
+        carry(async () => {
+          await api.sendBatch(batch);
+          this.ledger.committed.set(batch.id, batch);
+        }),
+    };
+  }
+
+  private async interrupt(index: number, deed: Deed, syncing: Disk) {
+    const app = this.apps[index]!;
+    const fates = this.fates.splice(0);
+    await this.late
+      .shift()?.()
+      .catch(() => undefined);
+    await app.hearOtherTabs();
+    await this.act(index, deed);
+    if (app.disk !== syncing) await app.sync();
+    this.fates = fates;
+  }
+}
+
+/** Throws if a promise is broken. `reach` hears of each action and fault that took place. */
+export async function play(stack: Stack, script: Script, reach = (_what: string) => {}) {
+  // One address may sign up only so many accounts an hour.
+  stack.passTime(OVER_AN_HOUR);
+  useSizes(script.sizes);
+  try {
+    const world = new World(stack, script, reach);
+    await world.begin();
+    for (const step of script.steps) await world.take(step);
+    await world.end();
+  } finally {
+    useSizes();
+  }
+}
