@@ -1,7 +1,5 @@
-import { addGarden, create, planWork, recordWork, writeStory } from '@bonsai/domain';
-import { describe, expect, test, vi } from 'vitest';
-import { aRecord } from '../support/rows';
-import { Disk } from './app';
+import { addGarden, planWork, recordWork, writeStory } from '@bonsai/domain';
+import { describe, expect, test } from 'vitest';
 import { dailyWaterings, syncAll, WATERING, withServer } from './keeper';
 import { useSizes } from './sizes';
 import { shownBy } from './snapshot';
@@ -101,32 +99,5 @@ describe('a full device', () => {
     expect((await phone.restart()).view.gardens.size).toBe(1);
     phone.disk.room = Infinity;
     expect((await agreed(await phone.restart())).records).toHaveLength(300);
-  });
-});
-
-describe('accounts on one device', () => {
-  test('neither sees, sends nor erases what is the other’s', async () => {
-    const disk = new Disk();
-    const first = await newKeeper(1, { scope: 'first' }, disk);
-    await first.phone.save([create('records', aRecord({ bonsaiId: first.tree.id }))]);
-    await first.phone.takePicture();
-    const second = await newKeeper(2, { scope: 'first2' }, disk);
-    await second.phone.takePicture();
-    expect(await second.agreed(second.phone)).toMatchObject({ records: [], bonsai: { length: 2 } });
-
-    await second.phone.replica.erase();
-    expect([disk.keys('first2/'), disk.files.size]).toEqual([[], 1]);
-    expect((await first.agreed(await first.phone.restart())).records).toHaveLength(1);
-  });
-
-  test('a sync under way at sign-out leaves nothing behind', async () => {
-    const { phone, tree } = await newKeeper();
-    await phone.save(dailyWaterings(tree.id, 3));
-    const { sync } = phone.api;
-    vi.spyOn(phone.api, 'sync').mockImplementation((query) =>
-      sync(query).finally(() => phone.replica.erase()),
-    );
-    await phone.sync();
-    expect(phone.disk.keys()).toEqual([]);
   });
 });

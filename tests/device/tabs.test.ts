@@ -21,6 +21,19 @@ test('two tabs that save and sync at the same moments lose nothing', async () =>
   expect((await agreed(...tabs)).records).toHaveLength(20);
 });
 
+test('a tab shows what another saves offline, and what that one syncs', async () => {
+  const { phone, tree, another } = await newKeeper();
+  const [tab, tablet] = [await another(phone.disk), await another()];
+  await tablet.save(dailyWaterings(tree.id, 2));
+  await syncAll(tablet);
+  await phone.save(dailyWaterings(tree.id, 1));
+  await tab.hearOtherTabs();
+  expect((await shownBy(tab)).records).toHaveLength(1);
+  await syncAll(phone);
+  await tab.hearOtherTabs();
+  expect([(await shownBy(tab)).records.length, tab.view.unsent]).toEqual([3, []]);
+});
+
 test('a tab sends what another saved and could not announce', async () => {
   const { phone, tree, another, onServer } = await newKeeper();
   const closed = await another(phone.disk);

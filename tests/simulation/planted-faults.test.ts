@@ -14,17 +14,19 @@ beforeAll(async () => void (stack = await startEmbedded()));
 afterAll(() => stack.close());
 afterEach(() => vi.restoreAllMocks());
 
+type Method<Argument> = (argument: Argument) => Promise<unknown>;
+
 /** Puts `fault` in the place of one of the engine's methods, private or not. */
-function plant<Self extends object, Args extends unknown[]>(
+function plant<Self extends object, Argument>(
   prototype: Self,
   method: string,
-  fault: (self: Self, real: (...args: Args) => Promise<unknown>, ...args: Args) => Promise<unknown>,
+  fault: (self: Self, argument: Argument, real: Method<Argument>) => Promise<unknown>,
 ) {
-  const methods = prototype as Record<string, (...args: Args) => Promise<unknown>>;
+  const methods = prototype as Record<string, Method<Argument>>;
   const real = methods[method]!;
-  vi.spyOn(methods, method).mockImplementation(function (this: Self, ...args: Args) {
-    return fault(this, real.bind(this), ...args);
-  } as never);
+  vi.spyOn(methods, method).mockImplementation(function (this: Self, argument) {
+    return fault(this, argument, real.bind(this));
+  });
 }
 
 async function firstBrokenPromise() {
@@ -34,7 +36,7 @@ async function firstBrokenPromise() {
 }
 
 test('it catches a batch that is sent again under a new id', async () => {
-  plant(Pusher.prototype, 'send', async (pusher, send, entry: Entry) => {
+  plant(Pusher.prototype, 'send', async (pusher, entry: Entry, send) => {
     await send({ ...entry, id: newId() });
     pusher.acknowledged.add(entry.id);
   });
@@ -42,7 +44,7 @@ test('it catches a batch that is sent again under a new id', async () => {
 });
 
 test('it catches a cursor that is stored before its rows', async () => {
-  plant(Cache.prototype, 'storeRows', async (cache, storeRows, page: SyncPage) => {
+  plant(Cache.prototype, 'storeRows', async (cache, page: SyncPage, storeRows) => {
     if (!page.next) await cache['storeState']({ cursor: page.cursor, next: null });
     await storeRows(page);
   });
@@ -50,7 +52,7 @@ test('it catches a cursor that is stored before its rows', async () => {
 });
 
 test('it catches a dropped request that counts as sent', async () => {
-  plant(Pusher.prototype, 'send', (pusher, send, entry: Entry) =>
+  plant(Pusher.prototype, 'send', (pusher, entry: Entry, send) =>
     send(entry).catch(() => pusher.acknowledged.add(entry.id)),
   );
   expect(await firstBrokenPromise()).toMatch(/rows are missing|Words are missing|batch is lost/);

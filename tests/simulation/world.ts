@@ -101,6 +101,8 @@ class World {
     const fresh = await freshSync(this.apps[0]!.api);
     this.ledger.expectExactlyOnce();
     this.ledger.expectKept(fresh);
+    for (const lines of fresh.bonsai.map(({ story }) => story.split('\n').filter(Boolean)))
+      expect(lines, 'Words are doubled').toEqual([...new Set(lines)]);
     expect(fresh, 'The server differs from its batches applied once').toEqual(this.ledger.replay());
     for (const running of this.apps) {
       expect(await shownBy(running), 'A device differs from a fresh sync').toEqual(fresh);
