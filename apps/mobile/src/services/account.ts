@@ -53,7 +53,7 @@ export class Account {
   async open(): Promise<void> {
     await Promise.all([this.replica.open(), this.uploader.open()]);
     this.stopListening = this.replica.device.tabs.listen(() => void this.replica.reload());
-    this.loop = keepInSync(this.identity.server, () => this.syncWithPhotos());
+    this.loop = keepInSync(() => this.syncWithPhotos());
   }
 
   async syncNow(): Promise<void> {

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { currentDay, localDay, localNoon } from '@/core/clock';
@@ -7,31 +7,34 @@ import { usePalette } from '@/core/theme';
 import type { DayInputProps } from './day-input-props';
 import { PickerBox } from './PickerBox';
 
+/** Android asks in a dialog. iOS unfolds a calendar under the field. */
 export function DayInput({ label, day, latest, onChange }: DayInputProps): ReactNode {
-  const [open, setOpen] = useState(false);
+  const [unfolded, setUnfolded] = useState(false);
   const { green } = usePalette();
+  const showsCalendar = unfolded && day !== '';
+  const picker = {
+    value: localNoon(day || currentDay()),
+    ...(latest && { maximumDate: localNoon(latest) }),
+    onValueChange: (_: unknown, date: Date) => onChange(localDay(date)),
+  };
+
+  const open = (): void => {
+    // As a component, the dialog would go back to its first day at each render of the form.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
+    // The calendar opens on today, and reports no tap on the day that it already shows.
+    if (day === '') onChange(currentDay());
+    setUnfolded(!showsCalendar);
+  };
+
   return (
     <>
       <PickerBox
         label={label}
         value={day ? formatDay(day) : 'Not set'}
         icon="calendar"
-        onPress={() => setOpen(!open)}
+        onPress={open}
       />
-      {open && (
-        <DateTimePicker
-          mode="date"
-          value={localNoon(day || currentDay())}
-          {...(Platform.OS === 'ios' && { display: 'inline', accentColor: green })}
-          {...(latest && { maximumDate: localNoon(latest) })}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_, date) => {
-            // iOS reports each turn of its month wheel too, so its calendar stays open.
-            setOpen(Platform.OS === 'ios');
-            onChange(localDay(date));
-          }}
-        />
-      )}
+      {showsCalendar && <DateTimePicker display="inline" accentColor={green} {...picker} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import {
-  Keyboard,
+  Platform,
   ScrollView,
   StyleSheet,
   TextInput,
@@ -15,8 +15,10 @@ export function FormScroll({ children }: { children: ReactNode }): ReactNode {
   const content = useRef<View>(null);
   const offset = useRef(0);
 
+  // iOS makes room before its keyboard counts as visible, so the focus is all there is to go by.
   const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    if (!Keyboard.isVisible() || !content.current) return;
+    // A browser sees to this itself.
+    if (Platform.OS === 'web' || !content.current) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       content.current,
       (_x, top, _width, height) => {

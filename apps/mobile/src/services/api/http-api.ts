@@ -42,6 +42,7 @@ export function createHttpApi(server: string, tokens: TokenKeeper, stallMs = STA
   // Replies are parsed strictly: a Wi-Fi login page that answers 200 is no acknowledgement.
   const client = axios.create({
     baseURL: server,
+    allowAbsoluteUrls: false,
     responseType: 'json',
     transitional: { silentJSONParsing: false },
   });

@@ -1,4 +1,4 @@
-export function watchConnection(_server: string, onChange: () => void): () => void {
+export function watchConnection(onChange: () => void): () => void {
   const watching = new AbortController();
   window.addEventListener('online', onChange, { signal: watching.signal });
   window.addEventListener('offline', onChange, { signal: watching.signal });

@@ -14,7 +14,7 @@ export interface SyncLoop {
  * Syncs at start, on any change of network, on return to the foreground and at a calm interval.
  * After a failure it tries again sooner, backing off towards that interval.
  */
-export function keepInSync(server: string, sync: () => Promise<SyncState>): SyncLoop {
+export function keepInSync(sync: () => Promise<SyncState>): SyncLoop {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let retryMs = FIRST_RETRY_MS;
   let stopped = false;
@@ -28,7 +28,7 @@ export function keepInSync(server: string, sync: () => Promise<SyncState>): Sync
     retryMs = kind === 'ok' ? FIRST_RETRY_MS : Math.min(retryMs * 2, CALM_MS);
   }
 
-  const unwatch = watchConnection(server, () => {
+  const unwatch = watchConnection(() => {
     retryMs = FIRST_RETRY_MS;
     void syncNow();
   });
