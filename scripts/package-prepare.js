@@ -8,7 +8,7 @@ const OUTER_FLAG = /^(npm_config_(dry_run|force|global|location|omit|prefix)|nod
 
 // pnpm runs it too, after each install of the workspace, where no package is wanted.
 if (!basename(process.env.npm_execpath ?? '').startsWith('pnpm')) {
-  execSync('npm run --silent setup && tsx scripts/package.ts', {
+  execSync('npm run --silent build', {
     env: Object.fromEntries(Object.entries(process.env).filter(([name]) => !OUTER_FLAG.test(name))),
     // `npm pack` keeps its standard output for the package's name.
     stdio: ['ignore', process.stderr, process.stderr],

@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { addTree, type PropertyValues, type Tokens, type Write } from '@bonsai/domain';
+import type { Api, TokenKeeper } from '@/services/api/api';
+import { MemoryServer } from '@/services/api/memory-api';
+import { moment } from '@/services/device/moment';
+
+export const ADDRESS = '192.168.1.20:8080';
+export const PASSWORD = 'moss and stone';
+
+export const server = new MemoryServer(randomUUID);
+const nobody = Object.assign(new MemoryServer(randomUUID), { offline: true });
+
+export function connect(address: string, tokens: TokenKeeper): Api {
+  return (address === `http://${ADDRESS}` ? server : nobody).connect(tokens);
+}
+
+export const newEmail = () => `${randomUUID()}@example.com`;
+
+/** Another device of the account, which fills it beforehand and tells what reached the server. */
+export async function anAccount(...trees: Partial<PropertyValues>[]) {
+  const credentials = { email: newEmail(), password: PASSWORD };
+  let tokens: Tokens | null = null;
+  const api = server.connect({ read: async () => tokens, write: async () => {} });
+  tokens = await api.signUp(credentials);
+  const send = (writes: Write[]) => api.sendBatch({ id: randomUUID(), writes });
+  for (const tree of trees) await send(addTree(tree, moment()));
+  return {
+    email: credentials.email,
+    async onServer() {
+      tokens = await api.signIn(credentials);
+      return api.sync({});
+    },
+  };
+}
