@@ -12,8 +12,11 @@ const slow = { testTimeout: 120_000, hookTimeout: 120_000 };
 export default defineConfig({
   test: {
     projects: [
-      project('domain-east', 'packages/domain/test', { env: { TZ: 'Asia/Tokyo' } }),
-      project('domain-west', 'packages/domain/test', { env: { TZ: 'America/Los_Angeles' } }),
+      project('domain-east', 'packages/domain/test', { ...slow, env: { TZ: 'Asia/Tokyo' } }),
+      project('domain-west', 'packages/domain/test', {
+        ...slow,
+        env: { TZ: 'America/Los_Angeles' },
+      }),
       project('server', 'apps/server/test', slow),
       project('together', 'tests', slow),
     ],

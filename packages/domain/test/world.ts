@@ -1,0 +1,90 @@
+import {
+  addGarden,
+  addTree,
+  applyWrites,
+  DEFAULT_SETTINGS,
+  Draft,
+  newestFirst,
+  parseBatch,
+  RowSet,
+  sourceOver,
+  toWire,
+  undoOf,
+  type Collection,
+  type Moment,
+  type PropertyValues,
+  type Row,
+  type Table,
+  type Write,
+} from '../src';
+
+let serial = 0;
+const newId = () => `00000000-0000-4000-8000-${String(++serial).padStart(12, '0')}`;
+
+/** One account in memory. Every write goes through the wire's schema and the real executor. */
+export class World {
+  today = '2026-06-20';
+  private readonly draft = new Draft(
+    sourceOver(new RowSet(), {
+      settings: DEFAULT_SETTINGS,
+      absence: () => 'never',
+      uploadState: () => 'pending',
+    }),
+  );
+
+  get collection(): Collection {
+    const { written, settings } = this.draft;
+    return {
+      gardens: written.of('gardens'),
+      trees: written.of('bonsai'),
+      substrates: written.of('substrates'),
+      settings,
+    };
+  }
+
+  get moment(): Moment {
+    return { today: this.today, now: new Date(++serial).toISOString(), newId };
+  }
+
+  rows<T extends Table>(table: T): Row<T>[] {
+    return [...this.draft.written.of(table).values()];
+  }
+
+  history() {
+    return this.rows('records').sort(newestFirst('records'));
+  }
+
+  /** Gives the Undo. */
+  apply(writes: Write[]): Write[] {
+    const sent = parseBatch(
+      JSON.parse(JSON.stringify({ id: newId(), writes: toWire(writes) })),
+    ).writes;
+    const undo = undoOf(applyWrites(new Draft(this.draft), sent), this.moment);
+    applyWrites(this.draft, sent);
+    return undo;
+  }
+
+  act(change: (collection: Collection, moment: Moment) => Write[]): Write[] {
+    return this.apply(change(this.collection, this.moment));
+  }
+
+  addGarden(name: string): string {
+    const writes = addGarden(name, this.collection.gardens, this.moment);
+    this.apply(writes);
+    return writes[0].row.id;
+  }
+
+  addTree(name: string, values: Partial<PropertyValues> = {}): string {
+    const writes = addTree({ name, ...values }, this.moment);
+    this.apply(writes);
+    return writes[0].row.id;
+  }
+
+  tree(id: string) {
+    return this.collection.trees.get(id)!;
+  }
+
+  picture(takenOn: string | null = null) {
+    return { storagePath: `/files/${newId()}`, width: 4, height: 3, takenOn };
+  }
+}
