@@ -21,8 +21,8 @@ const FONTS = [
 const span = (first: number, last: number): string =>
   String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, index) => first + index));
 
-// Curly quotes and the ellipsis are left to the system, as Noto JP draws them a full em wide.
-const CHARACTERS = span(0x20, 0x17f) + span(0x1ea0, 0x1ef9) + '–→€';
+// Curly quotes, the ellipsis and × are left to the system, as Noto JP draws them a full em wide.
+const CHARACTERS = span(0x20, 0x17f).replace('×', '') + span(0x1ea0, 0x1ef9) + '–→€';
 
 async function main(): Promise<void> {
   for (const folder of [FOLDER, LICENCES]) await mkdir(folder, { recursive: true });

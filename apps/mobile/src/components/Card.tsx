@@ -18,5 +18,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
     overflow: 'hidden',
   },
-  chosen: { borderColor: palette.green, backgroundColor: palette.tint },
+  chosen: { borderColor: palette.green },
 }));

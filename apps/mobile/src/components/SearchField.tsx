@@ -26,7 +26,7 @@ export function SearchField({ label, text, onChange }: Props): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[input.box, input.text, styles.input]}
+        style={[input.box, input.text, styles.input, text !== '' && styles.clearable]}
       />
       <View style={styles.lens}>
         <Icon name="search" size={20} colour="secondary" />
@@ -42,7 +42,8 @@ export function SearchField({ label, text, onChange }: Props): ReactNode {
 
 const useStyles = themedStyles(() => ({
   box: { flex: 1, justifyContent: 'center' },
-  input: { paddingLeft: 40, paddingRight: 44 },
+  input: { paddingLeft: 40 },
+  clearable: { paddingRight: 44 },
   lens: { position: 'absolute', left: SPACE.m, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 }));

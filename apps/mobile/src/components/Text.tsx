@@ -21,7 +21,13 @@ export function Text({
   const heading = level && { role: 'heading' as const, 'aria-level': level };
   return (
     <PlainText
-      style={[styles[kind], useColours()[colour], centred && styles.centred, style]}
+      style={[
+        styles.breakable,
+        styles[kind],
+        useColours()[colour],
+        centred && styles.centred,
+        style,
+      ]}
       {...heading}
       {...rest}
     />
@@ -42,7 +48,12 @@ export function Problem({ children }: { children: string | undefined }): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ ...TYPE, centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...TYPE,
+  // In a browser, one long word would otherwise widen its row.
+  breakable: { minWidth: 0 },
+  centred: { textAlign: 'center' },
+});
 
 const useColours = themedStyles(
   (palette) =>

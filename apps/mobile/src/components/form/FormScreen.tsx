@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Button } from '../Button';
+import { showToast } from '../overlay/toast';
 import { goBack, Screen } from '../Screen';
 import { Problem } from '../Text';
 import { useLeaveGuard } from './use-leave-guard';
@@ -13,6 +14,8 @@ interface Props<Texts extends FieldValues, Values> {
   /** May give where to go afterwards. Otherwise the keeper is back where they started. */
   save: (values: Values) => Promise<(() => void) | void>;
   onInvalid?: () => void;
+  /** Stands above the button. */
+  note?: ReactNode;
   /** A `FormScroll`, or a list. */
   children: ReactNode;
 }
@@ -24,12 +27,15 @@ export function FormScreen<Texts extends FieldValues, Values>({
   button,
   save,
   onInvalid,
+  note,
   children,
 }: Props<Texts, Values>): ReactNode {
   const { isDirty, errors, submitCount } = useFormState({ control: form.control });
   const invalid = Object.keys(errors).length > 0;
   const afterSubmit = useEffectEvent(() => invalid && onInvalid?.());
   useEffect(() => void afterSubmit(), [submitCount]);
+  // An Undo of something earlier would read as part of this form.
+  useEffect(() => showToast(null), []);
   const liftGuard = useLeaveGuard(isDirty);
   const { submit, problem } = useSubmit(form, async (values) => {
     const leave = (await save(values)) ?? goBack;
@@ -39,6 +45,7 @@ export function FormScreen<Texts extends FieldValues, Values>({
   const marked = invalid ? 'Not saved yet. See what is marked above.' : undefined;
   const footer = (
     <>
+      {note}
       <Problem>{problem ?? marked}</Problem>
       <Button label={button} onPress={submit} />
     </>

@@ -12,9 +12,12 @@ export interface InputProps extends TextInputProps {
   label: string;
 }
 
-export function useProblem(name: string): string | undefined {
-  const error = get<FieldError | undefined>(useFormState({ name }).errors, name);
-  return error?.message ?? error?.root?.message;
+/** What is wrong with these fields, a line each. */
+export function useProblems(...names: string[]): string {
+  const { errors } = useFormState({ name: names });
+  return names
+    .flatMap((name) => get<object, FieldError | undefined>(errors, name)?.message ?? [])
+    .join('\n');
 }
 
 /** A bare input. Whoever uses it shows its label and its problem. */
@@ -41,7 +44,7 @@ export function FormInput({ name, label, style, ...rest }: InputProps): ReactNod
 
 export function TextField({ children, ...input }: InputProps): ReactNode {
   return (
-    <Field label={input.label} problem={useProblem(input.name)}>
+    <Field label={input.label} problem={useProblems(input.name)}>
       <FormInput {...input} />
       {children}
     </Field>

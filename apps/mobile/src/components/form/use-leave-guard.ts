@@ -2,13 +2,14 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { ask } from '../overlay/overlays';
-import { useUnloadGuard } from './use-unload-guard';
+import { useBrowserBackGuard, useUnloadGuard } from './browser-guards';
 
 /** Asks before typed text is thrown away. Gives the function that lifts the guard after a save. */
 export function useLeaveGuard(unsaved: boolean): () => void {
   const navigation = useNavigation();
   const saved = useRef(false);
   useUnloadGuard(unsaved);
+  useBrowserBackGuard(unsaved);
   usePreventRemove(unsaved, ({ data }) => {
     if (saved.current) return navigation.dispatch(data.action);
     void ask({

@@ -1,9 +1,10 @@
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
-import type { ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { DialogView } from './DialogView';
 import { MenuView } from './MenuView';
-import { useOverlays } from './overlays';
+import { closeSheet, useOverlays } from './overlays';
 import { SheetView } from './SheetView';
 
 const dropSheet = (): void => useOverlays.setState({ sheet: null });
@@ -11,6 +12,9 @@ const dropSheet = (): void => useOverlays.setState({ sheet: null });
 /** Draws sheets, dialogs and menus over the screens, which are out of reach meanwhile. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const { sheet, dialog, menu } = useOverlays();
+  const path = usePathname();
+  // A browser's own Back button changes the screen underneath.
+  useEffect(() => void closeSheet(), [path]);
   const covered = (!!sheet && !sheet.closing) || !!dialog || !!menu;
   // `inert` also keeps a browser's keyboard focus out.
   const hidden = { 'aria-hidden': covered, ...(Platform.OS === 'web' && { inert: covered }) };

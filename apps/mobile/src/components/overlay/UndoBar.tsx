@@ -48,7 +48,13 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.text,
   },
   failed: { backgroundColor: palette.danger },
-  message: { flexGrow: 1, flexBasis: 170, paddingLeft: SPACE.l, paddingVertical: SPACE.s },
+  message: {
+    flexGrow: 1,
+    flexBasis: 170,
+    paddingLeft: SPACE.l,
+    paddingRight: SPACE.xs,
+    paddingVertical: SPACE.s,
+  },
   action: { paddingHorizontal: SPACE.l },
   underlined: { textDecorationLine: 'underline' },
 }));

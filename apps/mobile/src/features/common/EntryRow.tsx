@@ -17,10 +17,21 @@ interface Props {
   children?: ReactNode;
   /** What can be tapped apart from the row. */
   below?: ReactNode;
+  /** Lets that take the row's whole width. */
+  wide?: boolean | undefined;
 }
 
 /** A row of history or of to-dos. */
-export function EntryRow({ icon, title, when, hint, onPress, children, below }: Props): ReactNode {
+export function EntryRow({
+  icon,
+  title,
+  when,
+  hint,
+  onPress,
+  children,
+  below,
+  wide,
+}: Props): ReactNode {
   const styles = useStyles();
   const isFold = hint === 'down' || hint === 'up';
   return (
@@ -51,7 +62,7 @@ export function EntryRow({ icon, title, when, hint, onPress, children, below }: 
           <Icon name={hint} size={20} colour="secondary" />
         </View>
       </Touchable>
-      {below && <View style={styles.below}>{below}</View>}
+      {below && <View style={[styles.below, !wide && styles.indented]}>{below}</View>}
     </View>
   );
 }
@@ -86,7 +97,7 @@ const useStyles = themedStyles((palette) => ({
   below: {
     gap: SPACE.s,
     paddingBottom: SPACE.m,
-    paddingRight: SPACE.l,
-    paddingLeft: SPACE.l + BADGE + SPACE.m,
+    paddingHorizontal: SPACE.l,
   },
+  indented: { paddingLeft: SPACE.l + BADGE + SPACE.m },
 }));

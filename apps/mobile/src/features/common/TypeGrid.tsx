@@ -1,12 +1,17 @@
 import { TYPE_LABELS, WORK_TYPES, type WorkType } from '@bonsai/domain';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 import { Field } from '@/components/form/Field';
 import { Icon, type IconName } from '@/components/icons/Icon';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS, SPACE, themedStyles } from '@/core/theme';
+
+// Each cell holds its own share of the gaps, so that the columns are exact at any width.
+const HALF_GAP = 3;
+const GRID = { margin: -HALF_GAP, alignItems: 'stretch' } as const;
 
 interface TileProps {
   icon: IconName;
@@ -21,21 +26,18 @@ export function Tile({ icon, label, onPress, chosen, wide }: TileProps): ReactNo
   const styles = useStyles();
   const inForm = chosen !== undefined;
   return (
-    <Touchable
-      onPress={onPress}
-      style={[
-        styles.tile,
-        inForm ? styles.small : styles.large,
-        wide && styles.wide,
-        chosen && styles.chosen,
-      ]}
-      {...(inForm && { role: 'radio', 'aria-checked': chosen })}
-    >
-      <Icon name={icon} size={inForm ? 24 : 32} colour={chosen ? 'onGreen' : 'green'} />
-      <Text kind={inForm ? 'chip' : 'label'} colour={chosen ? 'onGreen' : 'text'} centred>
-        {label}
-      </Text>
-    </Touchable>
+    <View style={[styles.cell, inForm ? styles.small : styles.large, wide && styles.wide]}>
+      <Touchable
+        onPress={onPress}
+        style={[styles.tile, wide && styles.tinted, chosen && styles.chosen]}
+        {...(inForm && { role: 'radio', 'aria-checked': chosen })}
+      >
+        <Icon name={icon} size={inForm ? 24 : 32} colour={chosen ? 'onGreen' : 'green'} />
+        <Text kind={inForm ? 'chip' : 'label'} colour={chosen ? 'onGreen' : 'text'} centred>
+          {label}
+        </Text>
+      </Touchable>
+    </View>
   );
 }
 
@@ -47,7 +49,7 @@ export function TypeGrid({
   children: ReactNode;
 }): ReactNode {
   return (
-    <Row gap="s" wrap>
+    <Row wrap style={GRID}>
       {WORK_TYPES.map((type) => (
         <Tile
           key={type}
@@ -65,7 +67,7 @@ export function TypeField(): ReactNode {
   const { field, fieldState } = useController<{ type: string }>({ name: 'type' });
   return (
     <Field label="Type" problem={fieldState.error?.message}>
-      <Row gap="xs" wrap role="radiogroup" aria-label="Type">
+      <Row wrap style={GRID} role="radiogroup" aria-label="Type">
         {WORK_TYPES.map((type) => (
           <Tile
             key={type}
@@ -81,6 +83,7 @@ export function TypeField(): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
+  cell: { padding: HALF_GAP },
   tile: {
     flexGrow: 1,
     alignItems: 'center',
@@ -91,8 +94,9 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
-  small: { minWidth: '18.5%', minHeight: 68 },
-  large: { minWidth: '31%', minHeight: 104 },
-  wide: { minWidth: '64.2%', flexGrow: 2, backgroundColor: palette.tint },
+  small: { minWidth: '20%', minHeight: 76, flexGrow: 1 },
+  large: { minWidth: '33.3%', minHeight: 112 },
+  wide: { flexGrow: 1 },
+  tinted: { backgroundColor: palette.tint },
   chosen: { borderColor: palette.green, backgroundColor: palette.green },
 }));

@@ -67,7 +67,7 @@ export function GardenRow({
         {trees.length > 0 && (
           <Button
             look="tinted"
-            icon="pen"
+            icon="record"
             label="Record"
             spoken={`Record on ${name}`}
             onPress={record}
@@ -85,7 +85,7 @@ const useStyles = themedStyles(() => ({
     gap: SPACE.s,
     paddingHorizontal: SPACE.l,
     paddingTop: SPACE.m,
-    paddingBottom: SPACE.xs,
+    paddingBottom: SPACE.s,
   },
   cover: { width: 56, flexShrink: 1, aspectRatio: 1, borderRadius: RADIUS.chip },
   bottom: {

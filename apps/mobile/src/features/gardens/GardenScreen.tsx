@@ -47,7 +47,7 @@ export function GardenScreen(): ReactNode {
     <>
       <IconButton
         look="tinted"
-        icon="pen"
+        icon="record"
         label={`Record on ${name}`}
         onPress={() => quickRecord({ treeIds }, allOf(treeIds))}
       />

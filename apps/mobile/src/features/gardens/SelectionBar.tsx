@@ -12,7 +12,7 @@ import { askWhereToMove } from './move-trees';
 import type { Purpose } from './use-selection';
 
 const ACTIONS: { label: string; icon: IconName; open: (chosen: Chosen) => void }[] = [
-  { label: 'Record', icon: 'pen', open: (chosen) => quickRecord(chosen) },
+  { label: 'Record', icon: 'record', open: (chosen) => quickRecord(chosen) },
   { label: 'To-do', icon: 'calendar', open: todoForm.open },
   { label: 'Move', icon: 'move', open: askWhereToMove },
   { label: 'Measure', icon: 'ruler', open: measuringRound.open },

@@ -9,12 +9,9 @@ import {
 import { useCallback, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
-import { Column } from '@/components/Layout';
-import { Meta, Text } from '@/components/Text';
-import { RADIUS, themedStyles } from '@/core/theme';
+import { Meta } from '@/components/Text';
 import { useCollection } from '@/stores/collection';
 import { useHistory } from '@/stores/history';
-import { PastDayField } from '../common/PastDayField';
 import { useFormats } from '../common/use-formats';
 import { entriesAfter } from './later-entries';
 
@@ -23,9 +20,8 @@ interface Props {
   schema: FormSchema<PropertyTexts, Partial<PropertyValues>>;
 }
 
-/** Says what saving the edit form will log, and lets its date be set. */
+/** Says what saving the edit form will log. */
 export function LogPreview({ tree, schema }: Props): ReactNode {
-  const styles = useStyles();
   const formats = useFormats();
   const view = useCollection();
   const [texts, date] = useWatch<{ values: PropertyTexts; date: string }, ['values', 'date']>({
@@ -35,30 +31,9 @@ export function LogPreview({ tree, schema }: Props): ReactNode {
     useCallback(() => entriesAfter([tree.id], date), [tree.id, date]),
   );
   const edit = v.safeParse(schema, texts);
-  const planned = edit.success ? planChanges(tree, edit.output, view, { date, entries }) : [];
-  return (
-    <Column padded gap="m" style={styles.box}>
-      <Column>
-        <Text kind="label" level={2}>
-          Saving will log
-        </Text>
-        {planned.length === 0 && (
-          <Meta>
-            {edit.success ? 'Nothing has changed yet.' : 'What changed, once every field is valid.'}
-          </Meta>
-        )}
-        {planned.map(({ change, set }) => (
-          <Text key={change.field} kind="meta">
-            {showChange(change, formats)}
-            {Object.keys(set).length === 0 && ' (in the history only, as a newer value stands)'}
-          </Text>
-        ))}
-      </Column>
-      <PastDayField label="Date of the change" />
-    </Column>
+  const changes = (edit.success ? planChanges(tree, edit.output, view, { date, entries }) : []).map(
+    ({ change, set }) =>
+      showChange(change, formats) + (Object.keys(set).length > 0 ? '' : ' (a newer value stands)'),
   );
+  return changes.length > 0 && <Meta numberOfLines={4}>{`Will log: ${changes.join('; ')}`}</Meta>;
 }
-
-const useStyles = themedStyles((palette) => ({
-  box: { borderRadius: RADIUS.card, backgroundColor: palette.inset },
-}));

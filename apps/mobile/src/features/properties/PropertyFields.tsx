@@ -7,12 +7,12 @@ import {
   type Units,
 } from '@bonsai/domain';
 import { useMemo, type ReactNode } from 'react';
-import { useController, useFormState, get, type FieldError } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { DayInput } from '@/components/form/DayInput';
 import { Field } from '@/components/form/Field';
 import { PickerBox } from '@/components/form/PickerBox';
-import { FormInput, TextField } from '@/components/form/TextField';
+import { FormInput, TextField, useProblems } from '@/components/form/TextField';
 import { Column, Row } from '@/components/Layout';
 import { Meta } from '@/components/Text';
 import { useToday } from '@/core/use-today';
@@ -54,12 +54,9 @@ function LengthProperty({
     name: `${path}.${field}`,
     label,
   }));
-  const { errors } = useFormState({ name: sides.map(({ name }) => name) });
-  const problems = sides.flatMap(
-    ({ name }) => get<FieldError | undefined>(errors, name)?.message ?? [],
-  );
+  const problems = useProblems(...sides.map(({ name }) => name));
   return (
-    <Field label={`${property.label} (${units})`} problem={problems.join('\n')}>
+    <Field label={`${property.label} (${units})`} problem={problems}>
       <Row gap="s" style={{ alignItems: 'flex-start' }}>
         {sides.map(({ name, label }) => (
           <Column key={name} grow gap="xs">

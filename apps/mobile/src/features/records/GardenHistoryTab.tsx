@@ -38,7 +38,7 @@ function BatchRow({ records, today }: { records: Some<TreeRecord>; today: Day })
       hint="forward"
       onPress={() => batchPage.open({ record })}
     >
-      <Meta numberOfLines={2}>{dotted(capitalise(nearDay(record.date, today)), detail)}</Meta>
+      <Meta numberOfLines={4}>{dotted(capitalise(nearDay(record.date, today)), detail)}</Meta>
     </EntryRow>
   );
 }

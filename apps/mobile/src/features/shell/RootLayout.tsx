@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import '@/components/form/browser-guards';
 import { RefreshContext } from '@/components/List';
 import { OverlayHost } from '@/components/overlay/OverlayHost';
 import { useOverlays } from '@/components/overlay/overlays';

@@ -5,7 +5,7 @@ import { AppState, TextInput } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { useInputStyles } from '@/components/form/input-styles';
 import { useLeaveGuard } from '@/components/form/use-leave-guard';
-import { useUnloadGuard } from '@/components/form/use-unload-guard';
+import { useUnloadGuard } from '@/components/form/browser-guards';
 import { Column } from '@/components/Layout';
 import { attempt } from '@/components/overlay/toast';
 import { Screen } from '@/components/Screen';

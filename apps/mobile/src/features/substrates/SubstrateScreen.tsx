@@ -17,7 +17,7 @@ import { Button, IconButton } from '@/components/Button';
 import { Field } from '@/components/form/Field';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormScroll } from '@/components/form/FormScroll';
-import { FormInput, TextField, useProblem } from '@/components/form/TextField';
+import { FormInput, TextField, useProblems } from '@/components/form/TextField';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { formatNumber } from '@/core/format';
@@ -35,7 +35,7 @@ interface RowProps {
 
 function ComponentRow({ index, percentage, onRemove }: RowProps): ReactNode {
   const [type, parts] = [`components.${index}.type`, `components.${index}.parts`];
-  const problems = [useProblem(type), useProblem(parts)].filter(Boolean).join('\n');
+  const problems = useProblems(type, parts);
   const label = `Component ${index + 1}`;
   return (
     <Field label={`${label} and its parts`} problem={problems}>

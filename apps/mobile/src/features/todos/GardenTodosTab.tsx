@@ -38,7 +38,6 @@ export function GardenTodosTab({ treeIds, onEveryTree, addTree }: Props): ReactN
       <>
         <Button
           look="tinted"
-          icon="check"
           label={label}
           spoken={`${label}: ${title}`}
           onPress={() => once(() => actionTodos(todos, onEveryTree ? { alsoOn: treeIds } : {}))}

@@ -44,6 +44,7 @@ export function TodoRow({ todos, today, withTrees, children }: Props): ReactNode
       icon={done ? 'check' : todo.type}
       title={dotted(titleOf(todo), withTrees && whoOf(treeIdsOf(todos)))}
       hint="more"
+      wide={withTrees}
       onPress={() => openTodoMenu(todos)}
       below={
         children && (

@@ -64,12 +64,7 @@ export function DetailsTab({ tree, header }: { tree: Tree; header: ReactElement 
       {header}
       <Row gap="s" wrap style={{ paddingHorizontal: SPACE.l, paddingTop: SPACE.l }}>
         <Column style={{ flexGrow: 1 }}>
-          <Button
-            look="outline"
-            icon="sliders"
-            label="Edit"
-            onPress={() => openTreeEditor(tree.id)}
-          />
+          <Button look="outline" icon="pen" label="Edit" onPress={() => openTreeEditor(tree.id)} />
         </Column>
         <Column style={{ flexGrow: 1 }}>
           <Button
@@ -80,6 +75,9 @@ export function DetailsTab({ tree, header }: { tree: Tree; header: ReactElement 
           />
         </Column>
       </Row>
+      <Group heading="Properties">
+        {shownProperties(view.settings.visibleProperties).map(rowsFor)}
+      </Group>
       <Group heading="Last done">
         {FOLLOWED_WORK.map((type) => {
           const day = lastDone(view.summaries.get(tree.id), type);
@@ -91,9 +89,6 @@ export function DetailsTab({ tree, header }: { tree: Tree; header: ReactElement 
             />
           );
         })}
-      </Group>
-      <Group heading="Properties">
-        {shownProperties(view.settings.visibleProperties).map(rowsFor)}
       </Group>
     </ScrollView>
   );

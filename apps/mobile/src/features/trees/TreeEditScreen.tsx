@@ -21,6 +21,7 @@ import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
 import { announce, commit, save } from '../common/commit';
 import { Gone } from '../common/Gone';
+import { PastDayField } from '../common/PastDayField';
 import { useFormats } from '../common/use-formats';
 import { entriesAfter } from '../properties/later-entries';
 import { LogPreview } from '../properties/LogPreview';
@@ -74,6 +75,7 @@ function TreeForm({
       title={tree ? 'Edit bonsai' : 'Add bonsai'}
       form={form}
       button="Save"
+      note={logging && current && <LogPreview tree={current} schema={schema} />}
       save={async ({ values, date }) => {
         const id = await (tree ? saveEdit(tree, values, date) : saveNew(values));
         return () => router.dismissTo(`/tree/${id}`);
@@ -81,7 +83,7 @@ function TreeForm({
     >
       <FormScroll>
         <PropertyFields properties={properties} path="values" units={units} focusName={!tree} />
-        {logging && current && <LogPreview tree={current} schema={schema} />}
+        {logging && tree && <PastDayField label="Date of the change" />}
       </FormScroll>
     </FormScreen>
   );

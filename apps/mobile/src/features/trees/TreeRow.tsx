@@ -18,7 +18,7 @@ import { Column, Row } from '@/components/Layout';
 import { Meta, Text } from '@/components/Text';
 import { Tick } from '@/components/Tick';
 import { Touchable } from '@/components/Touchable';
-import { dotted, relativeDay } from '@/core/format';
+import { relativeDay } from '@/core/format';
 import { RADIUS, SPACE, themedStyles } from '@/core/theme';
 import { useCollection } from '@/stores/collection';
 import { usePreferences } from '@/stores/preferences';
@@ -53,7 +53,7 @@ function TreeFacts({ tree, nextTodo, today, withGarden }: Facts): ReactNode {
   };
   const lines = [
     shown('species') || shown('commonName'),
-    dotted(garden, shown('potSize')),
+    garden || shown('potSize'),
     byThirst ? (watered ? `Watered ${relativeDay(watered, today)}` : 'Never watered') : '',
   ];
   return (
@@ -64,13 +64,13 @@ function TreeFacts({ tree, nextTodo, today, withGarden }: Facts): ReactNode {
       {lines.map(
         (line, index) =>
           line !== '' && (
-            <Meta key={index} numberOfLines={2}>
+            <Meta key={index} numberOfLines={3}>
               {line}
             </Meta>
           ),
       )}
       {nextTodo && (
-        <Meta colour={nextTodo.dueOn <= today ? 'danger' : 'bark'} numberOfLines={2}>
+        <Meta colour={nextTodo.dueOn <= today ? 'danger' : 'bark'} numberOfLines={4}>
           {`${titleOf(nextTodo)}, ${dueText(nextTodo, today)}`}
         </Meta>
       )}
@@ -119,7 +119,7 @@ export const TreeRow = memo(function TreeRow({ ticked, onTick, ...facts }: Props
           <Row>
             <IconButton
               look="tinted"
-              icon="pen"
+              icon="record"
               label={`Record on ${tree.name}`}
               onPress={() => quickRecord({ treeIds: [tree.id] })}
             />
