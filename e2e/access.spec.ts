@@ -76,3 +76,18 @@ test('a wide browser gets a centred column', async ({ phone, account }) => {
   await phone.signIn(account);
   expect(await phone.page.getByRole('main').boundingBox()).toMatchObject({ x: 400, width: 640 });
 });
+
+test('the longest names, without a space, push nothing off the screen', async ({
+  phone,
+  account,
+}) => {
+  const [garden, tree] = ['G'.repeat(60), 'W'.repeat(80)];
+  await account.plant({ [garden]: [tree] });
+  await phone.signIn(account);
+  await phone.open(garden);
+  await expect(phone.button('List menu')).toBeInViewport({ ratio: 1 });
+  await phone.open(tree);
+  await phone.tap('Edit');
+  await phone.see(garden);
+  expect(await phone.page.evaluate(clippedTexts)).toEqual([]);
+});

@@ -103,12 +103,31 @@ export class Phone {
   }
 
   async addFromGallery(
-    ...files: { name: string; mimeType: string; buffer: Buffer }[]
+    ...files: { name: string; mimeType: string; buffer: Buffer }[] | string[]
   ): Promise<void> {
     await this.tap('Add photo');
     const chooser = this.page.waitForEvent('filechooser');
     await this.tap('Choose from gallery');
     await (await chooser).setFiles(files);
+  }
+
+  /** Waits until the device's outbox is empty. */
+  async allSent(): Promise<void> {
+    const unsent = async () =>
+      (await this.storage()).keys.filter((key) => key.includes('/outbox/'));
+    await expect.poll(unsent).toEqual([]);
+  }
+
+  storage(): Promise<{ keys: string[]; text: string }> {
+    return this.page.evaluate(async () => {
+      const done = <Value>(request: IDBRequest<Value>) =>
+        new Promise<Value>((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const store = (await done(indexedDB.open('bonsai-records')))
+        .transaction('values')
+        .objectStore('values');
+      const [keys, values] = await Promise.all([done(store.getAllKeys()), done(store.getAll())]);
+      return { keys: keys as string[], text: values.join() };
+    });
   }
 
   setOffline = (offline: boolean) => this.page.context().setOffline(offline);
