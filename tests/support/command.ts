@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 const CLI = fileURLToPath(new URL('../../apps/server/src/cli.ts', import.meta.url));
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
-export interface Command {
+interface Command {
   child: ChildProcess;
   /** All that it has printed so far. */
   output(): string;

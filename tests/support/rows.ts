@@ -54,7 +54,7 @@ export const batchOf = (...writes: Write[]): Batch => ({ id: newId(), writes });
 export const aPicture = (width = 900, height = 600) =>
   sharp({ create: { width, height, channels: 3, background: 'green' } });
 
-export const PASSWORD = 'moss and stone';
+const PASSWORD = 'moss and stone';
 export const newCredentials = () => ({ email: `${newId()}@example.com`, password: PASSWORD });
 
 /** As a `since`, asks for every row and every deletion. */
