@@ -1,6 +1,7 @@
 import { derivedId, Refusal, type Write } from '@bonsai/domain';
 import { expect } from 'vitest';
 import { Unreachable, type Api } from '@/services/api/api';
+import { CacheDamaged } from '@/services/cache/damage';
 import { StorageFailed } from '@/services/storage/storage';
 import { App, Disk } from '../device/app';
 import { useSizes } from '../device/sizes';
@@ -129,19 +130,21 @@ class World {
 
   private async act(index: number, { name, seed }: Deed) {
     const app = this.apps[index]!;
-    const { writes, undo } =
-      name === 'undo'
-        ? { writes: this.undos.get(index) ?? [], undo: [] }
-        : await choose(name, app, rollsOf(seed));
-    if (writes.length === 0) return;
-    const attempt = this.ledger.attempt(index, writes);
     try {
+      const { writes, undo } =
+        name === 'undo'
+          ? { writes: this.undos.get(index) ?? [], undo: [] }
+          : await choose(name, app, rollsOf(seed));
+      if (writes.length === 0) return;
+      const attempt = this.ledger.attempt(index, writes);
       const wayBack = await app.save(writes);
       attempt.saved = true;
       this.undos.set(index, WITHOUT_UNDO.includes(name) ? [] : (undo ?? wayBack));
       this.reach(name);
     } catch (error) {
-      if (!app.killed && !(error instanceof StorageFailed)) throw error;
+      // A tab cannot read past another's sync that broke off, until it reloads.
+      const isBehind = error instanceof CacheDamaged && app.disk.apps.size > 1;
+      if (!app.killed && !isBehind && !(error instanceof StorageFailed)) throw error;
     }
   }
 
