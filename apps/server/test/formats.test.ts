@@ -19,25 +19,35 @@ async function copyOf(name: string) {
   return folder;
 }
 
-test.each(await readdir(FIXTURES))('%s opens whole', async (name) => {
-  const DATA_DIR = await copyOf(name);
+async function signIn(DATA_DIR: string) {
   const { credentials, sync } = JSON.parse(await readFile(join(DATA_DIR, 'expected.json'), 'utf8'));
   const stack = await forThisTest(startEmbedded({ DATA_DIR }));
-  const keeper = clientOf(
-    stack,
-    (await call(stack, 'POST /auth/login', { body: credentials })).json.accessToken,
-  );
+  const { json } = await call(stack, 'POST /auth/login', { body: credentials });
+  return { keeper: clientOf(stack, json.accessToken), sync };
+}
+
+test.each(await readdir(FIXTURES))('%s opens whole', async (name) => {
+  const { keeper, sync } = await signIn(await copyOf(name));
   expect(await keeper.sync({ since: '1970-01-01T00:00:00.000Z' })).toMatchObject(sync);
   expect((await keeper.request(`GET ${sync.photos[0].storagePath}`)).status).toBe(200);
 });
 
+test('an older format is migrated at the start, with its rows', async () => {
+  const DATA_DIR = await copyOf('format-2');
+  new Sqlite(databaseIn(DATA_DIR))
+    .exec('alter table bonsai drop "trunkWidthCm"; update server set format = 1')
+    .close();
+  const { keeper, sync } = await signIn(DATA_DIR);
+  expect((await keeper.sync({})).bonsai).toEqual([{ ...sync.bonsai[0], trunkWidthCm: null }]);
+});
+
 test('a newer format is refused untouched, at a start and at a restore', async () => {
-  const newer = await copyOf('format-1');
+  const newer = await copyOf('format-2');
   new Sqlite(databaseIn(newer)).exec('update server set format = 999').close();
   const before = await readFile(databaseIn(newer));
   const config = readConfig({ DATA_DIR: newer, PORT: '0' });
   await expect(startServer(config)).rejects.toThrow(/DATA_DIR.*format 999/);
-  await expect(restore(config, await copyOf('format-1'))).rejects.toThrow(/DATA_DIR.*format 999/);
+  await expect(restore(config, await copyOf('format-2'))).rejects.toThrow(/DATA_DIR.*format 999/);
   await expect(restore(readConfig({ DATA_DIR: await scratchFolder() }), newer)).rejects.toThrow(
     /backup.*format 999/,
   );

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Database } from './database';
 import { firstTables } from './migrations/1-first-tables';
+import { trunkWidth } from './migrations/2-trunk-width';
 
 /** Only ever add to this list. A database's format is the number of these that it has had. */
-const MIGRATIONS = [firstTables];
+const MIGRATIONS = [firstTables, trunkWidth];
 
 export function refuseNewerFormat(format: number): void {
   if (format <= MIGRATIONS.length) return;

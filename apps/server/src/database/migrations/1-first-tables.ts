@@ -9,7 +9,7 @@ const ROW_TABLES = {
   substrates: `name text not null, components text not null, "createdAt" text not null`,
   bonsai: `name text not null, "gardenId" text, species text, "commonName" text, style text,
     source text, "acquiredOn" text, "estGermYear" integer, "heightCm" double precision,
-    "trunkWidthCm" double precision, "potLengthCm" double precision,
+    "potLengthCm" double precision,
     "potWidthCm" double precision, "potDepthCm" double precision, "potDescription" text,
     "substrateId" text, "previousGardenId" text, "coverPhotoId" text, "createdAt" text not null,
     "updatedAt" text not null, story text not null`,
