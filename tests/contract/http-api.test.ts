@@ -61,11 +61,14 @@ test('a slow reply may outlast the time-out while it makes progress', async () =
   expect(await api.sync({})).toEqual({ next: null });
 });
 
-test('a 200 that is not JSON is no acknowledgement', async () => {
-  const { api } = await apiOver((_, response) => response.end('<html>Sign in to the Wi-Fi</html>'));
-  await expect(api.sendBatch(batchOf())).rejects.toBeInstanceOf(Unreachable);
-  expect(await api.isHealthy()).toBe(false);
-});
+test.each(['<html>Sign in to the Wi-Fi</html>', ''])(
+  'a 200 of %j is no acknowledgement',
+  async (body) => {
+    const { api } = await apiOver((_, response) => response.end(body));
+    await expect(api.sendBatch(batchOf())).rejects.toBeInstanceOf(Unreachable);
+    expect(await api.isHealthy()).toBe(false);
+  },
+);
 
 test("a proxy's error page keeps its status", async () => {
   const { api } = await apiOver((_, response) =>

@@ -27,7 +27,10 @@ async function send<Data>(
   wait();
   try {
     const progress = { signal: stalled.signal, onUploadProgress: wait, onDownloadProgress: wait };
-    return (await client.request<Data>({ ...config, ...progress })).data;
+    const { status, data } = await client.request<Data>({ ...config, ...progress });
+    // A Wi-Fi login page that answers 200 is no acknowledgement.
+    if (status !== 204 && !(data && typeof data === 'object')) throw new Unreachable();
+    return data;
   } catch (error) {
     throw explain(error);
   } finally {
@@ -39,12 +42,9 @@ const isUnauthorised = (error: unknown): boolean =>
   error instanceof Refusal && error.status === 401;
 
 export function createHttpApi(server: string, tokens: TokenKeeper, stallMs = STALL_MS): Api {
-  // Replies are parsed strictly: a Wi-Fi login page that answers 200 is no acknowledgement.
   const client = axios.create({
     baseURL: server,
     allowAbsoluteUrls: false,
-    responseType: 'json',
-    transitional: { silentJSONParsing: false },
   });
   const post = <Data>(url: string, data: object): Promise<Data> =>
     send(client, { method: 'post', url, data }, stallMs);
