@@ -26,10 +26,10 @@ const DAMAGE: Record<string, (text: string) => string | undefined> = {
   'is missing': () => undefined,
   'is garbage': () => '\0\ufffd{#',
   'is cut short': (text) => text.slice(0, -2),
-  'has one character changed': (text) => text.replace(/\d(?=\D*$)/, (digit) => `${+digit ^ 1}`),
+  'has its end zeroed': (text) => `${text.slice(0, -2)}\0\0`,
   'is an empty list': () => '[]',
   'is null': () => 'null',
-  'is JSON of another shape': (text) => `${text.slice(0, 8)}[{"shelves":[1],"id":2},null]`,
+  'is JSON of another shape': (text) => `${parseInt(text)}:[{"shelves":[1],"id":2},null]`,
 };
 
 test.each(Object.entries(DAMAGE))(

@@ -8,7 +8,7 @@ import type { PhotoSize } from '@/services/api/api';
 import { useQueue } from '@/stores/queue';
 import { useSession } from '@/stores/session';
 
-export type Shown = Pick<Photo, 'storagePath' | 'uploadState'>;
+type Shown = Pick<Photo, 'storagePath' | 'uploadState'>;
 
 function usePhotoUri(photo: Shown | null | undefined, size: PhotoSize): string | undefined {
   const { storagePath, uploadState } = photo ?? {};

@@ -51,7 +51,7 @@ export class JsonStore {
     const pieces: [string, string][] = [];
     const heads = entries.map(([name, value]): [string, string] => {
       const key = this.prefix + name;
-      const text = seal(key, value);
+      const text = seal(value);
       if (text.length <= STORED_SIZES.pieceLength) return [key, text];
       const [mark, own] = [PIECE + this.newId(), cut(text)];
       own.forEach((piece, index) => pieces.push([`${key}${mark}.${index}`, piece]));
@@ -105,9 +105,9 @@ export class JsonStore {
   private async decode(key: string, text: string | undefined): Promise<unknown> {
     if (text === undefined) return undefined;
     const names = this.notePieces(key, text);
-    if (names.length === 0) return unseal(key, text);
+    if (names.length === 0) return unseal(text);
     const pieces = await this.store.get(names);
-    return pieces.includes(undefined) ? UNREADABLE : unseal(key, pieces.join(''));
+    return pieces.includes(undefined) ? UNREADABLE : unseal(pieces.join(''));
   }
 
   private notePieces(key: string, head: string): string[] {

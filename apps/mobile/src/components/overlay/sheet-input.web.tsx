@@ -1,4 +1,4 @@
-import { createElement, useEffect, useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { TextInput } from 'react-native';
 import type { Input } from '../form/input-context';
 
@@ -10,5 +10,5 @@ export const SheetInput: Input = ({ autoFocus, ref, ...rest }) => {
     // The sheet starts below the screen, and a plain focus would scroll the page down to it.
     if (autoFocus) (input.current as HTMLElement | null)?.focus({ preventScroll: true });
   }, [autoFocus]);
-  return createElement(TextInput, { ...rest, ref: input });
+  return <TextInput {...rest} ref={input} />;
 };
