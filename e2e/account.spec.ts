@@ -77,12 +77,12 @@ test('signing out warns of unsent changes, and clears the device', async ({ phon
   await phone.tap('Record on Secret bench');
   await phone.tap('Water');
   await phone.tab('Settings');
-  expect((await phone.storage()).text).toContain('Secret bench');
+  expect(await phone.storedText()).toContain('Secret bench');
   await phone.open('Sign out');
   await phone.see('1 change did not reach the server');
   await phone.tap('Sign out and lose them');
   await phone.see('Forgot your password?');
-  expect((await phone.storage()).text).not.toMatch(/Secret bench|Token|water|@/);
+  expect(await phone.storedText()).not.toMatch(/Secret bench|Token|water|@/);
 });
 
 test('deleting the account is confirmed, and ends it', async ({ phone, account }) => {
@@ -93,5 +93,5 @@ test('deleting the account is confirmed, and ends it', async ({ phone, account }
   await phone.tap('Delete everything');
   await phone.see('Forgot your password?');
   await expect(account.stored()).rejects.toThrow('401');
-  expect((await phone.storage()).text).not.toContain('Secret bench');
+  expect(await phone.storedText()).not.toContain('Secret bench');
 });

@@ -1,6 +1,14 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 type Name = string | RegExp;
+type Drawn = { innerText: string; getBoundingClientRect(): { top: number } };
+
+/** A script that makes one request of the app's IndexedDB store, and boils down its result. */
+const inStorage = (request: string, summary: string) => `new Promise((resolve) => {
+  indexedDB.open('bonsai-records').onsuccess = ({ target: { result: database } }) => {
+    database.transaction('values').objectStore('values').${request}.onsuccess = ({ target }) => resolve(target.result.${summary});
+  };
+})`;
 
 /** The app as a keeper uses it: by what its controls are called. It counts the taps. */
 export class Phone {
@@ -51,12 +59,12 @@ export class Phone {
   }
 
   async menuAtRest(): Promise<void> {
-    await this.button('Cancel').evaluate(async (cancel) => {
-      const isFading = (element: Element | null): boolean =>
-        !!element && (getComputedStyle(element).opacity !== '1' || isFading(element.parentElement));
-      while (cancel.isConnected && isFading(cancel)) await new Promise(requestAnimationFrame);
-      await new Promise(requestAnimationFrame);
-    });
+    const isOpaque = `{
+      let element = document.querySelector('button[aria-label="Cancel"]');
+      while (element?.style && getComputedStyle(element).opacity === '1') element = element.parentNode;
+      element === document;
+    }`;
+    await expect.poll(() => this.page.evaluate(isOpaque), { intervals: [50] }).toBe(true);
   }
 
   async longPress(target: Locator): Promise<void> {
@@ -111,36 +119,27 @@ export class Phone {
     await (await chooser).setFiles(files);
   }
 
-  /** Waits until the device's outbox is empty. */
-  async allSent(): Promise<void> {
-    const unsent = async () =>
-      (await this.storage()).keys.filter((key) => key.includes('/outbox/'));
-    await expect.poll(unsent).toEqual([]);
+  countUnsent(): Promise<number> {
+    return this.page.evaluate<number>(
+      inStorage(`getAllKeys()`, `filter((key) => key.includes('/outbox/')).length`),
+    );
   }
 
-  storage(): Promise<{ keys: string[]; text: string }> {
-    return this.page.evaluate(async () => {
-      const done = <Value>(request: IDBRequest<Value>) =>
-        new Promise<Value>((resolve) => (request.onsuccess = () => resolve(request.result)));
-      const store = (await done(indexedDB.open('bonsai-records')))
-        .transaction('values')
-        .objectStore('values');
-      const [keys, values] = await Promise.all([done(store.getAllKeys()), done(store.getAll())]);
-      return { keys: keys as string[], text: values.join() };
-    });
-  }
+  allSent = () => expect.poll(() => this.countUnsent()).toBe(0);
+
+  storedText = () => this.page.evaluate<string>(inStorage('getAll()', 'join()'));
 
   setOffline = (offline: boolean) => this.page.context().setOffline(offline);
 
   /** Syncs as a change of network does, in place of waiting for the next interval. */
-  sync = () => this.page.evaluate(() => window.dispatchEvent(new Event('online')));
+  sync = () => this.page.evaluate(`dispatchEvent(new Event('online'))`);
 
   /** The texts of the rows on show, from top to bottom. A list recycles its elements in any order. */
   async column(rows: Locator): Promise<string[]> {
-    const placed = await rows.evaluateAll((elements) =>
+    const placed = await rows.evaluateAll((elements: Drawn[]) =>
       elements.map((element) => ({
         top: element.getBoundingClientRect().top,
-        text: (element as HTMLElement).innerText.replace(/\s+/g, ' '),
+        text: element.innerText.replace(/\s+/g, ' '),
       })),
     );
     return placed.sort((a, b) => a.top - b.top).map(({ text }) => text);

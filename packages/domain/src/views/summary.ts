@@ -3,7 +3,7 @@ import type { Photo } from '../model/rows';
 import type { RecordType } from '../model/work-types';
 
 /** How many rows of one kind there are, and the day of the newest. */
-export type Tally = [count: number, last: Day];
+type Tally = [count: number, last: Day];
 export type Tallies<Kind extends string = string> = Partial<Record<Kind, Tally>>;
 
 /** What the lists need of a tree's history, so that they never read it. */

@@ -35,7 +35,7 @@ export interface Delete<T extends Table = Table> extends Aimed<T> {
   op: 'delete';
 }
 
-export interface SettingsUpdate extends Guarded {
+interface SettingsUpdate extends Guarded {
   op: 'update';
   table: 'settings';
   set: Partial<Settings>;
