@@ -215,3 +215,23 @@ test('a list of 500 trees draws only what is near the screen, and a batch covers
   await phone.setOffline(false);
   await stored(({ records }) => records.length).toBe(500);
 });
+
+test('a list is where it was after a visit to one of its trees, and shows what changed there', async ({
+  phone,
+  account,
+}) => {
+  await account.plant({ Bench: numbered('Tree', 60) });
+  await phone.signIn(account);
+  await phone.open('Bench');
+  await phone.row('Tree 1').hover();
+  await phone.page.mouse.wheel(0, 3000);
+  await expect(phone.row('Tree 36')).toBeInViewport();
+  await phone.open('Tree 36');
+  await phone.tap('Edit');
+  await phone.fill({ Species: 'Larix' });
+  await phone.tap('Save');
+  await phone.see('Saved Tree 36');
+  await phone.back();
+  await expect(phone.button('Tree 36 Larix')).toBeInViewport();
+  expect(await phone.control('checkbox', /^Select/).count()).toBeLessThan(40);
+});

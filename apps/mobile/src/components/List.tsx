@@ -1,6 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { createContext, use, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Freeze } from 'react-freeze';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '@/core/theme';
 import { IconButton, type Action } from './Button';
 import type { IconName } from './icons/Icon';
@@ -20,20 +22,24 @@ const STAY_AT_OFFSET = { disabled: true };
 export function List<Item>({ fab, ...list }: Props<Item>): ReactNode {
   const refresh = use(RefreshContext);
   const [refreshing, setRefreshing] = useState(false);
+  // In a browser a covered screen has no size, so its list would draw every row to fill it.
+  const hidden = !useIsFocused() && Platform.OS === 'web';
   const onRefresh = (): void => {
     setRefreshing(true);
     void refresh().finally(() => setRefreshing(false));
   };
   return (
     <View style={styles.fill}>
-      <FlashList
-        refreshing={refreshing}
-        onRefresh={onRefresh}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={STAY_AT_OFFSET}
-        contentContainerStyle={styles.content}
-        {...list}
-      />
+      <Freeze freeze={hidden}>
+        <FlashList
+          refreshing={refreshing}
+          onRefresh={onRefresh}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={STAY_AT_OFFSET}
+          contentContainerStyle={styles.content}
+          {...list}
+        />
+      </Freeze>
       {fab && (
         <View style={styles.fab}>
           <IconButton look="solid" {...fab} />

@@ -1,5 +1,6 @@
 import type { Day, GardenOverview } from '@bonsai/domain';
-import type { ReactNode } from 'react';
+import { dequal } from 'dequal';
+import { memo, type ReactNode } from 'react';
 import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/icons/Icon';
@@ -14,13 +15,12 @@ import { PhotoImage } from '../photos/PhotoImage';
 import { quickRecord } from '../records/quick-record';
 import { openGardenMenu } from './garden-menu';
 
-export function GardenRow({
-  overview,
-  today,
-}: {
+interface Props {
   overview: GardenOverview;
   today: Day;
-}): ReactNode {
+}
+
+function GardenCard({ overview, today }: Props): ReactNode {
   const styles = useStyles();
   const { id, name, garden, trees, openTodos, dueTodos, lastWatered, covers } = overview;
   const menu = garden && (() => openGardenMenu(garden));
@@ -77,6 +77,9 @@ export function GardenRow({
     </Card>
   );
 }
+
+/** The overviews are made afresh at each save, and most of them say the same as before. */
+export const GardenRow = memo(GardenCard, dequal);
 
 const useStyles = themedStyles(() => ({
   top: { alignItems: 'flex-start' },

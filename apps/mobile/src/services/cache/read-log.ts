@@ -68,15 +68,18 @@ export async function readLog<T extends OwnedTable>(
     .sort((a, b) => compareText(b.newest, a.newest));
 
   const trees = new Set(treeIds);
-  // Copied, because a save may change the draft while chunks are being read.
-  const written = new Map(unsent?.written.of<OwnedTable>(table));
-  for (const row of written.values()) if (trees.has(row.bonsaiId)) take(row);
-  const isShadowed = (id: string): boolean => written.has(id) || !!unsent?.removed.get(table, id);
+  // Noted now, because a save may change the draft while chunks are being read.
+  const written = [...(unsent?.written.of<OwnedTable>(table).values() ?? [])];
+  const shadowed = new Set([
+    ...written.map(({ id }) => id),
+    ...(unsent?.removed.of(table).keys() ?? []),
+  ]);
+  for (const row of written) if (trees.has(row.bonsaiId)) take(row);
 
   let oldest: Day | undefined;
   for (let wave = limit === Infinity ? Infinity : treeIds.length; ; wave *= 2) {
     for (const stored of await logs.rowsOf(unread.splice(0, wave))) {
-      for (const row of stored) if (!isShadowed(row.id)) take(row);
+      for (const row of stored) if (shadowed.size === 0 || !shadowed.has(row.id)) take(row);
     }
     oldest = lastDayWithin(counts, limit, unread[0]?.newest ?? '');
     if (oldest !== undefined || unread.length === 0) break;

@@ -33,9 +33,8 @@ export class Uploader {
 
   /** How many files exist on this device alone. */
   async countWaiting(): Promise<number> {
-    const held = new Set(await this.replica.device.files.names());
-    const paths = this.replica.pendingPhotos().map((photo) => fileIdOf(photo.storagePath));
-    return [...new Set(paths)].filter((name) => held.has(name)).length;
+    const held = await this.heldHere(this.replica.pendingPhotos());
+    return new Set(held.map((photo) => photo.storagePath)).size;
   }
 
   /** Rejects when the server cannot be reached. The files then stay pending. */
@@ -44,7 +43,7 @@ export class Uploader {
     this.busy = true;
     try {
       const tried = new Set<string>();
-      for (let next = this.nextAwaited(tried); next; next = this.nextAwaited(tried)) {
+      for (let next; (next = await this.nextAwaited(tried));) {
         tried.add(next[0]);
         this.tries.set(next[0], this.triesOf(next[0]) + 1);
         await this.upload(...next);
@@ -59,12 +58,19 @@ export class Uploader {
     return this.keepFailures(others);
   }
 
-  private nextAwaited(tried: Set<string>): [string, Photo[]] | undefined {
+  private async nextAwaited(tried: Set<string>): Promise<[string, Photo[]] | undefined> {
+    const pending = [...this.replica.cache.shelves.rows.of('photos').values()];
+    const held = await this.heldHere(pending);
     const failures = this.failures.getState();
-    const pending = this.replica.cache.shelves.rows.of('photos').values();
-    return [...groupBy(pending, (photo) => photo.storagePath)]
+    return [...groupBy(held, (photo) => photo.storagePath)]
       .filter(([path, [photo]]) => !tried.has(path) && !(path in failures) && !this.sent.has(photo))
       .sort(([a], [b]) => this.triesOf(a) - this.triesOf(b))[0];
+  }
+
+  /** Other pending photos wait for the device that took them. */
+  private async heldHere(photos: Photo[]): Promise<Photo[]> {
+    const names = new Set(photos.length > 0 ? await this.replica.device.files.names() : []);
+    return names.size > 0 ? photos.filter((photo) => names.has(fileIdOf(photo.storagePath))) : [];
   }
 
   private triesOf(storagePath: string): number {

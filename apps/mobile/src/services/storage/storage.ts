@@ -16,5 +16,5 @@ export const STORED_SIZES = {
   /** Android cannot read back large values. At three bytes a character, this is under 512 KB. */
   pieceLength: 170_000,
   /** Few enough to rewrite at each watering, enough to keep iOS's one list of keys short. */
-  chunkRows: 100,
+  chunkRows: 64,
 };
