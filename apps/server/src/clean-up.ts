@@ -1,3 +1,4 @@
+import { eraseAbandonedRows } from './accounts/erase-rows';
 import { eraseUnusedFiles } from './photos/erase-files';
 import type { Services } from './services';
 
@@ -13,5 +14,6 @@ export async function cleanUp(services: Services): Promise<void> {
   for (const table of ['resets', 'quotas'] as const) {
     await queries.deleteFrom(table).where('until', '<=', now).execute();
   }
+  await eraseAbandonedRows(services.database);
   await eraseUnusedFiles(services);
 }

@@ -7,7 +7,7 @@ import { readConfig } from '../src/config';
 import { thumbKey } from '../src/photos/file-keys';
 import { closeServices, openServices } from '../src/services';
 import { DAY } from '../src/time';
-import { call, clientOf, formOf, forThisTest, signUp } from './client';
+import { call, clientOf, formOf, forThisTest, signUp, times } from './client';
 
 /** Looks behind the API, at the same database and store. */
 async function storageOf(stack: Stack) {
@@ -19,6 +19,7 @@ async function storageOf(stack: Stack) {
     thumbKey(key),
   ]);
   return {
+    queries,
     async filesLeft() {
       const found = await Promise.all(keys.map((key) => services.files.get(key)));
       return found.filter((file) => file?.destroy()).length;
@@ -90,6 +91,19 @@ describe.each(STACKS)('$name', ({ start }) => {
     ).toBe(204);
     expect(await storage.filesLeft()).toBe(0);
     expect(await storage.tablesInUse()).toEqual(['quotas', 'server']);
+  });
+
+  test('the clean-up finishes a deletion that was cut short, and spares the other accounts', async () => {
+    const stack = await forThisTest(start());
+    const [before, gone, after] = [await signUp(stack), await signUp(stack), await signUp(stack)];
+    await gone.send(times(5001, () => create('records', aRecord({ bonsaiId: gone.bonsaiId }))));
+    const { queries, tablesInUse } = await storageOf(stack);
+    await queries.deleteFrom('accounts').where('email', '=', gone.credentials.email).execute();
+    await stack.restart();
+    await stack.restart();
+    expect(await tablesInUse()).not.toContain('records');
+    expect(await queries.selectFrom('batches').select('id').execute()).toHaveLength(2);
+    for (const { sync, tree } of [before, after]) expect((await sync()).bonsai).toEqual([tree]);
   });
 });
 

@@ -1,26 +1,23 @@
-import { TABLES } from '@bonsai/domain';
 import { changeAccount } from '../collection/change';
 import { withoutMessage } from '../log';
 import { eraseFiles } from '../photos/erase-files';
 import type { Services } from '../services';
-
-const ACCOUNT_TABLES = [...TABLES, 'deleted', 'moved', 'listings', 'batches'] as const;
+import { eraseRows } from './erase-rows';
 
 export async function deleteAccount(services: Services, uid: string): Promise<void> {
-  const files = await changeAccount(services, uid, async ({ queries, account }) => {
-    for (const table of ACCOUNT_TABLES) {
-      await queries.deleteFrom(table).where('account', '=', account).execute();
-    }
+  const { account, files } = await changeAccount(services, uid, async ({ queries, account }) => {
     await queries.deleteFrom('accounts').where('id', '=', account).execute();
-    return queries
+    const files = await queries
       .updateTable('files')
       .set({ account: null, eraseAt: 0 })
       .where('account', '=', account)
       .returning('key')
       .execute();
+    return { account, files };
   });
-  // The account is gone by now, whatever the store says. The hourly clean-up tries again.
-  await eraseFiles(services, files).catch((error) =>
-    services.log(`A deleted account's files are not erased yet: ${withoutMessage(error)}`),
-  );
+  // The account is gone by now, whatever fails below. The hourly clean-up tries again.
+  const report = (what: string) => (error: unknown) =>
+    services.log(`A deleted account's ${what} are not erased yet: ${withoutMessage(error)}`);
+  await eraseRows(services.database, account).catch(report('rows'));
+  await eraseFiles(services, files).catch(report('files'));
 }
