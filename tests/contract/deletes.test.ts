@@ -33,6 +33,21 @@ onEveryBackend((newKeeper) => {
     expect(page.deleted).toEqual([{ table: 'bonsai', id: bonsaiId }]);
   });
 
+  test.each([2, 300])('%i trees take along the records of many batches', async (count) => {
+    const { send, all, bonsaiId } = await newKeeper();
+    const trees = Array.from({ length: count }, () => aTree());
+    const kept = aRecord({ bonsaiId });
+    await send(create('records', kept), ...trees.map((tree) => create('bonsai', tree)));
+    for (let batch = 0; batch < 3; batch++) {
+      const records = Array.from({ length: 300 }, (_, n) =>
+        aRecord({ bonsaiId: trees[n % count]!.id }),
+      );
+      await send(...records.map((record) => create('records', record)));
+    }
+    await send(...trees.map((tree) => remove('bonsai', tree)));
+    expect((await all()).records).toEqual([kept]);
+  });
+
   test('a row that leaves a tree before the tree is deleted is kept', async () => {
     const { send, all, tree, bonsaiId } = await newKeeper();
     const [other, record] = [aTree(), aRecord({ bonsaiId })];

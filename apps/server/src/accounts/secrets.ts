@@ -1,11 +1,10 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash as quickHash, randomBytes } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 
 export const newToken = (): string => randomBytes(32).toString('base64url');
 
 /** For secrets that are too long to guess, and for keys that should not be readable. */
-export const digest = (text: string): string =>
-  createHash('sha256').update(text).digest('base64url');
+export const digest = (text: string): string => quickHash('sha256', text, 'base64url');
 
 /** For secrets that a person types. The library's default is argon2id, with 19 MiB and two passes. */
 export const slowHash = (secret: string): Promise<string> => hash(secret);

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
+import { finished } from 'node:stream/promises';
 import { LIMITS, parseBatch, Refusal, type Batch } from '@bonsai/domain';
 import { oneHeavyJobAtATime, spooled } from '../http/heavy-work';
 
@@ -35,10 +36,10 @@ function parse(json: Buffer): Batch {
   }
 }
 
-async function collect(request: IncomingMessage): Promise<Buffer> {
+function collect(request: IncomingMessage): Promise<Buffer> {
   const chunks: Buffer[] = [];
-  for await (const chunk of request) chunks.push(chunk as Buffer);
-  return Buffer.concat(chunks);
+  request.on('data', (chunk: Buffer) => chunks.push(chunk));
+  return finished(request).then(() => Buffer.concat(chunks));
 }
 
 /** Reads the batch in a request. Large ones wait on disk, and take their turn in memory. */

@@ -1,7 +1,7 @@
 import type { Settings } from '@bonsai/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { compiledOnce } from '../database/compiled-once';
-import type { Database, Scope } from '../database/database';
+import { isAmong, type Database, type Scope } from '../database/database';
 import type { Services } from '../services';
 import { accountState, type AccountState } from './account-state';
 
@@ -15,7 +15,7 @@ export const STAMPS_PER_MS = 1000;
  * Rows are indexed by era, then by tree. Indexed by tree alone, a record on each of 500 trees would
  * rewrite 500 pages of the index. This way it rewrites the few pages of the present era.
  */
-const ROWS_PER_ERA = 4096;
+const ROWS_PER_ERA = 256;
 
 const advance = compiledOnce(
   (_, account: number, cursor: number, rowsWritten: number) =>
@@ -53,8 +53,13 @@ export class Change implements Scope {
     return Math.floor(this.rowsWritten++ / ROWS_PER_ERA);
   }
 
-  allEras(): number[] {
-    return [...Array(Math.ceil(this.rowsWritten / ROWS_PER_ERA)).keys()];
+  /** The condition that finds the rows whose `field` names one of these trees. */
+  ownedBy(field: string, ids: string[]): RawBuilder<boolean> {
+    const trees = isAmong(this, field, ids);
+    // For so many, reading each of the account's rows is less work than seeking each tree in each era.
+    if (ids.length > ROWS_PER_ERA) return trees;
+    const eras = [...Array(Math.ceil(this.rowsWritten / ROWS_PER_ERA)).keys()];
+    return sql`${isAmong(this, 'era', eras)} and ${trees}`;
   }
 
   /** Raises the account's cursor above every stamp that was handed out. */

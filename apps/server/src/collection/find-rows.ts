@@ -17,8 +17,9 @@ const BY_ID = perTable((table) => ({
       where account = ${account} and ${dialect.among('id', ids)}`,
   ),
   ids: compiledOnce(
-    (dialect, account: number, ids: List) => sql<{ id: string }>`
-    select id from ${sql.table(table)} where account = ${account} and ${dialect.among('id', ids)}`,
+    (dialect, account: number, ids: List) => sql<{ json: string }>`
+    select ${dialect.jsonValues('id')} json from ${sql.table(table)}
+    where account = ${account} and ${dialect.among('id', ids)}`,
   ),
   tombstones: compiledOnce(
     (dialect, account: number, ids: List) => sql<Deletion>`
@@ -63,13 +64,9 @@ export async function rowsWhere<T extends Table>(
   );
 }
 
-export async function existingIds(
-  change: Change,
-  table: Table,
-  ids: string[],
-): Promise<{ id: string }[]> {
-  if (ids.length === 0) return [];
-  return (await BY_ID[table].ids(change, change.account, change.dialect.list(ids))).rows;
+export async function existingIds(change: Change, table: Table, ids: string[]): Promise<string[]> {
+  const { rows } = await BY_ID[table].ids(change, change.account, change.dialect.list(ids));
+  return JSON.parse(String(rows[0]?.json)) as string[];
 }
 
 export async function tombstonesById(

@@ -1,10 +1,8 @@
 import {
-  perTable,
   REFERENCES,
   RowSet,
   rowsNamedBy,
   sourceOver,
-  TABLES,
   targetId,
   type Deletion,
   type Photo,
@@ -20,31 +18,37 @@ import { keepFiles } from '../photos/file-rows';
 import type { Change } from './change';
 import { existingIds, rowsById, rowsWhere, tombstonesById } from './find-rows';
 
-type Ids = Record<Table, Set<string>>;
+/** What a batch needs of a row, from least to most. */
+const [LINKED, READ, DELETED] = [0, 1, 2];
+type Needs = Map<Table, Map<string, number>>;
 
 export interface StoredSource extends Source {
   /** What is left of the deleted rows that the batch names. */
-  tombstones: Record<Table, Map<string, Deletion>>;
+  tombstones: Map<Table, Map<string, Deletion>>;
 }
 
-function idsOf(writes: readonly Write[]): Record<'named' | 'read' | 'deleted', Ids> {
-  const none = (): Ids => perTable(() => new Set<string>());
-  const [named, read, deleted] = [none(), none(), none()];
-  for (const write of writes) {
-    for (const { table, id } of rowsNamedBy(write)) named[table].add(id);
-    if (write.when) read[write.when.table].add(write.when.id);
-    if (write.table === 'settings') continue;
-    read[write.table].add(targetId(write));
-    if (write.op === 'delete') deleted[write.table].add(write.id);
+function needsOf(writes: readonly Write[]): Needs {
+  const needs: Needs = new Map();
+  function add(table: Table, id: string, need: number): void {
+    const ids = needs.get(table) ?? new Map<string, number>();
+    needs.set(table, ids.set(id, Math.max(need, ids.get(id) ?? LINKED)));
   }
-  return { named, read, deleted };
+  for (const write of writes) {
+    for (const { table, id } of rowsNamedBy(write)) add(table, id, LINKED);
+    if (write.when) add(write.when.table, write.when.id, READ);
+    if (write.table === 'settings') continue;
+    add(write.table, targetId(write), write.op === 'delete' ? DELETED : READ);
+  }
+  return needs;
 }
 
 /** Loads the rows that a delete changes. Those that it takes along are removed without being read. */
-async function loadReferrers(change: Change, deleted: Ids, into: RowSet): Promise<void> {
+async function loadReferrers(change: Change, needs: Needs, into: RowSet): Promise<void> {
   for (const { table, field, target, onDelete } of REFERENCES) {
-    if (onDelete === 'cascade' || deleted[target].size === 0) continue;
-    const ids = [...deleted[target]];
+    const named = needs.get(target);
+    if (onDelete === 'cascade' || !named) continue;
+    const ids = [...named.keys()].filter((id) => named.get(id) === DELETED);
+    if (ids.length === 0) continue;
     const condition =
       onDelete === 'clear'
         ? isAmong(change, field, ids)
@@ -65,26 +69,28 @@ function storagePathsIn(writes: readonly Write[], rows: RowSet): string[] {
 
 /** As much of the account as applying these writes can look at. */
 export async function loadSource(change: Change, writes: readonly Write[]): Promise<StoredSource> {
-  const { named, read, deleted } = idsOf(writes);
+  const needs = needsOf(writes);
   const rows = new RowSet();
-  const tombstones = perTable(() => new Map<string, Deletion>());
-  for (const table of TABLES) {
-    if (named[table].size === 0) continue;
-    const ids = [...named[table]];
-    const linked = ids.filter((id) => !read[table].has(id));
-    // Of a row that is only linked to, the executor asks no more than whether it is there.
-    for (const row of await existingIds(change, table, linked)) rows.put(table, row as Row);
-    for (const row of await rowsById(change, table, [...read[table]])) rows.put(table, row);
+  const tombstones: StoredSource['tombstones'] = new Map();
+  for (const [table, named] of needs) {
+    const ids = [...named.keys()];
+    const toRead: string[] = [];
+    for (const id of await existingIds(change, table, ids)) {
+      // Of a row that is only linked to, the executor asks no more than whether it is there.
+      if (named.get(id) === LINKED) rows.put(table, { id } as Row);
+      else toRead.push(id);
+    }
+    for (const row of await rowsById(change, table, toRead)) rows.put(table, row);
     const missing = ids.filter((id) => !rows.get(table, id));
-    for (const row of await tombstonesById(change, table, missing))
-      tombstones[table].set(row.id, row);
+    const found = await tombstonesById(change, table, missing);
+    if (found.length > 0) tombstones.set(table, new Map(found.map((row) => [row.id, row])));
   }
-  await loadReferrers(change, deleted, rows);
+  await loadReferrers(change, needs, rows);
   const uploaded = await keepFiles(change, storagePathsIn(writes, rows));
   const source = sourceOver(rows, {
     settings: JSON.parse(change.state.settings) as Settings,
-    absence: (table, id) => (tombstones[table].has(id) ? 'deleted' : 'never'),
+    absence: (table, id) => (tombstones.get(table)?.has(id) ? 'deleted' : 'never'),
     uploadState: (photo) => (uploaded.has(photo.storagePath) ? 'uploaded' : 'pending'),
   });
-  return { ...source, tombstones };
+  return { tombstones, ...source };
 }

@@ -2,7 +2,6 @@ import {
   DAY_FIELD,
   idsIn,
   isOwned,
-  OWNED_TABLES,
   perTable,
   placeOf,
   REFERENCES,
@@ -78,8 +77,7 @@ async function cascade(change: Change, draft: Draft): Promise<void> {
     const ids = [...draft.removed.of(target).keys()];
     if (onDelete !== 'cascade' || !isOwned(table) || ids.length === 0) continue;
     const owned = sql`from ${sql.table(table)}
-      where account = ${account} and ${isAmong(change, 'era', change.allEras())}
-      and ${isAmong(change, field, ids)}`;
+      where account = ${account} and ${change.ownedBy(field, ids)}`;
     await sql`insert into deleted (account, bytes, "table", id, "bonsaiId", date)
       select account, 0, ${sql.lit(table)}, id, "bonsaiId", ${sql.ref(DAY_FIELD[table])}
       ${owned}`.execute(queries);
@@ -90,10 +88,9 @@ async function cascade(change: Change, draft: Draft): Promise<void> {
 /** Drops the tombstones of the rows that came back, and gives the places that they were deleted from. */
 async function unbury(change: Change, draft: Draft, source: StoredSource): Promise<Place[]> {
   let places: Place[] = [];
-  for (const table of OWNED_TABLES) {
-    const back = [...source.tombstones[table].values()].filter(({ id }) =>
-      draft.touches(table, id),
-    );
+  for (const [table, tombstones] of source.tombstones) {
+    if (!isOwned(table)) continue;
+    const back = [...tombstones.values()].filter(({ id }) => draft.touches(table, id));
     if (back.length === 0) continue;
     await sql`delete from deleted where account = ${change.account} and "table" = ${table}
       and ${isAmong(

@@ -74,7 +74,7 @@ export async function measure(
 /** The database builds the JSON, which spares making an object of each row. */
 export async function readJson(scope: Scope, list: ListName, span: Span): Promise<Buffer> {
   const { rows } = await sql<{ json: Buffer }>`select ${asJson(scope.dialect)[list]} json
-    from (select * ${within(list, span)} order by stamp) page`.execute(scope.queries);
+    ${within(list, span)}`.execute(scope.queries);
   const json = rows[0]?.json as Buffer;
   if (list !== 'deleted') return json;
   // Only the rows of a tree have a place. The others carry no such fields.

@@ -19,7 +19,12 @@ export interface Dialect {
   /** Makes one parameter of a list, whatever its length. */
   list(values: readonly (string | number)[]): List;
   among(column: string, list: List): RawBuilder<boolean>;
-  /** Gathers the selected rows into the UTF-8 bytes of a JSON array of objects. */
+  /** Gathers one column into the text of a JSON array, which is quicker to read than its rows. */
+  jsonValues(column: string): RawBuilder<string>;
+  /**
+   * Gathers the selected rows into the UTF-8 bytes of a JSON array of objects. Rows that are
+   * selected by a span of stamps come in that order.
+   */
   jsonArray(columns: readonly string[], holdsJson: (column: string) => boolean): Expression<Buffer>;
 }
 

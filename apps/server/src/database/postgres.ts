@@ -12,9 +12,10 @@ const dialect: Dialect = {
   parameter: (position) => `$${position}`,
   list: (values) => values,
   among: (column, list) => sql`${sql.ref(column)} = any(${list})`,
+  jsonValues: (column) => sql`coalesce(json_agg(${sql.ref(column)})::text, '[]')`,
   jsonArray(columns, holdsJson) {
     const pairs = columns.map((name) => `'${name}', "${name}"${holdsJson(name) ? '::json' : ''}`);
-    const array = `coalesce(json_agg(json_build_object(${pairs.join()}))::text, '[]')`;
+    const array = `coalesce(json_agg(json_build_object(${pairs.join()}) order by stamp)::text, '[]')`;
     return sql.raw(`convert_to(${array}, 'UTF8')`);
   },
 };

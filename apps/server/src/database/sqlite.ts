@@ -12,8 +12,10 @@ const dialect: Dialect = {
   parameter: () => '?',
   list: (values) => JSON.stringify(values),
   among: (column, list) => sql`${sql.ref(column)} in (select value from json_each(${list}))`,
+  jsonValues: (column) => sql`json_group_array(${sql.ref(column)})`,
   jsonArray(columns, holdsJson) {
     const pairs = columns.map((name) => `'${name}', ${holdsJson(name) ? 'json' : ''}("${name}")`);
+    // A span is read along the index of stamps. An `order by` would copy each row once more.
     return sql.raw(`cast(json_group_array(json_object(${pairs.join()})) as blob)`);
   },
 };

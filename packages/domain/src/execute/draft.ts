@@ -1,5 +1,5 @@
-import { isOwned, placeOf, type OwnedRow, type Place } from '../model/owned';
-import { TABLES, type Photo, type Row, type Settings, type Table } from '../model/rows';
+import { OWNED_TABLES, placeOf, type OwnedRow, type Place } from '../model/owned';
+import type { Photo, Row, Settings, Table } from '../model/rows';
 import type { Reference } from './references';
 import { RowSet } from './row-set';
 
@@ -16,7 +16,7 @@ export interface Source {
 }
 
 export function sourceOver(rows: RowSet, rest: Omit<Source, 'get' | 'referrers'>): Source {
-  return { ...rest, get: rows.get.bind(rows), referrers: rows.referrers.bind(rows) };
+  return { get: rows.get.bind(rows), referrers: rows.referrers.bind(rows), ...rest };
 }
 
 /** Changes laid over a source, which stays as it is. Dropping a draft is the rollback. */
@@ -64,13 +64,15 @@ export class Draft implements Source {
 
   /** The places that the source's rows have left for another tree or day. */
   leftPlaces(): Place[] {
-    return TABLES.filter(isOwned).flatMap((table) =>
-      [...this.written.of(table).values(), ...this.removed.of(table).values()].flatMap((row) => {
+    const places: Place[] = [];
+    for (const table of OWNED_TABLES) {
+      for (const row of [...this.written.of(table).values(), ...this.removed.of(table).values()]) {
         const before: OwnedRow | undefined = this.source.get(table, row.id);
-        if (!before) return [];
+        if (!before) continue;
         const [was, is] = [placeOf(table, before), placeOf(table, row)];
-        return was.bonsaiId === is.bonsaiId && was.date === is.date ? [] : [was];
-      }),
-    );
+        if (was.bonsaiId !== is.bonsaiId || was.date !== is.date) places.push(was);
+      }
+    }
+    return places;
   }
 }

@@ -1,7 +1,9 @@
-import { perTable, type Row, type Table } from '../model/rows';
+import type { Row, Table } from '../model/rows';
 import { idsIn, type Reference } from './references';
 
 type Index = Map<string, Set<string>>;
+
+const NO_ROWS: ReadonlyMap<string, Row> = new Map();
 
 function addTo(index: Index, reference: Reference, row: Row): void {
   for (const target of idsIn(row, reference)) {
@@ -11,12 +13,13 @@ function addTo(index: Index, reference: Reference, row: Row): void {
 
 /** Rows in memory, by table and id. */
 export class RowSet {
-  private readonly tables = perTable(() => new Map<string, Row>());
+  // Most batches touch one or two tables, so each map is made when it is first needed.
+  private readonly tables: Partial<Record<Table, Map<string, Row>>> = {};
   // Built when first asked for and only ever added to, so each hit is checked against its row.
   private readonly indexes = new Map<Reference, Index>();
 
   of<T extends Table>(table: T): ReadonlyMap<string, Row<T>> {
-    return this.tables[table] as Map<string, Row<T>>;
+    return (this.tables[table] ?? NO_ROWS) as ReadonlyMap<string, Row<T>>;
   }
 
   get<T extends Table>(table: T, id: string): Row<T> | undefined {
@@ -24,14 +27,14 @@ export class RowSet {
   }
 
   put<T extends Table>(table: T, row: Row<T>): void {
-    this.tables[table].set(row.id, row);
+    (this.tables[table] ??= new Map()).set(row.id, row);
     for (const [reference, index] of this.indexes) {
       if (reference.table === table) addTo(index, reference, row);
     }
   }
 
   delete(table: Table, id: string): void {
-    this.tables[table].delete(id);
+    this.tables[table]?.delete(id);
   }
 
   referrers(reference: Reference, targetId: string): Row[] {

@@ -1,7 +1,14 @@
 import * as v from 'valibot';
 import { anyTextField, idField, listField, objectMessage, type Field } from '../model/fields';
 import { LIMITS } from '../model/limits';
-import { ROW_FIELDS, SETTINGS_FIELDS, TABLES, type Table } from '../model/rows';
+import {
+  fieldValue,
+  perTable,
+  ROW_FIELDS,
+  SETTINGS_FIELDS,
+  TABLES,
+  type Table,
+} from '../model/rows';
 import { parseOrRefuse } from './refusal';
 import type { Batch } from './writes';
 
@@ -27,49 +34,47 @@ function maybe<Value>(field: Field<Value>): Field<Value | undefined> {
   );
 }
 
-type TableVariant = v.ObjectSchema<{ table: v.GenericSchema<string> }, typeof objectMessage>;
+type Choices = Record<string, Field<unknown>>;
 
-function forTable(table: string, entries: v.ObjectEntries): TableVariant {
-  return v.object({ table: v.literal(table), ...entries }, objectMessage);
-}
-
-function byTable(entries: (table: Table) => v.ObjectEntries): TableVariant[] {
-  return TABLES.map((table) => forTable(table, entries(table)));
+/** Picks the schema by one field. `v.variant` would try each in turn, and word an issue for each miss. */
+function chosenBy(key: string, choices: Choices, message: string): Field<unknown> {
+  const schemas = new Map<unknown, Field<unknown>>(Object.entries(choices));
+  const unknown = v.object({ [key]: v.never(message) }, objectMessage);
+  return v.lazy((input) => schemas.get(input && fieldValue(input, key)) ?? unknown);
 }
 
 const NOT_A_TABLE = `The table must be one of ${TABLES.join(', ')}; settings can only be updated`;
 
-const conditions = byTable((table) => ({
-  id: idField,
-  equals: some(ROW_FIELDS[table], () => v.unknown()),
-}));
-const when = maybe(v.variant('table', conditions, NOT_A_TABLE));
+function byTable(
+  entries: (table: Table) => v.ObjectEntries,
+  more: Record<string, v.ObjectEntries> = {},
+): Field<unknown> {
+  const choices = Object.entries({ ...perTable(entries), ...more }).map(([table, fields]) => [
+    table,
+    v.object({ table: v.any(), ...fields }, objectMessage),
+  ]);
+  return chosenBy('table', Object.fromEntries(choices) as Choices, NOT_A_TABLE);
+}
+
+const when = maybe(
+  byTable((table) => ({ id: idField, equals: some(ROW_FIELDS[table], () => v.unknown()) })),
+);
 
 // A merged story can be past the limit, and is still the base of the next edit.
 const base = maybe(v.object({ story: v.exactOptional(anyTextField('Story')) }, objectMessage));
 
-const byOp = new Map<unknown, Field<unknown>>(
-  Object.entries({
-    create: byTable((table) => ({ op: v.any(), when, row: whole(ROW_FIELDS[table]) })),
-    update: [
-      ...byTable((table) => ({
-        op: v.any(),
-        when,
-        id: idField,
-        set: some(ROW_FIELDS[table]),
-        base,
-      })),
-      forTable('settings', { op: v.any(), when, set: some(SETTINGS_FIELDS) }),
-    ],
-    delete: byTable(() => ({ op: v.any(), when, id: idField })),
-  }).map(([op, variants]) => [op, v.variant('table', variants, NOT_A_TABLE)]),
+const op = v.any();
+const write = chosenBy(
+  'op',
+  {
+    create: byTable((table) => ({ op, when, row: whole(ROW_FIELDS[table]) })),
+    update: byTable((table) => ({ op, when, id: idField, set: some(ROW_FIELDS[table]), base }), {
+      settings: { op, when, set: some(SETTINGS_FIELDS) },
+    }),
+    delete: byTable(() => ({ op, when, id: idField })),
+  },
+  'The op must be create, update or delete',
 );
-
-const unknownOp = v.object(
-  { op: v.never('The op must be create, update or delete') },
-  objectMessage,
-);
-const write = v.lazy((input) => byOp.get((input as { op?: unknown } | null)?.op) ?? unknownOp);
 
 const TOO_MANY_WRITES = `One batch holds at most ${LIMITS.batchWrites.toLocaleString('en')} writes`;
 
