@@ -150,6 +150,12 @@ test('a repot’s entries follow when its date is corrected', () => {
     editRecords(group(), { ...work, date: '2026-03-08' }, false, all, moment),
   );
   expect(world.history().map(({ date }) => date)).toEqual(Array(4).fill('2026-03-08'));
+  expect(world.history().map(({ type }) => type)).toEqual([
+    'repot',
+    'repot',
+    'propertyChange',
+    'propertyChange',
+  ]);
 });
 
 test('runs fold, while notes, photos and the entries of one save stay in view', () => {
