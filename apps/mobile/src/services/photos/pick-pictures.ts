@@ -61,7 +61,12 @@ async function toJpeg(uri: string): Promise<ImageResult> {
 async function keep(asset: ImagePickerAsset, files: PhotoFiles, moment: Moment): Promise<Picture> {
   const takenOn = exifDay(await readExifDate(asset), moment.today);
   const { uri, width, height } = await toJpeg(asset.uri).catch(() => {
-    throw new NotPossible('This is not an image that can be read.');
+    const tooLarge = asset.width * asset.height > LIMITS.photoPixels;
+    throw new NotPossible(
+      tooLarge
+        ? 'This image is too large for this device to open.'
+        : 'This is not an image that can be read.',
+    );
   });
   const fileId = moment.newId();
   await files.keep(fileId, uri).catch((error: unknown) => {
