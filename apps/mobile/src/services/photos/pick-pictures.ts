@@ -1,4 +1,11 @@
-import { exifDay, NotPossible, storagePathOf, type Moment, type Picture } from '@bonsai/domain';
+import {
+  exifDay,
+  LIMITS,
+  NotPossible,
+  storagePathOf,
+  type Moment,
+  type Picture,
+} from '@bonsai/domain';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
