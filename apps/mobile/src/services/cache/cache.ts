@@ -94,8 +94,11 @@ export class Cache {
   }
 
   read<T extends OwnedTable>(query: LogQuery<T>, unsent?: Draft): Promise<LogPage<T>> {
-    const treeIds = query.treeIds.filter((id) => !unsent || unsent.get('bonsai', id));
-    return this.withLogs((logs) => readLog(logs, { ...query, treeIds }, unsent));
+    return this.withLogs((logs) => {
+      // A crash can leave half of a deleted tree's chunks, which is no damage.
+      const treeIds = query.treeIds.filter((id) => (unsent ?? this.shelves.rows).get('bonsai', id));
+      return readLog(logs, { ...query, treeIds }, unsent);
+    });
   }
 
   /**

@@ -57,7 +57,7 @@ export class Overlay {
       if (write.table === 'settings' || !isOwned(write.table)) continue;
       const row = (write.op === 'create' ? write.row : write.seen) as OwnedRow | undefined;
       if (!row || this.draft.touches(write.table, row.id)) continue;
-      if (this.draft.get(write.table, row.id)) continue;
+      if (this.draft.get(write.table, row.id) || !this.draft.get('bonsai', row.bonsaiId)) continue;
       (write.op === 'create' ? created : changed).push(placeOf(write.table, row));
     }
     for (const [table, row] of await findRows(this.cache, changed, 'anywhere')) {
