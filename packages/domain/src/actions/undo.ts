@@ -17,12 +17,13 @@ function revertFields(table: Table, before: Row, after: Row, moment: Moment): Wr
 
 /**
  * The writes that take back what a draft holds. A field goes back only while it still has the value
- * that this save gave it. Deleted gardens, trees and substrates stay deleted, so those ask first.
+ * that this save gave it. Deleted gardens, trees and substrates stay deleted, so those have none.
  */
 export function undoOf(draft: Draft, moment: Moment): Write[] {
+  if (TABLES.some((table) => !isOwned(table) && draft.removed.of(table).size > 0)) return [];
   const [revived, reverted, dropped]: [Write[], Write[], Write[]] = [[], [], []];
   for (const table of TABLES) {
-    for (const row of isOwned(table) ? draft.removed.of(table).values() : []) {
+    for (const row of draft.removed.of(table).values()) {
       revived.push(create(table, draft.source.get(table, row.id) ?? row));
     }
     for (const after of draft.written.of(table).values()) {

@@ -37,7 +37,7 @@ export function announce(label: string, undo: Write[] = [], further: Action[] = 
 }
 
 /** Saves a change and offers Undo. A change that turns out to be none passes in silence. */
-export async function commit(label: string, change: Change, finality?: 'for good'): Promise<void> {
+export async function commit(label: string, change: Change): Promise<void> {
   const { writes, undo } = await save(label, change);
-  if (writes.length > 0) announce(label, finality ? [] : undo);
+  if (writes.length > 0) announce(label, undo);
 }

@@ -17,7 +17,7 @@ async function askHowToDelete(garden: Garden): Promise<void> {
   const trees = treesIn(garden.id, view);
   const title = `Delete ${garden.name}?`;
   const remove = (doomed: typeof trees): Promise<void> =>
-    commit(`Deleted ${garden.name}`, () => deleteGarden(garden, doomed), 'for good');
+    commit(`Deleted ${garden.name}`, () => deleteGarden(garden, doomed));
   if (trees.length === 0) {
     if (await ask({ title, message: 'It has no trees.', confirm: 'Delete garden' }))
       await remove([]);

@@ -22,7 +22,7 @@ async function confirmDelete(substrate: Substrate): Promise<void> {
       ? `${count(users, 'tree uses', 'trees use')} it, and will be left with no substrate.`
       : 'No tree uses it.';
   if (!(await ask({ title: `Delete ${substrate.name}?`, message, confirm: 'Delete' }))) return;
-  await commit(`Deleted ${substrate.name}`, () => deleteSubstrate(substrate), 'for good');
+  await commit(`Deleted ${substrate.name}`, () => deleteSubstrate(substrate));
 }
 
 function SubstrateRow({ substrate }: { substrate: Substrate }): ReactNode {

@@ -17,7 +17,7 @@ async function confirmDelete(tree: Tree, leave?: () => void): Promise<void> {
   const message = `Its ${belongings} go with it. This cannot be undone.`;
   if (!(await ask({ title: `Delete ${tree.name}?`, message, confirm: 'Delete tree' }))) return;
   leave?.();
-  await commit(`Deleted ${tree.name}`, () => deleteTree(tree), 'for good');
+  await commit(`Deleted ${tree.name}`, () => deleteTree(tree));
 }
 
 /** `leave` closes the tree's own page when it is deleted. */
