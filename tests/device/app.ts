@@ -3,7 +3,7 @@ import type { Api } from '@/services/api/api';
 import type { Device, PhotoFiles } from '@/services/device/device';
 import { Uploader } from '@/services/photos/uploader';
 import type { KeyValueStore } from '@/services/storage/storage';
-import { Replica, type View } from '@/services/sync/replica';
+import { Replica, type CollectionState } from '@/services/sync/replica';
 import { Syncer } from '@/services/sync/syncer';
 import { aPicture, newId } from '../support/rows';
 
@@ -94,7 +94,7 @@ export class App {
   }
 
   /** Gives the writes that take it back. */
-  save(change: Write[] | ((view: View, moment: Moment) => Write[]), label = 'A change') {
+  save(change: Write[] | ((view: CollectionState, moment: Moment) => Write[]), label = 'A change') {
     return this.replica.save(
       label,
       Array.isArray(change) ? change : change(this.view, this.moment()),

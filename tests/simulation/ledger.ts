@@ -1,4 +1,4 @@
-import { TABLES, type Batch, type Row, type Write } from '@bonsai/domain';
+import { TABLES, type WriteBatch, type Row, type Write } from '@bonsai/domain';
 import { expect } from 'vitest';
 import { MemoryAccount } from '@/services/api/memory-account';
 import { toSend } from '@/services/outbox/to-send';
@@ -15,7 +15,7 @@ const textOf = (writes: Write[]) => JSON.stringify(toSend(writes));
 
 /** What the keepers did and what the server committed, noted from outside the engine. */
 export class Ledger {
-  readonly committed = new Map<string, Batch>();
+  readonly committed = new Map<string, WriteBatch>();
   private readonly attempts: Attempt[] = [];
   private readonly deleted = new Set<string>();
   private readonly redated = new Set<string>();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   ROW_FIELDS,
   storagePathOf,
-  type Batch,
+  type WriteBatch,
   type Row,
   type Table,
   type Write,
@@ -49,7 +49,7 @@ export const aPhoto = maker('photos', () => ({
   uploadState: 'pending',
 }));
 
-export const batchOf = (...writes: Write[]): Batch => ({ id: newId(), writes });
+export const batchOf = (...writes: Write[]): WriteBatch => ({ id: newId(), writes });
 
 export const aPicture = (width = 900, height = 600) =>
   sharp({ create: { width, height, channels: 3, background: 'green' } });

@@ -1,1 +1,1 @@
-export { Gone as default } from '@/features/common/Gone';
+export { Gone as default } from '@/components/Gone';

@@ -35,6 +35,7 @@ export * from './model/owned';
 export * from './model/properties';
 export * from './model/property-kinds';
 export * from './model/property-log';
+export * from './model/row-order';
 export * from './model/rows';
 export * from './model/suggestions';
 export * from './model/units';

@@ -1,9 +1,9 @@
 import { DEFAULT_SETTINGS } from '@bonsai/domain';
 import { create } from 'zustand';
-import type { View } from '@/services/sync/replica';
+import type { CollectionState } from '@/services/sync/replica';
 
 /** The signed-in account's gardens, trees, mixes and settings, unsent changes included. */
-export const useCollection = create<View>(() => ({
+export const useCollection = create<CollectionState>(() => ({
   gardens: new Map(),
   trees: new Map(),
   substrates: new Map(),

@@ -9,7 +9,7 @@ import { DEFAULT_SERVER } from '@/services/device/server-address';
 import { deviceStorage } from '@/services/storage/device-storage';
 import { JsonStore } from '@/services/storage/json-store';
 import { useCollection } from './collection';
-import { useQueue } from './queue';
+import { useSyncStatus } from './sync-status';
 
 interface Session {
   started: boolean;
@@ -59,13 +59,13 @@ async function enter(identity: Identity): Promise<void> {
   const { replica, syncer, uploader } = account;
   unsubscribers = [
     replica.view.subscribe((view) => useCollection.setState(view)),
-    uploader.failures.subscribe((uploadFailures) => useQueue.setState({ uploadFailures })),
+    uploader.failures.subscribe((uploadFailures) => useSyncStatus.setState({ uploadFailures })),
     syncer.state.subscribe((sync) =>
-      sync.kind === 'expired' ? expire(account) : useQueue.setState({ sync }),
+      sync.kind === 'expired' ? expire(account) : useSyncStatus.setState({ sync }),
     ),
   ];
   useCollection.setState(replica.view.getState());
-  useQueue.setState({
+  useSyncStatus.setState({
     sync: syncer.state.getState(),
     uploadFailures: uploader.failures.getState(),
   });

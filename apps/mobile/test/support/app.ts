@@ -4,7 +4,7 @@ import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-nat
 import { renderRouter } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { useCollection } from '@/stores/collection';
-import { useQueue } from '@/stores/queue';
+import { useSyncStatus } from '@/stores/sync-status';
 import { useSession } from '@/stores/session';
 import { phone } from './phone';
 import { ADDRESS, anAccount, PASSWORD, server } from './server';
@@ -30,7 +30,7 @@ export async function quit(): Promise<void> {
   useSession.getState().account?.close();
   useSession.setState(useSession.getInitialState(), true);
   useCollection.setState(useCollection.getInitialState(), true);
-  useQueue.setState(useQueue.getInitialState(), true);
+  useSyncStatus.setState(useSyncStatus.getInitialState(), true);
 }
 
 afterEach(async () => {

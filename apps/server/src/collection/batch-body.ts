@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { finished } from 'node:stream/promises';
-import { LIMITS, parseBatch, Refusal, type Batch } from '@bonsai/domain';
+import { LIMITS, parseBatch, Refusal, type WriteBatch } from '@bonsai/domain';
 import { oneHeavyJobAtATime, spooled } from '../http/heavy-work';
 
 const SMALL_BYTES = 512 * 1024;
@@ -28,7 +28,7 @@ function refuseIntricate(json: Buffer): void {
   throw new Refusal(400, 'writes', `This holds more values than a batch of ${writes} writes can`);
 }
 
-function parse(json: Buffer): Batch {
+function parse(json: Buffer): WriteBatch {
   try {
     return parseBatch(JSON.parse(json.toString()));
   } catch (error) {
@@ -45,7 +45,7 @@ function collect(request: IncomingMessage): Promise<Buffer> {
 /** Reads the batch in a request. Large ones wait on disk, and take their turn in memory. */
 export async function withBatch(
   request: IncomingMessage,
-  use: (batch: Batch) => Promise<void>,
+  use: (batch: WriteBatch) => Promise<void>,
 ): Promise<void> {
   const length = Number(request.headers['content-length']);
   if (length > LIMITS.batchBytes) throw tooLarge();

@@ -1,8 +1,8 @@
-import { applyWrites, Draft, Refusal, type Batch } from '@bonsai/domain';
+import { applyWrites, Draft, Refusal, type WriteBatch } from '@bonsai/domain';
 import { sql } from 'kysely';
 import { compiledOnce } from '../database/compiled-once';
 import type { Services } from '../services';
-import { changeAccount } from './change';
+import { inAccountTransaction } from './account-transaction';
 import { loadSource } from './load-source';
 import { storeDraft } from './store-draft';
 
@@ -11,14 +11,14 @@ const noteBatch = compiledOnce(
     sql`insert into batches (account, id) values (${account}, ${id}) on conflict do nothing`,
 );
 
-export function commitBatch(services: Services, uid: string, batch: Batch): Promise<void> {
-  return changeAccount(services, uid, async (change) => {
-    if (batch.epoch && batch.epoch !== change.state.epoch) {
+export function commitBatch(services: Services, uid: string, batch: WriteBatch): Promise<void> {
+  return inAccountTransaction(services, uid, async (transaction) => {
+    if (batch.epoch && batch.epoch !== transaction.state.epoch) {
       throw new Refusal(409, 'epoch', 'The server was restored from a backup. Sync first.');
     }
-    const noted = await noteBatch(change, change.account, batch.id);
+    const noted = await noteBatch(transaction, transaction.account, batch.id);
     if (!noted.numAffectedRows) return;
-    const source = await loadSource(change, batch.writes);
-    await storeDraft(change, applyWrites(new Draft(source), batch.writes), source);
+    const source = await loadSource(transaction, batch.writes);
+    await storeDraft(transaction, applyWrites(new Draft(source), batch.writes), source);
   });
 }

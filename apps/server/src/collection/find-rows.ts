@@ -2,7 +2,7 @@ import { perTable, Refusal, type Deletion, type Row, type Table } from '@bonsai/
 import { sql, type Expression } from 'kysely';
 import { compiledOnce } from '../database/compiled-once';
 import type { List } from '../database/database';
-import type { Change } from './change';
+import type { AccountTransaction } from './account-transaction';
 import { rowsAsJson } from './columns';
 
 // A short batch can name thousands of long stories. These bound the memory that it takes.
@@ -29,16 +29,17 @@ const BY_ID = perTable((table) => ({
 }));
 
 export async function rowsById<T extends Table>(
-  change: Change,
+  transaction: AccountTransaction,
   table: T,
   ids: string[],
 ): Promise<Row<T>[]> {
   const found: Row<T>[] = [];
   for (let start = 0; start < ids.length; start += ROWS_AT_A_TIME) {
-    const some = change.dialect.list(ids.slice(start, start + ROWS_AT_A_TIME));
-    const json = (await BY_ID[table].rows(change, change.account, some)).rows[0]?.json as Buffer;
-    change.loaded += json.length;
-    if (change.loaded > MAX_MIB * 2 ** 20) {
+    const some = transaction.dialect.list(ids.slice(start, start + ROWS_AT_A_TIME));
+    const json = (await BY_ID[table].rows(transaction, transaction.account, some)).rows[0]
+      ?.json as Buffer;
+    transaction.loaded += json.length;
+    if (transaction.loaded > MAX_MIB * 2 ** 20) {
       throw new Refusal(
         413,
         null,
@@ -51,29 +52,39 @@ export async function rowsById<T extends Table>(
 }
 
 export async function rowsWhere<T extends Table>(
-  change: Change,
+  transaction: AccountTransaction,
   table: T,
   condition: Expression<boolean>,
 ): Promise<Row<T>[]> {
   const { rows } = await sql<{ id: string }>`select id from ${sql.table(table)}
-    where account = ${change.account} and ${condition}`.execute(change.queries);
+    where account = ${transaction.account} and ${condition}`.execute(transaction.queries);
   return rowsById(
-    change,
+    transaction,
     table,
     rows.map(({ id }) => id),
   );
 }
 
-export async function existingIds(change: Change, table: Table, ids: string[]): Promise<string[]> {
-  const { rows } = await BY_ID[table].ids(change, change.account, change.dialect.list(ids));
+export async function existingIds(
+  transaction: AccountTransaction,
+  table: Table,
+  ids: string[],
+): Promise<string[]> {
+  const { rows } = await BY_ID[table].ids(
+    transaction,
+    transaction.account,
+    transaction.dialect.list(ids),
+  );
   return JSON.parse(String(rows[0]?.json)) as string[];
 }
 
 export async function tombstonesById(
-  change: Change,
+  transaction: AccountTransaction,
   table: Table,
   ids: string[],
 ): Promise<Deletion[]> {
   if (ids.length === 0) return [];
-  return (await BY_ID[table].tombstones(change, change.account, change.dialect.list(ids))).rows;
+  return (
+    await BY_ID[table].tombstones(transaction, transaction.account, transaction.dialect.list(ids))
+  ).rows;
 }

@@ -15,7 +15,7 @@ import {
 import { sql } from 'kysely';
 import { isAmong } from '../database/database';
 import { keepFiles } from '../photos/file-rows';
-import type { Change } from './change';
+import type { AccountTransaction } from './account-transaction';
 import { existingIds, rowsById, rowsWhere, tombstonesById } from './find-rows';
 
 /** What a batch needs of a row, from least to most. */
@@ -43,7 +43,11 @@ function needsOf(writes: readonly Write[]): Needs {
 }
 
 /** Loads the rows that a delete changes. Those that it takes along are removed without being read. */
-async function loadReferrers(change: Change, needs: Needs, into: RowSet): Promise<void> {
+async function loadReferrers(
+  transaction: AccountTransaction,
+  needs: Needs,
+  into: RowSet,
+): Promise<void> {
   for (const { table, field, target, onDelete } of REFERENCES) {
     const named = needs.get(target);
     if (onDelete === 'cascade' || !named) continue;
@@ -51,10 +55,10 @@ async function loadReferrers(change: Change, needs: Needs, into: RowSet): Promis
     if (ids.length === 0) continue;
     const condition =
       onDelete === 'clear'
-        ? isAmong(change, field, ids)
+        ? isAmong(transaction, field, ids)
         : sql<boolean>`id in (select id from listings
-            where account = ${change.account} and ${isAmong(change, 'target', ids)})`;
-    for (const row of await rowsWhere(change, table, condition)) into.put(table, row);
+            where account = ${transaction.account} and ${isAmong(transaction, 'target', ids)})`;
+    for (const row of await rowsWhere(transaction, table, condition)) into.put(table, row);
   }
 }
 
@@ -68,27 +72,30 @@ function storagePathsIn(writes: readonly Write[], rows: RowSet): string[] {
 }
 
 /** As much of the account as applying these writes can look at. */
-export async function loadSource(change: Change, writes: readonly Write[]): Promise<StoredSource> {
+export async function loadSource(
+  transaction: AccountTransaction,
+  writes: readonly Write[],
+): Promise<StoredSource> {
   const needs = needsOf(writes);
   const rows = new RowSet();
   const tombstones: StoredSource['tombstones'] = new Map();
   for (const [table, named] of needs) {
     const ids = [...named.keys()];
     const toRead: string[] = [];
-    for (const id of await existingIds(change, table, ids)) {
+    for (const id of await existingIds(transaction, table, ids)) {
       // Of a row that is only linked to, the executor asks no more than whether it is there.
       if (named.get(id) === LINKED) rows.put(table, { id } as Row);
       else toRead.push(id);
     }
-    for (const row of await rowsById(change, table, toRead)) rows.put(table, row);
+    for (const row of await rowsById(transaction, table, toRead)) rows.put(table, row);
     const missing = ids.filter((id) => !rows.get(table, id));
-    const found = await tombstonesById(change, table, missing);
+    const found = await tombstonesById(transaction, table, missing);
     if (found.length > 0) tombstones.set(table, new Map(found.map((row) => [row.id, row])));
   }
-  await loadReferrers(change, needs, rows);
-  const uploaded = await keepFiles(change, storagePathsIn(writes, rows));
+  await loadReferrers(transaction, needs, rows);
+  const uploaded = await keepFiles(transaction, storagePathsIn(writes, rows));
   const source = sourceOver(rows, {
-    settings: JSON.parse(change.state.settings) as Settings,
+    settings: JSON.parse(transaction.state.settings) as Settings,
     absence: (table, id) => (tombstones.get(table)?.has(id) ? 'deleted' : 'never'),
     uploadState: (photo) => (uploaded.has(photo.storagePath) ? 'uploaded' : 'pending'),
   });

@@ -15,7 +15,7 @@ import {
 import { sql } from 'kysely';
 import { isAmong } from '../database/database';
 import { inserter } from '../database/insert-rows';
-import type { Change } from './change';
+import type { AccountTransaction } from './account-transaction';
 import { COLUMNS, columnValues } from './columns';
 import type { StoredSource } from './load-source';
 
@@ -31,53 +31,61 @@ const LISTING_COLUMNS = ['account', 'target', 'id'];
 const insertListings = inserter('listings', LISTING_COLUMNS, LISTING_COLUMNS);
 
 function placeValues(
-  change: Change,
+  transaction: AccountTransaction,
   place: { table: Table; id: string } & Partial<Omit<Place, 'table'>>,
 ): unknown[] {
   const { table, id, bonsaiId = null, date = null } = place;
-  return [change.account, change.nextStamp(), PLACE_BYTES, table, id, bonsaiId, date];
+  return [transaction.account, transaction.nextStamp(), PLACE_BYTES, table, id, bonsaiId, date];
 }
 
-export async function storeRows(change: Change, table: Table, rows: Row[]): Promise<void> {
+export async function storeRows(
+  transaction: AccountTransaction,
+  table: Table,
+  rows: Row[],
+): Promise<void> {
   const values = rows.map((row) => {
     const list = columnValues(table, row);
-    list.push(change.account, change.nextStamp(), change.nextEra());
+    list.push(transaction.account, transaction.nextStamp(), transaction.nextEra());
     return list;
   });
-  await insertRows[table](change, values);
+  await insertRows[table](transaction, values);
   for (const reference of REFERENCES) {
     if (reference.table !== table || reference.onDelete !== 'unlist') continue;
     const listings = rows.flatMap((row) =>
-      idsIn(row, reference).map((target) => [change.account, target, row.id]),
+      idsIn(row, reference).map((target) => [transaction.account, target, row.id]),
     );
-    await insertListings(change, listings);
+    await insertListings(transaction, listings);
   }
 }
 
-async function removeRows(change: Change, table: Table, rows: Row[]): Promise<void> {
+async function removeRows(
+  transaction: AccountTransaction,
+  table: Table,
+  rows: Row[],
+): Promise<void> {
   const places = rows.map((row) =>
     isOwned(table) ? placeOf(table, row as OwnedRow) : { table, id: row.id },
   );
   await insertTombstones(
-    change,
-    places.map((place) => placeValues(change, place)),
+    transaction,
+    places.map((place) => placeValues(transaction, place)),
   );
-  await sql`delete from ${sql.table(table)} where account = ${change.account}
+  await sql`delete from ${sql.table(table)} where account = ${transaction.account}
     and ${isAmong(
-      change,
+      transaction,
       'id',
       rows.map((row) => row.id),
-    )}`.execute(change.queries);
+    )}`.execute(transaction.queries);
 }
 
 /** Removes what belongs to the deleted rows, however much that is, without reading it. */
-async function cascade(change: Change, draft: Draft): Promise<void> {
-  const { queries, account } = change;
+async function cascade(transaction: AccountTransaction, draft: Draft): Promise<void> {
+  const { queries, account } = transaction;
   for (const { table, field, target, onDelete } of REFERENCES) {
     const ids = [...draft.removed.of(target).keys()];
     if (onDelete !== 'cascade' || !isOwned(table) || ids.length === 0) continue;
     const owned = sql`from ${sql.table(table)}
-      where account = ${account} and ${change.ownedBy(field, ids)}`;
+      where account = ${account} and ${transaction.ownedBy(field, ids)}`;
     await sql`insert into deleted (account, bytes, "table", id, "bonsaiId", date)
       select account, 0, ${sql.lit(table)}, id, "bonsaiId", ${sql.ref(DAY_FIELD[table])}
       ${owned}`.execute(queries);
@@ -86,38 +94,42 @@ async function cascade(change: Change, draft: Draft): Promise<void> {
 }
 
 /** Drops the tombstones of the rows that came back, and gives the places that they were deleted from. */
-async function unbury(change: Change, draft: Draft, source: StoredSource): Promise<Place[]> {
+async function dropTombstones(
+  transaction: AccountTransaction,
+  draft: Draft,
+  source: StoredSource,
+): Promise<Place[]> {
   let places: Place[] = [];
   for (const [table, tombstones] of source.tombstones) {
     if (!isOwned(table)) continue;
     const back = [...tombstones.values()].filter(({ id }) => draft.touches(table, id));
     if (back.length === 0) continue;
-    await sql`delete from deleted where account = ${change.account} and "table" = ${table}
+    await sql`delete from deleted where account = ${transaction.account} and "table" = ${table}
       and ${isAmong(
-        change,
+        transaction,
         'id',
         back.map(({ id }) => id),
-      )}`.execute(change.queries);
+      )}`.execute(transaction.queries);
     places = places.concat(back as Place[]);
   }
   return places;
 }
 
 export async function storeDraft(
-  change: Change,
+  transaction: AccountTransaction,
   draft: Draft,
   source: StoredSource,
 ): Promise<void> {
-  const left = draft.leftPlaces().concat(await unbury(change, draft, source));
+  const left = draft.leftPlaces().concat(await dropTombstones(transaction, draft, source));
   await insertMoves(
-    change,
-    left.map((place) => placeValues(change, place)),
+    transaction,
+    left.map((place) => placeValues(transaction, place)),
   );
   for (const table of TABLES) {
     const [written, removed] = [draft.written.of(table), draft.removed.of(table)];
-    if (written.size > 0) await storeRows(change, table, [...written.values()]);
-    if (removed.size > 0) await removeRows(change, table, [...removed.values()]);
+    if (written.size > 0) await storeRows(transaction, table, [...written.values()]);
+    if (removed.size > 0) await removeRows(transaction, table, [...removed.values()]);
   }
-  await cascade(change, draft);
-  await change.finish(draft.settings === source.settings ? undefined : draft.settings);
+  await cascade(transaction, draft);
+  await transaction.finish(draft.settings === source.settings ? undefined : draft.settings);
 }

@@ -2,7 +2,7 @@ import { LIMITS, type Settings, type SyncPage } from '@bonsai/domain';
 import type { Database, Scope } from '../database/database';
 import { isoTime } from '../time';
 import { accountState } from './account-state';
-import { STAMPS_PER_MS } from './change';
+import { STAMPS_PER_MS } from './account-transaction';
 import { readToken, writeToken, type Position } from './page-token';
 import {
   countRows,

@@ -1,7 +1,7 @@
 import type { OwnedTable, Table } from '@bonsai/domain';
 import type { Generated, Kysely } from 'kysely';
 
-/** A row that `/sync` lists. Stamps are explained in collection/change.ts. */
+/** A row that `/sync` lists. Stamps are explained in collection/account-transaction.ts. */
 interface Stamped {
   account: number;
   id: string;

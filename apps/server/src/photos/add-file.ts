@@ -1,5 +1,5 @@
 import { Refusal } from '@bonsai/domain';
-import { changeAccount } from '../collection/change';
+import { inAccountTransaction } from '../collection/account-transaction';
 import { rowsWhere } from '../collection/find-rows';
 import { storeRows } from '../collection/store-draft';
 import { isAmong } from '../database/database';
@@ -33,25 +33,25 @@ function adopt(
   storagePath: string,
   key: string,
 ): Promise<boolean> {
-  return changeAccount(services, uid, async (change) => {
-    if ((await keepFiles(change, [storagePath])).size > 0) return false;
-    const owned = { account: change.account, eraseAt: null };
-    await change.queries
+  return inAccountTransaction(services, uid, async (transaction) => {
+    if ((await keepFiles(transaction, [storagePath])).size > 0) return false;
+    const owned = { account: transaction.account, eraseAt: null };
+    await transaction.queries
       .insertInto('files')
       .values({ key, storagePath, ...owned })
       .onConflict((conflict) => conflict.column('key').doUpdateSet(owned))
       .execute();
     const sharing = await rowsWhere(
-      change,
+      transaction,
       'photos',
-      isAmong(change, 'storagePath', [storagePath]),
+      isAmong(transaction, 'storagePath', [storagePath]),
     );
     await storeRows(
-      change,
+      transaction,
       'photos',
       sharing.map((photo) => ({ ...photo, uploadState: 'uploaded' })),
     );
-    await change.finish();
+    await transaction.finish();
     return true;
   });
 }

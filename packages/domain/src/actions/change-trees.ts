@@ -2,7 +2,7 @@ import { NIL } from 'uuid';
 import { NotPossible, type Collection, type Moment } from '../model/collection';
 import type { Day } from '../model/day';
 import { groupBy } from '../model/group-by';
-import { newestFirst } from '../model/owned';
+import { newestFirst } from '../model/row-order';
 import {
   fieldsOf,
   findProperty,

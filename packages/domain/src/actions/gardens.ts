@@ -1,5 +1,5 @@
 import type { Collection, Moment } from '../model/collection';
-import { compareText } from '../model/owned';
+import { compareText } from '../model/row-order';
 import type { Garden, Tree } from '../model/rows';
 import { create, remove, type Create, type Write } from '../wire/writes';
 import { updateChanged } from './changed-values';

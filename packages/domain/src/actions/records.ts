@@ -17,9 +17,9 @@ export interface Work {
 }
 
 /** Those of the chosen trees that are still there. */
-export function livingTrees(treeIds: readonly string[], { trees }: Collection): Tree[] {
-  const living = [...new Set(treeIds)].flatMap((id) => trees.get(id) ?? []);
-  if (living.length > 0) return living;
+export function existingTrees(treeIds: readonly string[], { trees }: Collection): Tree[] {
+  const existing = [...new Set(treeIds)].flatMap((id) => trees.get(id) ?? []);
+  if (existing.length > 0) return existing;
   throw new NotPossible(
     treeIds.length === 0 ? 'Choose at least one tree.' : 'What you chose was deleted meanwhile.',
   );
@@ -40,7 +40,7 @@ export function recordWork(
   collection: Collection,
   moment: Moment,
 ): Write[] {
-  const trees = livingTrees(treeIds, collection);
+  const trees = existingTrees(treeIds, collection);
   return recordOn(trees, work, batchIdFor(trees, moment), moment);
 }
 
@@ -128,7 +128,7 @@ export function setBatchTrees(
   if (type === 'propertyChange') throw new NotPossible('Changes are logged by editing the trees.');
   const had = new Set(group.records.map((record) => record.bonsaiId));
   const wanted = new Set(treeIds);
-  const added = livingTrees(treeIds, collection).filter((tree) => !had.has(tree.id));
+  const added = existingTrees(treeIds, collection).filter((tree) => !had.has(tree.id));
   const dropped = group.records.filter((record) => !wanted.has(record.bonsaiId));
   // A single record lends its id to the batch that it grows into, so the batch keeps its name.
   const batchId = oldBatchId ?? (added.length > 0 ? group.records[0].id : null);

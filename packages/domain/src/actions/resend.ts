@@ -17,7 +17,7 @@ function fingerprint(table: Table, row: Row): string {
 }
 
 /** What some sync pages told of a server's rows, kept small enough for a whole account. */
-export class Holdings {
+export class ServerRows {
   readonly prints = new Map<string, string | typeof DELETED>();
   readonly trees = new Map<string, Tree>();
   readonly openTodos = new Set<string>();
@@ -35,8 +35,8 @@ export class Holdings {
 }
 
 export interface RestoredServer {
-  all: Holdings;
-  sinceRestore: Holdings;
+  all: ServerRows;
+  sinceRestore: ServerRows;
   /** The device has synced since the backup was made, so its rows are no older than the backup's. */
   deviceIsAhead: boolean;
 }

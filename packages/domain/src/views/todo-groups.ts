@@ -1,5 +1,5 @@
 import { groupBy, type Some } from '../model/group-by';
-import { compareText } from '../model/owned';
+import { compareText } from '../model/row-order';
 import type { Todo, TreeRecord } from '../model/rows';
 import { TYPE_LABELS } from '../model/work-types';
 

@@ -1,5 +1,5 @@
 import { LAST_DAY } from '../model/day';
-import { compareText } from '../model/owned';
+import { compareText } from '../model/row-order';
 import type { Todo, Tree } from '../model/rows';
 import { lastDone, type Summaries } from './summary';
 

@@ -10,7 +10,7 @@ import {
   type Table,
 } from '../model/rows';
 import { parseOrRefuse } from './refusal';
-import type { Batch } from './writes';
+import type { WriteBatch } from './writes';
 
 // A field that this release does not know is refused: dropping it would lose what a newer app saved.
 function whole(fields: v.ObjectEntries): Field<object> {
@@ -87,6 +87,6 @@ const batchSchema = v.object(
   objectMessage,
 );
 
-export function parseBatch(input: unknown): Batch {
-  return parseOrRefuse(batchSchema, input) as Batch;
+export function parseBatch(input: unknown): WriteBatch {
+  return parseOrRefuse(batchSchema, input) as WriteBatch;
 }

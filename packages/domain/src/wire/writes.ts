@@ -44,7 +44,7 @@ interface SettingsUpdate extends Guarded {
 export type RowWrite = Create | Update | Delete;
 export type Write = RowWrite | SettingsUpdate;
 
-export interface Batch {
+export interface WriteBatch {
   id: string;
   writes: Write[];
   /** The epoch that the device last synced in. A server that was restored since answers 409. */

@@ -6,9 +6,9 @@ import { Row } from '@/components/Layout';
 import { Meta, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { count } from '@/core/format';
-import { measuringRound, recordForm, todoForm, type Chosen } from '../common/destinations';
+import { measuringRound, recordForm, todoForm, type Chosen } from '../navigation/destinations';
 import { quickRecord } from '../records/quick-record';
-import { askWhereToMove } from './move-trees';
+import { askWhereToMove } from '../moves/move-trees';
 import type { Purpose } from './use-selection';
 
 const ACTIONS: { label: string; icon: IconName; open: (chosen: Chosen) => void }[] = [

@@ -9,8 +9,8 @@ import {
 import { ask, openMenu } from '@/components/overlay/overlays';
 import { count } from '@/core/format';
 import { useCollection } from '@/stores/collection';
-import { commit, save } from '../common/commit';
-import { askNewName } from './name-garden';
+import { commit, save } from '../saving/commit';
+import { askNewName } from '../garden-picker/name-garden';
 
 async function askHowToDelete(garden: Garden): Promise<void> {
   const view = useCollection.getState();

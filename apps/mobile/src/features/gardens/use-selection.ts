@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { toggled } from '../common/toggled';
+import { toggled } from '@/core/toggled';
 
 /** The form that a selection was started for, from the list menu. */
 export type Purpose = 'records' | 'todos';

@@ -8,11 +8,11 @@ import { Meta } from '@/components/Text';
 import { dotted, formatDay } from '@/core/format';
 import { useCollection } from '@/stores/collection';
 import { readHistory } from '@/stores/history';
-import { commit } from '../common/commit';
-import { photoPage } from '../common/destinations';
-import { Gone } from '../common/Gone';
-import { useLog } from '../common/use-log';
-import { useOnce } from '../common/use-once';
+import { commit } from '../saving/commit';
+import { photoPage } from '../navigation/destinations';
+import { Gone } from '@/components/Gone';
+import { useHistoryRows } from '../history/use-history-rows';
+import { useOnce } from '@/components/use-once';
 import { PhotoImage } from './PhotoImage';
 import { UploadFailures, useUploadLabel } from './upload-state';
 
@@ -28,7 +28,7 @@ function PhotoView({ photo: opened }: { photo: Photo }): ReactNode {
   const isCover = useCollection(
     (view) => view.summaries.get(shown.bonsaiId)?.cover?.id === shown.id,
   );
-  const { rows = [] } = useLog('photos', [shown.bonsaiId]);
+  const { rows = [] } = useHistoryRows('photos', [shown.bonsaiId]);
   const index = rows.findIndex(({ id }) => id === shown.id);
   const photo = rows[index] ?? shown;
   const [newer, older] = [rows[index - 1], rows[index + 1]];

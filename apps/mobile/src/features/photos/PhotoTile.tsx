@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatDay } from '@/core/format';
 import { RADIUS, themedStyles } from '@/core/theme';
-import { photoPage } from '../common/destinations';
+import { photoPage } from '../navigation/destinations';
 import { PhotoImage } from './PhotoImage';
 import { UploadFailures, useUploadLabel } from './upload-state';
 

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { List } from '@/components/List';
 import { count, dotted } from '@/core/format';
 import { SPACE } from '@/core/theme';
-import { commit } from '../common/commit';
-import { LogEmpty } from '../common/LogEmpty';
-import { useLog } from '../common/use-log';
+import { commit } from '../saving/commit';
+import { HistoryEmpty } from '../history/HistoryEmpty';
+import { useHistoryRows } from '../history/use-history-rows';
 import { choosePictures } from './choose-pictures';
 import { PhotoTile } from './PhotoTile';
 import { UploadFailures } from './upload-state';
@@ -14,7 +14,7 @@ import { UploadFailures } from './upload-state';
 const MOST_AT_ONCE = 50;
 
 export function PhotosTab({ tree, header }: { tree: Tree; header: ReactElement }): ReactNode {
-  const log = useLog('photos', [tree.id], { pageSize: 120 });
+  const log = useHistoryRows('photos', [tree.id], { pageSize: 120 });
   const add = (): void =>
     choosePictures(MOST_AT_ONCE, (pictures) =>
       commit(dotted(`Added ${count(pictures.length, 'photo')}`, tree.name), (_, moment) =>
@@ -41,7 +41,7 @@ export function PhotosTab({ tree, header }: { tree: Tree; header: ReactElement }
         </>
       }
       ListEmptyComponent={
-        <LogEmpty
+        <HistoryEmpty
           log={log}
           heading="No photos yet"
           line="A photo now and then shows how the tree develops."

@@ -5,13 +5,13 @@ import { Row } from '@/components/Layout';
 import { attempt } from '@/components/overlay/toast';
 import { Text } from '@/components/Text';
 import { count } from '@/core/format';
-import { useQueue } from '@/stores/queue';
+import { useSyncStatus } from '@/stores/sync-status';
 import { currentAccount } from '@/stores/session';
 
 export type UploadLabel = 'Pending' | 'Uploaded' | 'Failed';
 
 export function useUploadLabel({ storagePath, uploadState }: Photo): UploadLabel {
-  const failed = useQueue((queue) => storagePath in queue.uploadFailures);
+  const failed = useSyncStatus((status) => storagePath in status.uploadFailures);
   if (uploadState === 'uploaded') return 'Uploaded';
   return failed ? 'Failed' : 'Pending';
 }
@@ -24,7 +24,7 @@ async function retry(photos: Photo[]): Promise<void> {
 
 /** Says why those of the photos that were refused were, and offers to send them again. */
 export function UploadFailures({ photos }: { photos: readonly Photo[] }): ReactNode {
-  const reasons = useQueue((queue) => queue.uploadFailures);
+  const reasons = useSyncStatus((status) => status.uploadFailures);
   const failed = photos.filter(
     ({ storagePath, uploadState }) => uploadState === 'pending' && storagePath in reasons,
   );

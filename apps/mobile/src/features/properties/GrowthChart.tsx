@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { formatDay } from '@/core/format';
 import { usePalette } from '@/core/theme';
-import { useFormats } from '../common/use-formats';
+import { useFormats } from '@/stores/formats';
 
 const HEIGHT = 132;
 const MARGIN = 6;

@@ -12,7 +12,7 @@ import * as v from 'valibot';
 import { Meta } from '@/components/Text';
 import { useCollection } from '@/stores/collection';
 import { useHistory } from '@/stores/history';
-import { useFormats } from '../common/use-formats';
+import { useFormats } from '@/stores/formats';
 import { entriesAfter } from './later-entries';
 
 interface Props {

@@ -27,11 +27,11 @@ import { Meta, Text } from '@/components/Text';
 import { dotted } from '@/core/format';
 import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
-import { commit } from '../common/commit';
-import { measuringRound, type Chosen } from '../common/destinations';
-import { PastDayField } from '../common/PastDayField';
-import { useFormats } from '../common/use-formats';
-import { whoOf } from '../common/words';
+import { commit } from '../saving/commit';
+import { measuringRound, type Chosen } from '../navigation/destinations';
+import { PastDayField } from '../fields/PastDayField';
+import { useFormats } from '@/stores/formats';
+import { whoOf } from '../tree-names/name-trees';
 import { entriesAfter } from './later-entries';
 
 const MEASURES = PROPERTIES.filter(isMeasure);

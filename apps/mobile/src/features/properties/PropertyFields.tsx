@@ -17,8 +17,8 @@ import { Column, Row } from '@/components/Layout';
 import { Meta } from '@/components/Text';
 import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
-import { Suggestions } from '../common/Suggestions';
-import { pickGarden } from '../gardens/pick-garden';
+import { Suggestions } from '../fields/Suggestions';
+import { pickGarden } from '../garden-picker/pick-garden';
 import { pickSubstrate } from '../substrates/pick-substrate';
 
 interface FieldProps<Kind = Property> {

@@ -15,13 +15,13 @@ import { Meta, Text } from '@/components/Text';
 import { localDay } from '@/core/clock';
 import { formatDay } from '@/core/format';
 import { useCollection } from '@/stores/collection';
-import { openTreeEditor } from '../common/destinations';
-import { EntryRow } from '../common/EntryRow';
-import { Gone } from '../common/Gone';
-import { LogEmpty } from '../common/LogEmpty';
-import { treeRoute } from '../common/tree-route';
-import { useFormats } from '../common/use-formats';
-import { useLog } from '../common/use-log';
+import { openTreeEditor } from '../navigation/destinations';
+import { EntryRow } from '@/components/EntryRow';
+import { Gone } from '@/components/Gone';
+import { HistoryEmpty } from '../history/HistoryEmpty';
+import { treeRoute } from '../navigation/tree-route';
+import { useFormats } from '@/stores/formats';
+import { useHistoryRows } from '../history/use-history-rows';
 import { openEntryMenu } from './entry-menu';
 import { GrowthChart } from './GrowthChart';
 
@@ -29,7 +29,7 @@ function Timeline({ tree }: { tree: Tree }): ReactNode {
   const { key } = useLocalSearchParams<{ key: string }>();
   const view = useCollection();
   const formats = useFormats();
-  const log = useLog('records', [tree.id], { kind: 'propertyChange' });
+  const log = useHistoryRows('records', [tree.id], { kind: 'propertyChange' });
   const property = findProperty(key);
   if (!property) return <Gone />;
 
@@ -69,7 +69,7 @@ function Timeline({ tree }: { tree: Tree }): ReactNode {
           </>
         }
         ListEmptyComponent={
-          <LogEmpty
+          <HistoryEmpty
             log={log}
             heading="No changes logged"
             line={line}

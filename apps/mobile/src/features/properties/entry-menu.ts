@@ -9,8 +9,8 @@ import {
 import { openMenu } from '@/components/overlay/overlays';
 import { showToast } from '@/components/overlay/toast';
 import { dotted } from '@/core/format';
-import { announce, commit, save } from '../common/commit';
-import { whoOf } from '../common/words';
+import { announce, commit, save } from '../saving/commit';
+import { whoOf } from '../tree-names/name-trees';
 
 async function restore(entry: TreeRecord): Promise<void> {
   const label = dotted('Old value restored', whoOf([entry.bonsaiId]));

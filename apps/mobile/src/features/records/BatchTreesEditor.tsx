@@ -10,8 +10,8 @@ import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { count } from '@/core/format';
 import { useCollection } from '@/stores/collection';
-import { commit } from '../common/commit';
-import { toggled } from '../common/toggled';
+import { commit } from '../saving/commit';
+import { toggled } from '@/core/toggled';
 
 export function BatchTreesEditor({
   group,

@@ -5,9 +5,9 @@ import { useForm } from 'react-hook-form';
 import { FormScreen } from '@/components/form/FormScreen';
 import { count, dotted } from '@/core/format';
 import { useToday } from '@/core/use-today';
-import { commit } from '../common/commit';
-import { recordEditor, type Correction } from '../common/destinations';
-import { whoOf } from '../common/words';
+import { commit } from '../saving/commit';
+import { recordEditor, type Correction } from '../navigation/destinations';
+import { whoOf } from '../tree-names/name-trees';
 import { WorkFields, workSchema } from './WorkFields';
 
 function RecordEdit({ group, leaveBatch, leave }: Correction): ReactNode {

@@ -11,9 +11,9 @@ import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { FormScroll } from '@/components/form/FormScroll';
 import { TextField } from '@/components/form/TextField';
-import { PastDayField } from '../common/PastDayField';
-import { TreeChips } from '../common/TreeChips';
-import { TypeField } from '../common/TypeGrid';
+import { PastDayField } from '../fields/PastDayField';
+import { TreeChips } from '../tree-names/TreeChips';
+import { TypeField } from '../kinds/TypeGrid';
 import { PicturesField } from '../photos/PicturesField';
 
 export interface WorkTexts {

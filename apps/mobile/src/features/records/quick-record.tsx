@@ -5,10 +5,10 @@ import { closeSheet, openSheet } from '@/components/overlay/overlays';
 import { attempt } from '@/components/overlay/toast';
 import { Meta } from '@/components/Text';
 import { SPACE } from '@/core/theme';
-import { recordForm, type Chosen } from '../common/destinations';
-import { TreeChips } from '../common/TreeChips';
-import { Tile, TypeGrid } from '../common/TypeGrid';
-import { whoOf } from '../common/words';
+import { recordForm, type Chosen } from '../navigation/destinations';
+import { TreeChips } from '../tree-names/TreeChips';
+import { Tile, TypeGrid } from '../kinds/TypeGrid';
+import { whoOf } from '../tree-names/name-trees';
 import { commitWork } from './record-work';
 
 /** These would say nothing without their text or picture, so they lead to the form. */

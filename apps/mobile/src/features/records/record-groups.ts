@@ -11,8 +11,8 @@ import {
 import { dotted } from '@/core/format';
 import { useCollection } from '@/stores/collection';
 import { readHistory } from '@/stores/history';
-import { commit } from '../common/commit';
-import { whoOf } from '../common/words';
+import { commit } from '../saving/commit';
+import { whoOf } from '../tree-names/name-trees';
 
 /** The records that were saved as one piece of work with this one, whichever gardens they are in. */
 export async function readBatch(record: TreeRecord): Promise<TreeRecord[]> {

@@ -1,7 +1,7 @@
 import { TYPE_LABELS, type Some, type TreeRecord } from '@bonsai/domain';
 import { openMenu } from '@/components/overlay/overlays';
 import { count, dotted, formatDay } from '@/core/format';
-import { recordEditor } from '../common/destinations';
+import { recordEditor } from '../navigation/destinations';
 import { deleteGroup, readBatch, readGroup } from './record-groups';
 
 async function edit(records: Some<TreeRecord>, leaveBatch: boolean): Promise<void> {

@@ -2,15 +2,15 @@ import { todosMetBy, TYPE_LABELS, type TreeRecord, type WorkType } from '@bonsai
 import { attempt } from '@/components/overlay/toast';
 import { count, dotted } from '@/core/format';
 import { useCollection } from '@/stores/collection';
-import { announce, save, type Change } from '../common/commit';
-import { whoOf } from '../common/words';
+import { announce, save, type MakeWrites } from '../saving/commit';
+import { whoOf } from '../tree-names/name-trees';
 import { actionTodos } from '../todos/action-todos';
 
 /** Saves new records. Where to-dos of that work are due, the Undo bar also offers to close them. */
 export async function commitWork(
   type: WorkType,
   treeIds: readonly string[],
-  change: Change,
+  change: MakeWrites,
 ): Promise<void> {
   const label = dotted(TYPE_LABELS[type].done, whoOf(treeIds));
   const { writes, undo } = await save(label, change);

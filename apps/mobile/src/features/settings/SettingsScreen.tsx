@@ -11,12 +11,12 @@ import { Screen } from '@/components/Screen';
 import { SPACE } from '@/core/theme';
 import { useCollection } from '@/stores/collection';
 import { useSession } from '@/stores/session';
-import { save, type Change } from '../common/commit';
+import { save, type MakeWrites } from '../saving/commit';
 import { confirmDeleteAccount, confirmSignOut } from './leave-account';
 
 // The shown properties are one list, so each toggle has to start from the last one's result.
 const inTurn = new Mutex();
-const apply = (change: Change): void =>
+const apply = (change: MakeWrites): void =>
   attempt(() => inTurn.runExclusive(() => save('Settings', change)));
 const set = (values: Partial<Settings>): void => apply(() => changeSettings(values));
 

@@ -1,4 +1,4 @@
-import { livingTrees, readBy, ROW_FIELDS, writeStory, type Tree } from '@bonsai/domain';
+import { existingTrees, readBy, ROW_FIELDS, writeStory, type Tree } from '@bonsai/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState, TextInput } from 'react-native';
@@ -13,8 +13,8 @@ import { Meta, Problem } from '@/components/Text';
 import { dotted, messageOf } from '@/core/format';
 import { usePalette } from '@/core/theme';
 import { useCollection } from '@/stores/collection';
-import { save } from '../common/commit';
-import { Gone } from '../common/Gone';
+import { save } from '../saving/commit';
+import { Gone } from '@/components/Gone';
 import { StoryDraft, type StoryStore } from './story-draft';
 
 const IDLE_MS = 1000;
@@ -24,7 +24,7 @@ function storyOf({ id, name }: Tree): StoryStore {
     read: () => useCollection.getState().trees.get(id)?.story,
     write: (story, base) =>
       save(dotted('Story', name), (view, moment) =>
-        livingTrees([id], view).flatMap((tree) => writeStory(tree, story, base, moment)),
+        existingTrees([id], view).flatMap((tree) => writeStory(tree, story, base, moment)),
       ),
   };
 }

@@ -21,9 +21,9 @@ import { FormInput, TextField, useProblems } from '@/components/form/TextField';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { formatNumber } from '@/core/format';
-import { announce, commit, save } from '../common/commit';
-import { substrateForm } from '../common/destinations';
-import { Suggestions } from '../common/Suggestions';
+import { announce, commit, save } from '../saving/commit';
+import { substrateForm } from '../navigation/destinations';
+import { Suggestions } from '../fields/Suggestions';
 
 const NEW_COMPONENT = { type: '', parts: '1' };
 

@@ -11,8 +11,8 @@ import { Meta, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { count, formatNumber } from '@/core/format';
 import { useCollection } from '@/stores/collection';
-import { commit } from '../common/commit';
-import { substrateForm } from '../common/destinations';
+import { commit } from '../saving/commit';
+import { substrateForm } from '../navigation/destinations';
 
 async function confirmDelete(substrate: Substrate): Promise<void> {
   const trees = [...useCollection.getState().trees.values()];

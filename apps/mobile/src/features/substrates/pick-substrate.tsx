@@ -3,7 +3,7 @@ import { ChoiceRow } from '@/components/ChoiceRow';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
 import { formatNumber } from '@/core/format';
 import { useCollection } from '@/stores/collection';
-import { substrateForm } from '../common/destinations';
+import { substrateForm } from '../navigation/destinations';
 
 /** The empty id stands for no substrate, under the name `unset`. */
 export function pickSubstrate(

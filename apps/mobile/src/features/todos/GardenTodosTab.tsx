@@ -6,8 +6,8 @@ import { List } from '@/components/List';
 import { count } from '@/core/format';
 import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
-import { todoForm } from '../common/destinations';
-import { useOnce } from '../common/use-once';
+import { todoForm } from '../navigation/destinations';
+import { useOnce } from '@/components/use-once';
 import { actionTodos } from './action-todos';
 import { TodoRow } from './TodoRow';
 

@@ -4,10 +4,10 @@ import { Row } from '@/components/Layout';
 import { openMenu } from '@/components/overlay/overlays';
 import { Meta } from '@/components/Text';
 import { capitalise, count, dotted, shortDay } from '@/core/format';
-import { commit } from '../common/commit';
-import { todoForm } from '../common/destinations';
-import { EntryRow } from '../common/EntryRow';
-import { whoOf } from '../common/words';
+import { commit } from '../saving/commit';
+import { todoForm } from '../navigation/destinations';
+import { EntryRow } from '@/components/EntryRow';
+import { whoOf } from '../tree-names/name-trees';
 import { dueText } from './due-text';
 
 function openTodoMenu(todos: Some<Todo>): void {

@@ -17,11 +17,11 @@ import { FormScroll } from '@/components/form/FormScroll';
 import { TextField } from '@/components/form/TextField';
 import { count, dotted } from '@/core/format';
 import { useToday } from '@/core/use-today';
-import { commit } from '../common/commit';
-import { todoForm, type Chosen } from '../common/destinations';
-import { TreeChips } from '../common/TreeChips';
-import { TypeField } from '../common/TypeGrid';
-import { whoOf } from '../common/words';
+import { commit } from '../saving/commit';
+import { todoForm, type Chosen } from '../navigation/destinations';
+import { TreeChips } from '../tree-names/TreeChips';
+import { TypeField } from '../kinds/TypeGrid';
+import { whoOf } from '../tree-names/name-trees';
 
 function TodoForm({ treeIds, todos, onSaved }: Chosen & { todos?: readonly Todo[] }): ReactNode {
   const today = useToday();

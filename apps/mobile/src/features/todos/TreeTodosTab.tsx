@@ -4,10 +4,10 @@ import { Button } from '@/components/Button';
 import { List } from '@/components/List';
 import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
-import { todoForm } from '../common/destinations';
-import { LogEmpty } from '../common/LogEmpty';
-import { useLog } from '../common/use-log';
-import { useOnce } from '../common/use-once';
+import { todoForm } from '../navigation/destinations';
+import { HistoryEmpty } from '../history/HistoryEmpty';
+import { useHistoryRows } from '../history/use-history-rows';
+import { useOnce } from '@/components/use-once';
 import { actionTodos } from './action-todos';
 import { TodoRow } from './TodoRow';
 
@@ -15,7 +15,7 @@ export function TreeTodosTab({ tree, header }: { tree: Tree; header: ReactElemen
   const today = useToday();
   const once = useOnce();
   const openTodos = useCollection((view) => view.openTodos);
-  const done = useLog('todos', [tree.id], { kind: 'done', pageSize: 50 });
+  const done = useHistoryRows('todos', [tree.id], { kind: 'done', pageSize: 50 });
   const todos = useMemo(() => {
     const open = todoGroups(
       [...openTodos.values()].filter((todo) => todo.bonsaiId === tree.id),
@@ -45,7 +45,7 @@ export function TreeTodosTab({ tree, header }: { tree: Tree; header: ReactElemen
       onEndReached={done.loadMore}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <LogEmpty
+        <HistoryEmpty
           log={done}
           heading="Nothing planned"
           line="A to-do becomes a record when you action it."

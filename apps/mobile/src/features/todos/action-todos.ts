@@ -8,8 +8,8 @@ import {
 import { dotted } from '@/core/format';
 import { moment } from '@/services/device/moment';
 import { useCollection } from '@/stores/collection';
-import { announce, save } from '../common/commit';
-import { whoOf } from '../common/words';
+import { announce, save } from '../saving/commit';
+import { whoOf } from '../tree-names/name-trees';
 
 export async function actionTodos(
   chosen: readonly Todo[],

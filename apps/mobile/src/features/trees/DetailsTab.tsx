@@ -20,8 +20,8 @@ import { capitalise, count, relativeDay } from '@/core/format';
 import { SPACE } from '@/core/theme';
 import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
-import { openTreeEditor, substrateForm } from '../common/destinations';
-import { useFormats } from '../common/use-formats';
+import { openTreeEditor, substrateForm } from '../navigation/destinations';
+import { useFormats } from '@/stores/formats';
 
 const FOLLOWED_WORK: readonly WorkType[] = ['water', 'fertilise', 'prune', 'wire', 'repot'];
 

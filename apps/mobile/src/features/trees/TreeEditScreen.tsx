@@ -1,7 +1,7 @@
 import {
   addTree,
   changeTrees,
-  livingTrees,
+  existingTrees,
   pastDayField,
   propertyFormSchema,
   propertyTexts,
@@ -19,10 +19,10 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { FormScroll } from '@/components/form/FormScroll';
 import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
-import { announce, commit, save } from '../common/commit';
-import { Gone } from '../common/Gone';
-import { PastDayField } from '../common/PastDayField';
-import { useFormats } from '../common/use-formats';
+import { announce, commit, save } from '../saving/commit';
+import { Gone } from '@/components/Gone';
+import { PastDayField } from '../fields/PastDayField';
+import { useFormats } from '@/stores/formats';
 import { entriesAfter } from '../properties/later-entries';
 import { LogPreview } from '../properties/LogPreview';
 import { PropertyFields } from '../properties/PropertyFields';
@@ -39,7 +39,7 @@ async function saveNew(values: Values): Promise<string> {
 async function saveEdit({ id, name }: Tree, values: Values, date: Day): Promise<string> {
   const entries = await entriesAfter([id], date);
   await commit(`Saved ${values.name ?? name}`, (view, moment) => {
-    const edits = livingTrees([id], view).map((tree) => ({ treeId: tree.id, values }));
+    const edits = existingTrees([id], view).map((tree) => ({ treeId: tree.id, values }));
     return changeTrees(edits, view, moment, { date, entries });
   });
   return id;

@@ -5,9 +5,9 @@ import { Toggle } from '@/components/Group';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
 import { SPACE } from '@/core/theme';
 import { readHistory } from '@/stores/history';
-import { announce, save } from '../common/commit';
-import { openTree } from '../common/destinations';
-import { NameForm } from '../common/NameForm';
+import { announce, save } from '../saving/commit';
+import { openTree } from '../navigation/destinations';
+import { NameForm } from '../fields/NameForm';
 
 function CloneForm({ tree }: { tree: Tree }): ReactNode {
   const [withRecords, setWithRecords] = useState(false);

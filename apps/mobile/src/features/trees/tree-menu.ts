@@ -3,9 +3,9 @@ import { ask, openMenu } from '@/components/overlay/overlays';
 import { count } from '@/core/format';
 import { useCollection } from '@/stores/collection';
 import { readHistory } from '@/stores/history';
-import { commit } from '../common/commit';
-import { openTreeEditor } from '../common/destinations';
-import { askWhereToMove } from '../gardens/move-trees';
+import { commit } from '../saving/commit';
+import { openTreeEditor } from '../navigation/destinations';
+import { askWhereToMove } from '../moves/move-trees';
 import { askHowToClone } from './clone-sheet';
 
 async function confirmDelete(tree: Tree, leave?: () => void): Promise<void> {

@@ -1,5 +1,5 @@
 import type {
-  Batch,
+  WriteBatch,
   Credentials,
   ResetConfirmation,
   SignedIn,
@@ -40,7 +40,7 @@ export interface Api {
   requestReset(email: string): Promise<void>;
   confirmReset(confirmation: ResetConfirmation): Promise<void>;
   deleteAccount(): Promise<void>;
-  sendBatch(batch: Batch): Promise<void>;
+  sendBatch(batch: WriteBatch): Promise<void>;
   sync(query: SyncQuery): Promise<SyncPage>;
   uploadPhoto(photoId: string, file: UploadPart): Promise<void>;
   fetchPhoto(storagePath: string, size: PhotoSize): Promise<Uint8Array>;

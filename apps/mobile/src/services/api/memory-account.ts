@@ -120,8 +120,9 @@ export class MemoryAccount {
       ] as const) {
         for (const row of changed.of(table).values()) {
           // A row that comes back may do so on another day than the one it was deleted from.
-          const buried = this.deleted.get(table, row.id) as OwnedRow | undefined;
-          if (buried && isOwned(table)) this.moves.push({ place: placeOf(table, buried), stamp });
+          const tombstone = this.deleted.get(table, row.id) as OwnedRow | undefined;
+          if (tombstone && isOwned(table))
+            this.moves.push({ place: placeOf(table, tombstone), stamp });
           into.put(table, row);
           outOf.delete(table, row.id);
           this.stamps.set(table + row.id, stamp);

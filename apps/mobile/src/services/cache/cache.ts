@@ -155,11 +155,13 @@ export class Cache {
 
   private async storeRows(page: SyncPage): Promise<void> {
     const { shelves, logs } = this;
-    const felled = page.deleted.filter(({ table }) => table === 'bonsai').map(({ id }) => id);
+    const deletedTreeIds = page.deleted
+      .filter(({ table }) => table === 'bonsai')
+      .map(({ id }) => id);
     const left = [
       ...page.moved,
       ...page.deleted.filter((gone): gone is Place => 'date' in gone),
-    ].filter(({ bonsaiId }) => !felled.includes(bonsaiId));
+    ].filter(({ bonsaiId }) => !deletedTreeIds.includes(bonsaiId));
     const lists = await logs.apply(left, page);
     const covers = await this.coversAfter(page, left);
 
@@ -175,7 +177,7 @@ export class Cache {
         cover: covers.has(treeId) ? (covers.get(treeId) ?? null) : cover,
       });
     }
-    for (const treeId of felled) {
+    for (const treeId of deletedTreeIds) {
       shelves.setSummary(treeId, undefined);
       for (const reference of OWNERSHIP) {
         for (const row of shelves.rows.referrers(reference, treeId))
@@ -183,7 +185,7 @@ export class Cache {
       }
     }
     await shelves.flush();
-    await logs.drop(felled);
+    await logs.drop(deletedTreeIds);
   }
 
   private async coversAfter(page: SyncPage, left: Place[]): Promise<Map<string, Photo | null>> {

@@ -18,7 +18,7 @@ export interface TreeChunk {
   chunk: Chunk;
 }
 
-interface Change extends Place {
+interface RowPlacement extends Place {
   /** Absent when the row leaves this place. */
   row?: OwnedRow;
 }
@@ -61,7 +61,7 @@ export class TreeLogs {
 
   /** Safe to repeat after a crash at any point. Gives the new chunk lists of the trees it touched. */
   async apply(left: readonly Place[], arrived: RowLists): Promise<Map<string, Chunk[]>> {
-    const changes: Change[] = [...left];
+    const changes: RowPlacement[] = [...left];
     for (const table of OWNED_TABLES) {
       for (const row of arrived[table]) changes.push({ ...placeOf(table, row), row });
     }
@@ -126,8 +126,8 @@ export class TreeLogs {
 const nextNumber = (list: Chunk[]): number => Math.max(-1, ...list.map(({ number }) => number)) + 1;
 
 /** Adds a table's first chunk to the list when a row arrives and it has none. */
-function groupByChunk(list: Chunk[], changes: Change[]): Map<Chunk, Change[]> {
-  const groups = new Map<Chunk, Change[]>();
+function groupByChunk(list: Chunk[], changes: RowPlacement[]): Map<Chunk, RowPlacement[]> {
+  const groups = new Map<Chunk, RowPlacement[]>();
   for (const change of changes) {
     let chunk = chunkFor(list, change.table, change.date);
     if (!chunk) {
@@ -142,7 +142,7 @@ function groupByChunk(list: Chunk[], changes: Change[]): Map<Chunk, Change[]> {
   return groups;
 }
 
-function changed(held: OwnedRow[], changes: Change[], { table }: Chunk): OwnedRow[] {
+function changed(held: OwnedRow[], changes: RowPlacement[], { table }: Chunk): OwnedRow[] {
   const rows = new Map(held.map((row) => [row.id, row]));
   for (const { id, date, row } of changes) {
     const present = rows.get(id);

@@ -1,6 +1,6 @@
 import {
   changeSettings,
-  Holdings,
+  ServerRows,
   isOwned,
   resend,
   TABLES,
@@ -16,15 +16,15 @@ import type { Replica } from './replica';
 const THE_BEGINNING = '1970-01-01T00:00:00.000Z';
 const BATCH_CHARACTERS = 2_000_000;
 
-async function holdingsSince(api: Api, since: string): Promise<Holdings> {
-  const holdings = new Holdings();
+async function serverRowsSince(api: Api, since: string): Promise<ServerRows> {
+  const serverRows = new ServerRows();
   let page: string | null = null;
   do {
     const reply: SyncPage = await api.sync({ since, page });
-    holdings.add(reply);
+    serverRows.add(reply);
     page = reply.next;
   } while (page);
-  return holdings;
+  return serverRows;
 }
 
 async function writesToResend(cache: Cache, server: RestoredServer): Promise<Write[]> {
@@ -64,8 +64,8 @@ export async function recover(replica: Replica, api: Api, restored: SyncPage): P
   const { cache, outbox, device } = replica;
   const backupCursor = restored.restoredCursor ?? THE_BEGINNING;
   const writes = await writesToResend(cache, {
-    all: await holdingsSince(api, THE_BEGINNING),
-    sinceRestore: await holdingsSince(api, backupCursor),
+    all: await serverRowsSince(api, THE_BEGINNING),
+    sinceRestore: await serverRowsSince(api, backupCursor),
     deviceIsAhead: (cache.state.cursor ?? '') > backupCursor,
   });
   await replica.settle(async () => {

@@ -25,7 +25,7 @@ import type { KeyValueStore } from '../storage/storage';
 import { checkFormat } from './format';
 
 /** What the screens show: the cache, with the outbox applied in order. */
-export interface View extends Collection {
+export interface CollectionState extends Collection {
   openTodos: ReadonlyMap<string, Todo>;
   summaries: Summaries;
   unsent: readonly Entry[];
@@ -76,7 +76,7 @@ export class Replica {
     this.cache = new Cache(this.store.within('cache'), newId);
     this.outbox = new Outbox(this.store.within('outbox'));
     this.overlay = new Overlay(this.cache);
-    this.view = createStore<View>(() => this.compose(0));
+    this.view = createStore<CollectionState>(() => this.compose(0));
   }
 
   /** Whether a read has found damage, which the next sync repairs. */
@@ -164,7 +164,7 @@ export class Replica {
     return this.outbox.entries.filter(({ id }) => !held.has(id));
   }
 
-  private compose(revision: number): View {
+  private compose(revision: number): CollectionState {
     const { overlay, cache } = this;
     const { epoch, next, fetched, total } = cache.state;
     const todos = [...overlay.current('todos')];
@@ -186,7 +186,7 @@ export class Replica {
   private publish(): void {
     const shown = this.view.getState();
     const changed = Object.entries(this.compose(shown.revision + 1)).filter(
-      ([name, value]) => !shallow(shown[name as keyof View], value),
+      ([name, value]) => !shallow(shown[name as keyof CollectionState], value),
     );
     this.view.setState(Object.fromEntries(changed));
   }

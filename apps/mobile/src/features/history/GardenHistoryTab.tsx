@@ -14,12 +14,12 @@ import { List } from '@/components/List';
 import { Meta } from '@/components/Text';
 import { capitalise, count, dotted, nearDay } from '@/core/format';
 import { useToday } from '@/core/use-today';
-import { batchPage, recordForm } from '../common/destinations';
-import { EntryRow } from '../common/EntryRow';
-import { LogEmpty } from '../common/LogEmpty';
-import { useFormats } from '../common/use-formats';
-import { useLog } from '../common/use-log';
-import { whoOf } from '../common/words';
+import { batchPage, recordForm } from '../navigation/destinations';
+import { EntryRow } from '@/components/EntryRow';
+import { HistoryEmpty } from './HistoryEmpty';
+import { useFormats } from '@/stores/formats';
+import { useHistoryRows } from './use-history-rows';
+import { whoOf } from '../tree-names/name-trees';
 import { useTypeFilter } from './use-type-filter';
 
 function BatchRow({ records, today }: { records: Some<TreeRecord>; today: Day }): ReactNode {
@@ -55,7 +55,7 @@ export function GardenHistoryTab({
 }): ReactNode {
   const today = useToday();
   const [kind, chips] = useTypeFilter(treeIds);
-  const log = useLog('records', treeIds, {
+  const log = useHistoryRows('records', treeIds, {
     kind,
     pageSize: Math.max(60, treeIds.length * RECORDS_PER_TREE),
   });
@@ -73,7 +73,7 @@ export function GardenHistoryTab({
         renderItem={({ item }) => <BatchRow records={item} today={today} />}
         onEndReached={log.loadMore}
         ListEmptyComponent={
-          <LogEmpty
+          <HistoryEmpty
             log={log}
             heading="No records yet"
             line="Work on this garden’s trees is kept here."

@@ -3,17 +3,20 @@ import type { Action } from '@/components/Button';
 import { attempt, showToast } from '@/components/overlay/toast';
 import { feelSaved } from '@/core/touch-feedback';
 import { moment } from '@/services/device/moment';
-import type { View } from '@/services/sync/replica';
+import type { CollectionState } from '@/services/sync/replica';
 import { useCollection } from '@/stores/collection';
 import { currentAccount } from '@/stores/session';
 
 /** One domain function, given the collection as it is at the tap. */
-export type Change<Writes extends Write[] = Write[]> = (view: View, moment: Moment) => Writes;
+export type MakeWrites<Writes extends Write[] = Write[]> = (
+  view: CollectionState,
+  moment: Moment,
+) => Writes;
 
 /** Stores a change and starts sending it. Gives its writes, and those that would take it back. */
 export async function save<Writes extends Write[]>(
   label: string,
-  change: Change<Writes>,
+  change: MakeWrites<Writes>,
 ): Promise<{ writes: Writes; undo: Write[] }> {
   const account = currentAccount();
   const writes = change(useCollection.getState(), moment());
@@ -37,7 +40,7 @@ export function announce(label: string, undo: Write[] = [], further: Action[] = 
 }
 
 /** Saves a change and offers Undo. A change that turns out to be none passes in silence. */
-export async function commit(label: string, change: Change): Promise<void> {
+export async function commit(label: string, change: MakeWrites): Promise<void> {
   const { writes, undo } = await save(label, change);
   if (writes.length > 0) announce(label, undo);
 }

@@ -1,7 +1,7 @@
 import type { Formats } from '@bonsai/domain';
 import { useMemo } from 'react';
 import { formatDay, formatNumber } from '@/core/format';
-import { useCollection } from '@/stores/collection';
+import { useCollection } from './collection';
 
 export function useFormats(): Formats {
   const units = useCollection((view) => view.settings.units);

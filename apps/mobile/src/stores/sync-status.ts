@@ -2,10 +2,13 @@ import { create } from 'zustand';
 import type { UploadFailures } from '@/services/photos/uploader';
 import type { SyncState } from '@/services/sync/syncer';
 
-interface Queue {
+interface SyncStatus {
   sync: SyncState;
   uploadFailures: UploadFailures;
 }
 
 /** How sending is going. */
-export const useQueue = create<Queue>(() => ({ sync: { kind: 'ok' }, uploadFailures: {} }));
+export const useSyncStatus = create<SyncStatus>(() => ({
+  sync: { kind: 'ok' },
+  uploadFailures: {},
+}));

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from '@/components/icons/Icon';
-import { Column, Row } from '@/components/Layout';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Icon, type IconName } from './icons/Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { RADIUS, SPACE, themedStyles } from '@/core/theme';
 
 interface Props {

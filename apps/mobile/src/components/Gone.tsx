@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { EmptyState } from '@/components/EmptyState';
-import { goBack, Screen } from '@/components/Screen';
+import { EmptyState } from './EmptyState';
+import { goBack, Screen } from './Screen';
 
 export function Gone({ what = 'page' }: { what?: string }): ReactNode {
   return (

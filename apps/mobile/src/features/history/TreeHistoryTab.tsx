@@ -2,10 +2,10 @@ import { treeHistory, type Tree } from '@bonsai/domain';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { List } from '@/components/List';
 import { useToday } from '@/core/use-today';
-import { recordForm } from '../common/destinations';
-import { LogEmpty } from '../common/LogEmpty';
-import { toggled } from '../common/toggled';
-import { useLog } from '../common/use-log';
+import { recordForm } from '../navigation/destinations';
+import { HistoryEmpty } from './HistoryEmpty';
+import { toggled } from '@/core/toggled';
+import { useHistoryRows } from './use-history-rows';
 import { TreeHistoryRow } from './TreeHistoryRow';
 import { useTypeFilter } from './use-type-filter';
 
@@ -17,8 +17,8 @@ export function TreeHistoryTab({ tree, header }: { tree: Tree; header: ReactElem
   const treeIds = [tree.id];
   const [kind, chips] = useTypeFilter(treeIds);
   const [unfolded, setUnfolded] = useState<ReadonlySet<string>>(new Set());
-  const log = useLog('records', treeIds, { kind, pageSize: 200 });
-  const photoRows = useLog('photos', treeIds).rows;
+  const log = useHistoryRows('records', treeIds, { kind, pageSize: 200 });
+  const photoRows = useHistoryRows('photos', treeIds).rows;
   const photos = useMemo(() => new Map(photoRows?.map((photo) => [photo.id, photo])), [photoRows]);
   // With one type chosen, every record would fold into a single row.
   const rows = useMemo(
@@ -52,7 +52,7 @@ export function TreeHistoryTab({ tree, header }: { tree: Tree; header: ReactElem
         </>
       }
       ListEmptyComponent={
-        <LogEmpty
+        <HistoryEmpty
           log={log}
           heading="No records yet"
           line="Work that you record on this tree is kept here."

@@ -1,7 +1,7 @@
 import { addGarden, gardenNameSchema, renameGarden, type Garden } from '@bonsai/domain';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
-import { commit, save } from '../common/commit';
-import { NameForm } from '../common/NameForm';
+import { commit, save } from '../saving/commit';
+import { NameForm } from '../fields/NameForm';
 
 function askName(
   title: string,

@@ -12,10 +12,10 @@ import { closeSheet } from '@/components/overlay/overlays';
 import { attempt, showToast } from '@/components/overlay/toast';
 import { count, dotted } from '@/core/format';
 import { useCollection } from '@/stores/collection';
-import { commit } from '../common/commit';
-import type { Chosen } from '../common/destinations';
-import { whoOf } from '../common/words';
-import { pickGarden } from './pick-garden';
+import { commit } from '../saving/commit';
+import type { Chosen } from '../navigation/destinations';
+import { whoOf } from '../tree-names/name-trees';
+import { pickGarden } from '../garden-picker/pick-garden';
 
 const nameOf = (gardenId: string | null | undefined): string =>
   gardenName(gardenId ?? UNASSIGNED, useCollection.getState().gardens) ?? '';

@@ -8,7 +8,7 @@ interface Props extends ComponentProps<typeof EmptyState> {
 }
 
 /** What a list of history shows without rows: nothing while it is read, then guidance or the fault. */
-export function LogEmpty({ log, ...guidance }: Props): ReactNode {
+export function HistoryEmpty({ log, ...guidance }: Props): ReactNode {
   if (log.rows) return <EmptyState {...guidance} />;
   return (
     <Column padded>

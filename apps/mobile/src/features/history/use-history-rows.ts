@@ -2,7 +2,7 @@ import type { OwnedTable, Row } from '@bonsai/domain';
 import { useCallback, useState } from 'react';
 import { readHistory, useHistory } from '@/stores/history';
 
-export interface Log<T extends OwnedTable> {
+export interface HistoryRows<T extends OwnedTable> {
   /** Newest first. Absent while the first page is being read. */
   rows: Row<T>[] | undefined;
   problem: string | undefined;
@@ -10,11 +10,11 @@ export interface Log<T extends OwnedTable> {
 }
 
 /** Rows of some trees' history, read as far as the list has been scrolled. */
-export function useLog<T extends OwnedTable>(
+export function useHistoryRows<T extends OwnedTable>(
   table: T,
   treeIds: readonly string[],
   { kind, pageSize = Infinity }: { kind?: string | undefined; pageSize?: number } = {},
-): Log<T> {
+): HistoryRows<T> {
   const [limit, setLimit] = useState(pageSize);
   const ids = treeIds.join();
   const { value, problem } = useHistory(

@@ -23,7 +23,7 @@ const advance = compiledOnce(
 );
 
 /** One transaction on one account, which it has to itself. */
-export class Change implements Scope {
+export class AccountTransaction implements Scope {
   readonly queries: Scope['queries'];
   readonly dialect: Database['dialect'];
   readonly account: number;
@@ -75,13 +75,13 @@ export class Change implements Scope {
   }
 }
 
-export function changeAccount<Result>(
+export function inAccountTransaction<Result>(
   { database, now }: Services,
   uid: string,
-  work: (change: Change) => Promise<Result>,
+  work: (transaction: AccountTransaction) => Promise<Result>,
 ): Promise<Result> {
   return database.write(async (queries) => {
     const scope = { queries, dialect: database.dialect };
-    return work(new Change(scope, await accountState(scope, uid, 'lock'), now()));
+    return work(new AccountTransaction(scope, await accountState(scope, uid, 'lock'), now()));
   });
 }

@@ -1,5 +1,5 @@
 import { useDebouncedCallback } from 'use-debounce';
-import { attempt } from '@/components/overlay/toast';
+import { attempt } from './overlay/toast';
 
 const DOUBLE_TAP_MS = 400;
 

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { attempt } from '@/components/overlay/toast';
 import { Meta, Text } from '@/components/Text';
 import { capitalise, count, nearDay, shortDay } from '@/core/format';
-import { EntryRow } from '../common/EntryRow';
-import { useFormats } from '../common/use-formats';
+import { EntryRow } from '@/components/EntryRow';
+import { useFormats } from '@/stores/formats';
 import { PhotoStrip } from '../photos/PhotoTile';
 import { openEntryMenu } from '../properties/entry-menu';
-import { openRecordMenu } from './record-menu';
+import { openRecordMenu } from '../records/record-menu';
 
 interface Props {
   row: HistoryRow;

@@ -1,0 +1,16 @@
+import { dayOf, type OwnedRow, type OwnedTable } from './owned';
+
+export function compareText(a: string, b: string): number {
+  return a < b ? -1 : Number(a > b);
+}
+
+const isEntry = (row: OwnedRow): number => Number('change' in row && row.change !== null);
+
+/** By day, then by time of entry. A repot stands above the change entries that it made. */
+export function newestFirst(table: OwnedTable): (a: OwnedRow, b: OwnedRow) => number {
+  return (a, b) =>
+    compareText(dayOf(table, b), dayOf(table, a)) ||
+    compareText(b.createdAt ?? '', a.createdAt ?? '') ||
+    isEntry(a) - isEntry(b) ||
+    compareText(b.id, a.id);
+}
