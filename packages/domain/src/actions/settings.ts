@@ -1,3 +1,4 @@
+import { baseFor } from '../model/merged-fields';
 import type { Settings } from '../model/rows';
 import type { Write } from '../wire/writes';
 
@@ -7,5 +8,6 @@ export function changeSettings(set: Partial<Settings>): Write[] {
 
 export function showProperty(key: string, shown: boolean, settings: Settings): Write[] {
   const others = settings.visibleProperties.filter((other) => other !== key);
-  return changeSettings({ visibleProperties: shown ? [...others, key] : others });
+  const set = { visibleProperties: shown ? [...others, key] : others };
+  return [{ op: 'update', table: 'settings', set, ...baseFor(settings, set) }];
 }

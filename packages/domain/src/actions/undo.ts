@@ -1,23 +1,40 @@
 import type { Draft } from '../execute/draft';
+import { changedKeys } from '../execute/merge-fields';
 import type { Moment } from '../model/collection';
+import { MERGED_FIELDS } from '../model/merged-fields';
 import { isOwned } from '../model/owned';
 import { fieldValue, TABLES, type Row, type Table } from '../model/rows';
 import { create, onlyWhile, remove, update, type Write } from '../wire/writes';
 import { changedValues } from './changed-values';
 
+/** One write for each key of a map, so that a key that was changed again since keeps its value. */
+function revertKeys(table: Table, name: string, before: Row, after: Row, touch: object): Write[] {
+  const [was, is] = [fieldValue(before, name), fieldValue(after, name)] as [object, object];
+  const only = (map: object, key: string): object => ({
+    [name]: key in map ? { [key]: fieldValue(map, key) } : {},
+  });
+  return changedKeys(was, is).map((key) => ({
+    ...update(table, after, { ...only(was, key), ...touch }),
+    base: only(is, key),
+    ...onlyWhile(table, after.id, { [name]: { [key]: fieldValue(is, key) ?? null } }),
+  }));
+}
+
 function revertFields(table: Table, before: Row, after: Row, moment: Moment): Write[] {
   const touch = table === 'bonsai' ? { updatedAt: moment.now } : {};
-  return Object.entries<unknown>(changedValues(after, before))
-    .filter(([name]) => name !== 'updatedAt')
-    .map(([name, value]) => ({
-      ...update(table, after, { [name]: value, ...touch }),
-      ...onlyWhile(table, after.id, { [name]: fieldValue(after, name) }),
-    }));
+  return Object.entries<unknown>(changedValues(after, before)).flatMap(([name, value]): Write[] => {
+    if (name === 'updatedAt') return [];
+    if (MERGED_FIELDS[name] === 'map') return revertKeys(table, name, before, after, touch);
+    const unchanged = MERGED_FIELDS[name] ? {} : { [name]: fieldValue(after, name) };
+    const revert = update(table, after, { [name]: value, ...touch });
+    return [{ ...revert, ...onlyWhile(table, after.id, unchanged) }];
+  });
 }
 
 /**
  * The writes that take back what a draft holds. A field goes back only while it still has the value
- * that this save gave it. Deleted gardens, trees and substrates stay deleted, so those have none.
+ * that this save gave it, and a list or story loses only this save's part of it.
+ * Deleted gardens, trees and substrates stay deleted, so those have none.
  */
 export function undoOf(draft: Draft, moment: Moment): Write[] {
   if (TABLES.some((table) => !isOwned(table) && draft.removed.of(table).size > 0)) return [];

@@ -1,10 +1,11 @@
 import { dequal } from 'dequal';
+import { MERGED_FIELDS } from '../model/merged-fields';
 import { isOwned } from '../model/owned';
-import { fieldValue, perTable, type Photo, type Row, type Table, type Tree } from '../model/rows';
+import { fieldValue, perTable, type Photo, type Row, type Table } from '../model/rows';
 import { Refusal } from '../wire/refusal';
 import type { Condition, Create, Update, Write } from '../wire/writes';
 import type { Draft } from './draft';
-import { mergeStory } from './merge-story';
+import { mergeFields } from './merge-fields';
 import { idsIn, REFERENCES } from './references';
 
 /** The references that each table's rows must have right. */
@@ -12,10 +13,18 @@ export const CHECKED_REFERENCES = perTable((table) =>
   REFERENCES.filter((reference) => reference.checked && reference.table === table),
 );
 
+function matches(row: object, name: string, wanted: unknown): boolean {
+  const value = fieldValue(row, name);
+  if (MERGED_FIELDS[name] !== 'map' || !value || !wanted) return dequal(value, wanted);
+  return Object.entries(wanted).every(([key, each]) =>
+    dequal(fieldValue(value, key) ?? null, each),
+  );
+}
+
 function holds(draft: Draft, { table, id, equals }: Condition): boolean {
   const row = draft.get(table, id);
   if (!row) return false;
-  return Object.entries(equals).every(([name, value]) => dequal(fieldValue(row, name), value));
+  return Object.entries(equals).every(([name, value]) => matches(row, name, value));
 }
 
 function refuseUnknown(draft: Draft, table: Table, id: string, field: string): void {
@@ -60,11 +69,7 @@ function applyUpdate(draft: Draft, { table, id, set, base }: Update, path: strin
   if (!row) return refuseUnknown(draft, table, id, `${path}.id`);
   const values = linked(draft, table, set, `${path}.set`);
   if (!values) return;
-  const updated = { ...row, ...values } as Row;
-  if (base?.story !== undefined && 'story' in values && 'story' in updated) {
-    updated.story = mergeStory(base.story, (row as Tree).story, updated.story);
-  }
-  store(draft, table, updated);
+  store(draft, table, { ...row, ...mergeFields(row, values, base) } as Row);
 }
 
 function applyDelete(draft: Draft, table: Table, id: string): void {
@@ -93,8 +98,9 @@ export function applyWrites(draft: Draft, writes: readonly Write[]): Draft {
   writes.forEach((write, index) => {
     if (write.when && !holds(draft, write.when)) return;
     const path = `writes.${index}`;
-    if (write.table === 'settings') draft.settings = { ...draft.settings, ...write.set };
-    else if (write.op === 'create') applyCreate(draft, write, path);
+    if (write.table === 'settings') {
+      draft.settings = { ...draft.settings, ...mergeFields(draft.settings, write.set, write.base) };
+    } else if (write.op === 'create') applyCreate(draft, write, path);
     else if (write.op === 'update') applyUpdate(draft, write, path);
     else applyDelete(draft, write.table, write.id);
   });

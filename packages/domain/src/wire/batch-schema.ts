@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { anyTextField, idField, listField, objectMessage, type Field } from '../model/fields';
 import { LIMITS } from '../model/limits';
+import { MERGED_FIELDS } from '../model/merged-fields';
 import {
   fieldValue,
   perTable,
@@ -60,8 +61,16 @@ const when = maybe(
   byTable((table) => ({ id: idField, equals: some(ROW_FIELDS[table], () => v.unknown()) })),
 );
 
-// A merged story can be past the limit, and is still the base of the next edit.
-const base = maybe(v.object({ story: v.exactOptional(anyTextField('Story')) }, objectMessage));
+// A merged value can be past its field's limit, and is still the base of the next edit.
+const BASE_SHAPES = {
+  lines: anyTextField('Story'),
+  list: v.custom(Array.isArray, 'This must be a list'),
+  map: v.record(v.string(), v.unknown(), 'This must be an object'),
+};
+const baseFields = Object.entries(MERGED_FIELDS).flatMap(([name, shape]) =>
+  shape ? [[name, v.exactOptional(BASE_SHAPES[shape])] as const] : [],
+);
+const base = maybe(v.object(Object.fromEntries(baseFields), objectMessage));
 
 const op = v.any();
 const write = chosenBy(
@@ -69,7 +78,7 @@ const write = chosenBy(
   {
     create: byTable((table) => ({ op, when, row: whole(ROW_FIELDS[table]) })),
     update: byTable((table) => ({ op, when, id: idField, set: some(ROW_FIELDS[table]), base }), {
-      settings: { op, when, set: some(SETTINGS_FIELDS) },
+      settings: { op, when, set: some(SETTINGS_FIELDS), base },
     }),
     delete: byTable(() => ({ op, when, id: idField })),
   },

@@ -1,7 +1,9 @@
+import { baseFor } from '../model/merged-fields';
 import { isOwned } from '../model/owned';
 import type { Row, Settings, Table } from '../model/rows';
+import { splitPhotoLists } from './split-photo-lists';
 
-/** A write is skipped unless this row exists and these fields match. */
+/** A write is skipped unless this row exists and these fields match. A map matches by the keys named. */
 export interface Condition {
   table: Table;
   id: string;
@@ -28,7 +30,8 @@ export interface Create<T extends Table = Table> extends Guarded {
 export interface Update<T extends Table = Table> extends Aimed<T> {
   op: 'update';
   set: Partial<Row<T>>;
-  base?: { story?: string };
+  /** What the writer saw in the merged fields of `set`. */
+  base?: Partial<Row<T>>;
 }
 
 export interface Delete<T extends Table = Table> extends Aimed<T> {
@@ -39,6 +42,7 @@ interface SettingsUpdate extends Guarded {
   op: 'update';
   table: 'settings';
   set: Partial<Settings>;
+  base?: Partial<Settings>;
 }
 
 export type RowWrite = Create | Update | Delete;
@@ -60,7 +64,7 @@ export function create<T extends Table>(table: T, row: Row<T>): Create<T> {
 }
 
 export function update<T extends Table>(table: T, row: Row<T>, set: Partial<Row<T>>): Update<T> {
-  return { op: 'update', ...aim(table, row), set };
+  return { op: 'update', ...aim(table, row), set, ...baseFor(row, set) };
 }
 
 export function remove<T extends Table>(table: T, row: Row<T>): Delete<T> {
@@ -80,7 +84,7 @@ export function targetId(write: RowWrite): string {
 }
 
 export function toWire(writes: readonly Write[]): Write[] {
-  return writes.map((write) => {
+  return writes.flatMap(splitPhotoLists).map((write) => {
     if (!('seen' in write)) return write;
     const { seen: _, ...sent } = write;
     return sent;

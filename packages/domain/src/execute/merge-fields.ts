@@ -1,0 +1,51 @@
+import { dequal } from 'dequal';
+import { MERGED_FIELDS, type MergeShape } from '../model/merged-fields';
+import { fieldValue } from '../model/rows';
+import { mergeStory } from './merge-story';
+
+const memberKeys = (list: readonly unknown[]): Set<string> =>
+  new Set(list.map((member) => JSON.stringify(member)));
+
+/** The stored list, less the members that the writer dropped, plus those that the writer added. */
+function mergeList(base: unknown[], stored: unknown[], written: unknown[]): unknown[] {
+  const [inBase, inStored, inWritten] = [memberKeys(base), memberKeys(stored), memberKeys(written)];
+  const isKept = (key: string): boolean => inWritten.has(key) || !inBase.has(key);
+  const isAdded = (key: string): boolean => !inBase.has(key) && !inStored.has(key);
+  return [
+    ...stored.filter((member) => isKept(JSON.stringify(member))),
+    ...written.filter((member) => isAdded(JSON.stringify(member))),
+  ];
+}
+
+/** The keys that two maps disagree on, including those that only one of them has. */
+export function changedKeys(before: object, after: object): string[] {
+  const keys = new Set([...Object.keys(before), ...Object.keys(after)]);
+  return [...keys].filter((key) => !dequal(fieldValue(before, key), fieldValue(after, key)));
+}
+
+function mergeMap(base: object, stored: object, written: object): object {
+  const merged = new Map<string, unknown>(Object.entries(stored));
+  for (const key of changedKeys(base, written)) {
+    if (key in written) merged.set(key, fieldValue(written, key));
+    else merged.delete(key);
+  }
+  return Object.fromEntries(merged);
+}
+
+type Merge = (base: unknown, stored: unknown, written: unknown) => unknown;
+
+const MERGES = { lines: mergeStory, list: mergeList, map: mergeMap } as Record<MergeShape, Merge>;
+
+/** What an update really sets, once each field that has a base is merged with the stored value. */
+export function mergeFields<Values extends object>(
+  stored: object,
+  set: Values,
+  base: object = {},
+): Values {
+  const merged = Object.entries(base).flatMap(([name, seen]: [string, unknown]) => {
+    const [shape, current] = [MERGED_FIELDS[name], fieldValue(stored, name)];
+    if (!shape || !(name in set) || current === undefined || dequal(current, seen)) return [];
+    return [[name, MERGES[shape](seen, current, fieldValue(set, name))] as const];
+  });
+  return { ...set, ...Object.fromEntries(merged) };
+}
