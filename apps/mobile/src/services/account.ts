@@ -2,6 +2,7 @@ import { derivedId, type User } from '@bonsai/domain';
 import type { Api } from './api/api';
 import { createHttpApi } from './api/http-api';
 import { storedTokens } from './api/tokens';
+import type { PhotoFiles } from './device/device';
 import { moment } from './device/moment';
 import { photoFilesOf } from './device/photo-files';
 import { tabsOf } from './device/tabs';
@@ -31,6 +32,7 @@ export class Account {
   readonly syncer: Syncer;
   readonly uploader: Uploader;
   readonly photos: PhotoSource;
+  readonly photoFiles: PhotoFiles;
   private loop: SyncLoop | undefined;
   private stopListening: (() => void) | undefined;
 
@@ -47,6 +49,7 @@ export class Account {
     this.replica = new Replica(scope, device);
     this.syncer = new Syncer(this.replica, this.api);
     this.uploader = new Uploader(this.replica, this.api, () => void this.syncNow());
+    this.photoFiles = device.files;
     this.photos = new PhotoSource(device.files, this.api);
   }
 

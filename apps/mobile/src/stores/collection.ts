@@ -1,9 +1,11 @@
 import { DEFAULT_SETTINGS } from '@bonsai/domain';
-import { create } from 'zustand';
+import { createStore, useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 import type { CollectionState } from '@/services/sync/replica';
+import { useSession } from './session';
 
-/** The signed-in account's gardens, trees, mixes and settings, unsent changes included. */
-export const useCollection = create<CollectionState>(() => ({
+/** What a screen reads in the moment between signing out and being taken away. */
+const SIGNED_OUT = createStore<CollectionState>(() => ({
   gardens: new Map(),
   trees: new Map(),
   substrates: new Map(),
@@ -15,3 +17,18 @@ export const useCollection = create<CollectionState>(() => ({
   progress: null,
   revision: 0,
 }));
+
+/** A part of the signed-in account's collection, unsent changes included. It follows every change. */
+export function useCollection<Part>(select: (view: CollectionState) => Part): Part {
+  return useStore(useSession(({ account }) => account?.replica.view) ?? SIGNED_OUT, select);
+}
+
+/** What a tree's garden and substrate are named from. */
+export function useNames(): Pick<CollectionState, 'gardens' | 'substrates'> {
+  return useCollection(useShallow(({ gardens, substrates }) => ({ gardens, substrates })));
+}
+
+/** The collection as it is now, for what a tap starts. A render that called it would go stale. */
+export function currentCollection(): CollectionState {
+  return (useSession.getState().account?.replica.view ?? SIGNED_OUT).getState();
+}

@@ -8,8 +8,6 @@ import { newId } from '@/services/device/moment';
 import { DEFAULT_SERVER } from '@/services/device/server-address';
 import { deviceStorage } from '@/services/storage/device-storage';
 import { JsonStore } from '@/services/storage/json-store';
-import { useCollection } from './collection';
-import { useSyncStatus } from './sync-status';
 
 interface Session {
   started: boolean;
@@ -32,8 +30,6 @@ export const useSession = create<Session>(() => ({
 const LAST_SIGN_IN = 'last-sign-in';
 const store = new JsonStore(deviceStorage, '', newId);
 
-let unsubscribers: (() => void)[] = [];
-
 export function currentAccount(): Account {
   const { account } = useSession.getState();
   if (!account) throw new SessionExpired();
@@ -42,7 +38,6 @@ export function currentAccount(): Account {
 
 function leave(notice: string | null): void {
   useSession.getState().account?.close();
-  for (const unsubscribe of unsubscribers) unsubscribe();
   useSession.setState({ account: null, notice });
 }
 
@@ -56,18 +51,8 @@ function expire(account: Account): void {
 async function enter(identity: Identity): Promise<void> {
   const account = new Account(identity);
   await account.open();
-  const { replica, syncer, uploader } = account;
-  unsubscribers = [
-    replica.view.subscribe((view) => useCollection.setState(view)),
-    uploader.failures.subscribe((uploadFailures) => useSyncStatus.setState({ uploadFailures })),
-    syncer.state.subscribe((sync) =>
-      sync.kind === 'expired' ? expire(account) : useSyncStatus.setState({ sync }),
-    ),
-  ];
-  useCollection.setState(replica.view.getState());
-  useSyncStatus.setState({
-    sync: syncer.state.getState(),
-    uploadFailures: uploader.failures.getState(),
+  account.syncer.state.subscribe(({ kind }) => {
+    if (kind === 'expired' && useSession.getState().account === account) expire(account);
   });
   useSession.setState({
     account,
@@ -104,7 +89,6 @@ async function forget(account: Account): Promise<void> {
   await account.replica.erase();
   useSession.setState({ email: '' });
   leave(null);
-  useCollection.setState(useCollection.getInitialState());
 }
 
 export async function signOut(): Promise<void> {

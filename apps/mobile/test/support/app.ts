@@ -3,8 +3,6 @@ import { afterEach, jest } from '@jest/globals';
 import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { useCollection } from '@/stores/collection';
-import { useSyncStatus } from '@/stores/sync-status';
 import { useSession } from '@/stores/session';
 import { phone } from './phone';
 import { ADDRESS, anAccount, PASSWORD, server } from './server';
@@ -29,8 +27,6 @@ export async function quit(): Promise<void> {
   await cleanupAsync();
   useSession.getState().account?.close();
   useSession.setState(useSession.getInitialState(), true);
-  useCollection.setState(useCollection.getInitialState(), true);
-  useSyncStatus.setState(useSyncStatus.getInitialState(), true);
 }
 
 afterEach(async () => {

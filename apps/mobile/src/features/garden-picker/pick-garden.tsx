@@ -2,7 +2,7 @@ import { orderedGardens } from '@bonsai/domain';
 import type { ReactNode } from 'react';
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
-import { useCollection } from '@/stores/collection';
+import { currentCollection } from '@/stores/collection';
 import { createGarden } from './name-garden';
 
 /** `currentId` is empty for no garden, and absent when the trees are in several. */
@@ -19,7 +19,7 @@ export function pickGarden(
   const content = (
     <>
       {firstRow}
-      {orderedGardens(useCollection.getState().gardens).map(({ id, name }) => (
+      {orderedGardens(currentCollection().gardens).map(({ id, name }) => (
         <ChoiceRow key={id} label={name} {...choice(id)} />
       ))}
       <ChoiceRow label="Unassigned" {...choice(null)} />

@@ -6,13 +6,13 @@ import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
-import { useSyncStatus } from '@/stores/sync-status';
+import { useSyncState } from '@/stores/sync-status';
 import { GardenRow } from './GardenRow';
 import { createGarden } from '../garden-picker/name-garden';
 
 function NoGardens(): ReactNode {
   const unheard = useCollection((view) => !view.synced);
-  const fetching = useSyncStatus((status) => status.sync.kind === 'ok') && unheard;
+  const fetching = useSyncState((sync) => sync.kind === 'ok') && unheard;
   if (fetching)
     return (
       <EmptyState heading="Fetching your collection" line="This takes a moment on a new device." />

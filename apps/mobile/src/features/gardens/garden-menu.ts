@@ -8,12 +8,12 @@ import {
 } from '@bonsai/domain';
 import { ask, openMenu } from '@/components/overlay/overlays';
 import { count } from '@/core/format';
-import { useCollection } from '@/stores/collection';
+import { currentCollection } from '@/stores/collection';
 import { commit, save } from '../saving/commit';
 import { askNewName } from '../garden-picker/name-garden';
 
 async function askHowToDelete(garden: Garden): Promise<void> {
-  const view = useCollection.getState();
+  const view = currentCollection();
   const trees = treesIn(garden.id, view);
   const title = `Delete ${garden.name}?`;
   const remove = (doomed: typeof trees): Promise<void> =>
@@ -44,7 +44,7 @@ async function askHowToDelete(garden: Garden): Promise<void> {
 }
 
 export function openGardenMenu(garden: Garden): void {
-  const order = orderedGardens(useCollection.getState().gardens);
+  const order = orderedGardens(currentCollection().gardens);
   const shift = (step: -1 | 1) => () =>
     save(`Reordered ${garden.name}`, ({ gardens }) => shiftGarden(garden, step, gardens));
   openMenu(garden.name, [

@@ -16,14 +16,15 @@ import { capitalise, count, dotted, nearDay } from '@/core/format';
 import { useToday } from '@/core/use-today';
 import { batchPage, recordForm } from '../navigation/destinations';
 import { EntryRow } from '@/components/EntryRow';
-import { HistoryEmpty } from './HistoryEmpty';
+import { HistoryEmpty } from '@/components/HistoryEmpty';
 import { useFormats } from '@/stores/formats';
-import { useHistoryRows } from './use-history-rows';
-import { whoOf } from '../tree-names/name-trees';
+import { useHistoryRows } from '@/stores/history-rows';
+import { useWho } from '../tree-names/name-trees';
 import { useTypeFilter } from './use-type-filter';
 
 function BatchRow({ records, today }: { records: Some<TreeRecord>; today: Day }): ReactNode {
   const formats = useFormats();
+  const who = useWho(treeIdsOf(records));
   const [record] = records;
   const { change, notes, photoIds } = record;
   const detail = dotted(
@@ -34,7 +35,7 @@ function BatchRow({ records, today }: { records: Some<TreeRecord>; today: Day })
   return (
     <EntryRow
       icon={record.type}
-      title={dotted(batchTitle(records), whoOf(treeIdsOf(records)))}
+      title={dotted(batchTitle(records), who)}
       hint="forward"
       onPress={() => batchPage.open({ record })}
     >

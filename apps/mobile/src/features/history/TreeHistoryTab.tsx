@@ -3,9 +3,9 @@ import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 
 import { List } from '@/components/List';
 import { useToday } from '@/core/use-today';
 import { recordForm } from '../navigation/destinations';
-import { HistoryEmpty } from './HistoryEmpty';
+import { HistoryEmpty } from '@/components/HistoryEmpty';
 import { toggled } from '@/core/toggled';
-import { useHistoryRows } from './use-history-rows';
+import { useHistoryRows } from '@/stores/history-rows';
 import { TreeHistoryRow } from './TreeHistoryRow';
 import { useTypeFilter } from './use-type-filter';
 

@@ -11,14 +11,14 @@ import { ChoiceRow } from '@/components/ChoiceRow';
 import { closeSheet } from '@/components/overlay/overlays';
 import { attempt, showToast } from '@/components/overlay/toast';
 import { count, dotted } from '@/core/format';
-import { useCollection } from '@/stores/collection';
+import { currentCollection } from '@/stores/collection';
 import { commit } from '../saving/commit';
 import type { Chosen } from '../navigation/destinations';
 import { whoOf } from '../tree-names/name-trees';
 import { pickGarden } from '../garden-picker/pick-garden';
 
 const nameOf = (gardenId: string | null | undefined): string =>
-  gardenName(gardenId ?? UNASSIGNED, useCollection.getState().gardens) ?? '';
+  gardenName(gardenId ?? UNASSIGNED, currentCollection().gardens) ?? '';
 
 function strandedNote({ stranded }: WayBack): string | false {
   const who = whoOf(stranded.map(({ id }) => id));
@@ -43,7 +43,7 @@ async function sendBack(way: WayBack): Promise<void> {
 }
 
 export function askWhereToMove({ treeIds, onSaved }: Chosen): void {
-  const { trees: all, gardens } = useCollection.getState();
+  const { trees: all, gardens } = currentCollection();
   const trees = treeIds.flatMap((id) => all.get(id) ?? []);
   const way = wayBack(trees, gardens);
   const homes = [...new Set(trees.map((tree) => tree.gardenId ?? ''))];

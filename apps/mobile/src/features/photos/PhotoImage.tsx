@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Drawing } from '@/components/icons/Drawing';
 import { themedStyles } from '@/core/theme';
 import type { PhotoSize } from '@/services/api/api';
-import { useSyncStatus } from '@/stores/sync-status';
+import { useSyncState } from '@/stores/sync-status';
 import { useSession } from '@/stores/session';
 
 type Shown = Pick<Photo, 'storagePath' | 'uploadState'>;
@@ -14,7 +14,7 @@ function usePhotoUri(photo: Shown | null | undefined, size: PhotoSize): string |
   const { storagePath, uploadState } = photo ?? {};
   const source = useSession((session) => session.account?.photos);
   // What could not be fetched is tried again when the connection is back.
-  const connection = useSyncStatus((status) => status.sync.kind);
+  const connection = useSyncState((sync) => sync.kind);
   const [found, setFound] = useState<{ storagePath: string; uri: string | undefined }>();
   useEffect(() => {
     if (!storagePath || !uploadState) return;

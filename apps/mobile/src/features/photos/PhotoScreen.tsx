@@ -11,7 +11,7 @@ import { readHistory } from '@/stores/history';
 import { commit } from '../saving/commit';
 import { photoPage } from '../navigation/destinations';
 import { Gone } from '@/components/Gone';
-import { useHistoryRows } from '../history/use-history-rows';
+import { useHistoryRows } from '@/stores/history-rows';
 import { useOnce } from '@/components/use-once';
 import { PhotoImage } from './PhotoImage';
 import { UploadFailures, useUploadLabel } from './upload-state';

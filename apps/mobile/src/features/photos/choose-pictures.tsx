@@ -33,8 +33,8 @@ function PictureSources({ room, onChosen }: Props): ReactNode {
     setBusy(true);
     setProblem(undefined);
     try {
-      const { files } = currentAccount().replica.device;
-      const { pictures, problems } = await pickPictures(source, room, files, moment());
+      const { photoFiles } = currentAccount();
+      const { pictures, problems } = await pickPictures(source, room, photoFiles, moment());
       if (pictures.length === 0) return setProblem(problems.join('\n'));
       await onChosen(pictures);
       closeSheet();

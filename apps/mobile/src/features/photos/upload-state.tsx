@@ -5,13 +5,13 @@ import { Row } from '@/components/Layout';
 import { attempt } from '@/components/overlay/toast';
 import { Text } from '@/components/Text';
 import { count } from '@/core/format';
-import { useSyncStatus } from '@/stores/sync-status';
+import { useUploadFailures } from '@/stores/sync-status';
 import { currentAccount } from '@/stores/session';
 
 export type UploadLabel = 'Pending' | 'Uploaded' | 'Failed';
 
 export function useUploadLabel({ storagePath, uploadState }: Photo): UploadLabel {
-  const failed = useSyncStatus((status) => storagePath in status.uploadFailures);
+  const failed = useUploadFailures((failures) => storagePath in failures);
   if (uploadState === 'uploaded') return 'Uploaded';
   return failed ? 'Failed' : 'Pending';
 }
@@ -24,7 +24,7 @@ async function retry(photos: Photo[]): Promise<void> {
 
 /** Says why those of the photos that were refused were, and offers to send them again. */
 export function UploadFailures({ photos }: { photos: readonly Photo[] }): ReactNode {
-  const reasons = useSyncStatus((status) => status.uploadFailures);
+  const reasons = useUploadFailures((failures) => failures);
   const failed = photos.filter(
     ({ storagePath, uploadState }) => uploadState === 'pending' && storagePath in reasons,
   );

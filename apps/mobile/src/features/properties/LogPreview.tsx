@@ -23,7 +23,7 @@ interface Props {
 /** Says what saving the edit form will log. */
 export function LogPreview({ tree, schema }: Props): ReactNode {
   const formats = useFormats();
-  const view = useCollection();
+  const view = useCollection((all) => all);
   const [texts, date] = useWatch<{ values: PropertyTexts; date: string }, ['values', 'date']>({
     name: ['values', 'date'],
   });

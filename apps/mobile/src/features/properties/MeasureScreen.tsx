@@ -26,7 +26,7 @@ import { List } from '@/components/List';
 import { Meta, Text } from '@/components/Text';
 import { dotted } from '@/core/format';
 import { useToday } from '@/core/use-today';
-import { useCollection } from '@/stores/collection';
+import { currentCollection, useCollection, useNames } from '@/stores/collection';
 import { commit } from '../saving/commit';
 import { measuringRound, type Chosen } from '../navigation/destinations';
 import { PastDayField } from '../fields/PastDayField';
@@ -55,6 +55,7 @@ async function saveRound(
 
 function MeasureRow({ tree, onNext }: { tree: Tree; onNext: (name: string) => void }): ReactNode {
   const formats = useFormats();
+  const names = useNames();
   return (
     <Card>
       <Column padded gap="xs">
@@ -75,7 +76,7 @@ function MeasureRow({ tree, onNext }: { tree: Tree; onNext: (name: string) => vo
                   blurOnSubmit={false}
                   onSubmitEditing={() => onNext(name)}
                 >
-                  <Meta>{`Last: ${showValue(property, loggedText(property, tree, useCollection.getState()), formats)}`}</Meta>
+                  <Meta>{`Last: ${showValue(property, loggedText(property, tree, names), formats)}`}</Meta>
                 </TextField>
               </Column>
             );
@@ -91,9 +92,7 @@ function MeasuringRound({ treeIds, onSaved }: Chosen): ReactNode {
   const formats = useFormats();
   const list = useRef<FlashListRef<Tree>>(null);
   const logging = useCollection((view) => view.settings.logPropertyChanges);
-  const [trees] = useState(() =>
-    treeIds.flatMap((id) => useCollection.getState().trees.get(id) ?? []),
-  );
+  const [trees] = useState(() => treeIds.flatMap((id) => currentCollection().trees.get(id) ?? []));
   const perTree = propertyFormSchema(MEASURES, {}, { units: formats.units, today });
   const form = useForm({
     resolver: valibotResolver(

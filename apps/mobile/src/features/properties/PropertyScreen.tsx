@@ -14,20 +14,21 @@ import { Screen } from '@/components/Screen';
 import { Meta, Text } from '@/components/Text';
 import { localDay } from '@/core/clock';
 import { formatDay } from '@/core/format';
-import { useCollection } from '@/stores/collection';
+import { useCollection, useNames } from '@/stores/collection';
 import { openTreeEditor } from '../navigation/destinations';
 import { EntryRow } from '@/components/EntryRow';
 import { Gone } from '@/components/Gone';
-import { HistoryEmpty } from '../history/HistoryEmpty';
+import { HistoryEmpty } from '@/components/HistoryEmpty';
 import { treeRoute } from '../navigation/tree-route';
 import { useFormats } from '@/stores/formats';
-import { useHistoryRows } from '../history/use-history-rows';
+import { useHistoryRows } from '@/stores/history-rows';
 import { openEntryMenu } from './entry-menu';
 import { GrowthChart } from './GrowthChart';
 
 function Timeline({ tree }: { tree: Tree }): ReactNode {
   const { key } = useLocalSearchParams<{ key: string }>();
-  const view = useCollection();
+  const names = useNames();
+  const logging = useCollection((view) => view.settings.logPropertyChanges);
   const formats = useFormats();
   const log = useHistoryRows('records', [tree.id], { kind: 'propertyChange' });
   const property = findProperty(key);
@@ -35,7 +36,7 @@ function Timeline({ tree }: { tree: Tree }): ReactNode {
 
   const entries = log.rows?.filter(({ change }) => change?.field === key) ?? [];
   const show = (text = ''): string => showValue(property, text, formats);
-  const line = view.settings.logPropertyChanges
+  const line = logging
     ? 'Each change that you save is kept here, with its date.'
     : 'Turn on “Log property changes” in Settings to keep them here.';
   return (
@@ -64,7 +65,7 @@ function Timeline({ tree }: { tree: Tree }): ReactNode {
             )}
             <Column padded>
               <Meta>{`${tree.name}, now`}</Meta>
-              <Text kind="title">{show(loggedText(property, tree, view))}</Text>
+              <Text kind="title">{show(loggedText(property, tree, names))}</Text>
             </Column>
           </>
         }

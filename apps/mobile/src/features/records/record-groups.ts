@@ -9,7 +9,7 @@ import {
   type TreeRecord,
 } from '@bonsai/domain';
 import { dotted } from '@/core/format';
-import { useCollection } from '@/stores/collection';
+import { currentCollection } from '@/stores/collection';
 import { readHistory } from '@/stores/history';
 import { commit } from '../saving/commit';
 import { whoOf } from '../tree-names/name-trees';
@@ -17,7 +17,7 @@ import { whoOf } from '../tree-names/name-trees';
 /** The records that were saved as one piece of work with this one, whichever gardens they are in. */
 export async function readBatch(record: TreeRecord): Promise<TreeRecord[]> {
   const { type, date } = record;
-  const treeIds = [...useCollection.getState().trees.keys()];
+  const treeIds = [...currentCollection().trees.keys()];
   const { rows } = await readHistory({
     table: 'records',
     treeIds,

@@ -1,7 +1,7 @@
 import { todosMetBy, TYPE_LABELS, type TreeRecord, type WorkType } from '@bonsai/domain';
 import { attempt } from '@/components/overlay/toast';
 import { count, dotted } from '@/core/format';
-import { useCollection } from '@/stores/collection';
+import { currentCollection } from '@/stores/collection';
 import { announce, save, type MakeWrites } from '../saving/commit';
 import { whoOf } from '../tree-names/name-trees';
 import { actionTodos } from '../todos/action-todos';
@@ -19,7 +19,7 @@ export async function commitWork(
       write.op === 'create' && write.table === 'records' ? [write.row as TreeRecord] : [],
     )
     .filter((record) => record.type === type);
-  const met = todosMetBy(recorded, useCollection.getState().openTodos.values());
+  const met = todosMetBy(recorded, currentCollection().openTodos.values());
   const markDone = {
     label: `Mark ${count(met.length, 'to-do')} done`,
     onPress: () => attempt(() => actionTodos(met, { recorded })),

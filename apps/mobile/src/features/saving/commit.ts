@@ -4,7 +4,7 @@ import { attempt, showToast } from '@/components/overlay/toast';
 import { feelSaved } from '@/core/touch-feedback';
 import { moment } from '@/services/device/moment';
 import type { CollectionState } from '@/services/sync/replica';
-import { useCollection } from '@/stores/collection';
+import { currentCollection } from '@/stores/collection';
 import { currentAccount } from '@/stores/session';
 
 /** One domain function, given the collection as it is at the tap. */
@@ -19,7 +19,7 @@ export async function save<Writes extends Write[]>(
   change: MakeWrites<Writes>,
 ): Promise<{ writes: Writes; undo: Write[] }> {
   const account = currentAccount();
-  const writes = change(useCollection.getState(), moment());
+  const writes = change(currentCollection(), moment());
   const undo = await account.replica.save(label, writes);
   void account.syncNow();
   return { writes, undo };

@@ -7,7 +7,7 @@ import { count } from '@/core/format';
 import { SPACE, themedStyles } from '@/core/theme';
 import type { SyncState } from '@/services/sync/syncer';
 import { useCollection } from '@/stores/collection';
-import { useSyncStatus } from '@/stores/sync-status';
+import { useSyncState } from '@/stores/sync-status';
 
 function statusOf(sync: SyncState, progress: number | null): string | undefined {
   if (sync.kind === 'offline') return 'Offline – changes will sync';
@@ -18,7 +18,7 @@ function statusOf(sync: SyncState, progress: number | null): string | undefined 
 export function SyncBanner(): ReactNode {
   const styles = useStyles();
   const status = statusOf(
-    useSyncStatus((status) => status.sync),
+    useSyncState((sync) => sync),
     useCollection((view) => view.progress),
   );
   const refused = useCollection((view) => view.unsent.filter((entry) => entry.refusal).length);

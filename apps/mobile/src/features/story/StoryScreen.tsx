@@ -12,7 +12,7 @@ import { Screen } from '@/components/Screen';
 import { Meta, Problem } from '@/components/Text';
 import { dotted, messageOf } from '@/core/format';
 import { usePalette } from '@/core/theme';
-import { useCollection } from '@/stores/collection';
+import { currentCollection, useCollection } from '@/stores/collection';
 import { save } from '../saving/commit';
 import { Gone } from '@/components/Gone';
 import { StoryDraft, type StoryStore } from './story-draft';
@@ -21,7 +21,7 @@ const IDLE_MS = 1000;
 
 function storyOf({ id, name }: Tree): StoryStore {
   return {
-    read: () => useCollection.getState().trees.get(id)?.story,
+    read: () => currentCollection().trees.get(id)?.story,
     write: (story, base) =>
       save(dotted('Story', name), (view, moment) =>
         existingTrees([id], view).flatMap((tree) => writeStory(tree, story, base, moment)),
@@ -50,11 +50,11 @@ function StoryEditor({ tree }: { tree: Tree }): ReactNode {
   useUnloadGuard(unsaved);
   useLeaveGuard(unsaved && problem !== undefined);
 
+  const stored = useCollection((view) => view.trees.get(tree.id)?.story);
+  useEffect(() => draft.takeIn(), [draft, stored]);
   useEffect(() => {
-    const unsubscribe = useCollection.subscribe(() => draft.takeIn());
     const backgrounding = AppState.addEventListener('change', () => autosave.flush());
     return () => {
-      unsubscribe();
       backgrounding.remove();
       autosave.cancel();
       if (draft.unsaved) attempt(() => draft.save());
@@ -89,6 +89,6 @@ function StoryEditor({ tree }: { tree: Tree }): ReactNode {
 /** The editor outlives a tree that is deleted elsewhere, so that the text can still be copied. */
 export function StoryScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const [tree] = useState(() => useCollection.getState().trees.get(id));
+  const [tree] = useState(() => currentCollection().trees.get(id));
   return tree ? <StoryEditor tree={tree} /> : <Gone what="tree" />;
 }

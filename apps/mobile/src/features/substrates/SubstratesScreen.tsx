@@ -10,12 +10,12 @@ import { Screen } from '@/components/Screen';
 import { Meta, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { count, formatNumber } from '@/core/format';
-import { useCollection } from '@/stores/collection';
+import { currentCollection, useCollection } from '@/stores/collection';
 import { commit } from '../saving/commit';
 import { substrateForm } from '../navigation/destinations';
 
 async function confirmDelete(substrate: Substrate): Promise<void> {
-  const trees = [...useCollection.getState().trees.values()];
+  const trees = [...currentCollection().trees.values()];
   const users = trees.filter((tree) => tree.substrateId === substrate.id).length;
   const message =
     users > 0

@@ -2,7 +2,7 @@ import { byName, recipeOf } from '@bonsai/domain';
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
 import { formatNumber } from '@/core/format';
-import { useCollection } from '@/stores/collection';
+import { currentCollection } from '@/stores/collection';
 import { substrateForm } from '../navigation/destinations';
 
 /** The empty id stands for no substrate, under the name `unset`. */
@@ -11,7 +11,7 @@ export function pickSubstrate(
   unset: string,
   onPick: (id: string) => void,
 ): void {
-  const mixes = [...useCollection.getState().substrates.values()].sort(byName);
+  const mixes = [...currentCollection().substrates.values()].sort(byName);
   const choice = (id: string) => ({
     chosen: id === currentId,
     onPress: () => closeSheet() && onPick(id),

@@ -7,7 +7,7 @@ import { capitalise, count, dotted, shortDay } from '@/core/format';
 import { commit } from '../saving/commit';
 import { todoForm } from '../navigation/destinations';
 import { EntryRow } from '@/components/EntryRow';
-import { whoOf } from '../tree-names/name-trees';
+import { useWho, whoOf } from '../tree-names/name-trees';
 import { dueText } from './due-text';
 
 function openTodoMenu(todos: Some<Todo>): void {
@@ -33,6 +33,7 @@ interface Props {
 }
 
 export function TodoRow({ todos, today, withTrees, children }: Props): ReactNode {
+  const who = useWho(treeIdsOf(todos));
   const [todo] = todos;
   const { repeatDays, dueOn } = todo;
   const done = todo.status === 'done';
@@ -42,7 +43,7 @@ export function TodoRow({ todos, today, withTrees, children }: Props): ReactNode
   return (
     <EntryRow
       icon={done ? 'check' : todo.type}
-      title={dotted(titleOf(todo), withTrees && whoOf(treeIdsOf(todos)))}
+      title={dotted(titleOf(todo), withTrees && who)}
       hint="more"
       wide={withTrees}
       onPress={() => openTodoMenu(todos)}

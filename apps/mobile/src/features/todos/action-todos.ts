@@ -7,7 +7,7 @@ import {
 } from '@bonsai/domain';
 import { dotted } from '@/core/format';
 import { moment } from '@/services/device/moment';
-import { useCollection } from '@/stores/collection';
+import { currentCollection } from '@/stores/collection';
 import { announce, save } from '../saving/commit';
 import { whoOf } from '../tree-names/name-trees';
 
@@ -15,7 +15,7 @@ export async function actionTodos(
   chosen: readonly Todo[],
   options: CompletionOptions = {},
 ): Promise<void> {
-  const { openTodos } = useCollection.getState();
+  const { openTodos } = currentCollection();
   const todos = chosen.flatMap(({ id }) => openTodos.get(id) ?? []);
   if (!todos[0]) return;
   const label = dotted(`Done: ${titleOf(todos[0])}`, whoOf(options.alsoOn ?? treeIdsOf(todos)));

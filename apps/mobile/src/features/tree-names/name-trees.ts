@@ -1,11 +1,20 @@
+import type { Collection } from '@bonsai/domain';
 import { count } from '@/core/format';
-import { useCollection } from '@/stores/collection';
+import { currentCollection, useCollection } from '@/stores/collection';
 
-/** "Juniper 1", or "12 trees". */
-export function whoOf(treeIds: readonly string[]): string {
-  const only =
-    treeIds.length === 1 ? useCollection.getState().trees.get(treeIds[0] ?? '') : undefined;
+function nameTrees(treeIds: readonly string[], { trees }: Collection): string {
+  const only = treeIds.length === 1 ? trees.get(treeIds[0] ?? '') : undefined;
   return only?.name ?? count(treeIds.length, 'tree');
+}
+
+/** "Juniper 1", or "12 trees", for what a tap starts. A component calls `useWho`. */
+export function whoOf(treeIds: readonly string[]): string {
+  return nameTrees(treeIds, currentCollection());
+}
+
+/** As `whoOf`, and it follows a change of name. */
+export function useWho(treeIds: readonly string[]): string {
+  return useCollection((view) => nameTrees(treeIds, view));
 }
 
 /** "Juniper 1", or "All 30 trees". */

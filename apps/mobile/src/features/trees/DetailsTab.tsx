@@ -28,7 +28,7 @@ const FOLLOWED_WORK: readonly WorkType[] = ['water', 'fertilise', 'prune', 'wire
 export function DetailsTab({ tree, header }: { tree: Tree; header: ReactElement }): ReactNode {
   const today = useToday();
   const formats = useFormats();
-  const view = useCollection();
+  const view = useCollection((all) => all);
   const substrate = view.substrates.get(tree.substrateId ?? '');
   const age = ageOf(tree, today);
 

@@ -18,7 +18,7 @@ import * as v from 'valibot';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormScroll } from '@/components/form/FormScroll';
 import { useToday } from '@/core/use-today';
-import { useCollection } from '@/stores/collection';
+import { currentCollection, useCollection } from '@/stores/collection';
 import { announce, commit, save } from '../saving/commit';
 import { Gone } from '@/components/Gone';
 import { PastDayField } from '../fields/PastDayField';
@@ -58,7 +58,7 @@ function TreeForm({
   const current = useCollection((view) => view.trees.get(tree?.id ?? ''));
   // Fixed when the form opens, so that nothing arriving from another device shifts under it.
   const [{ properties, texts, units }] = useState(() => {
-    const shown = shownProperties(useCollection.getState().settings.visibleProperties);
+    const shown = shownProperties(currentCollection().settings.visibleProperties);
     return {
       properties: shown,
       texts: propertyTexts(shown, tree ?? { gardenId }, formats),
@@ -91,7 +91,7 @@ function TreeForm({
 
 export function TreeEditScreen(): ReactNode {
   const { id, garden = '' } = useLocalSearchParams<{ id?: string; garden?: string }>();
-  const [{ trees, gardens }] = useState(useCollection.getState);
+  const [{ trees, gardens }] = useState(currentCollection);
   const tree = trees.get(id ?? '');
   if (id && !tree) return <Gone what="tree" />;
   return <TreeForm tree={tree} gardenId={gardens.has(garden) ? garden : null} />;

@@ -20,7 +20,7 @@ import { Tick } from '@/components/Tick';
 import { Touchable } from '@/components/Touchable';
 import { relativeDay } from '@/core/format';
 import { RADIUS, SPACE, themedStyles } from '@/core/theme';
-import { useCollection } from '@/stores/collection';
+import { useCollection, useNames } from '@/stores/collection';
 import { usePreferences } from '@/stores/preferences';
 import { openTree } from '../navigation/destinations';
 import { useFormats } from '@/stores/formats';
@@ -46,9 +46,10 @@ function TreeFacts({ tree, nextTodo, today, withGarden }: Facts): ReactNode {
     ({ gardens }) => withGarden && gardenName(homeOf(tree, gardens), gardens),
   );
   const visible = useCollection((view) => view.settings.visibleProperties);
+  const names = useNames();
   const shown = (key: string): string => {
     const property = visible.includes(key) && findProperty(key);
-    const text = property && loggedText(property, tree, useCollection.getState());
+    const text = property && loggedText(property, tree, names);
     return property && text ? showValue(property, text, formats) : '';
   };
   const lines = [

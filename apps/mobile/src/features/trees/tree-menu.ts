@@ -1,7 +1,7 @@
 import { countOf, deleteTree, type Tree } from '@bonsai/domain';
 import { ask, openMenu } from '@/components/overlay/overlays';
 import { count } from '@/core/format';
-import { useCollection } from '@/stores/collection';
+import { currentCollection } from '@/stores/collection';
 import { readHistory } from '@/stores/history';
 import { commit } from '../saving/commit';
 import { openTreeEditor } from '../navigation/destinations';
@@ -10,7 +10,7 @@ import { askHowToClone } from './clone-sheet';
 
 async function confirmDelete(tree: Tree, leave?: () => void): Promise<void> {
   const treeIds = [tree.id];
-  const records = countOf(useCollection.getState().summaries.get(tree.id)?.records ?? {});
+  const records = countOf(currentCollection().summaries.get(tree.id)?.records ?? {});
   const todos = (await readHistory({ table: 'todos', treeIds })).rows.length;
   const photos = (await readHistory({ table: 'photos', treeIds })).rows.length;
   const belongings = `${count(records, 'record')}, ${count(todos, 'to-do')} and ${count(photos, 'photo')}`;

@@ -1,6 +1,6 @@
 import type { OwnedTable, Row } from '@bonsai/domain';
 import { useCallback, useState } from 'react';
-import { readHistory, useHistory } from '@/stores/history';
+import { readHistory, useHistory } from './history';
 
 export interface HistoryRows<T extends OwnedTable> {
   /** Newest first. Absent while the first page is being read. */

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { EmptyState } from '@/components/EmptyState';
-import { Column } from '@/components/Layout';
-import { Problem } from '@/components/Text';
+import { EmptyState } from './EmptyState';
+import { Column } from './Layout';
+import { Problem } from './Text';
 
 interface Props extends ComponentProps<typeof EmptyState> {
   log: { rows: unknown[] | undefined; problem: string | undefined };
