@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   applyWrites,
+  collectionOf,
   DEFAULT_SETTINGS,
   Draft,
   RowSet,
@@ -32,13 +33,7 @@ export class Keeper {
     today: Day,
     change: (collection: Collection, moment: Moment) => Writes,
   ): Writes {
-    const { rows } = this;
-    const collection = {
-      gardens: rows.of('gardens'),
-      trees: rows.of('bonsai'),
-      substrates: rows.of('substrates'),
-      settings: this.draft.settings,
-    };
+    const collection = collectionOf((table) => this.rows.of(table), this.draft.settings);
     const now = new Date(Date.parse(today) + ++this.acts).toISOString();
     const writes = change(collection, { today, now, newId: randomUUID });
     applyWrites(this.draft, writes);

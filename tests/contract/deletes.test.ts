@@ -1,9 +1,9 @@
-import { create, placeOf, remove, update } from '@bonsai/domain';
+import { create, perTable, placeOf, remove, update } from '@bonsai/domain';
 import { expect, test } from 'vitest';
 import { aGarden, aMix, aPhoto, aRecord, aTodo, aTree, EVER } from '../support/rows';
 import { onEveryBackend } from './keeper';
 
-const NO_ROWS = { gardens: [], substrates: [], bonsai: [], photos: [], todos: [], records: [] };
+const NO_ROWS = perTable(() => []);
 
 onEveryBackend((newKeeper) => {
   test('a tree takes its rows along, and stands for them in a sync', async () => {

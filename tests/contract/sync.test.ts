@@ -69,7 +69,7 @@ onEveryBackend((newKeeper) => {
     const page = await changesOf(...TABLES.map((table) => create(table, rows[table])));
     for (const table of TABLES) {
       const filled = Object.entries(rows[table]).filter(([, value]) => value !== null);
-      expect(filled.map(([name]) => name)).toEqual(Object.keys(ROW_FIELDS[table]));
+      expect(filled.map(([name]) => name).sort()).toEqual(Object.keys(ROW_FIELDS[table]).sort());
       expect(page[table]).toEqual([rows[table]]);
     }
   });

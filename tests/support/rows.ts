@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
-  ROW_FIELDS,
   storagePathOf,
+  withDefaults,
   type WriteBatch,
   type Row,
   type Table,
@@ -12,11 +12,10 @@ import sharp from 'sharp';
 export const newId = (): string => randomUUID();
 const createdAt = '2026-05-01T08:00:00.000Z';
 
-/** A maker of valid rows, in which every field that is not given is null. */
+/** A maker of valid rows, in which every field that is not given has its default. */
 function maker<T extends Table>(table: T, usual: () => { [Name in keyof Row<T>]?: unknown }) {
-  const blank = Object.fromEntries(Object.keys(ROW_FIELDS[table]).map((name) => [name, null]));
   return (values: Partial<Row<T>> = {}) =>
-    ({ ...blank, id: newId(), createdAt, ...usual(), ...values }) as Row<T>;
+    withDefaults(table, { id: newId(), createdAt, ...usual(), ...values } as Partial<Row<T>>);
 }
 
 export const aGarden = maker('gardens', () => ({ name: 'Bench A', sortIndex: 0 }));

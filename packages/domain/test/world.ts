@@ -2,6 +2,7 @@ import {
   addGarden,
   addTree,
   applyWrites,
+  collectionOf,
   DEFAULT_SETTINGS,
   Draft,
   newestFirst,
@@ -34,12 +35,7 @@ export class World {
 
   get collection(): Collection {
     const { written, settings } = this.draft;
-    return {
-      gardens: written.of('gardens'),
-      trees: written.of('bonsai'),
-      substrates: written.of('substrates'),
-      settings,
-    };
+    return collectionOf((table) => written.of(table), settings);
   }
 
   get moment(): Moment {

@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '@bonsai/domain';
+import { collectionOf, DEFAULT_SETTINGS } from '@bonsai/domain';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import type { CollectionState } from '@/services/sync/replica';
@@ -6,10 +6,7 @@ import { useSession } from './session';
 
 /** What a screen reads in the moment between signing out and being taken away. */
 const SIGNED_OUT = createStore<CollectionState>(() => ({
-  gardens: new Map(),
-  trees: new Map(),
-  substrates: new Map(),
-  settings: DEFAULT_SETTINGS,
+  ...collectionOf(() => new Map(), DEFAULT_SETTINGS),
   openTodos: new Map(),
   summaries: new Map(),
   unsent: [],

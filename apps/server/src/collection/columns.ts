@@ -1,21 +1,31 @@
 import { fieldValue, perTable, ROW_FIELDS, type Row, type Table } from '@bonsai/domain';
-import type { Expression } from 'kysely';
-import { perDialect, type Dialect } from '../database/database';
+import { perDialect } from '../database/database';
 
 export const COLUMNS = perTable((table) => Object.keys(ROW_FIELDS[table]));
 
-/** The fields that hold a list or an object. Their columns hold JSON text. */
-const STRUCTURED = new Set(['photoIds', 'change', 'components']);
+/** As much of a valibot schema as tells what it is made of. */
+interface SchemaPart {
+  type: string;
+  wrapped?: SchemaPart;
+  pipe?: readonly SchemaPart[];
+  options?: readonly (SchemaPart | string)[];
+}
+
+/** Whether the field holds a list or an object. Its column then holds JSON text. */
+function isStructured({ type, wrapped, pipe = [], options = [] }: SchemaPart): boolean {
+  const parts = [wrapped, ...pipe, ...options].filter((part) => typeof part === 'object');
+  return /array|object|record|tuple/.test(type) || parts.some(isStructured);
+}
 
 const BYTES_AROUND_A_VALUE = 20;
 
-export function jsonArrayOf(dialect: Dialect, columns: readonly string[]): Expression<Buffer> {
-  return dialect.jsonArray(columns, (name) => STRUCTURED.has(name));
-}
-
 /** For each table, the aggregate that gives its rows as they go over the wire. */
 export const rowsAsJson = perDialect((dialect) =>
-  perTable((table) => jsonArrayOf(dialect, COLUMNS[table])),
+  perTable((table) =>
+    dialect.jsonArray(COLUMNS[table], (name) =>
+      isStructured(fieldValue(ROW_FIELDS[table], name) as SchemaPart),
+    ),
+  ),
 );
 
 /** A row's values in the order of `COLUMNS`, then its size. */

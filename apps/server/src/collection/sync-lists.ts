@@ -1,7 +1,7 @@
 import { DAY_FIELD, isOwned, OWNED_TABLES, TABLES, type Table } from '@bonsai/domain';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { perDialect, type Scope } from '../database/database';
-import { jsonArrayOf, rowsAsJson } from './columns';
+import { rowsAsJson } from './columns';
 
 export type ListName = Table | 'deleted' | 'moved';
 
@@ -42,7 +42,7 @@ const FILTERS: Partial<Record<ListName, string>> = {
 };
 
 const asJson = perDialect((dialect): Record<ListName, Expression<Buffer>> => {
-  const places = jsonArrayOf(dialect, ['table', 'id', 'bonsaiId', 'date']);
+  const places = dialect.jsonArray(['table', 'id', 'bonsaiId', 'date'], () => false);
   return { ...rowsAsJson(dialect), deleted: places, moved: places };
 });
 

@@ -31,14 +31,19 @@ async function fill(
   scope: Scope,
   wanted: readonly ListName[],
   whole: Span,
-  start: Start,
+  start: Start | undefined,
   maxRows: number,
 ): Promise<{ lists: Lists; next?: Start }> {
   const lists: Lists = new Map();
   const room = { rows: maxRows, bytes: PAGE_BYTES };
-  for (const [list, name] of LISTS.entries()) {
-    if (list < start.list || !wanted.includes(name)) continue;
-    const span = list === start.list ? { ...whole, after: start.after } : whole;
+  // A token whose list is not known here starts the lists again, which repeats rows and loses none.
+  const first = Math.max(
+    0,
+    LISTS.findIndex((name) => name === start?.list),
+  );
+  for (const name of LISTS.slice(first)) {
+    if (!wanted.includes(name)) continue;
+    const span = name === start?.list ? { ...whole, after: start.after } : whole;
     let extent = await measure(scope, name, span, room.rows);
     const filledRows = extent.rows === room.rows;
     const tooLong = extent.bytes > room.bytes;
@@ -52,7 +57,7 @@ async function fill(
     room.bytes = Math.max(0, room.bytes - extent.bytes);
     if (!filledRows && !tooLong) continue;
     const rest = await measure(scope, name, { ...span, after: extent.last }, 1);
-    if (rest.rows > 0) return { lists, next: { list, after: extent.last } };
+    if (rest.rows > 0) return { lists, next: { list: name, after: extent.last } };
   }
   return { lists };
 }
@@ -77,7 +82,7 @@ function assemble(rest: Omit<SyncPage, ListName>, lists: Lists): Buffer {
 
 /** The JSON of one `SyncPage`. */
 export function syncPage(database: Database, uid: string, query: PageQuery): Promise<Buffer> {
-  const token = query.page === undefined ? undefined : readToken(query.page, LISTS.length);
+  const token = query.page === undefined ? undefined : readToken(query.page);
   return database.read(async (queries) => {
     const scope = { queries, dialect: database.dialect };
     const account = await accountState(scope, uid, 'read');
@@ -94,9 +99,8 @@ export function syncPage(database: Database, uid: string, query: PageQuery): Pro
       (name) => since < cursor && (query.since !== undefined || !tellsOfRemovals(name)),
     );
     const withSettings = !resumed && account.settingsCursor > since;
-    const start = resumed ?? { list: 0, after: span.after };
     const maxRows = LIMITS.pageRows - Number(withSettings);
-    const { lists, next } = await fill(scope, wanted, span, start, maxRows);
+    const { lists, next } = await fill(scope, wanted, span, resumed, maxRows);
     return assemble(
       {
         settings: withSettings ? (JSON.parse(account.settings) as Settings) : null,

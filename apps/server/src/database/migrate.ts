@@ -3,9 +3,10 @@ import { sql } from 'kysely';
 import type { Database } from './database';
 import { firstTables } from './migrations/1-first-tables';
 import { trunkWidth } from './migrations/2-trunk-width';
+import { format3 } from './migrations/3';
 
 /** Only ever add to this list. A database's format is the number of these that it has had. */
-const MIGRATIONS = [firstTables, trunkWidth];
+const MIGRATIONS = [firstTables, trunkWidth, format3];
 
 export function refuseNewerFormat(format: number): void {
   if (format <= MIGRATIONS.length) return;

@@ -1,12 +1,24 @@
 import type { Day } from './day';
-import type { Garden, Settings, Substrate, Tree } from './rows';
+import { isOwned, type OwnedTable } from './owned';
+import { TABLES, type Row, type Settings, type Table, type Tree } from './rows';
 
-/** What an account holds apart from its history. */
-export interface Collection {
-  gardens: ReadonlyMap<string, Garden>;
+type RowsByTable = { [T in Exclude<Table, OwnedTable | 'bonsai'>]: ReadonlyMap<string, Row<T>> };
+
+/** What an account holds apart from its history: a map for each table that no tree owns. */
+export interface Collection extends RowsByTable {
   trees: ReadonlyMap<string, Tree>;
-  substrates: ReadonlyMap<string, Substrate>;
   settings: Settings;
+}
+
+export function collectionOf(
+  rowsOf: (table: Table) => ReadonlyMap<string, Row>,
+  settings: Settings,
+): Collection {
+  const maps = TABLES.filter((table) => !isOwned(table)).map((table) => [
+    table === 'bonsai' ? 'trees' : table,
+    rowsOf(table),
+  ]);
+  return { ...Object.fromEntries(maps), settings } as Collection;
 }
 
 /** When the user acts. The rules read no clock and draw no random numbers of their own. */

@@ -1,4 +1,4 @@
-import { Refusal, type SignedIn, type SyncPage, type Tokens } from '@bonsai/domain';
+import { readPage, Refusal, type ReceivedPage, type SignedIn, type Tokens } from '@bonsai/domain';
 import axios, { isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { SessionExpired, Unreachable, type Api, type TokenKeeper } from './api';
 
@@ -93,7 +93,7 @@ export function createHttpApi(server: string, tokens: TokenKeeper, stallMs = STA
     confirmReset: (confirmation) => post('/auth/reset/confirm', confirmation),
     deleteAccount: () => signed({ method: 'delete', url: '/account' }),
     sendBatch: (data) => signed({ method: 'post', url: '/batch', data }),
-    sync: (params) => signed<SyncPage>({ url: '/sync', params }),
+    sync: (params) => signed<ReceivedPage>({ url: '/sync', params }).then(readPage),
     uploadPhoto(photoId, file) {
       const data = new FormData();
       data.append('file', file as Blob);

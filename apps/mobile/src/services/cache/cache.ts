@@ -4,6 +4,7 @@ import {
   EMPTY_SUMMARY,
   groupBy,
   REFERENCES,
+  settingsWithDefaults,
   sumTallies,
   TABLES,
   type Draft,
@@ -80,7 +81,10 @@ export class Cache {
       const [state = UNSYNCED] = await readIntact<CacheState>(this.store, [STATE], () => true);
       // The rest of a partial sync may have been written since, with no new revision.
       if (state.revision === this.state.revision && !state.partial) return false;
-      this.adopt(state, await Shelves.load(this.store, state.shelves));
+      this.adopt(
+        { ...state, settings: settingsWithDefaults(state.settings) },
+        await Shelves.load(this.store, state.shelves),
+      );
       return true;
     });
   }

@@ -1,4 +1,4 @@
-import { RowSet, type Row, type Summary, type Table } from '@bonsai/domain';
+import { RowSet, withDefaults, type Row, type Summary, type Table } from '@bonsai/domain';
 import type { JsonStore } from '../storage/json-store';
 import { readIntact } from './damage';
 
@@ -36,7 +36,7 @@ export class Shelves {
       const kind = name.slice(0, -2) as Kind;
       for (const [id, value] of stored[index] ?? []) {
         if (kind === 'summaries') shelves.summaries.set(id, value as Summary);
-        else shelves.rows.put(kind, value as Row);
+        else shelves.rows.put(kind, withDefaults(kind, value as Row));
       }
     });
     return shelves;

@@ -4,6 +4,7 @@ import {
   groupBy,
   OWNED_TABLES,
   placeOf,
+  withDefaults,
   type OwnedRow,
   type Place,
   type RowLists,
@@ -49,10 +50,11 @@ export class TreeLogs {
   async rowsOf(chunks: readonly TreeChunk[]): Promise<OwnedRow[][]> {
     const keys = chunks.map(keyOf);
     const found = new Map(keys.map((key) => [key, this.recent.get(key)]));
-    const missing = keys.filter((key) => !found.get(key));
-    const stored = await readIntact<OwnedRow[]>(this.store, missing);
-    missing.forEach((key, index) => {
-      const rows = stored[index] ?? [];
+    const missing = chunks.filter((each) => !found.get(keyOf(each)));
+    const stored = await readIntact<OwnedRow[]>(this.store, missing.map(keyOf));
+    missing.forEach((each, index) => {
+      const key = keyOf(each);
+      const rows = (stored[index] ?? []).map((row) => withDefaults(each.chunk.table, row));
       found.set(key, rows);
       this.recent.set(key, rows);
     });

@@ -1,4 +1,4 @@
-import { createdIds, withoutRows, type Write } from '@bonsai/domain';
+import { createdIds, withDefaults, withoutRows, type Write } from '@bonsai/domain';
 import type { JsonStore } from '../storage/json-store';
 import { UNREADABLE } from '../storage/seal';
 
@@ -21,8 +21,18 @@ export type Lane = 'ahead' | 'behind';
 
 const numberOf = (key: string): number => Number(key.split('/')[1]);
 
+/** A batch may have been saved by an earlier release, whose rows had fewer fields. */
+function withWholeRow(write: Write): Write {
+  if (write.op === 'create') return { ...write, row: withDefaults(write.table, write.row) };
+  if (write.table === 'settings' || !write.seen) return write;
+  return { ...write, seen: withDefaults(write.table, write.seen) };
+}
+
 function readable(key: string, stored: unknown): Entry {
-  if (stored !== UNREADABLE) return { ...(stored as Unsent), key };
+  if (stored !== UNREADABLE) {
+    const unsent = stored as Unsent;
+    return { ...unsent, writes: unsent.writes.map(withWholeRow), key };
+  }
   const refusal = 'It is damaged on this device, and cannot be sent.';
   return { key, id: key, label: 'An unreadable change', savedAt: '', writes: [], refusal };
 }

@@ -1,4 +1,5 @@
 import {
+  collectionOf,
   LIMITS,
   NotPossible,
   parseBatch,
@@ -17,12 +18,12 @@ import { Cache } from '../cache/cache';
 import { CacheDamaged } from '../cache/damage';
 import type { LogPage, LogQuery } from '../cache/read-log';
 import type { Device } from '../device/device';
+import { migrate } from '../migrations/migrate';
 import { Outbox, type Entry } from '../outbox/outbox';
 import { Overlay } from '../outbox/overlay';
 import { toSend } from '../outbox/to-send';
 import { JsonStore } from '../storage/json-store';
 import type { KeyValueStore } from '../storage/storage';
-import { checkFormat } from './format';
 
 /** What the screens show: the cache, with the outbox applied in order. */
 export interface CollectionState extends Collection {
@@ -85,7 +86,7 @@ export class Replica {
   }
 
   async open(): Promise<void> {
-    await checkFormat(this.device.storage, this.scope);
+    await migrate(this.device, this.scope);
     await this.reload();
   }
 
@@ -169,10 +170,7 @@ export class Replica {
     const { epoch, next, fetched, total } = cache.state;
     const todos = [...overlay.current('todos')];
     return {
-      gardens: overlay.current('gardens'),
-      trees: overlay.current('bonsai'),
-      substrates: overlay.current('substrates'),
-      settings: overlay.draft.settings,
+      ...collectionOf((table) => overlay.current(table), overlay.draft.settings),
       openTodos: new Map(todos.filter(([, todo]) => todo.status === 'open')),
       summaries: new Map([...cache.shelves.summaries, ...overlay.summaries]),
       unsent: this.unsent(),

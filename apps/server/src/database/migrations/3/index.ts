@@ -1,0 +1,8 @@
+import type { Scope } from '../../database';
+
+/** In order, each from a file of its own in this folder. A step never reads the domain's schema. */
+const STEPS: ((scope: Scope) => Promise<void>)[] = [];
+
+export async function format3(scope: Scope): Promise<void> {
+  for (const step of STEPS) await step(scope);
+}

@@ -1,0 +1,44 @@
+import { dequal } from 'dequal';
+import * as v from 'valibot';
+import {
+  DEFAULT_SETTINGS,
+  fieldValue,
+  perTable,
+  ROW_FIELDS,
+  type Row,
+  type Settings,
+  type Table,
+} from './rows';
+
+/** Each optional field of a table, with the value that its schema gives when it is left out. */
+const DEFAULTS = perTable((table) =>
+  Object.entries<v.GenericSchema>(ROW_FIELDS[table]).flatMap(([name, field]) => {
+    const result = v.safeParse(field, undefined);
+    return result.success && result.output !== undefined ? [{ name, value: result.output }] : [];
+  }),
+);
+
+/**
+ * Completes a row from an older cache, queue or server, so that a new optional field needs no
+ * migration on a device. Fields that this release does not know are kept.
+ */
+export function withDefaults<T extends Table>(table: T, row: Partial<Row<T>>): Row<T> {
+  let whole: Record<string, unknown> | undefined;
+  for (const { name, value } of DEFAULTS[table]) {
+    if (fieldValue(row, name) === undefined) (whole ??= { ...row })[name] = value;
+  }
+  return (whole ?? row) as Row<T>;
+}
+
+/** Leaves out the fields that hold their default, so that a server which lacks them takes the row. */
+export function withoutDefaults<T extends Table>(table: T, row: Row<T>): Partial<Row<T>> {
+  const rest: Record<string, unknown> = { ...row };
+  for (const { name, value } of DEFAULTS[table]) {
+    if (dequal(rest[name], value)) Reflect.deleteProperty(rest, name);
+  }
+  return rest as Partial<Row<T>>;
+}
+
+export function settingsWithDefaults(settings: Partial<Settings>): Settings {
+  return { ...DEFAULT_SETTINGS, ...settings };
+}

@@ -1,0 +1,22 @@
+import { settingsWithDefaults, withDefaults } from '../model/defaults';
+import { perTable, TABLES, type Row, type Table } from '../model/rows';
+import type { RowLists, SyncPage } from './sync';
+
+/** A page from a server of any release, which may lack lists and fields or have more of them. */
+export type ReceivedPage = Omit<SyncPage, Table> & Partial<RowLists>;
+
+const isKnown = ({ table }: { table: Table }): boolean => TABLES.includes(table);
+
+/** Gives the page in this release's shape. Rows keep the fields and values that it does not know. */
+export function readPage(page: ReceivedPage): SyncPage {
+  const lists = perTable((table) =>
+    (page[table] ?? []).map((row: Row) => withDefaults(table, row)),
+  );
+  return {
+    ...page,
+    ...(lists as RowLists),
+    settings: page.settings && settingsWithDefaults(page.settings),
+    deleted: page.deleted.filter(isKnown),
+    moved: page.moved.filter(isKnown),
+  };
+}
