@@ -11,10 +11,14 @@ import { Text } from './Text';
 /** What every screen shows under its title, such as the offline banner. */
 export const BannerContext = createContext<ReactNode>(null);
 
-/** A page that was opened by its address has nothing behind it. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
+/** A page that was opened by its address has nothing behind it, and leads home. */
+export function closeScreens(howMany: number): void {
+  if (router.canDismiss()) router.dismiss(howMany);
   else router.replace('/');
+}
+
+export function goBack(): void {
+  closeScreens(1);
 }
 
 export interface ScreenProps {

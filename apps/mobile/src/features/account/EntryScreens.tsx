@@ -23,7 +23,7 @@ function EntryForm({ way }: { way: keyof typeof WAYS }): ReactNode {
     resolver: valibotResolver(v.object({ ...schema.entries, server: serverAddressField })),
     values: { server, email, password: '' },
   });
-  const onward = (route: string) => () => {
+  const onward = (route: '/sign-up' | '/reset') => () => {
     useSession.setState({
       server: form.getValues('server'),
       email: String(form.getValues('email')),

@@ -7,7 +7,7 @@ import { useDismissKey } from '@/components/overlay/use-dismiss-key';
 import { Screen } from '@/components/Screen';
 import { TabStrip } from '@/components/TabStrip';
 import { useCollection } from '@/stores/collection';
-import { measuringRound, openNewTree } from '../navigation/destinations';
+import { openMeasuringRound, openNewTree } from '../navigation/destinations';
 import { Gone } from '@/components/Gone';
 import { useTab } from '../navigation/use-tab';
 import { allOf } from '../tree-names/name-trees';
@@ -41,7 +41,7 @@ export function GardenScreen(): ReactNode {
       { label: 'Add multiple records', onPress: select('records') },
       { label: 'Add multiple to-dos', onPress: select('todos') },
       { label: 'Select trees', onPress: select() },
-      { label: 'Measuring round', onPress: () => measuringRound.open({ treeIds }) },
+      { label: 'Measuring round', onPress: () => openMeasuringRound({ treeIds }) },
     ]);
   const actions = !ids && treeIds.length > 0 && (
     <>

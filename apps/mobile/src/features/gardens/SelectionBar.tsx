@@ -6,16 +6,21 @@ import { Row } from '@/components/Layout';
 import { Meta, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { count } from '@/core/format';
-import { measuringRound, recordForm, todoForm, type Chosen } from '../navigation/destinations';
+import {
+  openMeasuringRound,
+  openRecordForm,
+  openTodoForm,
+  type Chosen,
+} from '../navigation/destinations';
 import { quickRecord } from '../records/quick-record';
 import { askWhereToMove } from '../moves/move-trees';
 import type { Purpose } from './use-selection';
 
 const ACTIONS: { label: string; icon: IconName; open: (chosen: Chosen) => void }[] = [
   { label: 'Record', icon: 'record', open: (chosen) => quickRecord(chosen) },
-  { label: 'To-do', icon: 'calendar', open: todoForm.open },
+  { label: 'To-do', icon: 'calendar', open: openTodoForm },
   { label: 'Move', icon: 'move', open: askWhereToMove },
-  { label: 'Measure', icon: 'ruler', open: measuringRound.open },
+  { label: 'Measure', icon: 'ruler', open: openMeasuringRound },
 ];
 
 export function SelectionBar({
@@ -28,12 +33,12 @@ export function SelectionBar({
   const trees = count(chosen.treeIds.length, 'tree');
   const none = chosen.treeIds.length === 0;
   if (purpose) {
-    const form = purpose === 'records' ? recordForm : todoForm;
+    const openForm = purpose === 'records' ? openRecordForm : openTodoForm;
     return (
       <Button
         label={none ? 'Choose at least one tree' : `Continue with ${trees}`}
         disabled={none}
-        onPress={() => form.open(chosen)}
+        onPress={() => openForm(chosen)}
       />
     );
   }

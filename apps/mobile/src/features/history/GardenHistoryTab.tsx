@@ -14,7 +14,7 @@ import { List } from '@/components/List';
 import { Meta } from '@/components/Text';
 import { capitalise, count, dotted, nearDay } from '@/core/format';
 import { useToday } from '@/core/use-today';
-import { batchPage, recordForm } from '../navigation/destinations';
+import { openBatch, openRecordForm } from '../navigation/destinations';
 import { EntryRow } from '@/components/EntryRow';
 import { HistoryEmpty } from '@/components/HistoryEmpty';
 import { useFormats } from '@/stores/formats';
@@ -37,7 +37,7 @@ function BatchRow({ records, today }: { records: Some<TreeRecord>; today: Day })
       icon={record.type}
       title={dotted(batchTitle(records), who)}
       hint="forward"
-      onPress={() => batchPage.open({ record })}
+      onPress={() => openBatch(record)}
     >
       <Meta numberOfLines={4}>{dotted(capitalise(nearDay(record.date, today)), detail)}</Meta>
     </EntryRow>
@@ -63,7 +63,7 @@ export function GardenHistoryTab({
   const batches = useMemo(() => batchesOf(log.rows ?? []), [log.rows]);
   const add = {
     label: `Record on ${count(treeIds.length, 'tree')}`,
-    onPress: () => recordForm.open({ treeIds }),
+    onPress: () => openRecordForm({ treeIds }),
   };
   return (
     <>

@@ -2,7 +2,7 @@ import { treeHistory, type Tree } from '@bonsai/domain';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { List } from '@/components/List';
 import { useToday } from '@/core/use-today';
-import { recordForm } from '../navigation/destinations';
+import { openRecordForm } from '../navigation/destinations';
 import { HistoryEmpty } from '@/components/HistoryEmpty';
 import { toggled } from '@/core/toggled';
 import { useHistoryRows } from '@/stores/history-rows';
@@ -29,7 +29,7 @@ export function TreeHistoryTab({ tree, header }: { tree: Tree; header: ReactElem
     if (rows.length < ROWS_TO_FILL_SCREEN) log.loadMore();
   });
 
-  const add = (): void => recordForm.open({ treeIds });
+  const add = (): void => openRecordForm({ treeIds });
   return (
     <List
       data={rows}

@@ -1,6 +1,15 @@
-import type { Photo, RecordGroup, Substrate, Todo, TreeRecord, WorkType } from '@bonsai/domain';
+// Every address holds all that its screen needs, so that a reload or a link shows the same screen.
+import {
+  batchKey,
+  type Day,
+  type Photo,
+  type Todo,
+  type TreeRecord,
+  type WorkType,
+} from '@bonsai/domain';
 import { router } from 'expo-router';
-import { handoff } from './handoff';
+import { openForm } from './after-saving';
+import { listing } from './listed-ids';
 
 /** The trees that there were at the tap. */
 export interface Chosen {
@@ -8,26 +17,65 @@ export interface Chosen {
   onSaved?: (() => void) | undefined;
 }
 
-export interface Correction {
-  group: RecordGroup;
-  leaveBatch: boolean;
-  /** Where to go after saving, if not back. */
-  leave?: () => void;
+/** The day and the type say where in the history to look for the batch. */
+export type BatchAddress = { batch: string; day: Day; type: string };
+
+/** Without `only`, the edit is for every record of the batch. */
+export type RecordEditAddress = BatchAddress & { only?: string; from?: 'batch' };
+
+export function batchAddressOf(record: TreeRecord): BatchAddress {
+  return { batch: batchKey(record), day: record.date, type: record.type };
 }
 
-export const recordForm = handoff<Chosen & { type?: WorkType }>('/record/new');
-export const recordEditor = handoff<Correction>('/record/edit');
-export const batchPage = handoff<{ record: TreeRecord }>('/record/batch');
-export const todoForm = handoff<Chosen & { todos?: readonly Todo[] }>('/todo');
-export const measuringRound = handoff<Chosen>('/measure');
-export const photoPage = handoff<{ photo: Photo }>('/photo');
-export const substrateForm = handoff<{ substrate?: Substrate; onAdded?: (id: string) => void }>(
-  '/substrate',
-);
+export function openGarden(id: string, tab = 'trees'): void {
+  router.navigate({ pathname: '/garden/[id]', params: { id, tab } });
+}
 
-export const openGarden = (id: string, tab = 'trees'): void =>
-  router.navigate(`/garden/${id}?tab=${tab}`);
-export const openTree = (id: string): void => router.navigate(`/tree/${id}`);
-export const openTreeEditor = (id: string): void => router.navigate(`/tree/edit?id=${id}`);
-export const openNewTree = (gardenId: string): void =>
-  router.navigate(`/tree/edit?garden=${gardenId}`);
+export function openTree(id: string): void {
+  router.navigate({ pathname: '/tree/[id]', params: { id } });
+}
+
+export function openTreeEditor(id: string): void {
+  router.navigate({ pathname: '/tree/edit', params: { id } });
+}
+
+export function openNewTree(garden: string): void {
+  router.navigate({ pathname: '/tree/edit', params: { garden } });
+}
+
+export function openRecordForm({ treeIds, onSaved, type }: Chosen & { type?: WorkType }): void {
+  const params = { ...(type && { type }), ...listing(treeIds) };
+  openForm({ pathname: '/record/new', params }, onSaved);
+}
+
+export function openBatch(record: TreeRecord): void {
+  router.navigate({ pathname: '/record/batch', params: batchAddressOf(record) });
+}
+
+export function openRecordEditor(params: RecordEditAddress): void {
+  router.navigate({ pathname: '/record/edit', params });
+}
+
+export function openTodoForm({ treeIds, onSaved }: Chosen): void {
+  openForm({ pathname: '/todo/new', params: listing(treeIds) }, onSaved);
+}
+
+export function openTodoEditor(todos: readonly Todo[]): void {
+  router.navigate({ pathname: '/todo/edit', params: listing(todos.map(({ id }) => id)) });
+}
+
+export function openMeasuringRound({ treeIds, onSaved }: Chosen): void {
+  openForm({ pathname: '/measure', params: listing(treeIds) }, onSaved);
+}
+
+export function openPhoto({ id, bonsaiId }: Photo): void {
+  router.navigate({ pathname: '/photo', params: { tree: bonsaiId, id } });
+}
+
+export function openSubstrateEditor(id: string): void {
+  router.navigate({ pathname: '/substrate', params: { id } });
+}
+
+export function openNewSubstrate(onAdded?: (id: string) => void): void {
+  openForm({ pathname: '/substrate' }, (id) => id && onAdded?.(id));
+}

@@ -1,15 +1,16 @@
 import { deletePhoto, setCover, type Photo, type Tree } from '@bonsai/domain';
-import { useState, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { Button, IconButton } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
 import { attempt } from '@/components/overlay/toast';
+import { Reading } from '@/components/Reading';
 import { goBack, Screen } from '@/components/Screen';
 import { Meta } from '@/components/Text';
 import { dotted, formatDay } from '@/core/format';
 import { useCollection } from '@/stores/collection';
 import { readHistory } from '@/stores/history';
 import { commit } from '../saving/commit';
-import { photoPage } from '../navigation/destinations';
 import { Gone } from '@/components/Gone';
 import { useHistoryRows } from '@/stores/history-rows';
 import { useOnce } from '@/components/use-once';
@@ -22,19 +23,18 @@ async function remove(photo: Photo, tree: Tree): Promise<void> {
   await commit(dotted('Photo deleted', tree.name), () => deletePhoto(photo, rows));
 }
 
-function PhotoView({ photo: opened }: { photo: Photo }): ReactNode {
-  const [shown, show] = useState(opened);
-  const tree = useCollection((view) => view.trees.get(shown.bonsaiId));
-  const isCover = useCollection(
-    (view) => view.summaries.get(shown.bonsaiId)?.cover?.id === shown.id,
-  );
-  const { rows = [] } = useHistoryRows('photos', [shown.bonsaiId]);
-  const index = rows.findIndex(({ id }) => id === shown.id);
-  const photo = rows[index] ?? shown;
-  const [newer, older] = [rows[index - 1], rows[index + 1]];
+interface Props {
+  tree: Tree;
+  photo: Photo;
+  newer: Photo | undefined;
+  older: Photo | undefined;
+}
+
+function PhotoView({ tree, photo, newer, older }: Props): ReactNode {
+  const isCover = useCollection((view) => view.summaries.get(tree.id)?.cover?.id === photo.id);
   const state = useUploadLabel(photo);
   const once = useOnce();
-  if (!tree) return <Gone what="photo" />;
+  const show = ({ id }: Photo): void => router.setParams({ id });
 
   const makeCover = (): Promise<void> =>
     commit(dotted('Cover changed', tree.name), (_, moment) => setCover(tree, photo, moment));
@@ -72,4 +72,13 @@ function PhotoView({ photo: opened }: { photo: Photo }): ReactNode {
   );
 }
 
-export const PhotoScreen = photoPage.receive(PhotoView);
+export function PhotoScreen(): ReactNode {
+  const { tree: treeId, id } = useLocalSearchParams<{ tree: string; id: string }>();
+  const tree = useCollection((view) => view.trees.get(treeId));
+  const { rows, problem } = useHistoryRows('photos', [treeId]);
+  if (tree && !rows) return <Reading title={tree.name} problem={problem} />;
+  const index = rows?.findIndex((each) => each.id === id) ?? -1;
+  const photo = rows?.[index];
+  if (!tree || !photo) return <Gone what="photo" />;
+  return <PhotoView tree={tree} photo={photo} newer={rows[index - 1]} older={rows[index + 1]} />;
+}

@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatDay } from '@/core/format';
 import { RADIUS, themedStyles } from '@/core/theme';
-import { photoPage } from '../navigation/destinations';
+import { openPhoto } from '../navigation/destinations';
 import { PhotoImage } from './PhotoImage';
 import { UploadFailures, useUploadLabel } from './upload-state';
 
@@ -15,7 +15,7 @@ export function PhotoTile({ photo, side }: { photo: Photo; side?: number }): Rea
   return (
     <Touchable
       aria-label={`Photo of ${formatDay(photo.takenOn)}, ${state}`}
-      onPress={() => photoPage.open({ photo })}
+      onPress={() => openPhoto(photo)}
       style={[styles.tile, side !== undefined && { width: side }]}
     >
       <PhotoImage photo={photo} style={styles.square} />

@@ -28,7 +28,8 @@ import { dotted } from '@/core/format';
 import { useToday } from '@/core/use-today';
 import { currentCollection, useCollection, useNames } from '@/stores/collection';
 import { commit } from '../saving/commit';
-import { measuringRound, type Chosen } from '../navigation/destinations';
+import { chosenTreesRoute } from '../navigation/chosen-trees-route';
+import type { Chosen } from '../navigation/destinations';
 import { PastDayField } from '../fields/PastDayField';
 import { useFormats } from '@/stores/formats';
 import { whoOf } from '../tree-names/name-trees';
@@ -148,4 +149,4 @@ function MeasuringRound({ treeIds, onSaved }: Chosen): ReactNode {
   );
 }
 
-export const MeasureScreen = measuringRound.receive(MeasuringRound);
+export const MeasureScreen = chosenTreesRoute(MeasuringRound);

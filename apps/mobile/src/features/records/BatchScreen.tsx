@@ -6,21 +6,26 @@ import {
   showChange,
   treeIdsOf,
   type RecordGroup,
-  type TreeRecord,
   type WorkType,
 } from '@bonsai/domain';
-import { router } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Group, GroupRow } from '@/components/Group';
 import { Column, Row } from '@/components/Layout';
 import { List } from '@/components/List';
+import { Reading } from '@/components/Reading';
 import { goBack, Screen } from '@/components/Screen';
-import { Problem, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
 import { count, formatDay } from '@/core/format';
 import { useCollection } from '@/stores/collection';
 import { useHistory } from '@/stores/history';
-import { batchPage, openTree, recordEditor } from '../navigation/destinations';
+import {
+  batchAddressOf,
+  openRecordEditor,
+  openTree,
+  type BatchAddress,
+} from '../navigation/destinations';
 import { Gone } from '@/components/Gone';
 import { useFormats } from '@/stores/formats';
 import { useOnce } from '@/components/use-once';
@@ -57,8 +62,7 @@ function BatchView({
     });
   const repeat = (work: WorkType): Promise<void> =>
     commitWork(work, treeIds, (view, moment) => repeatToday(group, view, moment));
-  const edit = (): void =>
-    recordEditor.open({ group, leaveBatch: false, leave: () => router.dismiss(2) });
+  const edit = (): void => openRecordEditor({ ...batchAddressOf(records[0]), from: 'batch' });
   const isWork = type !== 'propertyChange';
   const pictures = picturesOf(group);
   return (
@@ -102,25 +106,18 @@ function BatchView({
   );
 }
 
-function Batch({ record }: { record: TreeRecord }): ReactNode {
+export function BatchScreen(): ReactNode {
+  const { batch, day, type } = useLocalSearchParams<BatchAddress>();
   const [editingTrees, setEditingTrees] = useState(false);
   const stopEditing = useCallback(() => setEditingTrees(false), []);
   const { value: group, problem } = useHistory(
     useCallback(async () => {
-      const [first, ...rest] = await readBatch(record);
+      const [first, ...rest] = await readBatch({ batch, day, type });
       return first ? readGroup([first, ...rest]) : null;
-    }, [record]),
+    }, [batch, day, type]),
   );
   if (group === null) return <Gone what="record" />;
-  if (!group) {
-    return (
-      <Screen title={batchTitle([record])}>
-        <Problem>{problem}</Problem>
-      </Screen>
-    );
-  }
+  if (!group) return <Reading title="Record" problem={problem} />;
   if (editingTrees) return <BatchTreesEditor group={group} onDone={stopEditing} />;
   return <BatchView group={group} onEditTrees={() => setEditingTrees(true)} />;
 }
-
-export const BatchScreen = batchPage.receive(Batch);

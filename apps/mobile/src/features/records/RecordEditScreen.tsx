@@ -1,16 +1,34 @@
-import { editRecords, picturesOf, treeIdsOf } from '@bonsai/domain';
+import { editRecords, picturesOf, treeIdsOf, type RecordGroup } from '@bonsai/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormScreen } from '@/components/form/FormScreen';
+import { Gone } from '@/components/Gone';
+import { Reading } from '@/components/Reading';
+import { closeScreens } from '@/components/Screen';
 import { count, dotted } from '@/core/format';
 import { useToday } from '@/core/use-today';
+import { useFirstRead } from '@/stores/history';
 import { commit } from '../saving/commit';
-import { recordEditor, type Correction } from '../navigation/destinations';
+import type { RecordEditAddress } from '../navigation/destinations';
 import { whoOf } from '../tree-names/name-trees';
+import { readBatch, readGroup } from './record-groups';
 import { WorkFields, workSchema } from './WorkFields';
 
-function RecordEdit({ group, leaveBatch, leave }: Correction): ReactNode {
+interface Correction {
+  group: RecordGroup;
+  leaveBatch: boolean;
+}
+
+async function readCorrection({ only, ...address }: RecordEditAddress): Promise<Correction | null> {
+  const batch = await readBatch(address);
+  const [first, ...rest] = only ? batch.filter(({ id }) => id === only) : batch;
+  if (!first) return null;
+  return { group: await readGroup([first, ...rest]), leaveBatch: !!only && batch.length > 1 };
+}
+
+function RecordEdit({ group, leaveBatch, leave }: Correction & { leave: () => void }): ReactNode {
   const today = useToday();
   const [{ type, date, notes }] = group.records;
   const treeIds = treeIdsOf(group.records);
@@ -36,4 +54,12 @@ function RecordEdit({ group, leaveBatch, leave }: Correction): ReactNode {
   );
 }
 
-export const RecordEditScreen = recordEditor.receive(RecordEdit);
+export function RecordEditScreen(): ReactNode {
+  const address = useLocalSearchParams<RecordEditAddress>();
+  const { value: correction, problem } = useFirstRead(() => readCorrection(address));
+  if (correction === null) return <Gone what="record" />;
+  if (!correction) return <Reading title="Edit record" problem={problem} />;
+  // The edit may change the batch's address, so the batch's own page closes too.
+  const leave = (): void => closeScreens(address.from === 'batch' ? 2 : 1);
+  return <RecordEdit {...correction} leave={leave} />;
+}

@@ -10,6 +10,7 @@ import {
   type WorkType,
 } from '@bonsai/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
@@ -18,7 +19,8 @@ import { Meta } from '@/components/Text';
 import { count } from '@/core/format';
 import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
-import { recordForm, type Chosen } from '../navigation/destinations';
+import { chosenTreesRoute } from '../navigation/chosen-trees-route';
+import type { Chosen } from '../navigation/destinations';
 import { useFormats } from '@/stores/formats';
 import { entriesAfter } from '../properties/later-entries';
 import { PropertyFields } from '../properties/PropertyFields';
@@ -39,7 +41,8 @@ async function record(treeIds: readonly string[], { potting, ...work }: Values):
   );
 }
 
-function NewRecord({ treeIds, onSaved, type }: Chosen & { type?: WorkType }): ReactNode {
+function NewRecord({ treeIds, onSaved }: Chosen): ReactNode {
+  const { type } = useLocalSearchParams<{ type?: WorkType }>();
   const today = useToday();
   const formats = useFormats();
   const visible = useCollection((view) => view.settings.visibleProperties);
@@ -90,4 +93,4 @@ function NewRecord({ treeIds, onSaved, type }: Chosen & { type?: WorkType }): Re
   );
 }
 
-export const RecordScreen = recordForm.receive(NewRecord);
+export const RecordScreen = chosenTreesRoute(NewRecord);

@@ -5,7 +5,7 @@ import { closeSheet, openSheet } from '@/components/overlay/overlays';
 import { attempt } from '@/components/overlay/toast';
 import { Meta } from '@/components/Text';
 import { SPACE } from '@/core/theme';
-import { recordForm, type Chosen } from '../navigation/destinations';
+import { openRecordForm, type Chosen } from '../navigation/destinations';
 import { TreeChips } from '../tree-names/TreeChips';
 import { Tile, TypeGrid } from '../kinds/TypeGrid';
 import { whoOf } from '../tree-names/name-trees';
@@ -18,7 +18,7 @@ function QuickRecord(chosen: Chosen): ReactNode {
   const { treeIds, onSaved } = chosen;
   const record = async (type: WorkType): Promise<void> => {
     if (!closeSheet()) return;
-    if (NEED_DETAILS.includes(type)) return recordForm.open({ ...chosen, type });
+    if (NEED_DETAILS.includes(type)) return openRecordForm({ ...chosen, type });
     await commitWork(type, treeIds, (view, moment) =>
       recordWork(treeIds, { type, date: moment.today }, view, moment),
     );
@@ -33,7 +33,7 @@ function QuickRecord(chosen: Chosen): ReactNode {
           wide
           icon="pen"
           label="Add details"
-          onPress={() => closeSheet() && recordForm.open(chosen)}
+          onPress={() => closeSheet() && openRecordForm(chosen)}
         />
       </TypeGrid>
     </Column>

@@ -11,22 +11,21 @@ import {
 import { dotted } from '@/core/format';
 import { currentCollection } from '@/stores/collection';
 import { readHistory } from '@/stores/history';
+import type { BatchAddress } from '../navigation/destinations';
 import { commit } from '../saving/commit';
 import { whoOf } from '../tree-names/name-trees';
 
-/** The records that were saved as one piece of work with this one, whichever gardens they are in. */
-export async function readBatch(record: TreeRecord): Promise<TreeRecord[]> {
-  const { type, date } = record;
+/** The records that were saved as one piece of work, whichever gardens they are in. */
+export async function readBatch({ batch, day, type }: BatchAddress): Promise<TreeRecord[]> {
   const treeIds = [...currentCollection().trees.keys()];
   const { rows } = await readHistory({
     table: 'records',
     treeIds,
     kind: type,
-    from: date,
-    until: date,
+    from: day,
+    until: day,
   });
-  const key = batchKey(record);
-  return rows.filter((other) => batchKey(other) === key);
+  return rows.filter((record) => batchKey(record) === batch);
 }
 
 export async function readGroup(records: Some<TreeRecord>): Promise<RecordGroup> {

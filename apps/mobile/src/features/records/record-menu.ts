@@ -1,24 +1,24 @@
 import { TYPE_LABELS, type Some, type TreeRecord } from '@bonsai/domain';
 import { openMenu } from '@/components/overlay/overlays';
 import { count, dotted, formatDay } from '@/core/format';
-import { recordEditor } from '../navigation/destinations';
-import { deleteGroup, readBatch, readGroup } from './record-groups';
-
-async function edit(records: Some<TreeRecord>, leaveBatch: boolean): Promise<void> {
-  recordEditor.open({ group: await readGroup(records), leaveBatch });
-}
+import { batchAddressOf, openRecordEditor } from '../navigation/destinations';
+import { deleteGroup, readBatch } from './record-groups';
 
 /** For a record from a batch, each choice comes twice: this tree, or all of them. */
 export async function openRecordMenu(record: TreeRecord): Promise<void> {
+  const address = batchAddressOf(record);
   const others = record.batchId
-    ? (await readBatch(record)).filter(({ id }) => id !== record.id)
+    ? (await readBatch(address)).filter(({ id }) => id !== record.id)
     : [];
   const batch: Some<TreeRecord> = [record, ...others];
   const all = `all ${count(batch.length, 'tree')}`;
   const inBatch = others.length > 0;
   openMenu(dotted(TYPE_LABELS[record.type].done, formatDay(record.date)), [
-    { label: inBatch ? 'Edit for this tree' : 'Edit', onPress: () => edit([record], inBatch) },
-    inBatch && { label: `Edit for ${all}`, onPress: () => edit(batch, false) },
+    {
+      label: inBatch ? 'Edit for this tree' : 'Edit',
+      onPress: () => openRecordEditor({ ...address, only: record.id }),
+    },
+    inBatch && { label: `Edit for ${all}`, onPress: () => openRecordEditor(address) },
     {
       label: inBatch ? 'Delete for this tree' : 'Delete',
       destructive: true,

@@ -12,30 +12,11 @@ import { showToast } from '@/components/overlay/toast';
 import { BannerContext } from '@/components/Screen';
 import { FONTS, SchemeContext, SIZE, themedStyles } from '@/core/theme';
 import { currentAccount, resumeSession, useSession } from '@/stores/session';
+import { ScreenStack } from './stacks';
 import { SyncBanner } from './SyncBanner';
 
 void SplashScreen.preventAutoHideAsync();
 
-const SIGNED_IN_ROUTES = [
-  '(tabs)',
-  'garden/[id]',
-  'tree/[id]',
-  'tree/edit',
-  'tree/property',
-  'tree/story',
-  'record/new',
-  'record/edit',
-  'record/batch',
-  'todo',
-  'measure',
-  'photo',
-  'substrate',
-  'unsent',
-];
-const SIGNED_OUT_ROUTES = ['sign-in', 'sign-up', 'reset'];
-
-const screens = (names: string[]): ReactNode =>
-  names.map((name) => <Stack.Screen key={name} name={name} />);
 const refresh = (): Promise<void> => currentAccount().syncNow();
 const BANNER = <SyncBanner />;
 
@@ -56,10 +37,14 @@ function Routes(): ReactNode {
         <OverlayHost>
           <RefreshContext value={refresh}>
             <BannerContext value={signedIn && BANNER}>
-              <Stack screenOptions={{ headerShown: false, contentStyle: styles.page }}>
-                <Stack.Protected guard={signedIn}>{screens(SIGNED_IN_ROUTES)}</Stack.Protected>
-                <Stack.Protected guard={!signedIn}>{screens(SIGNED_OUT_ROUTES)}</Stack.Protected>
-              </Stack>
+              <ScreenStack>
+                <Stack.Protected guard={signedIn}>
+                  <Stack.Screen name="(signed-in)" />
+                </Stack.Protected>
+                <Stack.Protected guard={!signedIn}>
+                  <Stack.Screen name="(signed-out)" />
+                </Stack.Protected>
+              </ScreenStack>
             </BannerContext>
           </RefreshContext>
         </OverlayHost>
@@ -71,8 +56,11 @@ function Routes(): ReactNode {
 export function RootLayout(): ReactNode {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [fontsLoaded, fontError] = useFonts(FONTS);
-  const ready = useSession((session) => session.started) && (fontsLoaded || fontError !== null);
-  useEffect(() => void resumeSession(), []);
+  const started = useSession((session) => session.started);
+  const ready = started && (fontsLoaded || fontError !== null);
+  useEffect(() => {
+    if (!started) void resumeSession();
+  }, [started]);
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();
   }, [ready]);
@@ -90,5 +78,4 @@ export function RootLayout(): ReactNode {
 const useStyles = themedStyles((palette) => ({
   window: { flex: 1, alignItems: 'center', backgroundColor: palette.inset },
   column: { flex: 1, width: '100%', maxWidth: SIZE.column, overflow: 'hidden' },
-  page: { backgroundColor: palette.page },
 }));

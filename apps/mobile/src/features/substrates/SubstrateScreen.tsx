@@ -10,7 +10,8 @@ import {
   type Substrate,
 } from '@bonsai/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import type { ReactNode } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
@@ -18,11 +19,13 @@ import { Field } from '@/components/form/Field';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormScroll } from '@/components/form/FormScroll';
 import { FormInput, TextField, useProblems } from '@/components/form/TextField';
+import { Gone } from '@/components/Gone';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { formatNumber } from '@/core/format';
+import { currentCollection } from '@/stores/collection';
 import { announce, commit, save } from '../saving/commit';
-import { substrateForm } from '../navigation/destinations';
+import { useTellOpener } from '../navigation/after-saving';
 import { Suggestions } from '../fields/Suggestions';
 
 const NEW_COMPONENT = { type: '', parts: '1' };
@@ -65,12 +68,8 @@ function ComponentRow({ index, percentage, onRemove }: RowProps): ReactNode {
   );
 }
 
-interface Props {
-  substrate?: Substrate;
-  onAdded?: (id: string) => void;
-}
-
-function SubstrateForm({ substrate, onAdded }: Props): ReactNode {
+function SubstrateForm({ substrate }: { substrate: Substrate | undefined }): ReactNode {
+  const tellOpener = useTellOpener();
   const defaultValues: MixTexts = {
     name: substrate?.name ?? '',
     components: substrate?.components.map(({ type, parts }) => ({
@@ -88,7 +87,7 @@ function SubstrateForm({ substrate, onAdded }: Props): ReactNode {
     if (substrate) return commit(label, () => editSubstrate(substrate, mix));
     const { writes } = await save(label, (_, moment) => addSubstrate(mix, moment));
     announce(label);
-    onAdded?.(writes[0].row.id);
+    tellOpener(writes[0].row.id);
   };
   return (
     <FormScreen
@@ -120,7 +119,11 @@ function SubstrateForm({ substrate, onAdded }: Props): ReactNode {
   );
 }
 
-export const SubstrateScreen = substrateForm.receive(SubstrateForm);
+export function SubstrateScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const [substrate] = useState(() => currentCollection().substrates.get(id ?? ''));
+  return id && !substrate ? <Gone what="substrate" /> : <SubstrateForm substrate={substrate} />;
+}
 
 const styles = StyleSheet.create({
   type: { flexGrow: 1, flexBasis: 100 },

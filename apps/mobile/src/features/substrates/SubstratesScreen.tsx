@@ -12,7 +12,7 @@ import { Touchable } from '@/components/Touchable';
 import { count, formatNumber } from '@/core/format';
 import { currentCollection, useCollection } from '@/stores/collection';
 import { commit } from '../saving/commit';
-import { substrateForm } from '../navigation/destinations';
+import { openNewSubstrate, openSubstrateEditor } from '../navigation/destinations';
 
 async function confirmDelete(substrate: Substrate): Promise<void> {
   const trees = [...currentCollection().trees.values()];
@@ -26,7 +26,7 @@ async function confirmDelete(substrate: Substrate): Promise<void> {
 }
 
 function SubstrateRow({ substrate }: { substrate: Substrate }): ReactNode {
-  const edit = (): void => substrateForm.open({ substrate });
+  const edit = (): void => openSubstrateEditor(substrate.id);
   const menu = (): void =>
     openMenu(substrate.name, [
       {
@@ -55,7 +55,7 @@ function SubstrateRow({ substrate }: { substrate: Substrate }): ReactNode {
 export function SubstratesScreen(): ReactNode {
   const substrates = useCollection((view) => view.substrates);
   const named = useMemo(() => [...substrates.values()].sort(byName), [substrates]);
-  const add = (): void => substrateForm.open({});
+  const add = (): void => openNewSubstrate();
   return (
     <Screen title="Substrates" place="tab">
       <List

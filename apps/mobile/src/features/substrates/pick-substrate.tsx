@@ -3,7 +3,7 @@ import { ChoiceRow } from '@/components/ChoiceRow';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
 import { formatNumber } from '@/core/format';
 import { currentCollection } from '@/stores/collection';
-import { substrateForm } from '../navigation/destinations';
+import { openNewSubstrate } from '../navigation/destinations';
 
 /** The empty id stands for no substrate, under the name `unset`. */
 export function pickSubstrate(
@@ -30,7 +30,7 @@ export function pickSubstrate(
       <ChoiceRow
         icon="plus"
         label="New substrate"
-        onPress={() => closeSheet() && substrateForm.open({ onAdded: onPick })}
+        onPress={() => closeSheet() && openNewSubstrate(onPick)}
       />
     </>
   );

@@ -6,7 +6,7 @@ import { List } from '@/components/List';
 import { count } from '@/core/format';
 import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
-import { todoForm } from '../navigation/destinations';
+import { openTodoForm } from '../navigation/destinations';
 import { useOnce } from '@/components/use-once';
 import { actionTodos } from './action-todos';
 import { TodoRow } from './TodoRow';
@@ -56,7 +56,7 @@ export function GardenTodosTab({ treeIds, onEveryTree, addTree }: Props): ReactN
 
   const add = {
     label: `Plan for ${count(treeIds.length, 'tree')}`,
-    onPress: () => todoForm.open({ treeIds }),
+    onPress: () => openTodoForm({ treeIds }),
   };
   const hasTrees = treeIds.length > 0;
   return (

@@ -5,7 +5,7 @@ import { openMenu } from '@/components/overlay/overlays';
 import { Meta } from '@/components/Text';
 import { capitalise, count, dotted, shortDay } from '@/core/format';
 import { commit } from '../saving/commit';
-import { todoForm } from '../navigation/destinations';
+import { openTodoEditor } from '../navigation/destinations';
 import { EntryRow } from '@/components/EntryRow';
 import { useWho, whoOf } from '../tree-names/name-trees';
 import { dueText } from './due-text';
@@ -16,7 +16,7 @@ function openTodoMenu(todos: Some<Todo>): void {
   openMenu(dotted(titleOf(todos[0]), whoOf(treeIds)), [
     todos[0].status === 'open' && {
       label: 'Edit',
-      onPress: () => todoForm.open({ treeIds, todos }),
+      onPress: () => openTodoEditor(todos),
     },
     { label: 'Delete', destructive: true, onPress: () => commit(label, () => deleteTodos(todos)) },
   ]);

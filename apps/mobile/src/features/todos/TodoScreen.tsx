@@ -4,21 +4,26 @@ import {
   planWork,
   todoSchema,
   todoTexts,
+  treeIdsOf,
   TYPE_LABELS,
   type Todo,
   type WorkType,
 } from '@bonsai/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { DayField } from '@/components/form/DayField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormScroll } from '@/components/form/FormScroll';
 import { TextField } from '@/components/form/TextField';
+import { Gone } from '@/components/Gone';
 import { count, dotted } from '@/core/format';
 import { useToday } from '@/core/use-today';
+import { currentCollection } from '@/stores/collection';
 import { commit } from '../saving/commit';
-import { todoForm, type Chosen } from '../navigation/destinations';
+import { chosenTreesRoute } from '../navigation/chosen-trees-route';
+import type { Chosen } from '../navigation/destinations';
+import { useListedIds } from '../navigation/listed-ids';
 import { TreeChips } from '../tree-names/TreeChips';
 import { TypeField } from '../kinds/TypeGrid';
 import { whoOf } from '../tree-names/name-trees';
@@ -68,4 +73,11 @@ function TodoForm({ treeIds, todos, onSaved }: Chosen & { todos?: readonly Todo[
   );
 }
 
-export const TodoScreen = todoForm.receive(TodoForm);
+export const NewTodoScreen = chosenTreesRoute(TodoForm);
+
+export function TodoEditScreen(): ReactNode {
+  const ids = useListedIds();
+  const [todos] = useState(() => ids.flatMap((id) => currentCollection().openTodos.get(id) ?? []));
+  if (todos.length === 0) return <Gone what="to-do" />;
+  return <TodoForm treeIds={treeIdsOf(todos)} todos={todos} />;
+}

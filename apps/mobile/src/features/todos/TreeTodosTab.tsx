@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { List } from '@/components/List';
 import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
-import { todoForm } from '../navigation/destinations';
+import { openTodoForm } from '../navigation/destinations';
 import { HistoryEmpty } from '@/components/HistoryEmpty';
 import { useHistoryRows } from '@/stores/history-rows';
 import { useOnce } from '@/components/use-once';
@@ -24,7 +24,7 @@ export function TreeTodosTab({ tree, header }: { tree: Tree; header: ReactElemen
     return [...open, ...(done.rows ?? []).filter(({ id }) => !openTodos.has(id))];
   }, [openTodos, done.rows, tree.id]);
 
-  const add = (): void => todoForm.open({ treeIds: [tree.id] });
+  const add = (): void => openTodoForm({ treeIds: [tree.id] });
   return (
     <List
       data={todos}

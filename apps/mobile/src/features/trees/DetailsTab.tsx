@@ -20,7 +20,7 @@ import { capitalise, count, relativeDay } from '@/core/format';
 import { SPACE } from '@/core/theme';
 import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
-import { openTreeEditor, substrateForm } from '../navigation/destinations';
+import { openSubstrateEditor, openTreeEditor } from '../navigation/destinations';
 import { useFormats } from '@/stores/formats';
 
 const FOLLOWED_WORK: readonly WorkType[] = ['water', 'fertilise', 'prune', 'wire', 'repot'];
@@ -52,7 +52,7 @@ export function DetailsTab({ tree, header }: { tree: Tree; header: ReactElement 
           <GroupRow
             label={`Open ${substrate.name}`}
             colour="green"
-            onPress={() => substrateForm.open({ substrate })}
+            onPress={() => openSubstrateEditor(substrate.id)}
           />
         )}
       </Fragment>

@@ -1,0 +1,1 @@
+export { TodoEditScreen as default } from '@/features/todos/TodoScreen';

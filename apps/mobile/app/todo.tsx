@@ -1,1 +1,0 @@
-export { TodoScreen as default } from '@/features/todos/TodoScreen';

@@ -1,0 +1,23 @@
+import { router, usePathname, type Href } from 'expo-router';
+
+type Listener = (savedId?: string) => void;
+
+const listeners = new Map<string, Listener | undefined>();
+
+/**
+ * Opens a form, and tells its opener when it has saved. The form needs nothing from this, so after a
+ * reload, which ends the opener too, it works as before.
+ */
+export function openForm(address: Exclude<Href, string>, onSaved?: Listener): void {
+  listeners.set(address.pathname, onSaved);
+  router.navigate(address);
+}
+
+/** Gives the function that a form calls after saving, with the id of the row if it added one. */
+export function useTellOpener(): Listener {
+  const pathname = usePathname();
+  return (savedId) => {
+    listeners.get(pathname)?.(savedId);
+    listeners.delete(pathname);
+  };
+}
