@@ -30,8 +30,12 @@ describe('a typed length', () => {
     ['0x10'],
     ['Infinity'],
     ['1 2'],
-    ['12 in'],
-    ['1½'],
+    ['12 kg'],
+    ['12²'],
+    ['121/2'],
+    ['12/20'],
+    ['1/0'],
+    ['30cm 40cm'],
     ['.'],
   ])('%s is refused', (typed) => {
     expect(height(typed)).toEqual({ problem: 'Height must be a number, such as 12 or 12.5' });

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
-import { yearOf, type Day } from '../model/day';
+import type { Day } from '../model/day';
 import type { Field } from '../model/fields';
-import { RANGES } from '../model/limits';
 import {
   fieldsOf,
   PROPERTY_FIELDS,
@@ -12,8 +11,10 @@ import {
 import type { Units } from '../model/rows';
 import { fromCentimetres } from '../model/units';
 import type { Formats } from '../views/property-text';
+import { readYear } from './typed-day';
 import { readBy, readPastDay, typedField, type FormSchema } from './typed-field';
-import { readLength, readNumber, type Reading } from './typed-number';
+import { readLength } from './typed-length';
+import type { Reading } from './typed-number';
 
 export type PropertyTexts = Partial<Record<PropertyField, string>>;
 
@@ -50,7 +51,7 @@ function readProperty(
     case 'length':
       return readLength(typed, property.sides[field] ?? property.label, property.range, units);
     case 'year':
-      return readNumber(typed, property.label, { ...RANGES.year, max: yearOf(today) });
+      return readYear(typed, property.label, today);
     case 'day':
       return readPastDay(typed, property.label, today);
     default:

@@ -1,54 +1,70 @@
 import { inRange, rangeMessage, type Range } from '../model/limits';
-import type { Units } from '../model/rows';
-import { rangeIn, toCentimetres } from '../model/units';
+import { plainText } from './typed-text';
 
 /** What a typed text means, or why it means nothing. */
 export type Reading<Value> = { value: Value } | { problem: string };
 
-const DIGIT = /\p{Nd}/u;
+/** The mark that the writer puts before decimals. It only settles figures such as "1,125". */
+export type DecimalMark = '.' | ',';
 
-// Unicode lays out each script's digits in runs from zero to nine.
-function digitValue(digit: string): string {
-  const code = digit.codePointAt(0) ?? 0;
-  let zero = code;
-  while (DIGIT.test(String.fromCodePoint(zero - 1))) zero--;
-  return String((code - zero) % 10);
+let localMark: DecimalMark | undefined;
+
+export function localDecimalMark(): DecimalMark {
+  return (localMark ??= (1.5).toLocaleString().includes(',') ? ',' : '.');
 }
 
-function readDecimal(typed: string, label: string, unit: string): Reading<number> {
-  const text = typed
-    .normalize('NFKC')
-    .replace(/\p{Nd}/gu, digitValue)
-    .replace(/[,٫]/g, '.')
-    .toLowerCase()
-    .trim();
-  const figure = unit && text.endsWith(unit) ? text.slice(0, -unit.length).trimEnd() : text;
-  if (!/^-?(\d+\.?\d*|\.\d+)$/.test(figure)) {
-    return { problem: `${label} must be a number, such as 12 or 12.5` };
+const DECIMAL = /^(\d*)[.,٫](\d*)$/;
+const DECIMAL_OR_THOUSANDS = /^([1-9]\d{0,2})([.,])(\d{3})$/;
+// India groups by twos before the last three digits.
+const GROUPED = /^([1-9]\d{0,2}([.,' ٬])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,٫](\d+))?$/;
+const FRACTION = /^(?:(\d+)[ -])?(\d+) ?[/⁄] ?(2|3|4|5|6|8|10|16|32|64)$/;
+
+function valueOf(figure: string): number {
+  if (/^\d+$/.test(figure)) return Number(figure);
+  if (DECIMAL.test(figure)) return Number(figure.replace(DECIMAL, '$1.$2'));
+  const [, thousands, , decimals = 0] = GROUPED.exec(figure) ?? [];
+  if (thousands) return Number(`${thousands.replace(/\D/g, '')}.${decimals}`);
+  const [, whole = 0, above, below] = FRACTION.exec(figure) ?? [];
+  const part = Number(above) / Number(below);
+  return part < 1 ? Number((Number(whole) + part).toFixed(6)) : NaN;
+}
+
+export function notANumber(label: string): Reading<never> {
+  return { problem: `${label} must be a number, such as 12 or 12.5` };
+}
+
+/** Reads a number that has been through `plainText`, and has no unit. */
+export function readFigure(text: string, label: string, mark: DecimalMark): Reading<number> {
+  const figure = text.replace(/^-/, '');
+  const value = valueOf(figure);
+  if (Number.isNaN(value)) return notANumber(label);
+  const [, whole, separator, rest] = DECIMAL_OR_THOUSANDS.exec(figure) ?? [];
+  if (separator && (separator !== mark || rest === '000')) {
+    const asDecimal = String(value).replace('.', mark);
+    return { problem: `${label} could be ${asDecimal} or ${whole}${rest}. Type the one you mean` };
   }
-  if (/^[1-9]\d{0,2}\.000$/.test(figure)) {
-    const whole = Number(figure);
-    return { problem: `${label} could be ${whole} or ${whole}000. Type it without the separator` };
-  }
-  return { value: Number(figure) };
+  return { value: figure === text ? value : -value };
 }
 
-export function readNumber(typed: string, label: string, range: Range, unit = ''): Reading<number> {
-  const reading = readDecimal(typed, label, unit);
-  if ('problem' in reading || inRange(reading.value, range)) return reading;
-  return { problem: rangeMessage(label, range, unit) };
+/** The mark that a column of cells shows, or null if it shows neither or both. */
+export function decimalMarkOf(cells: Iterable<string>): DecimalMark | null {
+  const marks = new Set<string | undefined>();
+  for (const cell of cells)
+    marks.add(/\d([.,])(?:\d\d?|\d{4,})(?![\d.,])/.exec(plainText(cell))?.[1]);
+  if (marks.has('.') === marks.has(',')) return null;
+  return marks.has('.') ? '.' : ',';
 }
 
-/** Gives centimetres, and names the range in the units that the user typed in. */
-export function readLength(
+export function readNumber(
   typed: string,
   label: string,
   range: Range,
-  units: Units,
+  unit = '',
+  mark: DecimalMark = localDecimalMark(),
 ): Reading<number> {
-  const reading = readDecimal(typed, label, units);
-  if ('problem' in reading) return reading;
-  const value = toCentimetres(reading.value, units);
-  if (inRange(value, range)) return { value };
-  return { problem: rangeMessage(label, rangeIn(range, units), units) };
+  const [text, suffix] = [plainText(typed), plainText(unit)];
+  const figure = suffix && text.endsWith(suffix) ? text.slice(0, -suffix.length).trimEnd() : text;
+  const reading = readFigure(figure, label, mark);
+  if ('problem' in reading || inRange(reading.value, range)) return reading;
+  return { problem: rangeMessage(label, range, unit) };
 }

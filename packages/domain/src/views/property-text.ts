@@ -3,6 +3,7 @@ import { findProperty, type Property } from '../model/properties';
 import { loggedLengths } from '../model/property-log';
 import type { PropertyChange, Tree, Units } from '../model/rows';
 import { fromCentimetres } from '../model/units';
+import { joinLeftToRight } from './left-to-right';
 
 /** How this keeper reads lengths, numbers and days. */
 export interface Formats {
@@ -18,9 +19,10 @@ function bareValue(property: Property | undefined, text: string, formats: Format
   if (property?.kind === 'day' && isDay(text)) return formats.day(text);
   const lengths = property?.kind === 'length' ? loggedLengths(text) : [NaN];
   if (lengths.some(Number.isNaN)) return text;
-  return lengths
-    .map((cm) => (cm === null ? NO_VALUE : formats.number(fromCentimetres(cm, formats.units))))
-    .join(' × ');
+  const sides = lengths.map((cm) =>
+    cm === null ? NO_VALUE : formats.number(fromCentimetres(cm, formats.units)),
+  );
+  return joinLeftToRight(sides, ' × ');
 }
 
 /** Turns the text of `loggedText` into what the keeper reads. */
@@ -33,7 +35,8 @@ export function showValue(property: Property | undefined, text: string, formats:
 export function showChange({ field, from, to }: PropertyChange, formats: Formats): string {
   const property = findProperty(field);
   const old = (to === '' ? showValue : bareValue)(property, from, formats);
-  return `${property?.label.toLowerCase() ?? field} ${old} → ${showValue(property, to, formats)}`;
+  const change = joinLeftToRight([old, showValue(property, to, formats)], ' → ');
+  return `${property?.label.toLowerCase() ?? field} ${change}`;
 }
 
 export function ageOf({ estGermYear }: Tree, today: Day): number | null {
