@@ -16,6 +16,7 @@ import {
   aMix,
   aPhoto,
   aRecord,
+  aTag,
   aTodo,
   aTree,
   newCredentials,
@@ -31,7 +32,11 @@ const day = fc.constantFrom('2026-05-01', '2026-05-02');
 const FIELDS = {
   gardens: [aGarden, { sortIndex: fc.nat(3) }],
   substrates: [aMix, { name: fc.constantFrom('A', 'B') }],
-  bonsai: [aTree, { gardenId: link, substrateId: link, coverPhotoId: link }],
+  tags: [aTag, { name: fc.constantFrom('A', 'B') }],
+  bonsai: [
+    aTree,
+    { tagIds: fc.subarray(IDS), gardenId: link, substrateId: link, coverPhotoId: link },
+  ],
   photos: [aPhoto, { bonsaiId: id, takenOn: day }],
   todos: [aTodo, { bonsaiId: id, dueOn: day }],
   records: [aRecord, { bonsaiId: id, date: day, photoIds: fc.subarray(IDS) }],

@@ -10,7 +10,7 @@ import {
 } from '@bonsai/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { aGarden, aMix, aPhoto, aRecord, aTodo, aTree, EVER, newId } from '../support/rows';
+import { aGarden, aMix, aPhoto, aRecord, aTag, aTodo, aTree, EVER, newId } from '../support/rows';
 import { onEveryBackend, refusal } from './keeper';
 
 const TEXT = `"Érable" \\ 'もみじ' 🍁\n\t<b>; drop table bonsai; -- $1 ? \u0001\u2028.`;
@@ -18,6 +18,7 @@ const TEXT = `"Érable" \\ 'もみじ' 🍁\n\t<b>; drop table bonsai; -- $1 ? \
 function fullRows() {
   const gardens = aGarden({ name: '007', sortIndex: -1.5 });
   const substrates = aMix({ name: 'null', components: [{ type: TEXT, parts: 1 / 3 }] });
+  const tags = aTag({ name: '[]' });
   const bonsai = aTree({
     name: '["a"]',
     gardenId: gardens.id,
@@ -35,6 +36,10 @@ function fullRows() {
     potDepthCm: 0.5,
     potDescription: 'Oval',
     previousGardenId: newId(),
+    moves: [{ gardenId: null, day: '2026-05-02', savedAt: '2026-05-02T08:00:00+09:00' }],
+    tagIds: [tags.id],
+    departure: { reason: 'sold', day: '2026-05-03', note: TEXT },
+    walkIndex: 2.5,
     story: ` ${TEXT}\r\n`,
     coverPhotoId: newId(),
     updatedAt: '2026-05-02T08:00:00+09:00',
@@ -59,7 +64,7 @@ function fullRows() {
     fromTodoId: todos.id,
     batchId: newId(),
   });
-  return { gardens, substrates, bonsai, photos, todos, records };
+  return { gardens, substrates, tags, bonsai, photos, todos, records };
 }
 
 onEveryBackend((newKeeper) => {

@@ -52,6 +52,7 @@ export async function shownBy({ view, replica }: App): Promise<Snapshot> {
   return {
     gardens: byId(view.gardens.values()),
     substrates: byId(view.substrates.values()),
+    tags: byId(view.tags.values()),
     bonsai,
     photos: await history('photos'),
     todos: await history('todos'),

@@ -23,6 +23,7 @@ export const aMix = maker('substrates', () => ({
   name: 'Conifer mix',
   components: [{ type: 'akadama', parts: 2 }],
 }));
+export const aTag = maker('tags', () => ({ name: 'Pines' }));
 export const aTree = maker('bonsai', () => ({
   name: 'Juniper 1',
   story: '',

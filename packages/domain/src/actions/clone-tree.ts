@@ -28,6 +28,10 @@ export function cloneTree(
       ...tree,
       id: bonsaiId,
       name,
+      // Copied records stay in the gardens where the work was done, but the clone itself came from none.
+      moves: records.length > 0 ? tree.moves : [],
+      previousGardenId: null,
+      departure: null,
       coverPhotoId: copyOf(tree.coverPhotoId),
       createdAt: moment.now,
       updatedAt: moment.now,

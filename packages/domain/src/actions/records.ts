@@ -1,4 +1,5 @@
 import { NotPossible, type Collection, type Moment } from '../model/collection';
+import { coveredTrees } from '../model/covered-trees';
 import type { Day } from '../model/day';
 import type { Some } from '../model/group-by';
 import type { Photo, Tree, TreeRecord } from '../model/rows';
@@ -16,15 +17,6 @@ export interface Work {
   pictures?: readonly Picture[];
 }
 
-/** Those of the chosen trees that are still there. */
-export function existingTrees(treeIds: readonly string[], { trees }: Collection): Tree[] {
-  const existing = [...new Set(treeIds)].flatMap((id) => trees.get(id) ?? []);
-  if (existing.length > 0) return existing;
-  throw new NotPossible(
-    treeIds.length === 0 ? 'Choose at least one tree.' : 'What you chose was deleted meanwhile.',
-  );
-}
-
 function recordOn(trees: Tree[], work: Work, batchId: string | null, moment: Moment): Write[] {
   const { type, date, notes = '', pictures = [] } = work;
   return trees.flatMap((tree) => {
@@ -40,7 +32,7 @@ export function recordWork(
   collection: Collection,
   moment: Moment,
 ): Write[] {
-  const trees = existingTrees(treeIds, collection);
+  const trees = coveredTrees(treeIds, collection, work.date);
   return recordOn(trees, work, batchIdFor(trees, moment), moment);
 }
 
@@ -52,7 +44,8 @@ export function recordRepot(
   collection: Collection,
   moment: Moment,
 ): Write[] {
-  const edits = treeIds.map((treeId) => ({ treeId, values: potting.values }));
+  const trees = coveredTrees(treeIds, collection, work.date);
+  const edits = trees.map(({ id }) => ({ treeId: id, values: potting.values }));
   return [
     ...recordWork(treeIds, work, collection, moment),
     ...changeTrees(edits, collection, moment, { date: work.date, entries: potting.laterEntries }),
@@ -128,7 +121,7 @@ export function setBatchTrees(
   if (type === 'propertyChange') throw new NotPossible('Changes are logged by editing the trees.');
   const had = new Set(group.records.map((record) => record.bonsaiId));
   const wanted = new Set(treeIds);
-  const added = existingTrees(treeIds, collection).filter((tree) => !had.has(tree.id));
+  const added = coveredTrees(treeIds, collection, date).filter((tree) => !had.has(tree.id));
   const dropped = group.records.filter((record) => !wanted.has(record.bonsaiId));
   // A single record lends its id to the batch that it grows into, so the batch keeps its name.
   const batchId = oldBatchId ?? (added.length > 0 ? group.records[0].id : null);

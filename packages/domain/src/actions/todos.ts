@@ -1,9 +1,9 @@
 import type { Collection, Moment } from '../model/collection';
+import { coveredTrees } from '../model/covered-trees';
 import type { Todo } from '../model/rows';
 import { create, remove, type Write } from '../wire/writes';
 import { updateChanged } from './changed-values';
 import { batchIdFor } from './new-rows';
-import { existingTrees } from './records';
 
 export type Plan = Pick<Todo, 'type' | 'title' | 'dueOn' | 'repeatDays'>;
 
@@ -26,7 +26,7 @@ export function planWork(
   collection: Collection,
   moment: Moment,
 ): Write[] {
-  const trees = existingTrees(treeIds, collection);
+  const trees = coveredTrees(treeIds, collection);
   const batchId = batchIdFor(trees, moment);
   return trees.map((tree) =>
     create('todos', newTodo({ ...plan, id: moment.newId(), bonsaiId: tree.id, batchId }, moment)),

@@ -2,6 +2,10 @@
 export const LIMITS = {
   gardenName: 60,
   treeName: 80,
+  tagName: 40,
+  treeTags: 200,
+  moves: 1000,
+  departureNote: 1000,
   shortText: 200,
   notes: 10_000,
   story: 100_000,

@@ -14,6 +14,7 @@ import {
 } from './fields';
 import { LIMITS, RANGES } from './limits';
 import { HIDEABLE_PROPERTIES, PROPERTY_FIELDS } from './properties';
+import { TREE_PLACE_FIELDS } from './tree-places';
 import { RECORD_TYPES, WORK_TYPES } from './work-types';
 
 const garden = {
@@ -23,11 +24,18 @@ const garden = {
   createdAt: timeField,
 };
 
+const tag = {
+  id: idField,
+  name: nameField('Name', LIMITS.tagName),
+  createdAt: timeField,
+};
+
 const bonsai = {
   id: idField,
   ...PROPERTY_FIELDS,
   /** Where it stood before its last move. The nil UUID stands for no garden. */
   previousGardenId: orNull(idField),
+  ...TREE_PLACE_FIELDS,
   story: orEmpty(textField('Story', LIMITS.story)),
   coverPhotoId: orNull(idField),
   createdAt: timeField,
@@ -125,6 +133,7 @@ export const SETTINGS_FIELDS = {
 export const ROW_FIELDS = {
   gardens: garden,
   substrates: substrate,
+  tags: tag,
   bonsai,
   photos: photo,
   todos: todo,
@@ -141,6 +150,7 @@ export type Row<T extends Table = Table> = Rows[T];
 
 export type Garden = Rows['gardens'];
 export type Substrate = Rows['substrates'];
+export type Tag = Rows['tags'];
 export type Tree = Rows['bonsai'];
 export type Photo = Rows['photos'];
 export type Todo = Rows['todos'];

@@ -1,33 +1,56 @@
 import { orderedGardens } from '../actions/gardens';
 import type { Collection } from '../model/collection';
+import { isKept } from '../model/covered-trees';
 import type { Day } from '../model/day';
 import { groupBy } from '../model/group-by';
 import type { Garden, Photo, Todo, Tree } from '../model/rows';
+import { sameName } from '../model/same-name';
 import { lastDone, type Summaries } from './summary';
 
-/** The two gardens that are never stored. They stand where a garden's id would. */
+/** The three gardens that are never stored. They stand where a garden's id would. */
 export const ALL_TREES = 'all';
 export const UNASSIGNED = 'unassigned';
+export const FORMER_TREES = 'former';
 
 const VIRTUAL_NAMES = new Map([
   [ALL_TREES, 'All My Bonsai'],
   [UNASSIGNED, 'Unassigned'],
+  [FORMER_TREES, 'Former trees'],
 ]);
 
 export function gardenName(id: string, gardens: Collection['gardens']): string | undefined {
   return VIRTUAL_NAMES.get(id) ?? gardens.get(id)?.name;
 }
 
-// In the middle of a sync, a tree can name a garden that has not arrived or has just gone.
-export function homeOf({ gardenId }: Tree, gardens: Collection['gardens']): string {
+/** Why a garden cannot have this name, if it cannot. `ownId` is that of a garden being renamed. */
+export function gardenNameProblem(
+  name: string,
+  gardens: Collection['gardens'],
+  ownId?: string,
+): string | undefined {
+  const builtIn = [...VIRTUAL_NAMES.values()].find((taken) => sameName(taken, name));
+  if (builtIn) return `“${builtIn}” is built in. Choose another name`;
+  const namesake = [...gardens.values()].find(
+    (garden) => garden.id !== ownId && sameName(garden.name, name),
+  );
+  return namesake && `You already have a garden called “${namesake.name}”`;
+}
+
+/** The row of home that lists a tree. */
+export function homeOf({ gardenId, departure }: Tree, gardens: Collection['gardens']): string {
+  if (departure) return FORMER_TREES;
+  // In the middle of a sync, a tree can name a garden that has not arrived or has just gone.
   return gardenId !== null && gardens.has(gardenId) ? gardenId : UNASSIGNED;
 }
 
+/** The trees that stand in a garden now. Former trees are in none but their own row. */
 export function treesIn(
   id: string,
   { trees, gardens }: Pick<Collection, 'trees' | 'gardens'>,
 ): Tree[] {
-  return [...trees.values()].filter((tree) => id === ALL_TREES || homeOf(tree, gardens) === id);
+  return [...trees.values()].filter((tree) =>
+    id === ALL_TREES ? isKept(tree) : homeOf(tree, gardens) === id,
+  );
 }
 
 export interface GardenOverview {
@@ -38,7 +61,8 @@ export interface GardenOverview {
   trees: Tree[];
   openTodos: number;
   dueTodos: number;
-  lastWatered: Day | undefined;
+  /** The last day of watering, and how many of the trees it reached. */
+  watered: { day: Day; trees: number } | undefined;
   covers: Photo[];
 }
 
@@ -56,10 +80,11 @@ export function gardenOverviews(
   const ids = [
     ...(settings.showAllGarden ? [ALL_TREES] : []),
     ...orderedGardens(gardens).map((garden) => garden.id),
-    ...(treesOf.has(UNASSIGNED) ? [UNASSIGNED] : []),
+    ...[UNASSIGNED, FORMER_TREES].filter((id) => treesOf.has(id)),
   ];
   return ids.map((id) => {
-    const trees = id === ALL_TREES ? [...allTrees.values()] : (treesOf.get(id) ?? []);
+    const trees =
+      id === ALL_TREES ? [...allTrees.values()].filter(isKept) : (treesOf.get(id) ?? []);
     const overview: GardenOverview = {
       id,
       name: gardenName(id, gardens) ?? '',
@@ -67,15 +92,17 @@ export function gardenOverviews(
       trees,
       openTodos: 0,
       dueTodos: 0,
-      lastWatered: undefined,
+      watered: undefined,
       covers: [],
     };
     for (const tree of trees) {
       const summary = summaries.get(tree.id);
-      const watered = lastDone(summary, 'water');
-      if (watered && watered > (overview.lastWatered ?? '')) overview.lastWatered = watered;
       if (summary?.cover && overview.covers.length < COVERS_SHOWN)
         overview.covers.push(summary.cover);
+      if (!isKept(tree)) continue;
+      const day = lastDone(summary, 'water');
+      if (day && day > (overview.watered?.day ?? '')) overview.watered = { day, trees: 0 };
+      if (day && day === overview.watered?.day) overview.watered.trees++;
       for (const todo of todosOf.get(tree.id) ?? []) {
         overview.openTodos++;
         if (todo.dueOn <= today) overview.dueTodos++;

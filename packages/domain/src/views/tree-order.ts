@@ -1,3 +1,5 @@
+import { orderedGardens } from '../actions/gardens';
+import type { Collection } from '../model/collection';
 import { LAST_DAY } from '../model/day';
 import { compareText } from '../model/row-order';
 import type { Todo, Tree } from '../model/rows';
@@ -17,6 +19,16 @@ let collator: Intl.Collator | undefined;
 export function byName(a: { id: string; name: string }, b: { id: string; name: string }): number {
   collator ??= new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
   return collator.compare(a.name, b.name) || compareText(a.id, b.id);
+}
+
+/** Garden by garden, as the keeper walks each. Trees without a place in that order follow by name. */
+export function inWalkOrder(trees: readonly Tree[], gardens: Collection['gardens']): Tree[] {
+  const ranks = new Map(orderedGardens(gardens).map(({ id }, rank) => [id, rank]));
+  const gardenRank = (tree: Tree): number => ranks.get(tree.gardenId ?? '') ?? ranks.size;
+  const place = (tree: Tree): number => tree.walkIndex ?? Number.MAX_SAFE_INTEGER;
+  return [...trees].sort(
+    (a, b) => gardenRank(a) - gardenRank(b) || place(a) - place(b) || byName(a, b),
+  );
 }
 
 export function nextDueByTree(openTodos: Iterable<Todo>): Map<string, Todo> {

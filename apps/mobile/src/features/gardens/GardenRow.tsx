@@ -22,7 +22,7 @@ interface Props {
 
 function GardenCard({ overview, today }: Props): ReactNode {
   const styles = useStyles();
-  const { id, name, garden, trees, openTodos, dueTodos, lastWatered, covers } = overview;
+  const { id, name, garden, trees, openTodos, dueTodos, watered, covers } = overview;
   const menu = garden && (() => openGardenMenu(garden));
   const todos = dotted(count(openTodos, 'to-do'), dueTodos > 0 && `${dueTodos} due`);
   const colour = dueTodos > 0 ? 'danger' : 'secondary';
@@ -39,7 +39,7 @@ function GardenCard({ overview, today }: Props): ReactNode {
             <Meta>
               {dotted(
                 count(trees.length, 'tree'),
-                lastWatered && `watered ${relativeDay(lastWatered, today)}`,
+                watered && `watered ${relativeDay(watered.day, today)}`,
               )}
             </Meta>
           </Column>

@@ -1,7 +1,8 @@
 import type { Scope } from '../../database';
+import { treePlaces } from './tree-places';
 
 /** In order, each from a file of its own in this folder. A step never reads the domain's schema. */
-const STEPS: ((scope: Scope) => Promise<void>)[] = [];
+const STEPS: ((scope: Scope) => Promise<void>)[] = [treePlaces];
 
 export async function format3(scope: Scope): Promise<void> {
   for (const step of STEPS) await step(scope);

@@ -1,0 +1,56 @@
+import * as v from 'valibot';
+import {
+  choiceField,
+  dayField,
+  idField,
+  listField,
+  objectMessage,
+  orEmpty,
+  orNull,
+  textField,
+  timeField,
+} from './fields';
+import { LIMITS } from './limits';
+
+/** Why a tree is no longer kept, as a form and a history name it. */
+export const DEPARTURE_LABELS = { died: 'Died', sold: 'Sold', given: 'Given away' } as const;
+
+export type DepartureReason = keyof typeof DEPARTURE_LABELS;
+export const DEPARTURE_REASONS = Object.keys(DEPARTURE_LABELS) as readonly DepartureReason[];
+
+const departure = v.strictObject(
+  {
+    reason: choiceField('Reason', DEPARTURE_REASONS),
+    day: dayField('Date'),
+    note: orEmpty(textField('Note', LIMITS.departureNote)),
+  },
+  objectMessage,
+);
+
+const move = v.strictObject(
+  {
+    /** The garden that the tree left. */
+    gardenId: orNull(idField),
+    day: dayField('Date'),
+    /** Tells the work of that day in the old garden from the work in the new one. */
+    savedAt: timeField,
+  },
+  objectMessage,
+);
+
+export type Departure = v.InferOutput<typeof departure>;
+export type Move = v.InferOutput<typeof move>;
+
+const TOO_MANY_MOVES = `A tree keeps at most ${LIMITS.moves} moves`;
+const TOO_MANY_TAGS = `A tree takes at most ${LIMITS.treeTags} tags`;
+
+/** The fields that place a tree within the collection, now and in the past. */
+export const TREE_PLACE_FIELDS = {
+  /** Oldest first. The tree's `gardenId` covers the time since the last one. */
+  moves: v.nullish(listField(move, LIMITS.moves, TOO_MANY_MOVES), () => []),
+  tagIds: v.nullish(listField(idField, LIMITS.treeTags, TOO_MANY_TAGS), () => []),
+  /** Set while the tree is no longer kept. */
+  departure: orNull(departure),
+  /** Its place in the order in which the keeper walks its garden. */
+  walkIndex: orNull(v.pipe(v.number('Order must be a number'), v.finite('Order must be finite'))),
+};

@@ -1,0 +1,88 @@
+import type { Day } from '../model/day';
+import { groupBy, type Some } from '../model/group-by';
+import { compareText } from '../model/row-order';
+import type { Tree, TreeRecord } from '../model/rows';
+import type { DepartureReason } from '../model/tree-places';
+import { isPlace, placesOf } from './garden-past';
+import { UNASSIGNED } from './gardens';
+import { batchesOf, batchKey } from './history';
+
+interface Dated {
+  key: string;
+  day: Day;
+  /** Orders the rows of one day. */
+  savedAt: string;
+}
+
+/** Trees that came to a garden, left it, or left the collection together. */
+export interface Passage extends Dated {
+  kind: 'arrived' | 'left' | DepartureReason;
+  /** Each tree with the garden that it came from or went to. A tree that is no longer kept has none. */
+  trees: Some<{ treeId: string; otherGardenId?: string }>;
+  note: string;
+}
+
+export interface BatchRow extends Dated {
+  kind: 'batch';
+  records: Some<TreeRecord>;
+}
+
+export type GardenHistoryRow = BatchRow | Passage;
+
+// A tree's leaving has no time of its own, and nothing follows it on its day.
+const END_OF_DAY = '9999';
+
+function movesOf(tree: Tree, gardenId: string): Passage[] {
+  const places = placesOf(tree);
+  return tree.moves.flatMap(({ day, savedAt }, index): Passage[] => {
+    const [from, to] = places.slice(index, index + 2) as [string, string];
+    if ((from === gardenId) === (to === gardenId)) return [];
+    const [kind, otherGardenId] =
+      to === gardenId ? ['arrived' as const, from] : ['left' as const, to];
+    const trees: Passage['trees'] = [{ treeId: tree.id, otherGardenId }];
+    return [{ key: `${kind}/${day}/${savedAt}`, kind, day, savedAt, trees, note: '' }];
+  });
+}
+
+function departureOf({ id, departure, gardenId: last }: Tree, gardenId: string): Passage[] {
+  if (!departure || (isPlace(gardenId) && (last ?? UNASSIGNED) !== gardenId)) return [];
+  const { reason: kind, day, note } = departure;
+  const key = `${kind}/${day}/${note}`;
+  return [{ key, kind, day, savedAt: END_OF_DAY, trees: [{ treeId: id }], note }];
+}
+
+/** A garden's arrivals and departures, from its trees alone. `trees` are those that ever stood there. */
+export function passagesOf(gardenId: string, trees: readonly Tree[]): Passage[] {
+  const single = trees.flatMap((tree) => [
+    ...movesOf(tree, gardenId),
+    ...departureOf(tree, gardenId),
+  ]);
+  return [...groupBy(single, ({ key }) => key).values()].map((same) => ({
+    ...same[0],
+    trees: same.flatMap((passage) => passage.trees) as Passage['trees'],
+  }));
+}
+
+/**
+ * A garden's history, newest first. While older records are still to be read, it ends at the day of
+ * the oldest one, so that no row is later put between two that are shown.
+ */
+export function gardenHistory(
+  gardenId: string,
+  { rows: records, hasMore }: { rows: readonly TreeRecord[]; hasMore: boolean },
+  passages: readonly Passage[],
+): GardenHistoryRow[] {
+  // A move has its own row, whether or not it was logged as well.
+  const work = isPlace(gardenId)
+    ? records.filter(({ change }) => change?.field !== 'garden')
+    : records;
+  const batches = batchesOf(work).map((batch): BatchRow => {
+    const [first] = batch;
+    const { date: day, createdAt: savedAt } = first;
+    return { kind: 'batch', key: batchKey(first), day, savedAt, records: batch };
+  });
+  const oldest = hasMore ? (records.at(-1)?.date ?? '') : '';
+  return [...batches, ...passages.filter(({ day }) => day >= oldest)].sort(
+    (a, b) => compareText(b.day, a.day) || compareText(b.savedAt, a.savedAt),
+  );
+}

@@ -1,0 +1,62 @@
+import type { Collection } from '../model/collection';
+import type { Day } from '../model/day';
+import { compareText } from '../model/row-order';
+import type { Tag, Tree } from '../model/rows';
+import type { RecordType } from '../model/work-types';
+import { searchTrees } from './search';
+import { lastDone, wiredSince, type Summaries } from './summary';
+import { byName } from './tree-order';
+
+/** The one way to narrow a list of trees. Every part that is set has to hold. */
+export interface TreeFilter {
+  text: string;
+  tagIds: readonly string[];
+  /** Puts first the trees that have gone longest without this work. `before` leaves out those done since. */
+  lastDone: { kind: RecordType; before?: Day } | null;
+  /** Trees that were wired and not unwired since, longest first. */
+  wireOn: boolean;
+}
+
+export const NO_FILTER: TreeFilter = { text: '', tagIds: [], lastDone: null, wireOn: false };
+
+/** What the filter looks at. None of it is history. */
+export type FilterFacts = Pick<Collection, 'tags'> & { summaries: Summaries };
+
+/** Whether the filter can leave a tree out, and does more than order them. */
+export function isNarrowing({ text, tagIds, lastDone, wireOn }: TreeFilter): boolean {
+  return text.trim() !== '' || tagIds.length > 0 || wireOn || !!lastDone?.before;
+}
+
+/** Trees that have no day come first, and the order given settles ties. */
+export function earliestFirst(trees: Tree[], dayOf: (tree: Tree) => Day | undefined): Tree[] {
+  return [...trees].sort((a, b) => compareText(dayOf(a) ?? '', dayOf(b) ?? ''));
+}
+
+export function filterTrees(
+  trees: Tree[],
+  filter: TreeFilter,
+  { tags, summaries }: FilterFacts,
+): Tree[] {
+  let shown = searchTrees(trees, filter.text);
+  // A tag that was deleted while it was chosen has no chip left to turn it off.
+  for (const tagId of filter.tagIds.filter((id) => tags.has(id))) {
+    shown = shown.filter((tree) => tree.tagIds.includes(tagId));
+  }
+  if (filter.wireOn) {
+    const wired = ({ id }: Tree): Day | undefined => wiredSince(summaries.get(id));
+    shown = earliestFirst(shown.filter(wired), wired);
+  }
+  if (filter.lastDone) {
+    const { kind, before } = filter.lastDone;
+    const done = ({ id }: Tree): Day | undefined => lastDone(summaries.get(id), kind);
+    const waiting = before ? shown.filter((tree) => (done(tree) ?? '') < before) : shown;
+    shown = earliestFirst(waiting, done);
+  }
+  return shown;
+}
+
+/** The tags that any of these trees carries, by name. */
+export function tagsOn(trees: Iterable<Tree>, tags: Collection['tags']): Tag[] {
+  const ids = new Set([...trees].flatMap((tree) => tree.tagIds));
+  return [...ids].flatMap((id) => tags.get(id) ?? []).sort(byName);
+}
