@@ -56,6 +56,28 @@ onEveryBackend((newKeeper) => {
     expect((await all()).records).toEqual([{ ...record, bonsaiId: other.id }]);
   });
 
+  test('the photos that go with a tree leave the rows of other trees that name them', async () => {
+    const { send, all, tree, bonsaiId } = await newKeeper();
+    const other = aTree();
+    const [own, movedIn, kept] = [
+      aPhoto({ bonsaiId }),
+      aPhoto({ bonsaiId: other.id }),
+      aPhoto({ bonsaiId: other.id }),
+    ];
+    const record = aRecord({ bonsaiId: other.id, photoIds: [kept.id, movedIn.id] });
+    await send(
+      create('bonsai', { ...other, coverPhotoId: own.id }),
+      ...[own, movedIn, kept].map((photo) => create('photos', photo)),
+      create('records', record),
+    );
+    await send(update('photos', movedIn, { bonsaiId }), remove('bonsai', tree));
+    expect(await all()).toMatchObject({
+      bonsai: [{ id: other.id, coverPhotoId: null }],
+      records: [{ id: record.id, photoIds: [kept.id] }],
+      photos: [kept],
+    });
+  });
+
   test('a garden or a mix leaves its trees, unassigned', async () => {
     const { send, changesOf } = await newKeeper();
     const [garden, mix] = [aGarden(), aMix()];

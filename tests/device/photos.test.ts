@@ -11,7 +11,7 @@ import {
 import { describe, expect, test, vi } from 'vitest';
 import { Unreachable } from '@/services/api/api';
 import { PhotoSource } from '@/services/photos/photo-source';
-import { sweepPhotoFiles } from '@/services/photos/sweep';
+import { freeSpaceWeekly } from '@/services/free-space';
 import { aPhoto } from '../support/rows';
 import { JPEG, type App } from './app';
 import { dailyWaterings, syncAll, WATERING, withServer } from './keeper';
@@ -120,7 +120,7 @@ describe('the sweep', () => {
     const keeper = await newKeeper(1, { now: () => `${today}T08:00:00.000Z` });
     const sweepOn = (day: string, app = keeper.phone) => (
       (today = day),
-      sweepPhotoFiles(app.replica)
+      freeSpaceWeekly(app.replica)
     );
     return { ...keeper, sweepOn };
   }

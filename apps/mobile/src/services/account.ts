@@ -6,8 +6,8 @@ import type { PhotoFiles } from './device/device';
 import { moment } from './device/moment';
 import { photoFilesOf } from './device/photo-files';
 import { tabsOf } from './device/tabs';
+import { freeSpaceWeekly } from './free-space';
 import { PhotoSource } from './photos/photo-source';
-import { sweepPhotoFiles } from './photos/sweep';
 import { Uploader } from './photos/uploader';
 import { deviceStorage } from './storage/device-storage';
 import { keepInSync, type SyncLoop } from './sync/keep-in-sync';
@@ -79,6 +79,6 @@ export class Account {
   private async seeToPhotos(): Promise<void> {
     await this.uploader.uploadAll();
     const { unsent, synced, progress } = this.replica.view.getState();
-    if (synced && progress === null && unsent.length === 0) await sweepPhotoFiles(this.replica);
+    if (synced && progress === null && unsent.length === 0) await freeSpaceWeekly(this.replica);
   }
 }

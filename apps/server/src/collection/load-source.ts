@@ -1,5 +1,4 @@
 import {
-  REFERENCES,
   RowSet,
   rowsNamedBy,
   sourceOver,
@@ -12,14 +11,13 @@ import {
   type Table,
   type Write,
 } from '@bonsai/domain';
-import { sql } from 'kysely';
-import { isAmong } from '../database/database';
 import { keepFiles } from '../photos/file-rows';
 import type { AccountTransaction } from './account-transaction';
-import { existingIds, rowsById, rowsWhere, tombstonesById } from './find-rows';
+import { existingIds, rowsById, tombstonesById } from './find-rows';
+import { loadReferrers } from './load-referrers';
 
 /** What a batch needs of a row, from least to most. */
-const [LINKED, READ, DELETED] = [0, 1, 2];
+const [LINKED, READ] = [0, 1];
 type Needs = Map<Table, Map<string, number>>;
 
 export interface StoredSource extends Source {
@@ -37,29 +35,9 @@ function needsOf(writes: readonly Write[]): Needs {
     for (const { table, id } of rowsNamedBy(write)) add(table, id, LINKED);
     if (write.when) add(write.when.table, write.when.id, READ);
     if (write.table === 'settings') continue;
-    add(write.table, targetId(write), write.op === 'delete' ? DELETED : READ);
+    add(write.table, targetId(write), READ);
   }
   return needs;
-}
-
-/** Loads the rows that a delete changes. Those that it takes along are removed without being read. */
-async function loadReferrers(
-  transaction: AccountTransaction,
-  needs: Needs,
-  into: RowSet,
-): Promise<void> {
-  for (const { table, field, target, onDelete } of REFERENCES) {
-    const named = needs.get(target);
-    if (onDelete === 'cascade' || !named) continue;
-    const ids = [...named.keys()].filter((id) => named.get(id) === DELETED);
-    if (ids.length === 0) continue;
-    const condition =
-      onDelete === 'clear'
-        ? isAmong(transaction, field, ids)
-        : sql<boolean>`id in (select id from listings
-            where account = ${transaction.account} and ${isAmong(transaction, 'target', ids)})`;
-    for (const row of await rowsWhere(transaction, table, condition)) into.put(table, row);
-  }
 }
 
 function storagePathsIn(writes: readonly Write[], rows: RowSet): string[] {
@@ -92,7 +70,7 @@ export async function loadSource(
     const found = await tombstonesById(transaction, table, missing);
     if (found.length > 0) tombstones.set(table, new Map(found.map((row) => [row.id, row])));
   }
-  await loadReferrers(transaction, needs, rows);
+  await loadReferrers(transaction, writes, rows);
   const uploaded = await keepFiles(transaction, storagePathsIn(writes, rows));
   const source = sourceOver(rows, {
     settings: JSON.parse(transaction.state.settings) as Settings,

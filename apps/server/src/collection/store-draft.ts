@@ -2,6 +2,8 @@ import {
   DAY_FIELD,
   idsIn,
   isOwned,
+  OWNED_TABLES,
+  ownerReference,
   perTable,
   placeOf,
   REFERENCES,
@@ -78,12 +80,13 @@ async function removeRows(
     )}`.execute(transaction.queries);
 }
 
-/** Removes what belongs to the deleted rows, however much that is, without reading it. */
-async function cascade(transaction: AccountTransaction, draft: Draft): Promise<void> {
+/** Removes the rest of the deleted trees' history, however much that is, without reading it. */
+async function removeHistory(transaction: AccountTransaction, draft: Draft): Promise<void> {
   const { queries, account } = transaction;
-  for (const { table, field, target, onDelete } of REFERENCES) {
-    const ids = [...draft.removed.of(target).keys()];
-    if (onDelete !== 'cascade' || !isOwned(table) || ids.length === 0) continue;
+  const ids = [...draft.removed.of('bonsai').keys()];
+  if (ids.length === 0) return;
+  for (const table of OWNED_TABLES) {
+    const { field } = ownerReference(table);
     const owned = sql`from ${sql.table(table)}
       where account = ${account} and ${transaction.ownedBy(field, ids)}`;
     await sql`insert into deleted (account, bytes, "table", id, "bonsaiId", date)
@@ -130,6 +133,6 @@ export async function storeDraft(
     if (written.size > 0) await storeRows(transaction, table, [...written.values()]);
     if (removed.size > 0) await removeRows(transaction, table, [...removed.values()]);
   }
-  await cascade(transaction, draft);
+  await removeHistory(transaction, draft);
   await transaction.finish(draft.settings === source.settings ? undefined : draft.settings);
 }

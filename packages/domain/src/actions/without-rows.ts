@@ -1,5 +1,5 @@
 import { CHECKED_REFERENCES } from '../execute/apply-writes';
-import { idsIn } from '../execute/references';
+import { idsIn, withoutTargets } from '../execute/references';
 import type { Write } from '../wire/writes';
 
 export function createdIds(writes: readonly Write[]): string[] {
@@ -13,9 +13,10 @@ function withoutLinks(write: Write, lost: ReadonlySet<string>): Write | undefine
   if (write.op === 'delete') return write;
   let values: object = write.op === 'create' ? write.row : write.set;
   for (const reference of CHECKED_REFERENCES[write.table]) {
-    if (!idsIn(values, reference).some((id) => lost.has(id))) continue;
+    const gone = idsIn(values, reference).filter((id) => lost.has(id));
+    if (gone.length === 0) continue;
     if (reference.onDelete === 'cascade') return undefined;
-    values = { ...values, [reference.field]: null };
+    values = { ...values, [reference.field]: withoutTargets(values, reference, gone) };
   }
   return { ...write, [write.op === 'create' ? 'row' : 'set']: values };
 }

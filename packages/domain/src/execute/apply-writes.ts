@@ -6,7 +6,7 @@ import { Refusal } from '../wire/refusal';
 import type { Condition, Create, Update, Write } from '../wire/writes';
 import type { Draft } from './draft';
 import { mergeFields } from './merge-fields';
-import { idsIn, REFERENCES } from './references';
+import { idsIn, REFERENCES, withoutTargets } from './references';
 
 /** The references that each table's rows must have right. */
 export const CHECKED_REFERENCES = perTable((table) =>
@@ -41,11 +41,11 @@ function linked<Values extends object>(
 ): Values | undefined {
   let result = values;
   for (const reference of CHECKED_REFERENCES[table]) {
-    const [id] = idsIn(values, reference);
-    if (id === undefined || draft.get(reference.target, id)) continue;
-    refuseUnknown(draft, reference.target, id, `${path}.${reference.field}`);
+    const gone = idsIn(values, reference).filter((id) => !draft.get(reference.target, id));
+    if (gone.length === 0) continue;
+    for (const id of gone) refuseUnknown(draft, reference.target, id, `${path}.${reference.field}`);
     if (reference.onDelete === 'cascade') return undefined;
-    result = { ...result, [reference.field]: null };
+    result = { ...result, [reference.field]: withoutTargets(values, reference, gone) };
   }
   return result;
 }
@@ -80,11 +80,10 @@ function applyDelete(draft: Draft, table: Table, id: string): void {
     if (reference.target !== table) continue;
     for (const referrer of draft.referrers(reference, id)) {
       if (reference.onDelete === 'cascade') {
-        draft.delete(reference.table, referrer);
+        applyDelete(draft, reference.table, referrer.id);
         continue;
       }
-      const rest = idsIn(referrer, reference).filter((other) => other !== id);
-      const value = reference.onDelete === 'unlist' ? rest : null;
+      const value = withoutTargets(referrer, reference, [id]);
       draft.put(reference.table, { ...referrer, [reference.field]: value });
     }
   }

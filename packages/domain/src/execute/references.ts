@@ -1,3 +1,4 @@
+import type { OwnedTable } from '../model/owned';
 import { fieldValue, type Table } from '../model/rows';
 
 export interface Reference {
@@ -20,6 +21,21 @@ export const REFERENCES: readonly Reference[] = [
   { table: 'todos', field: 'bonsaiId', target: 'bonsai', onDelete: 'cascade', checked: true },
   { table: 'photos', field: 'bonsaiId', target: 'bonsai', onDelete: 'cascade', checked: true },
 ];
+
+/** The reference by which a row of this table belongs to its tree. */
+export function ownerReference(table: OwnedTable): Reference {
+  return REFERENCES.find((each) => each.table === table && each.field === 'bonsaiId') as Reference;
+}
+
+/** The field's value once it no longer names the rows that are gone. */
+export function withoutTargets(
+  values: object,
+  reference: Reference,
+  goneIds: readonly string[],
+): string[] | null {
+  if (reference.onDelete !== 'unlist') return null;
+  return idsIn(values, reference).filter((id) => !goneIds.includes(id));
+}
 
 /** The ids that a row, or the part of one that a write sets, holds in this field. */
 export function idsIn(values: object, { field }: Reference): string[] {

@@ -1,59 +1,24 @@
 import {
-  coverOf,
-  DEFAULT_SETTINGS,
-  EMPTY_SUMMARY,
-  groupBy,
-  REFERENCES,
-  settingsWithDefaults,
-  sumTallies,
+  OWNED_TABLES,
+  ownerReference,
   TABLES,
   type Draft,
   type OwnedTable,
-  type Photo,
   type Place,
-  type Settings,
+  type Summaries,
   type SyncPage,
+  type Tree,
 } from '@bonsai/domain';
 import { Mutex } from 'async-mutex';
 import type { JsonStore } from '../storage/json-store';
+import { readState, UNSYNCED, type CacheState } from './cache-state';
+import { CurrentRows } from './current-rows';
 import { CacheDamaged, readIntact } from './damage';
 import { readLog, type LogPage, type LogQuery } from './read-log';
-import { Shelves } from './shelves';
+import { summarise, treesAmong } from './summarise';
 import { TreeLogs } from './tree-logs';
 
-export interface CacheState {
-  /** New at each write, so that another browser tab can tell that its memory is behind. */
-  revision: string | null;
-  epoch: string | null;
-  cursor: string | null;
-  /** Where a sync of several pages goes on. */
-  next: string | null;
-  /** A sync is not stored to its end, so the cache may hold any part of what it brings. */
-  partial: boolean;
-  /** The outbox's batches whose result the cache holds. They go with the cursor, in one write. */
-  holds: string[];
-  fetched: number;
-  total: number;
-  settings: Settings;
-  shelves: string[];
-}
-
 const STATE = 'state';
-
-const UNSYNCED: CacheState = {
-  revision: null,
-  epoch: null,
-  cursor: null,
-  next: null,
-  partial: false,
-  holds: [],
-  fetched: 0,
-  total: 0,
-  settings: DEFAULT_SETTINGS,
-  shelves: [],
-};
-
-const OWNERSHIP = REFERENCES.filter((reference) => reference.onDelete === 'cascade');
 
 const rowCount = (page: SyncPage): number =>
   TABLES.reduce((sum, table) => sum + page[table].length, page.deleted.length + page.moved.length);
@@ -61,7 +26,7 @@ const rowCount = (page: SyncPage): number =>
 /** The device's copy of what the server holds. Only sync pages change it. */
 export class Cache {
   state = UNSYNCED;
-  shelves: Shelves;
+  current: CurrentRows;
   /** Set when a read finds damage, for the next sync to repair. */
   damaged = false;
   private logs: TreeLogs;
@@ -71,7 +36,7 @@ export class Cache {
     private readonly store: JsonStore,
     private readonly newId: () => string,
   ) {
-    this.shelves = Shelves.empty(store);
+    this.current = CurrentRows.empty(store);
     this.logs = this.openLogs();
   }
 
@@ -81,10 +46,7 @@ export class Cache {
       const [state = UNSYNCED] = await readIntact<CacheState>(this.store, [STATE], () => true);
       // The rest of a partial sync may have been written since, with no new revision.
       if (state.revision === this.state.revision && !state.partial) return false;
-      this.adopt(
-        { ...state, settings: settingsWithDefaults(state.settings) },
-        await Shelves.load(this.store, state.shelves),
-      );
+      this.adopt(readState(state), await CurrentRows.load(this.store, state.shelves));
       return true;
     });
   }
@@ -100,7 +62,7 @@ export class Cache {
   read<T extends OwnedTable>(query: LogQuery<T>, unsent?: Draft): Promise<LogPage<T>> {
     return this.withLogs((logs) => {
       // A crash can leave half of a deleted tree's chunks, which is no damage.
-      const treeIds = query.treeIds.filter((id) => (unsent ?? this.shelves.rows).get('bonsai', id));
+      const treeIds = query.treeIds.filter((id) => (unsent ?? this.current.rows).get('bonsai', id));
       return readLog(logs, { ...query, treeIds }, unsent);
     });
   }
@@ -110,8 +72,8 @@ export class Cache {
    * with the page that brings the cache up to date. Tells whether anything changed.
    */
   async storePage(page: SyncPage, holds?: string[]): Promise<boolean> {
-    const { cursor, partial } = this.state;
-    if (cursor === page.cursor && !partial && holds?.length === 0) return false;
+    const { cursor, partial, refetching } = this.state;
+    if (cursor === page.cursor && !partial && !refetching && holds?.length === 0) return false;
     await this.exclusively(async () => {
       // A first sync lists no deletions, so nothing of an earlier attempt at one may stay.
       if (!this.state.epoch) await this.wipe();
@@ -121,12 +83,13 @@ export class Cache {
         epoch: page.epoch,
         cursor: page.next ? this.state.cursor : page.cursor,
         next: page.next,
+        refetching: refetching && page.next !== null,
         partial: !holds,
         holds: holds ?? [],
         fetched: (this.state.next ? this.state.fetched : 0) + rowCount(page),
         total: page.total ?? this.state.total,
         settings: page.settings ?? this.state.settings,
-        shelves: [...this.shelves.names],
+        shelves: [...this.current.storedKeys],
       });
     });
     return true;
@@ -140,12 +103,12 @@ export class Cache {
   }
 
   private openLogs(): TreeLogs {
-    return new TreeLogs(this.store.within('trees'), (id) => !!this.shelves.rows.get('bonsai', id));
+    return new TreeLogs(this.store.within('trees'), (id) => !!this.current.rows.get('bonsai', id));
   }
 
-  private adopt(state: CacheState, shelves: Shelves): void {
+  private adopt(state: CacheState, current: CurrentRows): void {
     this.state = state;
-    this.shelves = shelves;
+    this.current = current;
     this.logs = this.openLogs();
     // What looked like damage may have been another tab's sync.
     this.damaged = false;
@@ -153,12 +116,12 @@ export class Cache {
 
   private async wipe(): Promise<void> {
     await this.store.remove([STATE]);
-    this.adopt(UNSYNCED, Shelves.empty(this.store));
+    this.adopt(UNSYNCED, CurrentRows.empty(this.store));
     await this.store.clear();
   }
 
   private async storeRows(page: SyncPage): Promise<void> {
-    const { shelves, logs } = this;
+    const { current, logs } = this;
     const deletedTreeIds = page.deleted
       .filter(({ table }) => table === 'bonsai')
       .map(({ id }) => id);
@@ -166,43 +129,37 @@ export class Cache {
       ...page.moved,
       ...page.deleted.filter((gone): gone is Place => 'date' in gone),
     ].filter(({ bonsaiId }) => !deletedTreeIds.includes(bonsaiId));
-    const lists = await logs.apply(left, page);
-    const covers = await this.coversAfter(page, left);
+    await logs.apply(left, page);
+    const summaries = await this.summariesAfter(page, left);
 
     // From here to the flush nothing waits, so a screen never sees half of a page.
-    for (const table of TABLES) for (const row of page[table]) shelves.put(table, row);
-    for (const { table, id } of page.deleted) shelves.delete(table, id);
-    for (const treeId of new Set([...lists.keys(), ...covers.keys()])) {
-      if (!shelves.rows.get('bonsai', treeId)) continue;
-      const { records, cover } = shelves.summaries.get(treeId) ?? EMPTY_SUMMARY;
-      const chunks = lists.get(treeId)?.filter(({ table }) => table === 'records');
-      shelves.setSummary(treeId, {
-        records: chunks ? sumTallies(chunks.map(({ tallies }) => tallies)) : records,
-        cover: covers.has(treeId) ? (covers.get(treeId) ?? null) : cover,
-      });
-    }
+    for (const table of TABLES) for (const row of page[table]) current.put(table, row);
+    for (const { table, id } of page.deleted) current.delete(table, id);
+    for (const [treeId, summary] of summaries) current.setSummary(treeId, summary);
+    // The server does not list the rows of a deleted tree.
     for (const treeId of deletedTreeIds) {
-      shelves.setSummary(treeId, undefined);
-      for (const reference of OWNERSHIP) {
-        for (const row of shelves.rows.referrers(reference, treeId))
-          shelves.delete(reference.table, row.id);
+      current.setSummary(treeId, undefined);
+      for (const table of OWNED_TABLES) {
+        for (const row of current.rows.referrers(ownerReference(table), treeId))
+          current.delete(table, row.id);
       }
     }
-    await shelves.flush();
+    await current.flush();
     await logs.drop(deletedTreeIds);
   }
 
-  private async coversAfter(page: SyncPage, left: Place[]): Promise<Map<string, Photo | null>> {
+  private summariesAfter(page: SyncPage, left: Place[]): Promise<Summaries> {
     const arrived = new Map(page.bonsai.map((tree) => [tree.id, tree]));
-    const photos = [...page.photos, ...left.filter(({ table }) => table === 'photos')];
-    const treeIds = [...new Set([...arrived.keys(), ...photos.map(({ bonsaiId }) => bonsaiId)])];
-    const { rows } = await readLog(this.logs, { table: 'photos', treeIds });
-    const photosOf = groupBy(rows, (photo) => photo.bonsaiId);
-    return new Map(
-      treeIds.map((id) => {
-        const tree = arrived.get(id) ?? this.shelves.rows.get('bonsai', id);
-        return [id, coverOf(tree?.coverPhotoId ?? null, photosOf.get(id) ?? [])];
-      }),
+    const treeOf = (id: string): Tree | undefined =>
+      arrived.get(id) ?? this.current.rows.get('bonsai', id);
+    const treesTouchedIn = (table: OwnedTable): Tree[] => {
+      const owners = [...page[table], ...left.filter((place) => place.table === table)];
+      // A tree's history may have been stored before the tree, if that changed between two pages.
+      return treesAmong([...arrived.keys(), ...owners.map(({ bonsaiId }) => bonsaiId)], treeOf);
+    };
+    return summarise(
+      { records: treesTouchedIn('records'), covers: treesTouchedIn('photos') },
+      { withLogs: (use) => use(this.logs), stored: this.current.summaries },
     );
   }
 

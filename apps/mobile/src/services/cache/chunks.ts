@@ -5,6 +5,8 @@ import {
   type OwnedRow,
   type OwnedTable,
   type Tallies,
+  type Todo,
+  type TreeRecord,
 } from '@bonsai/domain';
 import { STORED_SIZES } from '../storage/storage';
 
@@ -17,16 +19,16 @@ export interface Chunk {
 }
 
 /** What rows are counted and filtered by: a record's type, or a to-do's status. */
-export function kindOf(row: OwnedRow): string {
-  if ('status' in row) return row.status;
-  return 'type' in row ? row.type : 'photo';
+export function kindOf(table: OwnedTable, row: OwnedRow): string {
+  if (table === 'todos') return (row as Todo).status;
+  return table === 'records' ? (row as TreeRecord).type : 'photo';
 }
 
 export function tally(table: OwnedTable, rows: Iterable<OwnedRow>): Tallies {
   const tallies: Tallies = {};
   for (const row of rows) {
     const day = dayOf(table, row);
-    const counted = (tallies[kindOf(row)] ??= [0, day]);
+    const counted = (tallies[kindOf(table, row)] ??= [0, day]);
     counted[0]++;
     if (day > counted[1]) counted[1] = day;
   }

@@ -53,7 +53,7 @@ export async function readLog<T extends OwnedTable>(
   const counts = new Map<Day, number>();
   const take = (row: OwnedRow): void => {
     const day = dayOf(table, row);
-    if (day < from || day > until || (kind !== undefined && kindOf(row) !== kind)) return;
+    if (day < from || day > until || (kind !== undefined && kindOf(table, row) !== kind)) return;
     rows.push(row);
     counts.set(day, (counts.get(day) ?? 0) + 1);
   };

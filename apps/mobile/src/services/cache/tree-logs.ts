@@ -61,8 +61,8 @@ export class TreeLogs {
     return keys.map((key) => found.get(key) ?? []);
   }
 
-  /** Safe to repeat after a crash at any point. Gives the new chunk lists of the trees it touched. */
-  async apply(left: readonly Place[], arrived: RowLists): Promise<Map<string, Chunk[]>> {
+  /** Safe to repeat after a crash at any point. */
+  async apply(left: readonly Place[], arrived: RowLists): Promise<void> {
     const changes: RowPlacement[] = [...left];
     for (const table of OWNED_TABLES) {
       for (const row of arrived[table]) changes.push({ ...placeOf(table, row), row });
@@ -111,7 +111,6 @@ export class TreeLogs {
     for (const [key, rows] of written) this.recent.set(key, rows);
     for (const [treeId, list] of lists) this.lists.set(treeId, list);
     await this.store.remove(outdated);
-    return lists;
   }
 
   async drop(treeIds: string[]): Promise<void> {

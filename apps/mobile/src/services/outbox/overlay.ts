@@ -1,30 +1,21 @@
 import {
   applyWrites,
-  coverOf,
   Draft,
-  EMPTY_SUMMARY,
-  groupBy,
   isOwned,
   placeOf,
-  REFERENCES,
   RowSet,
-  sumTallies,
   type OwnedRow,
   type OwnedTable,
   type Place,
-  type Reference,
   type Row,
   type Summary,
   type Table,
-  type Tallies,
+  type Tree,
   type Write,
 } from '@bonsai/domain';
 import type { Cache } from '../cache/cache';
-import { chunkFor, tally } from '../cache/chunks';
 import { findRows } from '../cache/find-rows';
-
-const ownership = (table: OwnedTable): Reference =>
-  REFERENCES.find((each) => each.table === table && each.onDelete === 'cascade') as Reference;
+import { summarise, treesAmong } from '../cache/summarise';
 
 /** What the unsent batches make of the cache. */
 export class Overlay {
@@ -36,7 +27,7 @@ export class Overlay {
 
   constructor(private readonly cache: Cache) {
     const { seen } = this;
-    const { rows } = cache.shelves;
+    const { rows } = cache.current;
     this.draft = new Draft({
       settings: cache.state.settings,
       get: (table, id) => rows.get(table, id) ?? seen.get(table, id),
@@ -84,7 +75,7 @@ export class Overlay {
 
   /** The cache's rows of one table in memory, with the changes laid over them. */
   current<T extends Table>(table: T): Map<string, Row<T>> {
-    const rows = new Map(this.cache.shelves.rows.of(table));
+    const rows = new Map(this.cache.current.rows.of(table));
     for (const [id, row] of this.draft.written.of(table)) rows.set(id, row);
     for (const id of this.draft.removed.of(table).keys()) rows.delete(id);
     return rows;
@@ -92,71 +83,30 @@ export class Overlay {
 
   /** Brings up to date the summaries of the trees that `changes` touches. */
   async summarise(changes: Draft): Promise<void> {
-    const owners = (table: OwnedTable): string[] => {
-      const rows = [...changes.written.of(table).values(), ...changes.removed.of(table).values()];
-      return [...new Set(rows.map((row) => row.bonsaiId))].filter((id) =>
-        this.draft.get('bonsai', id),
+    const { cache, draft, summaries } = this;
+    const stored = cache.current.summaries;
+    const treeOf = (id: string): Tree | undefined => draft.get('bonsai', id);
+    const owners = (table: OwnedTable): string[] =>
+      [...changes.written.of(table).values(), ...changes.removed.of(table).values()].map(
+        (row) => row.bonsaiId,
       );
-    };
     const newCovers = [...changes.written.of('bonsai').values()]
-      .filter((tree) => tree.coverPhotoId !== (this.summaryOf(tree.id).cover?.id ?? null))
-      .map((tree) => tree.id);
-    await this.recount(owners('records'));
-    await this.findCovers([...new Set([...owners('photos'), ...newCovers])]);
-  }
-
-  private summaryOf(treeId: string): Summary {
-    return this.summaries.get(treeId) ?? this.cache.shelves.summaries.get(treeId) ?? EMPTY_SUMMARY;
-  }
-
-  private async recount(treeIds: string[]): Promise<void> {
-    const stored = await this.talliesWithoutShadowed(treeIds);
-    for (const treeId of treeIds) {
-      const kept = stored.get(treeId) ?? [this.cache.shelves.summaries.get(treeId)?.records ?? {}];
-      const unsent = this.draft.written.referrers(ownership('records'), treeId) as Row<'records'>[];
-      const records = sumTallies([...kept, tally('records', unsent)]);
-      this.summaries.set(treeId, { ...this.summaryOf(treeId), records });
-    }
-  }
-
-  /** Only trees with a stored record that was edited or deleted need any history read. */
-  private async talliesWithoutShadowed(treeIds: string[]): Promise<Map<string, Tallies[]>> {
-    const shadowed = groupBy(this.seen.of('records').values(), (record) => record.bonsaiId);
-    const affected = treeIds.filter((id) => shadowed.has(id));
-    if (affected.length === 0) return new Map();
-    return this.cache.withLogs(async (logs) => {
-      const lists = await logs.chunkLists(affected);
-      const chunks = [...lists].flatMap(([treeId, list]) =>
-        [
-          ...new Set(shadowed.get(treeId)?.map(({ date }) => chunkFor(list, 'records', date))),
-        ].flatMap((chunk) => (chunk ? [{ treeId, chunk }] : [])),
-      );
-      const rows = await logs.rowsOf(chunks);
-      const recounted = new Map(
-        chunks.map(({ chunk }, index) => {
-          const kept = rows[index]?.filter(({ id }) => !this.draft.touches('records', id));
-          return [chunk, tally('records', kept ?? [])];
-        }),
-      );
-      return new Map(
-        [...lists].map(([treeId, list]) => [
-          treeId,
-          list
-            .filter(({ table }) => table === 'records')
-            .map((chunk) => recounted.get(chunk) ?? chunk.tallies),
-        ]),
-      );
-    });
-  }
-
-  private async findCovers(treeIds: string[]): Promise<void> {
-    if (treeIds.length === 0) return;
-    const { rows } = await this.cache.read({ table: 'photos', treeIds }, this.draft);
-    const photosOf = groupBy(rows, (photo) => photo.bonsaiId);
-    for (const treeId of treeIds) {
-      const chosen = this.draft.get('bonsai', treeId)?.coverPhotoId ?? null;
-      const cover = coverOf(chosen, photosOf.get(treeId) ?? []);
-      this.summaries.set(treeId, { ...this.summaryOf(treeId), cover });
-    }
+      .filter(
+        ({ id, coverPhotoId }) =>
+          coverPhotoId !== ((summaries.get(id) ?? stored.get(id))?.cover?.id ?? null),
+      )
+      .map(({ id }) => id);
+    const updated = await summarise(
+      {
+        records: treesAmong(owners('records'), treeOf),
+        covers: treesAmong([...owners('photos'), ...newCovers], treeOf),
+      },
+      {
+        withLogs: (use) => cache.withLogs(use),
+        stored,
+        unsent: { draft, summaries, shadowed: this.seen.of('records').values() },
+      },
+    );
+    for (const [treeId, summary] of updated) summaries.set(treeId, summary);
   }
 }

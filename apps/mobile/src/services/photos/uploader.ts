@@ -59,7 +59,7 @@ export class Uploader {
   }
 
   private async nextAwaited(tried: Set<string>): Promise<[string, Photo[]] | undefined> {
-    const pending = [...this.replica.cache.shelves.rows.of('photos').values()];
+    const pending = [...this.replica.cache.current.rows.of('photos').values()];
     const held = await this.heldHere(pending);
     const failures = this.failures.getState();
     return [...groupBy(held, (photo) => photo.storagePath)]

@@ -10,10 +10,9 @@ import {
 } from '@bonsai/domain';
 import type { Api } from '../api/api';
 import type { Cache } from '../cache/cache';
+import { THE_BEGINNING } from '../cache/cache-state';
 import type { Replica } from './replica';
 
-/** Unlike no cursor at all, this one also brings every deletion. */
-const THE_BEGINNING = '1970-01-01T00:00:00.000Z';
 const BATCH_CHARACTERS = 2_000_000;
 
 async function serverRowsSince(api: Api, since: string): Promise<ServerRows> {
@@ -28,12 +27,12 @@ async function serverRowsSince(api: Api, since: string): Promise<ServerRows> {
 }
 
 async function writesToResend(cache: Cache, server: RestoredServer): Promise<Write[]> {
-  const treeIds = [...cache.shelves.rows.of('bonsai').keys()];
+  const treeIds = [...cache.current.rows.of('bonsai').keys()];
   const lists: Write[][] = [];
   for (const table of TABLES) {
     const rows = isOwned(table)
       ? (await cache.read({ table, treeIds })).rows
-      : [...cache.shelves.rows.of(table).values()];
+      : [...cache.current.rows.of(table).values()];
     lists.push(rows.flatMap((row) => resend(table, row, server)));
   }
   if (server.deviceIsAhead && !server.sinceRestore.hasSettings) {

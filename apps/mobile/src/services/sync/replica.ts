@@ -172,7 +172,7 @@ export class Replica {
     return {
       ...collectionOf((table) => overlay.current(table), overlay.draft.settings),
       openTodos: new Map(todos.filter(([, todo]) => todo.status === 'open')),
-      summaries: new Map([...cache.shelves.summaries, ...overlay.summaries]),
+      summaries: new Map([...cache.current.summaries, ...overlay.summaries]),
       unsent: this.unsent(),
       synced: epoch !== null,
       progress: next === null ? null : Math.min(1, fetched / Math.max(total, 1)),

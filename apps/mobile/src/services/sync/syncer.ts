@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { SessionExpired, Unreachable, type Api } from '../api/api';
+import { nextQuery } from '../cache/cache-state';
 import { CacheDamaged } from '../cache/damage';
 import { Pusher } from './push';
 import { recover } from './recover';
@@ -83,13 +84,13 @@ export class Syncer {
     const { cache, outbox } = replica;
     let pushed = false;
     for (;;) {
-      const { cursor, next, epoch } = cache.state;
+      const { next, epoch } = cache.state;
       // A batch goes with the epoch, which a first page brings, so no restore can pass unnoticed.
       if (!pushed && (epoch || outbox.entries.length === 0)) {
         await pusher.push();
         pushed = true;
       }
-      const page = await this.api.sync({ since: cursor, page: next });
+      const page = await this.api.sync(nextQuery(cache.state));
       if (this.stopped) return;
       if (epoch && page.epoch !== epoch) {
         await recover(replica, this.api, page);

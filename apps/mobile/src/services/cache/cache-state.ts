@@ -1,0 +1,58 @@
+import {
+  DEFAULT_SETTINGS,
+  settingsWithDefaults,
+  TABLES,
+  type Settings,
+  type SyncQuery,
+} from '@bonsai/domain';
+
+/** Unlike no cursor at all, this one also brings every deletion. */
+export const THE_BEGINNING = '1970-01-01T00:00:00.000Z';
+
+export interface CacheState {
+  /** New at each write, so that another browser tab can tell that its memory is behind. */
+  revision: string | null;
+  epoch: string | null;
+  cursor: string | null;
+  /** Where a sync of several pages goes on. */
+  next: string | null;
+  /** A sync is not stored to its end, so the cache may hold any part of what it brings. */
+  partial: boolean;
+  /** The outbox's batches whose result the cache holds. They go with the cursor, in one write. */
+  holds: string[];
+  fetched: number;
+  total: number;
+  settings: Settings;
+  /** The keys of the current rows. An open tab of an earlier release reads them under this name. */
+  shelves: string[];
+  /** The tables that were known when the cache was filled. The rows of others were passed over. */
+  tables: readonly string[];
+  /** Every row is being fetched again, over what the cache holds. */
+  refetching: boolean;
+}
+
+export const UNSYNCED: CacheState = {
+  revision: null,
+  epoch: null,
+  cursor: null,
+  next: null,
+  partial: false,
+  holds: [],
+  fetched: 0,
+  total: 0,
+  settings: DEFAULT_SETTINGS,
+  shelves: [],
+  tables: TABLES,
+  refetching: false,
+};
+
+/** Takes over a state that an earlier release may have stored. */
+export function readState(stored: Partial<CacheState>): CacheState {
+  const state = { ...UNSYNCED, ...stored, settings: settingsWithDefaults(stored.settings ?? {}) };
+  if (TABLES.every((table) => stored.tables?.includes(table))) return state;
+  return { ...state, tables: TABLES, refetching: true, next: null };
+}
+
+export function nextQuery({ cursor, next, refetching }: CacheState): SyncQuery {
+  return { since: refetching ? THE_BEGINNING : cursor, page: next };
+}
