@@ -19,6 +19,7 @@ export class Keeper {
   private readonly draft = new Draft(
     sourceOver(new RowSet(), {
       settings: DEFAULT_SETTINGS,
+      now: () => new Date().toISOString(),
       absence: () => 'never',
       uploadState: () => 'pending',
     }),

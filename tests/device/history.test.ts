@@ -48,6 +48,7 @@ test('pages, filters and summaries agree with a plain list, under unsent and cro
         const model = new Draft(
           sourceOver(new RowSet(), {
             settings: DEFAULT_SETTINGS,
+            now: () => new Date().toISOString(),
             absence: () => 'unknown',
             uploadState: () => 'pending',
           }),

@@ -28,6 +28,7 @@ export class World {
   private readonly draft = new Draft(
     sourceOver(new RowSet(), {
       settings: DEFAULT_SETTINGS,
+      now: () => `${this.today}T12:00:00.000Z`,
       absence: () => 'never',
       uploadState: () => 'pending',
     }),

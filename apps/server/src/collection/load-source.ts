@@ -74,6 +74,7 @@ export async function loadSource(
   const uploaded = await keepFiles(transaction, storagePathsIn(writes, rows));
   const source = sourceOver(rows, {
     settings: JSON.parse(transaction.state.settings) as Settings,
+    now: () => new Date().toISOString(),
     absence: (table, id) => (tombstones.get(table)?.has(id) ? 'deleted' : 'never'),
     uploadState: (photo) => (uploaded.has(photo.storagePath) ? 'uploaded' : 'pending'),
   });

@@ -93,7 +93,7 @@ export function changeTrees(
     if ('gardenId' in set) set.previousGardenId = tree.gardenId ?? NIL;
     const writes: Write[] = [];
     if (Object.keys(set).length > 0) {
-      writes.push(update('bonsai', tree, { ...set, updatedAt: moment.now }));
+      writes.push({ ...update('bonsai', tree, { ...set, updatedAt: moment.now }), asOf: date });
     }
     for (const { change } of collection.settings.logPropertyChanges ? planned : []) {
       const entry = { bonsaiId: treeId, type: 'propertyChange', date, change, batchId } as const;

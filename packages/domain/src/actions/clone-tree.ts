@@ -9,6 +9,12 @@ export interface Belongings {
   todos: readonly Todo[];
 }
 
+/** A value with no time of its own takes its tree's `createdAt`, which the clone does not share. */
+function timesOf({ propertyDays, propertyTimes, createdAt }: Tree): Tree['propertyTimes'] {
+  const keys = Object.keys(propertyDays);
+  return Object.fromEntries(keys.map((key) => [key, propertyTimes[key] ?? createdAt]));
+}
+
 export function cloneTree(
   tree: Tree,
   name: string,
@@ -24,18 +30,23 @@ export function cloneTree(
     bonsaiId,
   });
   return [
-    create('bonsai', {
-      ...tree,
-      id: bonsaiId,
-      name,
-      // Copied records stay in the gardens where the work was done, but the clone itself came from none.
-      moves: records.length > 0 ? tree.moves : [],
-      previousGardenId: null,
-      departure: null,
-      coverPhotoId: copyOf(tree.coverPhotoId),
-      createdAt: moment.now,
-      updatedAt: moment.now,
-    }),
+    {
+      ...create('bonsai', {
+        ...tree,
+        id: bonsaiId,
+        name,
+        // Copied records stay in the gardens where the work was done, but the clone itself came from none.
+        moves: records.length > 0 ? tree.moves : [],
+        propertyDays: records.length > 0 ? { ...tree.propertyDays, name: moment.today } : {},
+        propertyTimes: records.length > 0 ? { ...timesOf(tree), name: moment.now } : {},
+        previousGardenId: null,
+        departure: null,
+        coverPhotoId: copyOf(tree.coverPhotoId),
+        createdAt: moment.now,
+        updatedAt: moment.now,
+      }),
+      asOf: moment.today,
+    },
     ...photos.map((photo) => create('photos', copy(photo))),
     ...records.map((record) =>
       create('records', {

@@ -1,14 +1,20 @@
 import type { Moment } from '../model/collection';
 import { PROPERTY_FIELDS, type PropertyValues } from '../model/properties';
 import type { Tree } from '../model/rows';
+import { treeFields, type TreeValues } from '../model/tree-values';
 import { create, remove, update, type Create, type Write } from '../wire/writes';
 
 const UNSET = Object.fromEntries(Object.keys(PROPERTY_FIELDS).map((field) => [field, null]));
 
-export function addTree(values: Partial<PropertyValues>, moment: Moment): [Create<'bonsai'>] {
+export function addTree(values: TreeValues, moment: Moment): [Create<'bonsai'>] {
+  const { builtIn, own } = treeFields(values);
+  const ownValues = Object.entries(own).filter(([, value]) => value !== null);
   const tree: Tree = {
     id: moment.newId(),
-    ...({ ...UNSET, ...values } as PropertyValues),
+    ...({ ...UNSET, ...builtIn } as PropertyValues),
+    ownValues: Object.fromEntries(ownValues) as Tree['ownValues'],
+    propertyDays: {},
+    propertyTimes: {},
     previousGardenId: null,
     moves: [],
     tagIds: [],
@@ -19,7 +25,7 @@ export function addTree(values: Partial<PropertyValues>, moment: Moment): [Creat
     createdAt: moment.now,
     updatedAt: moment.now,
   };
-  return [create('bonsai', tree)];
+  return [{ ...create('bonsai', tree), asOf: moment.today }];
 }
 
 export function deleteTree(tree: Tree): Write[] {

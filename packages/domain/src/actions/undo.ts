@@ -3,9 +3,10 @@ import { changedKeys } from '../execute/merge-fields';
 import type { Moment } from '../model/collection';
 import { MERGED_FIELDS } from '../model/merged-fields';
 import { isOwned } from '../model/owned';
-import { fieldValue, TABLES, type Row, type Table } from '../model/rows';
+import { fieldValue, TABLES, type Row, type Table, type Tree } from '../model/rows';
 import { create, onlyWhile, remove, update, type Write } from '../wire/writes';
 import { changedValues } from './changed-values';
+import { revertValues, VALUE_FIELDS } from './undo-values';
 
 /** One write for each key of a map, so that a key that was changed again since keeps its value. */
 function revertKeys(table: Table, name: string, before: Row, after: Row, touch: object): Write[] {
@@ -23,7 +24,7 @@ function revertKeys(table: Table, name: string, before: Row, after: Row, touch: 
 function revertFields(table: Table, before: Row, after: Row, moment: Moment): Write[] {
   const touch = table === 'bonsai' ? { updatedAt: moment.now } : {};
   return Object.entries<unknown>(changedValues(after, before)).flatMap(([name, value]): Write[] => {
-    if (name === 'updatedAt') return [];
+    if (name === 'updatedAt' || (table === 'bonsai' && VALUE_FIELDS.has(name))) return [];
     if (MERGED_FIELDS[name] === 'map') return revertKeys(table, name, before, after, touch);
     const unchanged = MERGED_FIELDS[name] ? {} : { [name]: fieldValue(after, name) };
     const revert = update(table, after, { [name]: value, ...touch });
@@ -45,6 +46,9 @@ export function undoOf(draft: Draft, moment: Moment): Write[] {
     }
     for (const after of draft.written.of(table).values()) {
       const before = draft.source.get(table, after.id);
+      if (before && table === 'bonsai') {
+        reverted.push(...revertValues(before as Tree, after as Tree, moment));
+      }
       if (before) reverted.push(...revertFields(table, before, after, moment));
       else dropped.push(remove(table, after));
     }

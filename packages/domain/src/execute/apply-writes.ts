@@ -1,9 +1,10 @@
 import { dequal } from 'dequal';
 import { MERGED_FIELDS } from '../model/merged-fields';
 import { isOwned } from '../model/owned';
-import { fieldValue, perTable, type Photo, type Row, type Table } from '../model/rows';
+import { fieldValue, perTable, type Photo, type Row, type Table, type Tree } from '../model/rows';
 import { Refusal } from '../wire/refusal';
 import type { Condition, Create, Update, Write } from '../wire/writes';
+import { addedOn, withDatedValues } from './dated-values';
 import type { Draft } from './draft';
 import { mergeFields } from './merge-fields';
 import { idsIn, REFERENCES, withoutTargets } from './references';
@@ -56,20 +57,25 @@ function store(draft: Draft, table: Table, row: Row): void {
   draft.put(table, { ...photo, uploadState: draft.uploadState(photo) });
 }
 
-function applyCreate(draft: Draft, { table, row }: Create, path: string): void {
+function applyCreate(draft: Draft, { table, row, asOf }: Create, path: string): void {
   if (draft.get(table, row.id)) return;
   if (!isOwned(table) && draft.absence(table, row.id) === 'deleted') return;
   const values = linked(draft, table, row, `${path}.row`);
-  if (values) store(draft, table, values);
+  if (!values) return;
+  store(draft, table, table === 'bonsai' && asOf ? addedOn(values as Tree, asOf) : values);
 }
 
-function applyUpdate(draft: Draft, { table, id, set, base }: Update, path: string): void {
+function applyUpdate(draft: Draft, write: Update, path: string): void {
+  const { table, id, set, base } = write;
   if ((set.id ?? id) !== id) throw new Refusal(400, `${path}.set.id`, 'An id cannot be changed');
   const row = draft.get(table, id);
   if (!row) return refuseUnknown(draft, table, id, `${path}.id`);
   const values = linked(draft, table, set, `${path}.set`);
   if (!values) return;
-  store(draft, table, { ...row, ...mergeFields(row, values, base) } as Row);
+  const updated = { ...row, ...mergeFields(row, values, base) } as Row;
+  if (table !== 'bonsai') return store(draft, table, updated);
+  const treeWrite = write as Update<'bonsai'>;
+  store(draft, table, withDatedValues(row as Tree, updated as Tree, treeWrite, draft.now()));
 }
 
 function applyDelete(draft: Draft, table: Table, id: string): void {

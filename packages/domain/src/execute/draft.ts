@@ -9,6 +9,8 @@ export type Absence = 'deleted' | 'never' | 'unknown';
 /** What a batch is applied to. It need hold only the rows that the batch touches. */
 export interface Source {
   readonly settings: Settings;
+  /** The present time, which tells a wrong clock's day and dates a write that names none. */
+  now(): string;
   get<T extends Table>(table: T, id: string): Row<T> | undefined;
   referrers(reference: Reference, targetId: string): Row[];
   absence(table: Table, id: string): Absence;
@@ -27,6 +29,10 @@ export class Draft implements Source {
 
   constructor(readonly source: Source) {
     this.settings = source.settings;
+  }
+
+  now(): string {
+    return this.source.now();
   }
 
   touches(table: Table, id: string): boolean {

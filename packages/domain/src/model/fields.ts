@@ -58,6 +58,21 @@ export function listField<Item>(item: Field<Item>, max: number, message: string)
   return v.pipe(countable, v.maxLength(max, message), v.array(item));
 }
 
+/** An object of at most `max` keys, which is empty when it is left out. */
+export function mapField<Value>(
+  key: Field<string>,
+  value: Field<Value>,
+  max: number,
+): Field<Record<string, Value>> {
+  const message = `This must be an object of at most ${max} keys`;
+  const countable = v.custom<Record<string, unknown>>(
+    (input) =>
+      typeof input === 'object' && !Array.isArray(input) && Object.keys(input ?? {}).length <= max,
+    message,
+  );
+  return v.nullish(v.pipe(countable, v.record(key as v.GenericSchema<string>, value)), () => ({}));
+}
+
 export function orNull<Value>(field: Field<Value>): Field<Value | null> {
   return v.optional(v.nullable(field), null);
 }

@@ -11,6 +11,12 @@ export const LIMITS = {
   story: 100_000,
   recordPhotos: 6,
   components: 12,
+  ownProperties: 100,
+  /** Above `ownProperties`, since two devices can each add the last one. */
+  treeValues: 300,
+  propertyName: 60,
+  unit: 20,
+  choices: 100,
   batchWrites: 50_000,
   batchBytes: 32 * 1024 * 1024,
   pageRows: 10_000,

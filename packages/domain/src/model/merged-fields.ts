@@ -11,7 +11,10 @@ export const MERGED_FIELDS: Readonly<Partial<Record<string, MergeShape>>> = {
   photoIds: 'list',
   tagIds: 'list',
   visibleProperties: 'list',
+  choices: 'list',
   ownValues: 'map',
+  propertyDays: 'map',
+  propertyTimes: 'map',
   details: 'map',
 };
 

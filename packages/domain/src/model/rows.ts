@@ -4,6 +4,7 @@ import {
   dayField,
   idField,
   listField,
+  mapField,
   nameField,
   numberField,
   objectMessage,
@@ -33,6 +34,11 @@ const tag = {
 const bonsai = {
   id: idField,
   ...PROPERTY_FIELDS,
+  /** By the id of the keeper's own property. A number is held as its text, such as "12.5". */
+  ownValues: mapField(idField, textField('Value'), LIMITS.treeValues),
+  /** For each property, the day as of which its value is known, and when that was saved. */
+  propertyDays: mapField(textField('Property'), dayField('Day'), LIMITS.treeValues),
+  propertyTimes: mapField(textField('Property'), timeField, LIMITS.treeValues),
   /** Where it stood before its last move. The nil UUID stands for no garden. */
   previousGardenId: orNull(idField),
   ...TREE_PLACE_FIELDS,
@@ -47,6 +53,13 @@ const change = v.strictObject(
     field: textField('Field'),
     from: textField('Old value', LIMITS.notes),
     to: textField('New value', LIMITS.notes),
+    /** The garden or mix that `from` or `to` names. */
+    fromId: v.exactOptional(idField),
+    toId: v.exactOptional(idField),
+    /** When `from` was known, or null if the entry replaced nothing. The first release left it out. */
+    fromKnown: v.exactOptional(
+      v.nullable(v.strictObject({ day: dayField('Day'), savedAt: timeField }, objectMessage)),
+    ),
   },
   objectMessage,
 );
@@ -122,6 +135,19 @@ const substrate = {
   createdAt: timeField,
 };
 
+const TOO_MANY_CHOICES = `A property has at most ${LIMITS.choices} choices`;
+
+const ownProperty = {
+  id: idField,
+  name: nameField('Name', LIMITS.propertyName),
+  kind: choiceField('Kind', ['text', 'number', 'choice']),
+  unit: orEmpty(textField('Unit', LIMITS.unit)),
+  choices: v.nullish(listField(nameField('Choice'), LIMITS.choices, TOO_MANY_CHOICES), () => []),
+  sortIndex: garden.sortIndex,
+  hiddenAt: orNull(timeField),
+  createdAt: timeField,
+};
+
 export const SETTINGS_FIELDS = {
   visibleProperties: listField(textField('Property'), 100, 'At most 100 properties are listed'),
   logPropertyChanges: v.boolean('This must be true or false'),
@@ -134,6 +160,7 @@ export const ROW_FIELDS = {
   gardens: garden,
   substrates: substrate,
   tags: tag,
+  properties: ownProperty,
   bonsai,
   photos: photo,
   todos: todo,
@@ -151,6 +178,7 @@ export type Row<T extends Table = Table> = Rows[T];
 export type Garden = Rows['gardens'];
 export type Substrate = Rows['substrates'];
 export type Tag = Rows['tags'];
+export type OwnProperty = Rows['properties'];
 export type Tree = Rows['bonsai'];
 export type Photo = Rows['photos'];
 export type Todo = Rows['todos'];

@@ -1,5 +1,12 @@
 import * as v from 'valibot';
-import { anyTextField, idField, listField, objectMessage, type Field } from '../model/fields';
+import {
+  anyTextField,
+  dayField,
+  idField,
+  listField,
+  objectMessage,
+  type Field,
+} from '../model/fields';
 import { LIMITS } from '../model/limits';
 import { MERGED_FIELDS } from '../model/merged-fields';
 import {
@@ -72,14 +79,19 @@ const baseFields = Object.entries(MERGED_FIELDS).flatMap(([name, shape]) =>
 );
 const base = maybe(v.object(Object.fromEntries(baseFields), objectMessage));
 
+const asOf = maybe(dayField('Day'));
+
 const op = v.any();
 const write = chosenBy(
   'op',
   {
-    create: byTable((table) => ({ op, when, row: whole(ROW_FIELDS[table]) })),
-    update: byTable((table) => ({ op, when, id: idField, set: some(ROW_FIELDS[table]), base }), {
-      settings: { op, when, set: some(SETTINGS_FIELDS), base },
-    }),
+    create: byTable((table) => ({ op, when, asOf, row: whole(ROW_FIELDS[table]) })),
+    update: byTable(
+      (table) => ({ op, when, asOf, id: idField, set: some(ROW_FIELDS[table]), base }),
+      {
+        settings: { op, when, set: some(SETTINGS_FIELDS), base },
+      },
+    ),
     delete: byTable(() => ({ op, when, id: idField })),
   },
   'The op must be create, update or delete',

@@ -1,3 +1,4 @@
+import type { Day } from '../model/day';
 import { baseFor } from '../model/merged-fields';
 import { isOwned } from '../model/owned';
 import type { Row, Settings, Table } from '../model/rows';
@@ -25,6 +26,8 @@ export interface Create<T extends Table = Table> extends Guarded {
   op: 'create';
   table: T;
   row: Row<T>;
+  /** For a tree, the day as of which its values are known. */
+  asOf?: Day;
 }
 
 export interface Update<T extends Table = Table> extends Aimed<T> {
@@ -32,6 +35,8 @@ export interface Update<T extends Table = Table> extends Aimed<T> {
   set: Partial<Row<T>>;
   /** What the writer saw in the merged fields of `set`. */
   base?: Partial<Row<T>>;
+  /** For a tree, the day of the values in `set`. For each property, the later day stands. */
+  asOf?: Day;
 }
 
 export interface Delete<T extends Table = Table> extends Aimed<T> {

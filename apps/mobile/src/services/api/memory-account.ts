@@ -104,6 +104,7 @@ export class MemoryAccount {
     return new Draft(
       sourceOver(this.rows, {
         settings: this.settings,
+        now: () => new Date().toISOString(),
         absence: (table, id) => (this.deleted.get(table, id) ? 'deleted' : 'never'),
         uploadState: (photo) => (this.files.has(photo.storagePath) ? 'uploaded' : 'pending'),
       }),

@@ -35,6 +35,7 @@ export class Overlay {
         ...rows.referrers(reference, id),
         ...seen.referrers(reference, id),
       ],
+      now: () => new Date().toISOString(),
       absence: () => 'unknown',
       uploadState: (photo) => photo.uploadState,
     });
