@@ -87,6 +87,8 @@ test('for any run of edits in either unit, the log replays to the tree, and an i
           ]),
         );
       const replayed = texts();
+      // A value from before the tree was added would leave the present alone.
+      world.today = addDays(world.today, 9);
       for (const { typing, units, garden, daysAgo } of edits) {
         world.today = addDays(world.today, 1);
         saveForm(

@@ -26,7 +26,7 @@ export function putBack(
   treeId: string,
   key: string,
   values: TreeValues,
-  known: Partial<Known>,
+  known: Record<keyof Known, string | undefined>,
   alsoSet: Partial<Tree> = {},
 ): Update<'bonsai'> {
   const { builtIn, own } = treeFields(values);
