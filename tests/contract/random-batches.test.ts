@@ -14,6 +14,7 @@ import { BACKENDS, tokenKeeper } from '../support/backends';
 import {
   aGarden,
   aMix,
+  anOwnProperty,
   aPhoto,
   aRecord,
   aTag,
@@ -33,6 +34,7 @@ const FIELDS = {
   gardens: [aGarden, { sortIndex: fc.nat(3) }],
   substrates: [aMix, { name: fc.constantFrom('A', 'B') }],
   tags: [aTag, { name: fc.constantFrom('A', 'B') }],
+  properties: [anOwnProperty, { choices: fc.subarray(['A', 'B']) }],
   bonsai: [
     aTree,
     { tagIds: fc.subarray(IDS), gardenId: link, substrateId: link, coverPhotoId: link },

@@ -53,6 +53,7 @@ export async function shownBy({ view, replica }: App): Promise<Snapshot> {
     gardens: byId(view.gardens.values()),
     substrates: byId(view.substrates.values()),
     tags: byId(view.tags.values()),
+    properties: byId(view.properties.values()),
     bonsai,
     photos: await history('photos'),
     todos: await history('todos'),

@@ -24,6 +24,11 @@ export const aMix = maker('substrates', () => ({
   components: [{ type: 'akadama', parts: 2 }],
 }));
 export const aTag = maker('tags', () => ({ name: 'Pines' }));
+export const anOwnProperty = maker('properties', () => ({
+  name: 'Price',
+  kind: 'number',
+  sortIndex: 0,
+}));
 export const aTree = maker('bonsai', () => ({
   name: 'Juniper 1',
   story: '',
