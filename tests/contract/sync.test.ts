@@ -10,7 +10,18 @@ import {
 } from '@bonsai/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { aGarden, aMix, aPhoto, aRecord, aTag, aTodo, aTree, EVER, newId } from '../support/rows';
+import {
+  aGarden,
+  aMix,
+  anOwnProperty,
+  aPhoto,
+  aRecord,
+  aTag,
+  aTodo,
+  aTree,
+  EVER,
+  newId,
+} from '../support/rows';
 import { onEveryBackend, refusal } from './keeper';
 
 const TEXT = `"Érable" \\ 'もみじ' 🍁\n\t<b>; drop table bonsai; -- $1 ? \u0001\u2028.`;
@@ -19,6 +30,11 @@ function fullRows() {
   const gardens = aGarden({ name: '007', sortIndex: -1.5 });
   const substrates = aMix({ name: 'null', components: [{ type: TEXT, parts: 1 / 3 }] });
   const tags = aTag({ name: '[]' });
+  const properties = anOwnProperty({
+    unit: '€',
+    choices: ['1e3'],
+    hiddenAt: '2026-05-02T08:00:00.000Z',
+  });
   const bonsai = aTree({
     name: '["a"]',
     gardenId: gardens.id,
@@ -35,6 +51,9 @@ function fullRows() {
     potWidthCm: 15,
     potDepthCm: 0.5,
     potDescription: 'Oval',
+    ownValues: { [properties.id]: TEXT },
+    propertyDays: { heightCm: '2026-05-02' },
+    propertyTimes: { heightCm: '2026-05-02T08:00:00+09:00' },
     previousGardenId: newId(),
     moves: [{ gardenId: null, day: '2026-05-02', savedAt: '2026-05-02T08:00:00+09:00' }],
     tagIds: [tags.id],
@@ -60,11 +79,18 @@ function fullRows() {
     type: 'propertyChange',
     notes: TEXT,
     photoIds: [newId(), photos.id],
-    change: { field: 'heightCm', from: TEXT, to: '32' },
+    change: {
+      field: 'heightCm',
+      from: TEXT,
+      to: '32',
+      fromId: newId(),
+      toId: newId(),
+      fromKnown: { day: '2026-05-01', savedAt: '2026-05-01T08:00:00.000Z' },
+    },
     fromTodoId: todos.id,
     batchId: newId(),
   });
-  return { gardens, substrates, tags, bonsai, photos, todos, records };
+  return { gardens, substrates, tags, properties, bonsai, photos, todos, records };
 }
 
 onEveryBackend((newKeeper) => {
