@@ -94,11 +94,12 @@ export class App {
   }
 
   /** Gives the writes that take it back. */
-  save(change: Write[] | ((view: CollectionState, moment: Moment) => Write[]), label = 'A change') {
-    return this.replica.save(
-      label,
-      Array.isArray(change) ? change : change(this.view, this.moment()),
-    );
+  async save(
+    change: Write[] | ((view: CollectionState, moment: Moment) => Write[]),
+    label = 'A change',
+  ) {
+    const writes = Array.isArray(change) ? change : change(this.view, this.moment());
+    return (await this.replica.save(label, writes)).undo;
   }
 
   /** Syncs, uploads, and takes in the result of the uploads. */

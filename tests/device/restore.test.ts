@@ -63,7 +63,7 @@ async function aheadOfBackup() {
   const picture = await phone.takePicture();
   await phone.save([garden, create('bonsai', maple), ...changeSettings({ units: 'in' })]);
   await phone.save([update('records', record, { notes: 'Corrected', date: '2026-04-02' })]);
-  await phone.save((_, moment) => completeTodos([todo], moment).writes);
+  await phone.save((view, moment) => completeTodos([todo], view, moment));
   await phone.save((_, moment) => addPhotos(maple, [picture], moment));
   await edit(phone, tree.id, { heightCm: 32 });
   await write(phone, tree.id, 'Collected in spring.');

@@ -56,7 +56,7 @@ async function sceneOf(app: App, roll: Roll) {
 }
 
 type Scene = Awaited<ReturnType<typeof sceneOf>>;
-type Outcome = domain.Write[] | domain.Completion;
+type Outcome = domain.Write[];
 
 const ACTIONS = {
   addGarden: (s) => domain.addGarden(s.words(), s.view.gardens, s.moment),
@@ -134,7 +134,10 @@ const ACTIONS = {
       { alsoOn: s.bonsai.map(({ id }) => id) },
       { recorded: s.records.slice(0, 3) },
     ]);
-    return domain.completeTodos(s.todoGroup(), s.moment, options);
+    return domain.completeTodos(s.todoGroup(), s.view, s.moment, {
+      ...options,
+      madeToday: s.records,
+    });
   },
   async addPhotos(s) {
     const tree = s.one(s.bonsai);
@@ -165,7 +168,7 @@ export const ACTION_NAMES = Object.keys(ACTIONS) as ActionName[];
 export async function choose(name: ActionName, app: App, roll: Roll) {
   try {
     const outcome: Outcome = await ACTIONS[name](await sceneOf(app, roll));
-    return Array.isArray(outcome) ? { writes: outcome, undo: undefined } : outcome;
+    return { writes: outcome, undo: undefined };
   } catch (error) {
     if (!(error instanceof NothingToChoose || error instanceof domain.NotPossible)) throw error;
     return { writes: [], undo: undefined };

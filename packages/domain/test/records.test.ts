@@ -203,7 +203,7 @@ test('a clone’s rows point at each other, share their files and belong to no o
   world.act((all, moment) =>
     planWork(ids, { type: 'wire', title: 'Wire', dueOn: world.today, repeatDays: 7 }, all, moment),
   );
-  world.apply(completeTodos(world.rows('todos'), world.moment).writes);
+  world.act((all, moment) => completeTodos(world.rows('todos'), all, moment));
   const of = (id: string) => {
     const own = <Owned extends { bonsaiId: string }>(rows: Owned[]) =>
       rows.filter(({ bonsaiId }) => bonsaiId === id);

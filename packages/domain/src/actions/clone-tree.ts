@@ -54,6 +54,7 @@ export function cloneTree(
         photoIds: record.photoIds.flatMap((id) => copyOf(id) ?? []),
         fromTodoId: copyOf(record.fromTodoId),
         batchId: null,
+        completionId: null,
       }),
     ),
     ...todos.map((todo) =>

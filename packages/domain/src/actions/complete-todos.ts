@@ -1,111 +1,85 @@
-import type { Moment } from '../model/collection';
-import { addDays } from '../model/day';
-import { derivedId } from '../model/derived-id';
+import type { Collection, Moment } from '../model/collection';
+import { coveredTrees } from '../model/covered-trees';
+import type { Day } from '../model/day';
+import { datedId, derivedId } from '../model/derived-id';
+import { nextDueOn } from '../model/next-due';
 import type { Todo, TreeRecord } from '../model/rows';
 import { TYPE_LABELS } from '../model/work-types';
-import { create, onlyWhile, remove, update, type Write } from '../wire/writes';
+import { createOnce, onlyWhile, update, type Write } from '../wire/writes';
 import { newRecord } from './new-rows';
-import { newTodo } from './todos';
-
-const occasionOf = (todo: Todo): string => `${todo.batchId ?? todo.id}/${todo.dueOn}`;
-
-export interface Completion {
-  writes: Write[];
-  undo: Write[];
-}
 
 export interface CompletionOptions {
   /** Further trees that get the record, as in All My Bonsai. */
   alsoOn?: readonly string[];
-  /** Records that already tell of the work. Their trees get no second one. */
+  /** Records that already tell of the work. Their trees get no second one, and their day counts. */
   recorded?: readonly TreeRecord[];
+  /** The trees' records of today, with those that an Action made today and that were redated. */
+  madeToday?: readonly TreeRecord[];
 }
 
-function recordOf(
-  todo: Todo,
-  bonsaiId: string,
-  batchId: string | null,
-  moment: Moment,
-): TreeRecord {
-  const own = bonsaiId === todo.bonsaiId;
-  return newRecord(
-    {
-      id: own ? derivedId('record', todo.id) : derivedId('record', occasionOf(todo), bonsaiId),
-      bonsaiId,
-      type: todo.type,
-      date: moment.today,
-      notes: todo.title === TYPE_LABELS[todo.type].action ? '' : todo.title,
-      fromTodoId: own ? todo.id : null,
-      batchId,
-    },
-    moment,
-  );
+/** To-dos that were planned together are one series, for as long as they are the same work. */
+const seriesOf = ({ batchId, id, type }: Todo): string => `${batchId ?? id}/${type}`;
+
+/** The row that shows one Action among the done to-dos. */
+function doneIdOf(todo: Todo, day: Day): string {
+  return nextDueOn(todo, day) === null ? todo.id : derivedId('done', todo.id, todo.dueOn, day);
 }
 
-function successorOf(todo: Todo, batchId: string | null, moment: Moment): Todo | undefined {
-  const { bonsaiId, type, title, repeatDays } = todo;
-  if (repeatDays === null) return undefined;
-  const id = derivedId('next', todo.id);
-  const dueOn = addDays(moment.today, repeatDays);
-  return newTodo({ id, bonsaiId, type, title, dueOn, repeatDays, batchId }, moment);
+/** The executor settles the to-do itself. A repeating one stays open, so a done copy is left. */
+function markDone(todo: Todo, record: TreeRecord, completionId: string, moment: Moment): Write[] {
+  const dueOn = nextDueOn(todo, record.date);
+  const ids = { doneRecordId: record.id, completionId };
+  const settle = {
+    ...update('todos', todo, dueOn === null ? { ...ids, status: 'done' } : { ...ids, dueOn }),
+    done: { on: record.date, wasDueOn: todo.dueOn },
+  };
+  if (dueOn === null) return [settle];
+  const id = doneIdOf(todo, record.date);
+  const copy: Todo = { ...todo, ...ids, id, status: 'done', createdAt: moment.now };
+  return [{ ...createOnce('todos', copy), ...onlyWhile('todos', todo.id, {}) }, settle];
 }
 
 /**
- * Actions to-dos. The new rows' ids are derived, so two devices that do it offline make one of each.
- * Each to-do closes under a `completionId`, and the Undo applies only while that id is there.
- * A second device's Action clears it, so neither device can take back the other's work.
+ * Actions to-dos. Each record is made whatever has become of its to-do. Its id is derived from the
+ * series, the tree and the day, so two devices that do the same work on one day make one record.
  */
 export function completeTodos(
-  todos: readonly Todo[],
+  chosen: readonly Todo[],
+  collection: Collection,
   moment: Moment,
-  { alsoOn = [], recorded = [] }: CompletionOptions = {},
-): Completion {
+  { alsoOn = [], recorded = [], madeToday = [] }: CompletionOptions = {},
+): Write[] {
+  const { today: date } = moment;
   const completionId = moment.newId();
+  const existing = new Map(madeToday.map((record) => [record.id, record]));
   const recordedOn = new Map(recorded.map((record) => [record.bonsaiId, record]));
-  const owners = new Set(todos.map((todo) => todo.bonsaiId));
-  const others = alsoOn.filter((treeId) => !owners.has(treeId));
-  const batchIds = new Map<string, string>();
-  const batchOf = (kind: string, todo: Todo): string => {
-    const key = `${kind}/${occasionOf(todo)}`;
-    const id = batchIds.get(key) ?? derivedId(key);
-    batchIds.set(key, id);
-    return id;
-  };
-  const writes: Write[] = [];
-  const undo: Write[] = [];
+  const owners = new Set(chosen.map((todo) => todo.bonsaiId));
+  const covered = new Set(coveredTrees([...owners, ...alsoOn], collection).map(({ id }) => id));
+  const todos = chosen.filter((todo) => covered.has(todo.bonsaiId));
+  const others = [...covered].filter((treeId) => !owners.has(treeId));
 
-  todos.forEach((todo, index) => {
-    const whileOpen = onlyWhile('todos', todo.id, { status: 'open' });
-    const whileMine = onlyWhile('todos', todo.id, { completionId });
-    const existing = recordedOn.get(todo.bonsaiId);
-    const recordBatch = todo.batchId || others.length > 0 ? batchOf('records', todo) : null;
-    const record = existing ?? recordOf(todo, todo.bonsaiId, recordBatch, moment);
-    const next = successorOf(todo, todo.batchId && batchOf('todos', todo), moment);
-    const closing = { status: 'done', doneRecordId: record.id, completionId } as const;
-    const done = { ...todo, ...closing };
-    const disown = (row: Todo, ifDone: Todo): Write => ({
-      ...update('todos', row, { completionId: null }),
-      ...onlyWhile('todos', ifDone.id, { status: 'done' }),
-    });
+  function recordOf(todo: Todo, bonsaiId: string): TreeRecord {
+    const { type, title } = todo;
+    const id = datedId(date, seriesOf(todo), bonsaiId);
+    const earlier = existing.get(id);
+    // A record that was corrected to another day or type no longer stands for today's work.
+    const isTaken = earlier && (earlier.date !== date || earlier.type !== type);
+    const isShared = todo.batchId !== null || others.length > 0;
+    const values = {
+      id: isTaken ? moment.newId() : id,
+      notes: title === TYPE_LABELS[type].action ? '' : title,
+      fromTodoId: bonsaiId === todo.bonsaiId ? doneIdOf(todo, date) : null,
+      batchId: isShared ? derivedId('records', seriesOf(todo), date) : null,
+    };
+    return newRecord({ ...values, bonsaiId, type, date, completionId }, moment);
+  }
 
-    writes.push(disown(todo, todo));
-    if (next) {
-      writes.push({ ...create('todos', next), ...whileOpen });
-      undo.push(disown(done, next), { ...remove('todos', next), ...whileMine });
-    }
-    if (!existing) {
-      writes.push({ ...create('records', record), ...whileOpen });
-      undo.push({ ...remove('records', record), ...whileMine });
-    }
-    // Unguarded, since another device may have closed the to-do for its own trees alone.
-    for (const treeId of index === 0 ? others : []) {
-      const shared = recordOf(todo, treeId, recordBatch, moment);
-      writes.push(create('records', shared));
-      undo.push({ ...remove('records', shared), ...whileMine });
-    }
-    writes.push({ ...update('todos', todo, closing), ...whileOpen });
-    const reopening = { status: 'open', doneRecordId: null, completionId: null } as const;
-    undo.push({ ...update('todos', done, reopening), ...whileMine });
+  return todos.flatMap((todo, index): Write[] => {
+    const told = recordedOn.get(todo.bonsaiId);
+    const record = told ?? recordOf(todo, todo.bonsaiId);
+    const shared = index === 0 ? others.map((treeId) => recordOf(todo, treeId)) : [];
+    const records = [...(told ? [] : [record]), ...shared].map((row) => createOnce('records', row));
+    const isDoneAlready = existing.has(record.id) && nextDueOn(todo, date) === todo.dueOn;
+    return [...records, ...(isDoneAlready ? [] : markDone(todo, record, completionId, moment))];
   });
-  return { writes, undo };
 }

@@ -13,6 +13,7 @@ export function newRecord(
     change: null,
     fromTodoId: null,
     batchId: null,
+    completionId: null,
     createdAt: moment.now,
     ...values,
   };

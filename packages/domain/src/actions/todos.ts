@@ -7,10 +7,7 @@ import { batchIdFor } from './new-rows';
 
 export type Plan = Pick<Todo, 'type' | 'title' | 'dueOn' | 'repeatDays'>;
 
-export function newTodo(
-  values: Plan & Pick<Todo, 'id' | 'bonsaiId' | 'batchId'>,
-  moment: Moment,
-): Todo {
+function newTodo(values: Plan & Pick<Todo, 'id' | 'bonsaiId' | 'batchId'>, moment: Moment): Todo {
   return {
     ...values,
     status: 'open',

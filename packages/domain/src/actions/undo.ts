@@ -1,10 +1,11 @@
+import { saysTheSame } from '../execute/changes';
 import type { Draft } from '../execute/draft';
 import { changedKeys } from '../execute/merge-fields';
 import type { Moment } from '../model/collection';
 import { MERGED_FIELDS } from '../model/merged-fields';
 import { isOwned } from '../model/owned';
 import { fieldValue, TABLES, type Row, type Table, type Tree } from '../model/rows';
-import { create, onlyWhile, remove, update, type Write } from '../wire/writes';
+import { createOnce, onlyWhile, remove, update, type Write } from '../wire/writes';
 import { changedValues } from './changed-values';
 import { revertValues, VALUE_FIELDS } from './undo-values';
 
@@ -32,6 +33,29 @@ function revertFields(table: Table, before: Row, after: Row, moment: Moment): Wr
   });
 }
 
+const actionOf = (row: Row): string | null => ('completionId' in row ? row.completionId : null);
+
+/** A row that an Action made stays once another device's Action has made it too. */
+function removeCreated(table: Table, row: Row): Write {
+  const completionId = actionOf(row);
+  return { ...remove(table, row), ...(completionId && onlyWhile(table, row.id, { completionId })) };
+}
+
+/** A to-do goes back in one step, and only while no other Action or edit has touched those fields. */
+function revertAction(table: Table, before: Row, after: Row): Write {
+  return {
+    ...update(table, after, changedValues(after, before)),
+    ...onlyWhile(table, after.id, changedValues(before, after)),
+  };
+}
+
+function revertRow(table: Table, before: Row, after: Row, moment: Moment): Write[] {
+  const action = actionOf(after);
+  if (action && action !== actionOf(before)) return [revertAction(table, before, after)];
+  const values = table === 'bonsai' ? revertValues(before as Tree, after as Tree, moment) : [];
+  return [...values, ...revertFields(table, before, after, moment)];
+}
+
 /**
  * The writes that take back what a draft holds. A field goes back only while it still has the value
  * that this save gave it, and a list or story loses only this save's part of it.
@@ -42,15 +66,12 @@ export function undoOf(draft: Draft, moment: Moment): Write[] {
   const [revived, reverted, dropped]: [Write[], Write[], Write[]] = [[], [], []];
   for (const table of TABLES) {
     for (const row of draft.removed.of(table).values()) {
-      revived.push(create(table, draft.source.get(table, row.id) ?? row));
+      revived.push(createOnce(table, draft.source.get(table, row.id) ?? row));
     }
     for (const after of draft.written.of(table).values()) {
       const before = draft.source.get(table, after.id);
-      if (before && table === 'bonsai') {
-        reverted.push(...revertValues(before as Tree, after as Tree, moment));
-      }
-      if (before) reverted.push(...revertFields(table, before, after, moment));
-      else dropped.push(remove(table, after));
+      if (!before) dropped.push(removeCreated(table, after));
+      else if (!saysTheSame(before, after)) reverted.push(...revertRow(table, before, after, moment));
     }
   }
   return [...revived, ...reverted, ...dropped];

@@ -1,13 +1,14 @@
 import { dequal } from 'dequal';
 import { MERGED_FIELDS } from '../model/merged-fields';
 import { isOwned } from '../model/owned';
-import { fieldValue, perTable, type Photo, type Row, type Table, type Tree } from '../model/rows';
+import { fieldValue, perTable, type Photo, type Row, type Table, type Todo, type Tree } from '../model/rows';
 import { Refusal } from '../wire/refusal';
 import type { Condition, Create, Update, Write } from '../wire/writes';
 import { addedOn, withDatedValues } from './dated-values';
 import type { Draft } from './draft';
 import { mergeFields } from './merge-fields';
 import { idsIn, REFERENCES, withoutTargets } from './references';
+import { isByAnotherAction, settleAction } from './settle-action';
 
 /** The references that each table's rows must have right. */
 export const CHECKED_REFERENCES = perTable((table) =>
@@ -58,7 +59,11 @@ function store(draft: Draft, table: Table, row: Row): void {
 }
 
 function applyCreate(draft: Draft, { table, row, asOf }: Create, path: string): void {
-  if (draft.get(table, row.id)) return;
+  const existing = draft.get(table, row.id);
+  if (existing) {
+    if (isByAnotherAction(existing, row)) draft.put(table, { ...existing, completionId: null });
+    return;
+  }
   if (!isOwned(table) && draft.absence(table, row.id) === 'deleted') return;
   const values = linked(draft, table, row, `${path}.row`);
   if (!values) return;
@@ -66,12 +71,13 @@ function applyCreate(draft: Draft, { table, row, asOf }: Create, path: string): 
 }
 
 function applyUpdate(draft: Draft, write: Update, path: string): void {
-  const { table, id, set, base } = write;
+  const { table, id, set, base, done } = write;
   if ((set.id ?? id) !== id) throw new Refusal(400, `${path}.set.id`, 'An id cannot be changed');
   const row = draft.get(table, id);
   if (!row) return refuseUnknown(draft, table, id, `${path}.id`);
   const values = linked(draft, table, set, `${path}.set`);
   if (!values) return;
+  if (done) return draft.put('todos', settleAction(row as Todo, values as Partial<Todo>, done));
   const updated = { ...row, ...mergeFields(row, values, base) } as Row;
   if (table !== 'bonsai') return store(draft, table, updated);
   const treeWrite = write as Update<'bonsai'>;
@@ -101,9 +107,9 @@ function applyDelete(draft: Draft, table: Table, id: string): void {
  */
 export function applyWrites(draft: Draft, writes: readonly Write[]): Draft {
   writes.forEach((write, index) => {
-    if (write.when && !holds(draft, write.when)) return;
     const path = `writes.${index}`;
-    if (write.table === 'settings') {
+    if (write.when && !holds(draft, write.when)) draft.skippedWrites++;
+    else if (write.table === 'settings') {
       draft.settings = { ...draft.settings, ...mergeFields(draft.settings, write.set, write.base) };
     } else if (write.op === 'create') applyCreate(draft, write, path);
     else if (write.op === 'update') applyUpdate(draft, write, path);

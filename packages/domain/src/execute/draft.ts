@@ -26,6 +26,8 @@ export class Draft implements Source {
   readonly written = new RowSet();
   readonly removed = new RowSet();
   settings: Settings;
+  /** How many writes were passed over because their condition did not hold. */
+  skippedWrites = 0;
 
   constructor(readonly source: Source) {
     this.settings = source.settings;

@@ -76,6 +76,8 @@ const record = {
   change: orNull(change),
   fromTodoId: orNull(idField),
   batchId: orNull(idField),
+  /** Names the Action that made it, for as long as that Action alone may take it back. */
+  completionId: orNull(idField),
   createdAt: timeField,
 };
 
@@ -89,7 +91,7 @@ const todo = {
   status: choiceField('Status', ['open', 'done']),
   doneRecordId: orNull(idField),
   batchId: orNull(idField),
-  /** Names the Action that closed it, for as long as that Action alone may take it back. */
+  /** Names the Action that closed it or moved it on, for as long as that Action alone may take it back. */
   completionId: orNull(idField),
   createdAt: timeField,
 };

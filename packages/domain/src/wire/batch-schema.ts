@@ -80,6 +80,9 @@ const baseFields = Object.entries(MERGED_FIELDS).flatMap(([name, shape]) =>
 const base = maybe(v.object(Object.fromEntries(baseFields), objectMessage));
 
 const asOf = maybe(dayField('Day'));
+const done = maybe(
+  v.object({ on: dayField('Day done'), wasDueOn: dayField('Due date') }, objectMessage),
+);
 
 const op = v.any();
 const write = chosenBy(
@@ -87,7 +90,7 @@ const write = chosenBy(
   {
     create: byTable((table) => ({ op, when, asOf, row: whole(ROW_FIELDS[table]) })),
     update: byTable(
-      (table) => ({ op, when, asOf, id: idField, set: some(ROW_FIELDS[table]), base }),
+      (table) => ({ op, when, asOf, id: idField, set: some(ROW_FIELDS[table]), base, ...(table === 'todos' && { done }) }),
       {
         settings: { op, when, set: some(SETTINGS_FIELDS), base },
       },

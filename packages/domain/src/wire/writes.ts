@@ -28,6 +28,14 @@ export interface Create<T extends Table = Table> extends Guarded {
   row: Row<T>;
   /** For a tree, the day as of which its values are known. */
   asOf?: Day;
+  /** Another device may make the same row, so a device looks for it on its day. Never sent. */
+  mayExist?: true;
+}
+
+/** The day that a to-do's work was done, and the due date that the keeper saw then. */
+export interface Done {
+  on: Day;
+  wasDueOn: Day;
 }
 
 export interface Update<T extends Table = Table> extends Aimed<T> {
@@ -37,6 +45,8 @@ export interface Update<T extends Table = Table> extends Aimed<T> {
   base?: Partial<Row<T>>;
   /** For a tree, the day of the values in `set`. For each property, the later day stands. */
   asOf?: Day;
+  /** Makes the update of a to-do an Action. */
+  done?: Done;
 }
 
 export interface Delete<T extends Table = Table> extends Aimed<T> {
@@ -68,6 +78,11 @@ export function create<T extends Table>(table: T, row: Row<T>): Create<T> {
   return { op: 'create', table, row };
 }
 
+/** For a row with a derived id, or one that is put back. */
+export function createOnce<T extends Table>(table: T, row: Row<T>): Create<T> {
+  return { ...create(table, row), mayExist: true };
+}
+
 export function update<T extends Table>(table: T, row: Row<T>, set: Partial<Row<T>>): Update<T> {
   return { op: 'update', ...aim(table, row), set, ...baseFor(row, set) };
 }
@@ -88,10 +103,15 @@ export function targetId(write: RowWrite): string {
   return write.op === 'create' ? write.row.id : write.id;
 }
 
+interface DeviceHints {
+  seen?: unknown;
+  mayExist?: unknown;
+}
+
 export function toWire(writes: readonly Write[]): Write[] {
   return writes.flatMap(splitPhotoLists).map((write) => {
-    if (!('seen' in write)) return write;
-    const { seen: _, ...sent } = write;
+    if (!('seen' in write || 'mayExist' in write)) return write;
+    const { seen: _seen, mayExist: _mayExist, ...sent } = write as Write & DeviceHints;
     return sent;
   });
 }

@@ -7,7 +7,7 @@ function askName(
   title: string,
   name: string,
   button: string,
-  onName: (name: string) => Promise<void>,
+  onName: (name: string) => Promise<unknown>,
 ): void {
   const saveAndClose = async (typed: string): Promise<void> => {
     await onName(typed);

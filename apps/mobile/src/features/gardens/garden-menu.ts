@@ -9,14 +9,14 @@ import {
 import { ask, openMenu } from '@/components/overlay/overlays';
 import { count } from '@/core/format';
 import { currentCollection } from '@/stores/collection';
-import { commit, save } from '../saving/commit';
+import { commit } from '../saving/commit';
 import { askNewName } from '../garden-picker/name-garden';
 
 async function askHowToDelete(garden: Garden): Promise<void> {
   const view = currentCollection();
   const trees = treesIn(garden.id, view);
   const title = `Delete ${garden.name}?`;
-  const remove = (doomed: typeof trees): Promise<void> =>
+  const remove = (doomed: typeof trees): Promise<unknown> =>
     commit(`Deleted ${garden.name}`, () => deleteGarden(garden, doomed));
   if (trees.length === 0) {
     if (await ask({ title, message: 'It has no trees.', confirm: 'Delete garden' }))
@@ -46,7 +46,7 @@ async function askHowToDelete(garden: Garden): Promise<void> {
 export function openGardenMenu(garden: Garden): void {
   const order = orderedGardens(currentCollection().gardens);
   const shift = (step: -1 | 1) => () =>
-    save(`Reordered ${garden.name}`, ({ gardens }) => shiftGarden(garden, step, gardens));
+    commit(`Reordered ${garden.name}`, ({ gardens }) => shiftGarden(garden, step, gardens));
   openMenu(garden.name, [
     { label: 'Rename', onPress: () => askNewName(garden) },
     order[0]?.id !== garden.id && { label: 'Move up', onPress: shift(-1) },

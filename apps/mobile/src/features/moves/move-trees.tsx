@@ -38,8 +38,10 @@ function destinations({ edits }: WayBack): string[] {
 async function sendBack(way: WayBack): Promise<void> {
   const note = strandedNote(way);
   if (note && way.edits.length === 0) return showToast({ message: note });
-  const label = dotted(`Moved back ${whoOf(way.edits.map(({ treeId }) => treeId))}`, note);
-  await commit(label, (view, moment) => changeTrees(way.edits, view, moment));
+  await commit(
+    ({ treeIds }) => dotted(`Moved back ${whoOf(treeIds)}`, note),
+    (view, moment) => changeTrees(way.edits, view, moment),
+  );
 }
 
 export function askWhereToMove({ treeIds, onSaved }: Chosen): void {
@@ -47,7 +49,7 @@ export function askWhereToMove({ treeIds, onSaved }: Chosen): void {
   const trees = treeIds.flatMap((id) => all.get(id) ?? []);
   const way = wayBack(trees, gardens);
   const homes = [...new Set(trees.map((tree) => tree.gardenId ?? ''))];
-  const run = (move: () => Promise<void>): void => attempt(() => move().then(onSaved));
+  const run = (move: () => Promise<unknown>): void => attempt(() => move().then(onSaved));
 
   const back = way.edits.length + way.stranded.length > 0 && (
     <ChoiceRow
@@ -59,8 +61,9 @@ export function askWhereToMove({ treeIds, onSaved }: Chosen): void {
   );
   const moveTo = (gardenId: string | null): void =>
     run(() =>
-      commit(`Moved ${whoOf(treeIds)} to ${nameOf(gardenId)}`, (view, moment) =>
-        moveTrees(treeIds, gardenId, view, moment),
+      commit(
+        (moved) => `Moved ${whoOf(moved.treeIds)} to ${nameOf(gardenId)}`,
+        (view, moment) => moveTrees(treeIds, gardenId, view, moment),
       ),
     );
   pickGarden(`Move ${whoOf(treeIds)}`, homes.length === 1 ? homes[0] : undefined, moveTo, back);

@@ -10,7 +10,7 @@ import { Meta } from '@/components/Text';
 import { dotted, formatDay } from '@/core/format';
 import { useCollection } from '@/stores/collection';
 import { readHistory } from '@/stores/history';
-import { commit } from '../saving/commit';
+import { commit, onTrees } from '../saving/commit';
 import { Gone } from '@/components/Gone';
 import { useHistoryRows } from '@/stores/history-rows';
 import { useOnce } from '@/components/use-once';
@@ -20,7 +20,7 @@ import { UploadFailures, useUploadLabel } from './upload-state';
 async function remove(photo: Photo, tree: Tree): Promise<void> {
   goBack();
   const { rows } = await readHistory({ table: 'records', treeIds: [tree.id] });
-  await commit(dotted('Photo deleted', tree.name), () => deletePhoto(photo, rows));
+  await commit(onTrees('Photo deleted'), () => deletePhoto(photo, rows));
 }
 
 interface Props {
@@ -36,8 +36,8 @@ function PhotoView({ tree, photo, newer, older }: Props): ReactNode {
   const once = useOnce();
   const show = ({ id }: Photo): void => router.setParams({ id });
 
-  const makeCover = (): Promise<void> =>
-    commit(dotted('Cover changed', tree.name), (_, moment) => setCover(tree, photo, moment));
+  const makeCover = (): Promise<unknown> =>
+    commit(onTrees('Cover changed'), (_, moment) => setCover(tree, photo, moment));
   const footer = (
     <>
       <UploadFailures photos={[photo]} />

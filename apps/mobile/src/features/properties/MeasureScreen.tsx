@@ -27,7 +27,7 @@ import { Meta, Text } from '@/components/Text';
 import { dotted } from '@/core/format';
 import { useToday } from '@/core/use-today';
 import { currentCollection, useCollection, useNames } from '@/stores/collection';
-import { commit } from '../saving/commit';
+import { commit, onTrees } from '../saving/commit';
 import { chosenTreesRoute } from '../navigation/chosen-trees-route';
 import type { Chosen } from '../navigation/destinations';
 import { PastDayField } from '../fields/PastDayField';
@@ -49,8 +49,10 @@ async function saveRound(
     .map(([treeId, values]) => ({ treeId, values }));
   const treeIds = edits.map(({ treeId }) => treeId);
   const entries = await entriesAfter(treeIds, date);
-  await commit(dotted('Measured', whoOf(treeIds)), (view, moment) =>
-    changeTrees(edits, view, moment, { date, entries }),
+  await commit(
+    onTrees('Measured'),
+    (view, moment) => changeTrees(edits, view, moment, { date, entries }),
+    { unchanged: 'Nothing changed.' },
   );
 }
 

@@ -7,18 +7,14 @@ import {
   type TreeRecord,
 } from '@bonsai/domain';
 import { openMenu } from '@/components/overlay/overlays';
-import { showToast } from '@/components/overlay/toast';
-import { dotted } from '@/core/format';
-import { announce, commit, save } from '../saving/commit';
-import { whoOf } from '../tree-names/name-trees';
+import { commit, onTrees } from '../saving/commit';
 
 async function restore(entry: TreeRecord): Promise<void> {
-  const label = dotted('Old value restored', whoOf([entry.bonsaiId]));
-  const { writes, undo } = await save(label, (view, moment) =>
-    restoreOldValue(entry, view, moment),
+  await commit(
+    onTrees('Old value restored'),
+    (view, moment) => restoreOldValue(entry, view, moment),
+    { unchanged: 'The tree already has that value.' },
   );
-  if (writes.length > 0) announce(label, undo);
-  else showToast({ message: 'The tree already has that value.' });
 }
 
 /** For the entries of one save, it first asks which. */
@@ -33,13 +29,12 @@ export function openEntryMenu(entries: Some<TreeRecord>, formats: Formats): void
     }));
     return openMenu('Which change?', items);
   }
-  const deleted = dotted('Entry deleted', whoOf([entry.bonsaiId]));
   openMenu(textOf(entry), [
     { label: 'Restore old value', onPress: () => restore(entry) },
     {
       label: 'Delete entry',
       destructive: true,
-      onPress: () => commit(deleted, () => deleteRecords([entry], [])),
+      onPress: () => commit(onTrees('Entry deleted'), () => deleteRecords([entry], [])),
     },
   ]);
 }

@@ -61,7 +61,7 @@ function BatchView({
       return work();
     });
   const repeat = (work: WorkType): Promise<void> =>
-    commitWork(work, treeIds, (view, moment) => repeatToday(group, view, moment));
+    commitWork(work, (view, moment) => repeatToday(group, view, moment));
   const edit = (): void => openRecordEditor({ ...batchAddressOf(records[0]), from: 'batch' });
   const isWork = type !== 'propertyChange';
   const pictures = picturesOf(group);

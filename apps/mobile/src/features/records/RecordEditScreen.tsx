@@ -7,12 +7,11 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { Gone } from '@/components/Gone';
 import { Reading } from '@/components/Reading';
 import { closeScreens } from '@/components/Screen';
-import { count, dotted } from '@/core/format';
+import { count } from '@/core/format';
 import { useToday } from '@/core/use-today';
 import { useFirstRead } from '@/stores/history';
-import { commit } from '../saving/commit';
+import { commit, onTrees } from '../saving/commit';
 import type { RecordEditAddress } from '../navigation/destinations';
-import { whoOf } from '../tree-names/name-trees';
 import { readBatch, readGroup } from './record-groups';
 import { WorkFields, workSchema } from './WorkFields';
 
@@ -43,7 +42,7 @@ function RecordEdit({ group, leaveBatch, leave }: Correction & { leave: () => vo
       form={form}
       button={`Save on ${count(treeIds.length, 'tree')}`}
       save={async (work) => {
-        await commit(dotted('Record changed', whoOf(treeIds)), (view, moment) =>
+        await commit(onTrees('Record changed'), (view, moment) =>
           editRecords(group, work, leaveBatch, view, moment),
         );
         return leave;

@@ -31,12 +31,10 @@ type Values = Required<Work> & { potting: Partial<PropertyValues> };
 
 async function record(treeIds: readonly string[], { potting, ...work }: Values): Promise<void> {
   if (work.type !== 'repot') {
-    return commitWork(work.type, treeIds, (view, moment) =>
-      recordWork(treeIds, work, view, moment),
-    );
+    return commitWork(work.type, (view, moment) => recordWork(treeIds, work, view, moment));
   }
   const laterEntries = await entriesAfter(treeIds, work.date);
-  await commitWork(work.type, treeIds, (view, moment) =>
+  await commitWork(work.type, (view, moment) =>
     recordRepot(treeIds, work, { values: potting, laterEntries }, view, moment),
   );
 }

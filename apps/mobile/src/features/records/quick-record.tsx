@@ -19,7 +19,7 @@ function QuickRecord(chosen: Chosen): ReactNode {
   const record = async (type: WorkType): Promise<void> => {
     if (!closeSheet()) return;
     if (NEED_DETAILS.includes(type)) return openRecordForm({ ...chosen, type });
-    await commitWork(type, treeIds, (view, moment) =>
+    await commitWork(type, (view, moment) =>
       recordWork(treeIds, { type, date: moment.today }, view, moment),
     );
     onSaved?.();

@@ -8,12 +8,10 @@ import {
   type Some,
   type TreeRecord,
 } from '@bonsai/domain';
-import { dotted } from '@/core/format';
 import { currentCollection } from '@/stores/collection';
 import { readHistory } from '@/stores/history';
 import type { BatchAddress } from '../navigation/destinations';
-import { commit } from '../saving/commit';
-import { whoOf } from '../tree-names/name-trees';
+import { commit, onTrees } from '../saving/commit';
 
 /** The records that were saved as one piece of work, whichever gardens they are in. */
 export async function readBatch({ batch, day, type }: BatchAddress): Promise<TreeRecord[]> {
@@ -49,7 +47,5 @@ export async function readGroup(records: Some<TreeRecord>): Promise<RecordGroup>
 
 export async function deleteGroup(records: Some<TreeRecord>): Promise<void> {
   const { photos } = await readGroup(records);
-  await commit(dotted('Record deleted', whoOf(treeIdsOf(records))), () =>
-    deleteRecords(records, photos),
-  );
+  await commit(onTrees('Record deleted'), () => deleteRecords(records, photos));
 }

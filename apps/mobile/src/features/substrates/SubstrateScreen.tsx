@@ -24,7 +24,7 @@ import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { formatNumber } from '@/core/format';
 import { currentCollection } from '@/stores/collection';
-import { announce, commit, save } from '../saving/commit';
+import { commit } from '../saving/commit';
 import { useTellOpener } from '../navigation/after-saving';
 import { Suggestions } from '../fields/Suggestions';
 
@@ -84,9 +84,10 @@ function SubstrateForm({ substrate }: { substrate: Substrate | undefined }): Rea
 
   const saveMix = async (mix: Mix): Promise<void> => {
     const label = `Saved ${mix.name}`;
-    if (substrate) return commit(label, () => editSubstrate(substrate, mix));
-    const { writes } = await save(label, (_, moment) => addSubstrate(mix, moment));
-    announce(label);
+    if (substrate) return void (await commit(label, () => editSubstrate(substrate, mix)));
+    const { writes } = await commit(label, (_, moment) => addSubstrate(mix, moment), {
+      undoable: false,
+    });
     tellOpener(writes[0].row.id);
   };
   return (

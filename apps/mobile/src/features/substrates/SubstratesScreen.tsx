@@ -1,4 +1,11 @@
-import { byName, cloneSubstrate, deleteSubstrate, recipeOf, type Substrate } from '@bonsai/domain';
+import {
+  byName,
+  cloneSubstrate,
+  deleteSubstrate,
+  stillThere,
+  recipeOf,
+  type Substrate,
+} from '@bonsai/domain';
 import { useMemo, type ReactNode } from 'react';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -32,7 +39,9 @@ function SubstrateRow({ substrate }: { substrate: Substrate }): ReactNode {
       {
         label: 'Clone',
         onPress: () =>
-          commit(`Cloned ${substrate.name}`, (_, moment) => cloneSubstrate(substrate, moment)),
+          commit(`Cloned ${substrate.name}`, ({ substrates }, moment) =>
+            cloneSubstrate(stillThere('substrates', substrates.get(substrate.id)), moment),
+          ),
       },
       { label: 'Edit', onPress: edit },
       { label: 'Delete', destructive: true, onPress: () => confirmDelete(substrate) },

@@ -4,7 +4,7 @@ import { Row } from '@/components/Layout';
 import { openMenu } from '@/components/overlay/overlays';
 import { Meta } from '@/components/Text';
 import { capitalise, count, dotted, shortDay } from '@/core/format';
-import { commit } from '../saving/commit';
+import { commit, onTrees } from '../saving/commit';
 import { openTodoEditor } from '../navigation/destinations';
 import { EntryRow } from '@/components/EntryRow';
 import { useWho, whoOf } from '../tree-names/name-trees';
@@ -12,7 +12,7 @@ import { dueText } from './due-text';
 
 function openTodoMenu(todos: Some<Todo>): void {
   const treeIds = treeIdsOf(todos);
-  const label = dotted('To-do deleted', whoOf(treeIds));
+  const label = onTrees('To-do deleted');
   openMenu(dotted(titleOf(todos[0]), whoOf(treeIds)), [
     todos[0].status === 'open' && {
       label: 'Edit',

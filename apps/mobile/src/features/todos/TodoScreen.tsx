@@ -17,16 +17,15 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { FormScroll } from '@/components/form/FormScroll';
 import { TextField } from '@/components/form/TextField';
 import { Gone } from '@/components/Gone';
-import { count, dotted } from '@/core/format';
+import { count } from '@/core/format';
 import { useToday } from '@/core/use-today';
 import { currentCollection } from '@/stores/collection';
-import { commit } from '../saving/commit';
+import { commit, onTrees } from '../saving/commit';
 import { chosenTreesRoute } from '../navigation/chosen-trees-route';
 import type { Chosen } from '../navigation/destinations';
 import { useListedIds } from '../navigation/listed-ids';
 import { TreeChips } from '../tree-names/TreeChips';
 import { TypeField } from '../kinds/TypeGrid';
-import { whoOf } from '../tree-names/name-trees';
 
 function TodoForm({ treeIds, todos, onSaved }: Chosen & { todos?: readonly Todo[] }): ReactNode {
   const today = useToday();
@@ -41,10 +40,8 @@ function TodoForm({ treeIds, todos, onSaved }: Chosen & { todos?: readonly Todo[
       form={form}
       button={`${todos ? 'Save' : 'Plan'} for ${count(treeIds.length, 'tree')}`}
       save={async (plan) => {
-        await commit(
-          dotted(`${todos ? 'Changed' : 'Planned'}: ${plan.title}`, whoOf(treeIds)),
-          (view, moment) =>
-            todos ? editTodos(todos, plan) : planWork(treeIds, plan, view, moment),
+        await commit(onTrees(`${todos ? 'Changed' : 'Planned'}: ${plan.title}`), (view, moment) =>
+          todos ? editTodos(todos, plan) : planWork(treeIds, plan, view, moment),
         );
         onSaved?.();
       }}

@@ -1,25 +1,33 @@
 import {
   completeTodos,
+  stillThere,
   titleOf,
   treeIdsOf,
   type CompletionOptions,
   type Todo,
 } from '@bonsai/domain';
-import { dotted } from '@/core/format';
 import { moment } from '@/services/device/moment';
 import { currentCollection } from '@/stores/collection';
-import { announce, save } from '../saving/commit';
-import { whoOf } from '../tree-names/name-trees';
+import { readHistory } from '@/stores/history';
+import { commit, onTrees } from '../saving/commit';
 
 export async function actionTodos(
   chosen: readonly Todo[],
-  options: CompletionOptions = {},
+  options: Omit<CompletionOptions, 'madeToday'> = {},
 ): Promise<void> {
   const { openTodos } = currentCollection();
   const todos = chosen.flatMap(({ id }) => openTodos.get(id) ?? []);
-  if (!todos[0]) return;
-  const label = dotted(`Done: ${titleOf(todos[0])}`, whoOf(options.alsoOn ?? treeIdsOf(todos)));
-  const { writes, undo } = completeTodos(todos, moment(), options);
-  await save(label, () => writes);
-  announce(label, undo);
+  const title = titleOf(stillThere('todos', todos[0]));
+  const now = moment();
+  const { rows: madeToday } = await readHistory({
+    table: 'records',
+    treeIds: [...new Set([...treeIdsOf(todos), ...(options.alsoOn ?? [])])],
+    from: now.today,
+    until: now.today,
+  });
+  await commit(
+    onTrees(`Done: ${title}`),
+    (view) => completeTodos(todos, view, now, { ...options, madeToday }),
+    { unchanged: `Already done today: ${title}` },
+  );
 }

@@ -19,7 +19,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { FormScroll } from '@/components/form/FormScroll';
 import { useToday } from '@/core/use-today';
 import { currentCollection, useCollection } from '@/stores/collection';
-import { announce, commit, save } from '../saving/commit';
+import { commit } from '../saving/commit';
 import { Gone } from '@/components/Gone';
 import { PastDayField } from '../fields/PastDayField';
 import { useFormats } from '@/stores/formats';
@@ -31,8 +31,9 @@ type Values = Partial<PropertyValues>;
 
 async function saveNew(values: Values): Promise<string> {
   const label = `Added ${values.name}`;
-  const { writes } = await save(label, (_, moment) => addTree(values, moment));
-  announce(label);
+  const { writes } = await commit(label, (_, moment) => addTree(values, moment), {
+    undoable: false,
+  });
   return writes[0].row.id;
 }
 

@@ -1,11 +1,11 @@
-import { cloneTree, copyName, LIMITS, treeNameSchema, type Tree } from '@bonsai/domain';
+import { cloneTree, copyName, LIMITS, stillThere, treeNameSchema, type Tree } from '@bonsai/domain';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Toggle } from '@/components/Group';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
 import { SPACE } from '@/core/theme';
 import { readHistory } from '@/stores/history';
-import { announce, save } from '../saving/commit';
+import { commit } from '../saving/commit';
 import { openTree } from '../navigation/destinations';
 import { NameForm } from '../fields/NameForm';
 
@@ -21,11 +21,13 @@ function CloneForm({ tree }: { tree: Tree }): ReactNode {
       todos: withTodos ? (await readHistory({ table: 'todos', treeIds })).rows : [],
     };
     const label = `Cloned ${tree.name}`;
-    const { writes } = await save(label, ({ trees }, moment) =>
-      cloneTree(trees.get(tree.id) ?? tree, name, belongings, moment),
+    const { writes } = await commit(
+      label,
+      ({ trees }, moment) =>
+        cloneTree(stillThere('bonsai', trees.get(tree.id)), name, belongings, moment),
+      { undoable: false },
     );
     closeSheet();
-    announce(label);
     openTree(writes[0].row.id);
   };
   return (

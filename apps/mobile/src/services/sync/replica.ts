@@ -1,9 +1,12 @@
 import {
   collectionOf,
+  changesOf,
   LIMITS,
   NotPossible,
   parseBatch,
+  refuseGoneSubject,
   undoOf,
+  type Changes,
   type Collection,
   type OwnedTable,
   type Photo,
@@ -36,6 +39,16 @@ export interface CollectionState extends Collection {
   progress: number | null;
   /** Rises with every change, for whatever reads the history. */
   revision: number;
+}
+
+/** What the keeper did, in their words, or a function that words it from what really changed. */
+export type Label = string | ((changes: Changes) => string);
+
+export interface Saved {
+  label: string;
+  changes: Changes;
+  /** The writes that would take it back. */
+  undo: Write[];
 }
 
 function refuseOversized(writes: Write[]): void {
@@ -99,9 +112,8 @@ export class Replica {
     });
   }
 
-  /** Resolves once the batch is stored and shown. Gives the writes that would take it back. */
-  async save(label: string, writes: Write[]): Promise<Write[]> {
-    if (writes.length === 0) return [];
+  /** Resolves once the batch is stored and shown. Throws if all that it would change is gone. */
+  async save(wording: Label, writes: Write[]): Promise<Saved> {
     const moment = this.device.moment();
     const id = moment.newId();
     const sent = toSend(writes);
@@ -109,14 +121,18 @@ export class Replica {
     refuseOversized(sent);
     return this.lock.runExclusive(async () => {
       await surviveDamage(this.overlay.prepare(writes));
-      const changes = this.overlay.preview(writes);
-      const undo = undoOf(changes, moment);
+      const draft = this.overlay.preview(writes);
+      const changes = changesOf(draft);
+      if (changes.isEmpty) refuseGoneSubject(draft, writes);
+      const label = typeof wording === 'string' ? wording : wording(changes);
+      const saved = { label, changes, undo: undoOf(draft, moment) };
+      if (writes.length === 0) return saved;
       await this.outbox.add({ id, label, savedAt: moment.now, writes });
       this.overlay.add(writes);
-      await surviveDamage(this.overlay.summarise(changes));
+      await surviveDamage(this.overlay.summarise(draft));
       this.publish();
       this.device.tabs.announce();
-      return undo;
+      return saved;
     });
   }
 

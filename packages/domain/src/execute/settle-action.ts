@@ -1,0 +1,24 @@
+import { nextDueOn } from '../model/next-due';
+import { fieldValue, type Row, type Todo } from '../model/rows';
+import type { Done } from '../wire/writes';
+
+/**
+ * What an Action makes of a to-do as it is stored by now, with any edit that came first. One that
+ * does not repeat is closed. One that repeats stays open and moves on, but never back behind the day
+ * that another device has meanwhile moved it to.
+ */
+export function settleAction(stored: Todo, set: Partial<Todo>, { on, wasDueOn }: Done): Todo {
+  const { completionId = null, doneRecordId = null } = set;
+  const overtaken = { ...stored, completionId: null };
+  if (stored.status === 'done') return overtaken;
+  const dueOn = nextDueOn(stored, on);
+  if (dueOn === null) return { ...stored, status: 'done', doneRecordId, completionId };
+  if (stored.dueOn !== wasDueOn && stored.dueOn >= dueOn) return overtaken;
+  return { ...stored, dueOn, completionId };
+}
+
+/** Whether a second Action is making a row that exists. Neither Undo may then remove the row. */
+export function isByAnotherAction(existing: Row, created: Row): boolean {
+  const [first, second] = [existing, created].map((row) => fieldValue(row, 'completionId'));
+  return Boolean(first && second) && first !== second;
+}
