@@ -78,6 +78,7 @@ function fullRows() {
     bonsaiId,
     type: 'propertyChange',
     notes: TEXT,
+    completionId: newId(),
     photoIds: [newId(), photos.id],
     change: {
       field: 'heightCm',

@@ -10,15 +10,19 @@ import {
 import { describe, expect, test } from 'vitest';
 import { aTodo } from '../support/rows';
 import type { App } from './app';
-import { syncAll, withServer } from './keeper';
-import { shownBy } from './snapshot';
+import { dailyWaterings, syncAll, withServer } from './keeper';
+import { shownBy, snapshotOf } from './snapshot';
 
 const newKeeper = withServer();
 
 /** Actions the device's open to-dos on a day, and gives the Undo. */
-function action(app: App, today: Day, alsoOn: string[] = []) {
+async function action(app: App, today: Day, alsoOn: string[] = []) {
+  const days = { from: today, until: today, withRedated: true };
+  const treeIds = [...app.view.trees.keys()];
+  const { rows: madeToday } = await app.replica.read({ table: 'records', treeIds, ...days });
+  const todos = [...app.view.openTodos.values()];
   return app.save((view, moment) =>
-    completeTodos([...view.openTodos.values()], view, { ...moment, today }, { alsoOn }),
+    completeTodos(todos, view, { ...moment, today }, { alsoOn, madeToday }),
   );
 }
 
@@ -144,4 +148,36 @@ test('an Undo is undone, and undone again', async () => {
   expect(await agreed(phone)).toEqual(after);
   await phone.save(undoAgain);
   expect(await agreed(phone)).toEqual(before);
+});
+
+describe('with a record that was redated into an old part of the history', () => {
+  async function withRedatedRecord() {
+    const keeper = await withTodo();
+    const { phone, tree, agreed } = keeper;
+    await phone.save(dailyWaterings(tree.id, 1000));
+    await action(phone, '2027-01-02');
+    const record = (await agreed(phone)).records.find(({ type }) => type === 'wire')!;
+    await phone.save([update('records', record, { date: '2024-06-01' })]);
+    await syncAll(phone);
+    return keeper;
+  }
+
+  test('another Action on its first day makes a record of its own', async () => {
+    const { phone, agreed } = await withRedatedRecord();
+    await action(phone, '2027-01-02');
+    const wirings = (await agreed(phone)).records.filter(({ type }) => type === 'wire');
+    expect(daysOf(wirings)).toEqual(['2024-06-01', '2027-01-02']);
+  });
+
+  test('an unsent Action of that work is counted once, with few chunks read', async () => {
+    const { tablet, tree } = await withRedatedRecord();
+    await action(tablet, '2027-01-02');
+    const page = await tablet.api.sync({ since: tablet.replica.cache.state.cursor });
+    await tablet.replica.settle(async () => void (await tablet.replica.cache.storePage(page, [])));
+    const restarted = await tablet.restart();
+    expect(restarted.view.unsent).toHaveLength(1);
+    expect(restarted.traffic.read.filter((key) => key.includes(`${tree.id}/`))).toHaveLength(1);
+    const shown = await shownBy(restarted);
+    expect(shown.summaries).toEqual(snapshotOf(shown).summaries);
+  });
 });

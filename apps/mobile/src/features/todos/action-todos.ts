@@ -24,6 +24,7 @@ export async function actionTodos(
     treeIds: [...new Set([...treeIdsOf(todos), ...(options.alsoOn ?? [])])],
     from: now.today,
     until: now.today,
+    withRedated: true,
   });
   await commit(
     onTrees(`Done: ${title}`),

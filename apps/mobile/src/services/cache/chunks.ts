@@ -1,4 +1,5 @@
 import {
+  dayInId,
   dayOf,
   newestFirst,
   type Day,
@@ -16,6 +17,16 @@ export interface Chunk {
   number: number;
   from: Day;
   tallies: Tallies;
+  /** The days named by the ids of those rows that were since given another day. */
+  redatedFrom?: Day[];
+}
+
+export function redatedFrom(table: OwnedTable, rows: OwnedRow[]): Pick<Chunk, 'redatedFrom'> {
+  const days = rows.flatMap((row) => {
+    const day = dayInId(row.id);
+    return day === undefined || day === dayOf(table, row) ? [] : day;
+  });
+  return days.length > 0 ? { redatedFrom: [...new Set(days)] } : {};
 }
 
 /** What rows are counted and filtered by: a record's type, or a to-do's status. */

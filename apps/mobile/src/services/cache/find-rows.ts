@@ -1,4 +1,11 @@
-import { groupBy, treeIdsOf, type OwnedRow, type OwnedTable, type Place } from '@bonsai/domain';
+import {
+  dayInId,
+  groupBy,
+  treeIdsOf,
+  type OwnedRow,
+  type OwnedTable,
+  type Place,
+} from '@bonsai/domain';
 import type { Cache } from './cache';
 
 /**
@@ -11,15 +18,16 @@ export async function findRows(
   reach?: 'anywhere',
 ): Promise<[OwnedTable, OwnedRow][]> {
   const found: [OwnedTable, OwnedRow][] = [];
-  for (const ofDay of groupBy(places, ({ table, date }) => table + date).values()) {
-    const [{ table, date }] = ofDay;
+  const dayToSearch = ({ id, date }: Place): string => dayInId(id) ?? date;
+  for (const ofDay of groupBy(places, (place) => place.table + dayToSearch(place)).values()) {
+    const [{ table }, date] = [ofDay[0], dayToSearch(ofDay[0])];
     const missing = new Map(ofDay.map((place) => [place.id, place]));
     const search = async (days = {}): Promise<void> => {
       const treeIds = treeIdsOf([...missing.values()]);
       const { rows } = await cache.read({ table, treeIds, ...days });
       for (const row of rows) if (missing.delete(row.id)) found.push([table, row]);
     };
-    await search({ from: date, until: date });
+    await search({ from: date, until: date, withRedated: true });
     if (reach && missing.size > 0) await search();
   }
   return found;

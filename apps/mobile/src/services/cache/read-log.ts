@@ -1,5 +1,6 @@
 import {
   compareText,
+  dayInId,
   dayOf,
   FIRST_DAY,
   LAST_DAY,
@@ -20,6 +21,8 @@ export interface LogQuery<T extends OwnedTable = OwnedTable> {
   kind?: string | undefined;
   from?: Day;
   until?: Day;
+  /** Also the records that an Action made on those days, and that were since given another. */
+  withRedated?: boolean;
   /** Stop at the end of the day that brings this many rows. */
   limit?: number;
 }
@@ -46,14 +49,24 @@ function lastDayWithin(counts: Map<Day, number>, limit: number, unreadFrom: Day)
 /** Reads chunks, newest first, until it has enough rows. `unsent` changes lie over what is stored. */
 export async function readLog<T extends OwnedTable>(
   logs: TreeLogs,
-  { table, treeIds, kind, from = FIRST_DAY, until = LAST_DAY, limit = Infinity }: LogQuery<T>,
+  {
+    table,
+    treeIds,
+    kind,
+    from = FIRST_DAY,
+    until = LAST_DAY,
+    limit = Infinity,
+    withRedated,
+  }: LogQuery<T>,
   unsent?: Draft,
 ): Promise<LogPage<T>> {
   const rows: OwnedRow[] = [];
   const counts = new Map<Day, number>();
+  const isInRange = (day: Day | undefined): boolean => !!day && day >= from && day <= until;
   const take = (row: OwnedRow): void => {
     const day = dayOf(table, row);
-    if (day < from || day > until || (kind !== undefined && kindOf(table, row) !== kind)) return;
+    if (!isInRange(day) && !(withRedated && isInRange(dayInId(row.id)))) return;
+    if (kind !== undefined && kindOf(table, row) !== kind) return;
     rows.push(row);
     counts.set(day, (counts.get(day) ?? 0) + 1);
   };
@@ -61,10 +74,14 @@ export async function readLog<T extends OwnedTable>(
   const unread = [...(await logs.chunkLists(treeIds))]
     .flatMap(([treeId, list]) =>
       list
-        .filter((chunk) => chunk.table === table && chunk.from <= until)
+        .filter((chunk) => chunk.table === table)
         .map((chunk) => ({ treeId, chunk, newest: newestDay(chunk, kind) })),
     )
-    .filter(({ newest }) => newest >= from)
+    .filter(
+      ({ chunk, newest }) =>
+        (chunk.from <= until && newest >= from) ||
+        (withRedated && chunk.redatedFrom?.some(isInRange)),
+    )
     .sort((a, b) => compareText(b.newest, a.newest));
 
   const trees = new Set(treeIds);

@@ -11,7 +11,7 @@ import {
 } from '@bonsai/domain';
 import QuickLRU from 'quick-lru';
 import type { JsonStore } from '../storage/json-store';
-import { chunkFor, splitByDay, tally, type Chunk } from './chunks';
+import { chunkFor, redatedFrom, splitByDay, tally, type Chunk } from './chunks';
 import { readIntact } from './damage';
 
 export interface TreeChunk {
@@ -96,6 +96,7 @@ export class TreeLogs {
           number: firstNumber + index,
           from: index === 0 ? chunk.from : from,
           tallies: tally(chunk.table, rows),
+          ...redatedFrom(chunk.table, rows),
         };
         written.push([keyOf({ treeId, chunk: replacement }), rows]);
         return replacement;

@@ -45,23 +45,22 @@ export class Overlay {
   async prepare(writes: readonly Write[]): Promise<void> {
     const changed: Place[] = [];
     const created: Place[] = [];
+    const { partial } = this.cache.state;
     for (const write of writes) {
       if (write.table === 'settings' || !isOwned(write.table)) continue;
       const row = (write.op === 'create' ? write.row : write.seen) as OwnedRow | undefined;
       if (!row || this.draft.touches(write.table, row.id)) continue;
       if (this.draft.get(write.table, row.id) || !this.draft.get('bonsai', row.bonsaiId)) continue;
-      (write.op === 'create' ? created : changed).push(placeOf(write.table, row));
+      if (write.op !== 'create') changed.push(placeOf(write.table, row));
+      else if (partial || write.mayExist) created.push(placeOf(write.table, row));
     }
     for (const [table, row] of await findRows(this.cache, changed, 'anywhere')) {
       this.seen.put(table, row);
     }
-    // A sync that broke off may have stored a batch's new rows without counting them yet.
-    for (const [table, row] of await findRows(
-      this.cache,
-      this.cache.state.partial ? created : [],
-    )) {
+    for (const [table, row] of await findRows(this.cache, created)) {
       this.seen.put(table, row);
-      this.draft.put(table, row);
+      // A sync that broke off may have stored a batch's new rows without counting them yet.
+      if (partial) this.draft.put(table, row);
     }
   }
 
