@@ -176,7 +176,8 @@ describe('with a record that was redated into an old part of the history', () =>
     await tablet.replica.settle(async () => void (await tablet.replica.cache.storePage(page, [])));
     const restarted = await tablet.restart();
     expect(restarted.view.unsent).toHaveLength(1);
-    expect(restarted.traffic.read.filter((key) => key.includes(`${tree.id}/`))).toHaveLength(1);
+    // One chunk of records, of about ten, and one of to-dos.
+    expect(restarted.traffic.read.filter((key) => key.includes(`${tree.id}/`))).toHaveLength(2);
     const shown = await shownBy(restarted);
     expect(shown.summaries).toEqual(snapshotOf(shown).summaries);
   });

@@ -71,7 +71,8 @@ export function undoOf(draft: Draft, moment: Moment): Write[] {
     for (const after of draft.written.of(table).values()) {
       const before = draft.source.get(table, after.id);
       if (!before) dropped.push(removeCreated(table, after));
-      else if (!saysTheSame(before, after)) reverted.push(...revertRow(table, before, after, moment));
+      else if (!saysTheSame(before, after))
+        reverted.push(...revertRow(table, before, after, moment));
     }
   }
   return [...revived, ...reverted, ...dropped];

@@ -1,7 +1,15 @@
 import { dequal } from 'dequal';
 import { MERGED_FIELDS } from '../model/merged-fields';
 import { isOwned } from '../model/owned';
-import { fieldValue, perTable, type Photo, type Row, type Table, type Todo, type Tree } from '../model/rows';
+import {
+  fieldValue,
+  perTable,
+  type Photo,
+  type Row,
+  type Table,
+  type Todo,
+  type Tree,
+} from '../model/rows';
 import { Refusal } from '../wire/refusal';
 import type { Condition, Create, Update, Write } from '../wire/writes';
 import { addedOn, withDatedValues } from './dated-values';

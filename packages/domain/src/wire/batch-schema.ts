@@ -90,7 +90,15 @@ const write = chosenBy(
   {
     create: byTable((table) => ({ op, when, asOf, row: whole(ROW_FIELDS[table]) })),
     update: byTable(
-      (table) => ({ op, when, asOf, id: idField, set: some(ROW_FIELDS[table]), base, ...(table === 'todos' && { done }) }),
+      (table) => ({
+        op,
+        when,
+        asOf,
+        id: idField,
+        set: some(ROW_FIELDS[table]),
+        base,
+        ...(table === 'todos' && { done }),
+      }),
       {
         settings: { op, when, set: some(SETTINGS_FIELDS), base },
       },
