@@ -72,6 +72,7 @@ export * from './views/tree-filter';
 export * from './views/tree-order';
 export * from './wire/accounts';
 export * from './wire/batch-schema';
+export * from './wire/other-releases';
 export * from './wire/read-page';
 export * from './wire/refusal';
 export * from './wire/sync';

@@ -4,7 +4,7 @@ import type { Day } from '../model/day';
 import { datedId, derivedId } from '../model/derived-id';
 import { nextDueOn } from '../model/next-due';
 import type { Todo, TreeRecord } from '../model/rows';
-import { TYPE_LABELS } from '../model/work-types';
+import { labelsOf } from '../model/work-types';
 import { createOnce, onlyWhile, update, type Write } from '../wire/writes';
 import { newRecord } from './new-rows';
 
@@ -67,7 +67,7 @@ export function completeTodos(
     const isShared = todo.batchId !== null || others.length > 0;
     const values = {
       id: isTaken ? moment.newId() : id,
-      notes: title === TYPE_LABELS[type].action ? '' : title,
+      notes: title === labelsOf(type).action ? '' : title,
       fromTodoId: bonsaiId === todo.bonsaiId ? doneIdOf(todo, date) : null,
       batchId: isShared ? derivedId('records', seriesOf(todo), date) : null,
     };

@@ -5,7 +5,7 @@ import type { Day } from '../model/day';
 import { dayField } from '../model/fields';
 import { LIMITS, RANGES } from '../model/limits';
 import { COMPONENT_COUNT_MESSAGE, COMPONENT_FIELDS, ROW_FIELDS } from '../model/rows';
-import { TYPE_LABELS, WORK_TYPES, type WorkType } from '../model/work-types';
+import { labelsOf, type WorkType } from '../model/work-types';
 import { readPastDay, trimmedField, typedField, type FormSchema } from './typed-field';
 import { readNumber, type Reading } from './typed-number';
 
@@ -16,9 +16,10 @@ export const gardenNameSchema: NameSchema = v.object({
 });
 export const treeNameSchema: NameSchema = v.object({ name: trimmedField(ROW_FIELDS.bonsai.name) });
 
+/** Any type passes, so that editing a row keeps a type that only a newer server knows. */
 export const workTypeField: FormSchema<string, WorkType> = v.pipe(
   v.string(),
-  v.picklist(WORK_TYPES, 'Choose a type of work'),
+  v.custom<WorkType>((type) => type !== '', 'Choose a type of work'),
 );
 
 export const notesField = trimmedField(ROW_FIELDS.records.notes);
@@ -40,14 +41,14 @@ export const todoSchema: FormSchema<TodoTexts, Plan> = v.pipe(
         : readNumber(typed, 'Repeat', RANGES.repeatDays, 'days'),
     ),
   }),
-  v.transform((plan) => ({ ...plan, title: plan.title || TYPE_LABELS[plan.type].action })),
+  v.transform((plan) => ({ ...plan, title: plan.title || labelsOf(plan.type).action })),
 );
 
 /** A title that only repeats the type opens empty, so that it follows a change of type. */
 export function todoTexts(todo: Plan | undefined, today: Day): TodoTexts {
   if (!todo) return { type: '', title: '', dueOn: today, repeatDays: '' };
   const { type, title, dueOn, repeatDays } = todo;
-  const ownTitle = title === TYPE_LABELS[type].action ? '' : title;
+  const ownTitle = title === labelsOf(type).action ? '' : title;
   return { type, title: ownTitle, dueOn, repeatDays: `${repeatDays ?? ''}` };
 }
 

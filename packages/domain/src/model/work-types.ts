@@ -18,7 +18,14 @@ export type RecordType = WorkType | 'propertyChange';
 export const WORK_TYPES = Object.keys(WORK) as readonly WorkType[];
 export const RECORD_TYPES: readonly RecordType[] = [...WORK_TYPES, 'propertyChange'];
 
-export const TYPE_LABELS: Record<RecordType, { action: string; done: string }> = {
-  ...WORK,
-  propertyChange: { action: 'Changes', done: 'Changed' },
-};
+const LABELS = new Map<string, { action: string; done: string }>(
+  Object.entries({ ...WORK, propertyChange: { action: 'Changes', done: 'Changed' } }),
+);
+
+/** A type that only a newer server knows goes by its own name: `airLayer` is "Air layer". */
+export function labelsOf(type: RecordType): { action: string; done: string } {
+  const known = LABELS.get(type);
+  if (known) return known;
+  const name = type.charAt(0).toUpperCase() + type.slice(1).replace(/[A-Z]/g, ' $&').toLowerCase();
+  return { action: name, done: name };
+}

@@ -1,7 +1,7 @@
 import { groupBy, type Some } from '../model/group-by';
 import { findProperty, PROPERTIES } from '../model/properties';
 import type { TreeRecord } from '../model/rows';
-import { TYPE_LABELS } from '../model/work-types';
+import { labelsOf } from '../model/work-types';
 
 export interface HistoryRow {
   key: string;
@@ -76,5 +76,5 @@ export function batchTitle(records: Some<TreeRecord>): string {
   const [{ type, change }] = records;
   const property = findProperty(change?.field ?? '');
   const onlyOne = property && records.every((record) => record.change?.field === property.key);
-  return onlyOne ? `${property.label} changed` : TYPE_LABELS[type].done;
+  return onlyOne ? `${property.label} changed` : labelsOf(type).done;
 }

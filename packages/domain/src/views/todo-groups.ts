@@ -1,9 +1,9 @@
 import { groupBy, type Some } from '../model/group-by';
 import { compareText } from '../model/row-order';
 import type { Todo, TreeRecord } from '../model/rows';
-import { TYPE_LABELS } from '../model/work-types';
+import { labelsOf } from '../model/work-types';
 
-export const titleOf = (todo: Todo): string => todo.title || TYPE_LABELS[todo.type].action;
+export const titleOf = (todo: Todo): string => todo.title || labelsOf(todo.type).action;
 
 /** To-dos that were made together are one row, for as long as they say the same. Soonest first. */
 export function todoGroups(todos: Iterable<Todo>): Some<Todo>[] {

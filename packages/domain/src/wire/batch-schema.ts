@@ -110,7 +110,7 @@ const write = chosenBy(
 
 const TOO_MANY_WRITES = `One batch holds at most ${LIMITS.batchWrites.toLocaleString('en')} writes`;
 
-const batchSchema = v.object(
+export const batchSchema = v.object(
   {
     id: idField,
     writes: listField(write, LIMITS.batchWrites, TOO_MANY_WRITES),

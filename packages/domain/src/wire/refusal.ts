@@ -11,6 +11,10 @@ export class Refusal extends Error {
   }
 }
 
+export function refusalOf(issue: v.BaseIssue<unknown>): Refusal {
+  return new Refusal(400, v.getDotPath(issue), issue.message);
+}
+
 /** Gives the clean value, or refuses with 400 at the first field that is wrong. */
 export function parseOrRefuse<Value>(
   schema: v.GenericSchema<unknown, Value>,
@@ -18,6 +22,5 @@ export function parseOrRefuse<Value>(
 ): Value {
   const result = v.safeParse(schema, input, { abortEarly: true });
   if (result.success) return result.output;
-  const [issue] = result.issues;
-  throw new Refusal(400, v.getDotPath(issue), issue.message);
+  throw refusalOf(result.issues[0]);
 }

@@ -1,4 +1,4 @@
-import { showChange, TYPE_LABELS, type Day, type HistoryRow, type Photo } from '@bonsai/domain';
+import { showChange, labelsOf, type Day, type HistoryRow, type Photo } from '@bonsai/domain';
 import type { ReactNode } from 'react';
 import { attempt } from '@/components/overlay/toast';
 import { Meta, Text } from '@/components/Text';
@@ -27,7 +27,7 @@ export function TreeHistoryRow({
   const formats = useFormats();
   const [record] = records;
   const { type, date, notes } = record;
-  const title = TYPE_LABELS[type].done;
+  const title = labelsOf(type).done;
   const when = capitalise(nearDay(date, today));
 
   if (kind === 'changes') {

@@ -1,4 +1,4 @@
-import { RECORD_TYPES, TYPE_LABELS, type RecordType } from '@bonsai/domain';
+import { RECORD_TYPES, labelsOf, type RecordType } from '@bonsai/domain';
 import { useState, type ReactNode } from 'react';
 import { useShallow } from 'zustand/shallow';
 import { Chip, ChipRow } from '@/components/Chip';
@@ -19,7 +19,7 @@ export function useTypeFilter(treeIds: readonly string[]): [RecordType | undefin
       {present.map((type) => (
         <Chip
           key={type}
-          label={TYPE_LABELS[type].action}
+          label={labelsOf(type).action}
           chosen={type === chosen}
           onPress={() => choose(type)}
         />

@@ -1,4 +1,4 @@
-import { TYPE_LABELS, WORK_TYPES, type WorkType } from '@bonsai/domain';
+import { labelsOf, WORK_TYPES, type WorkType } from '@bonsai/domain';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
@@ -51,12 +51,7 @@ export function TypeGrid({
   return (
     <Row wrap style={GRID}>
       {WORK_TYPES.map((type) => (
-        <Tile
-          key={type}
-          icon={type}
-          label={TYPE_LABELS[type].action}
-          onPress={() => onChoose(type)}
-        />
+        <Tile key={type} icon={type} label={labelsOf(type).action} onPress={() => onChoose(type)} />
       ))}
       {children}
     </Row>
@@ -72,7 +67,7 @@ export function TypeField(): ReactNode {
           <Tile
             key={type}
             icon={type}
-            label={TYPE_LABELS[type].action}
+            label={labelsOf(type).action}
             chosen={field.value === type}
             onPress={() => field.onChange(type)}
           />

@@ -1,4 +1,4 @@
-import { TYPE_LABELS, type Some, type TreeRecord } from '@bonsai/domain';
+import { labelsOf, type Some, type TreeRecord } from '@bonsai/domain';
 import { openMenu } from '@/components/overlay/overlays';
 import { count, dotted, formatDay } from '@/core/format';
 import { batchAddressOf, openRecordEditor } from '../navigation/destinations';
@@ -13,7 +13,7 @@ export async function openRecordMenu(record: TreeRecord): Promise<void> {
   const batch: Some<TreeRecord> = [record, ...others];
   const all = `all ${count(batch.length, 'tree')}`;
   const inBatch = others.length > 0;
-  openMenu(dotted(TYPE_LABELS[record.type].done, formatDay(record.date)), [
+  openMenu(dotted(labelsOf(record.type).done, formatDay(record.date)), [
     {
       label: inBatch ? 'Edit for this tree' : 'Edit',
       onPress: () => openRecordEditor({ ...address, only: record.id }),

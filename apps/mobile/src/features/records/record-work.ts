@@ -1,4 +1,4 @@
-import { todosMetBy, TYPE_LABELS, type Changes, type WorkType } from '@bonsai/domain';
+import { todosMetBy, labelsOf, type Changes, type WorkType } from '@bonsai/domain';
 import type { Action } from '@/components/Button';
 import { attempt } from '@/components/overlay/toast';
 import { count } from '@/core/format';
@@ -15,5 +15,5 @@ function offerToMarkDone({ created }: Changes): Action[] {
 
 /** Saves new records. Where to-dos of that work are due, the Undo bar also offers to close them. */
 export async function commitWork(type: WorkType, change: MakeWrites): Promise<void> {
-  await commit(onTrees(TYPE_LABELS[type].done), change, { offers: offerToMarkDone });
+  await commit(onTrees(labelsOf(type).done), change, { offers: offerToMarkDone });
 }

@@ -5,7 +5,7 @@ import {
   todoSchema,
   todoTexts,
   treeIdsOf,
-  TYPE_LABELS,
+  labelsOf,
   type Todo,
   type WorkType,
 } from '@bonsai/domain';
@@ -52,7 +52,7 @@ function TodoForm({ treeIds, todos, onSaved }: Chosen & { todos?: readonly Todo[
         <TextField
           name="title"
           label="Title"
-          placeholder={type ? TYPE_LABELS[type].action : 'Check the wire'}
+          placeholder={type ? labelsOf(type).action : 'Check the wire'}
         />
         <DayField
           name="dueOn"

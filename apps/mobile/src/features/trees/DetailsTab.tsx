@@ -5,7 +5,7 @@ import {
   NO_VALUE,
   shownProperties,
   showValue,
-  TYPE_LABELS,
+  labelsOf,
   type Property,
   type Tree,
   type WorkType,
@@ -84,7 +84,7 @@ export function DetailsTab({ tree, header }: { tree: Tree; header: ReactElement 
           return (
             <GroupRow
               key={type}
-              label={TYPE_LABELS[type].done}
+              label={labelsOf(type).done}
               value={day ? capitalise(relativeDay(day, today)) : NO_VALUE}
             />
           );

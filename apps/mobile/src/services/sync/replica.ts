@@ -1,9 +1,9 @@
 import {
+  checkKnownParts,
   collectionOf,
   changesOf,
   LIMITS,
   NotPossible,
-  parseBatch,
   refuseGoneSubject,
   undoOf,
   type Changes,
@@ -117,7 +117,7 @@ export class Replica {
     const moment = this.device.moment();
     const id = moment.newId();
     const sent = toSend(writes);
-    parseBatch({ id, writes: sent });
+    checkKnownParts({ id, writes: sent });
     refuseOversized(sent);
     return this.lock.runExclusive(async () => {
       await surviveDamage(this.overlay.prepare(writes));
