@@ -1,6 +1,7 @@
 import { cp, readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { compareText, TABLES, type SyncPage } from '@bonsai/domain';
 import Sqlite from 'better-sqlite3';
 import { expect, test } from 'vitest';
 import { startEmbedded } from '../../../tests/support/stacks';
@@ -10,7 +11,7 @@ import { startServer } from '../src/server';
 import { databaseIn } from '../src/services';
 import { call, clientOf, forThisTest, scratchFolder } from './client';
 
-// Each folder is the output of `backup` in its format, with the account's `GET /sync` beside it.
+// Each folder was stored by the product, with the account's `GET /sync` beside it.
 const FIXTURES = fileURLToPath(new URL('fixtures', import.meta.url));
 
 async function copyOf(name: string) {
@@ -26,11 +27,19 @@ async function signIn(DATA_DIR: string) {
   return { keeper: clientOf(stack, json.accessToken), sync };
 }
 
+function withRowsById(page: SyncPage) {
+  const lists = TABLES.filter((table) => table in page).map((table) => [
+    table,
+    page[table].toSorted((a, b) => compareText(a.id, b.id)),
+  ]);
+  return { ...page, ...Object.fromEntries(lists) };
+}
+
 test.each(await readdir(FIXTURES))('%s opens whole', async (name) => {
   const { keeper, sync } = await signIn(await copyOf(name));
   const page = await keeper.sync({ since: '1970-01-01T00:00:00.000Z' });
-  expect(page).toMatchObject({ ...sync, cursor: page.cursor });
-  // A migration gives the rows that it changes new stamps.
+  // A migration gives the rows that it changes new stamps, and so a new order.
+  expect(withRowsById(page)).toMatchObject({ ...withRowsById(sync), cursor: page.cursor });
   expect(page.cursor >= sync.cursor).toBe(true);
   expect((await keeper.request(`GET ${sync.photos[0].storagePath}`)).status).toBe(200);
 });

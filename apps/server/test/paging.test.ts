@@ -41,6 +41,10 @@ describe.each(STACKS)('$name', ({ start }) => {
       deleted: [{ id: gone.id }],
     });
 
+    // The first release numbered its lists. Such a token starts them again, under its own cursor.
+    const numbered = await keeper.sync({ page: next!.replace('_records_', '_7_') });
+    expect(numbered).toMatchObject({ cursor, bonsai: pages[0]!.bonsai, next: expect.any(String) });
+    expect(numbered.records[0]).toEqual(pages[0]!.records[0]);
     expect(await keeper.sync({ page: next!.replace(epoch, newId()) })).toMatchObject({
       epoch,
       total: 21_001,
