@@ -11,4 +11,5 @@ onlyBuiltDependencies:
   - esbuild
 
 ignoredBuiltDependencies:
+  - exifreader
   - unrs-resolver

@@ -26,10 +26,25 @@
           background: #16140f;
         }
       }
+      #not-at-root {
+        margin: auto;
+        padding: 24px;
+        max-width: 28em;
+        font:
+          17px/1.5 system-ui,
+          sans-serif;
+      }
     </style>
+    <link rel="stylesheet" href="/at-root.css" />
   </head>
   <body>
     <noscript>Bonsai Records needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <p id="not-at-root">
+        Bonsai Records could not load its files. It must be served at the root of a host name, such
+        as https://bonsai.example.com/, and not under a path such as /bonsai/. If it already is,
+        check your connection and reload.
+      </p>
+    </div>
   </body>
 </html>

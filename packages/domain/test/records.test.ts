@@ -59,10 +59,16 @@ test('days are counted on the calendar, across leap days and daylight saving', (
 });
 
 test('an EXIF day is taken as written, unless it is blank or yet to come', () => {
-  const read = (written: unknown) => exifDay(written, '2026-06-20');
+  const read = (written: unknown) => exifDay({ DateTimeOriginal: written }, '2026-06-20');
   expect(
     ['2019:04:07 23:30:00', '0000:00:00 00:00:00', '2030:01:01 00:00:00', undefined].map(read),
   ).toEqual(['2019-04-07', null, null, null]);
+  const scanned = {
+    DateTimeOriginal: '2019:00:07 00:00:00',
+    DateTimeDigitized: '2003/05/06 10:00:00',
+    DateTime: '2020:01:01 00:00:00',
+  };
+  expect(exifDay(scanned, '2026-06-20')).toBe('2003-05-06');
 });
 
 test('a batch has one batchId and one file, with a Photo row for each tree', () => {

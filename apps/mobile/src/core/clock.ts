@@ -1,16 +1,20 @@
-import type { Day } from '@bonsai/domain';
-
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
+import { dayFromParts, instantOf, yearOf, type Day } from '@bonsai/domain';
 
 /** The calendar day that an instant falls on, where the device is. */
 export function localDay(date: Date): Day {
-  const year = String(date.getFullYear()).padStart(4, '0');
-  return `${year}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
+  return dayFromParts(date.getFullYear(), date.getMonth() + 1, date.getDate());
+}
+
+/** The same for a stored time, such as a row's `createdAt`. */
+export function localDayOfTime(time: string): Day {
+  return localDay(new Date(instantOf(time)));
 }
 
 /** Noon, which no change of daylight saving skips. */
 export function localNoon(day: Day): Date {
-  return new Date(`${day}T12:00:00`);
+  const noon = new Date(2000, 0, 1, 12);
+  noon.setFullYear(yearOf(day), Number(day.slice(5, 7)) - 1, Number(day.slice(8)));
+  return noon;
 }
 
 export function currentDay(): Day {

@@ -1,16 +1,24 @@
-import { daysBetween, yearOf, type Day } from '@bonsai/domain';
+import { daysBetween, utcMidnight, yearOf, type Day } from '@bonsai/domain';
 
-// Days are formatted in UTC, so that the device's time zone cannot shift them.
-const DAY = { day: 'numeric', month: 'short', timeZone: 'UTC' } as const;
-const dayThisYear = new Intl.DateTimeFormat(undefined, DAY);
-const dayWithYear = new Intl.DateTimeFormat(undefined, { ...DAY, year: 'numeric' });
+// Years are typed in the Gregorian calendar, so they are shown in it in Thailand and Iran too. It is
+// named in the locale, since not every Hermes on iOS follows the `calendar` option.
+const [language] = new Intl.DateTimeFormat().resolvedOptions().locale.split('-u-');
+const GREGORIAN_LOCALE = `${language}-u-ca-gregory`;
+
+/** Makes a format for days. It works in UTC, so that the device's time zone cannot shift them. */
+function dayFormat(options: Intl.DateTimeFormatOptions): (day: Day) => string {
+  const format = new Intl.DateTimeFormat(GREGORIAN_LOCALE, { ...options, timeZone: 'UTC' });
+  return (day) => format.format(utcMidnight(day));
+}
+
+const DAY = { day: 'numeric', month: 'short' } as const;
+const dayThisYear = dayFormat(DAY);
+const dayWithYear = dayFormat({ ...DAY, year: 'numeric' });
 const grouped = new Intl.NumberFormat();
 const ungrouped = new Intl.NumberFormat(undefined, {
   useGrouping: false,
   maximumFractionDigits: 8,
 });
-
-const utcNoon = (day: Day): Date => new Date(`${day}T12:00:00Z`);
 
 /** Without grouping, so that it can be typed back. */
 export function formatNumber(value: number): string {
@@ -18,11 +26,11 @@ export function formatNumber(value: number): string {
 }
 
 export function formatDay(day: Day): string {
-  return dayWithYear.format(utcNoon(day));
+  return dayWithYear(day);
 }
 
 export function shortDay(day: Day, today: Day): string {
-  return (yearOf(day) === yearOf(today) ? dayThisYear : dayWithYear).format(utcNoon(day));
+  return (yearOf(day) === yearOf(today) ? dayThisYear : dayWithYear)(day);
 }
 
 const NEAR_DAYS: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };

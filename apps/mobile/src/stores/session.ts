@@ -6,6 +6,7 @@ import { SessionExpired } from '@/services/api/api';
 import { storedTokens } from '@/services/api/tokens';
 import { newId } from '@/services/device/moment';
 import { DEFAULT_SERVER } from '@/services/device/server-address';
+import { discardPickedCopies } from '@/services/photos/picker';
 import { deviceStorage } from '@/services/storage/device-storage';
 import { JsonStore } from '@/services/storage/json-store';
 
@@ -87,6 +88,7 @@ async function forget(account: Account): Promise<void> {
   account.close();
   await account.tokens.erase();
   await account.replica.erase();
+  discardPickedCopies();
   useSession.setState({ email: '' });
   leave(null);
 }

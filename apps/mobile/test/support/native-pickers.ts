@@ -4,15 +4,16 @@ import { phone, type Shot } from './phone';
 
 const picked = new Map<string, Shot>();
 
-function cached(): string {
-  const uri = `file:///cache/${randomUUID()}.jpg`;
-  phone.files.set(uri, new Uint8Array(1));
+/** The file holds the name of its format. */
+function cached(folder: string, format = 'original'): string {
+  const uri = `file:///cache/${folder}/${randomUUID()}`;
+  phone.files.set(uri, Buffer.from(format));
   return uri;
 }
 
 async function handOver({ exif = false }) {
   const assets = phone.shots.splice(0).map((shot) => {
-    const uri = cached();
+    const uri = cached('ImagePicker');
     picked.set(uri, shot);
     return { ...shot, uri, exif: exif ? shot.exif : null };
   });
@@ -28,15 +29,18 @@ export const imagePicker = {
 function manipulate(uri: string) {
   let { width, height } = picked.get(uri)!;
   const context = {
-    resize(size: Partial<Shot>) {
-      const scale = size.width ? size.width / width : size.height! / height;
-      [width, height] = [Math.round(width * scale), Math.round(height * scale)];
+    resize(size: Shot) {
+      ({ width, height } = size);
       return context;
     },
     renderAsync: async () => ({
       width,
       height,
-      saveAsync: async () => ({ uri: cached(), width, height }),
+      saveAsync: async ({ format }: { format: string }) => ({
+        uri: cached('ImageManipulator', format),
+        width,
+        height,
+      }),
       release() {},
     }),
     release() {},
@@ -44,7 +48,10 @@ function manipulate(uri: string) {
   return context;
 }
 
-export const imageManipulator = { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } };
+export const imageManipulator = {
+  ImageManipulator: { manipulate },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' },
+};
 
 export const androidDatePicker = {
   open: (options: { value: number }) =>

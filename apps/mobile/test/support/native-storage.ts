@@ -70,10 +70,20 @@ class File extends Entry {
 
 class Directory extends Entry {
   create() {}
+  get exists() {
+    return this.list().length > 0;
+  }
+  delete() {
+    for (const file of this.list()) file.delete();
+  }
   list() {
     const inside = [...phone.files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
     return inside.map((uri) => new File(uri));
   }
 }
 
-export const fileSystem = { File, Directory, Paths: { document: new Directory('file:///app') } };
+export const fileSystem = {
+  File,
+  Directory,
+  Paths: { document: new Directory('file:///app'), cache: new Directory('file:///cache') },
+};

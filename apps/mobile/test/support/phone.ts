@@ -3,6 +3,7 @@ import type { ActionSheetIOSOptions } from 'react-native';
 export interface Shot {
   width: number;
   height: number;
+  mimeType?: string;
   exif?: Record<string, string>;
 }
 

@@ -14,9 +14,8 @@ const JOINING_WORDS =
 const NOT_A_MONTH = 0;
 
 function namesIn(language: string, options: Intl.DateTimeFormatOptions, dates: Date[]): string[] {
-  const format = new Intl.DateTimeFormat(language, {
+  const format = new Intl.DateTimeFormat(`${language}-u-ca-gregory`, {
     ...options,
-    calendar: 'gregory',
     timeZone: 'UTC',
   });
   // Spanish and Portuguese put "de" before the month.

@@ -1,11 +1,15 @@
 import { useEffect } from 'react';
 
-/** While it is given, Escape calls this. */
+const INPUT_METHOD_KEY_CODE = 229;
+
+/** While it is given, Escape calls this, unless an input method is composing text. */
 export function useDismissKey(dismiss: (() => void) | false): void {
   useEffect(() => {
     if (!dismiss) return;
-    const onKey = ({ key }: KeyboardEvent): void => {
-      if (key === 'Escape') dismiss();
+    const onKey = ({ key, isComposing, keyCode }: KeyboardEvent): void => {
+      // Safari ends a composition before it reports the key, which then shows only in its code.
+      const endsComposition = isComposing || keyCode === INPUT_METHOD_KEY_CODE;
+      if (key === 'Escape' && !endsComposition) dismiss();
     };
     // In the capture phase, because a focused text field stops key events.
     document.addEventListener('keydown', onKey, true);

@@ -12,7 +12,7 @@ import { Column } from '@/components/Layout';
 import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { Meta, Text } from '@/components/Text';
-import { localDay } from '@/core/clock';
+import { localDayOfTime } from '@/core/clock';
 import { formatDay } from '@/core/format';
 import { useCollection, useNames } from '@/stores/collection';
 import { openTreeEditor } from '../navigation/destinations';
@@ -60,7 +60,7 @@ function Timeline({ tree }: { tree: Tree }): ReactNode {
             {isMeasure(property) && (
               <GrowthChart
                 label={property.label}
-                points={growthOf(entries, localDay(new Date(tree.createdAt)))}
+                points={growthOf(entries, localDayOfTime(tree.createdAt))}
               />
             )}
             <Column padded>

@@ -8,7 +8,7 @@ import { ask } from '@/components/overlay/overlays';
 import { attempt } from '@/components/overlay/toast';
 import { goBack, Screen } from '@/components/Screen';
 import { Meta, Text } from '@/components/Text';
-import { localDay } from '@/core/clock';
+import { localDayOfTime } from '@/core/clock';
 import { dotted, formatDay } from '@/core/format';
 import type { Entry } from '@/services/outbox/outbox';
 import { holdBack } from '@/services/outbox/waiting';
@@ -34,9 +34,7 @@ function UnsentRow({ entry, held }: { entry: Entry; held: boolean }): ReactNode 
     <Card>
       <Column padded gap="xs">
         <Text kind="strong">{label}</Text>
-        <Meta>
-          {dotted(savedAt && formatDay(localDay(new Date(savedAt))), !refusal && waiting)}
-        </Meta>
+        <Meta>{dotted(savedAt && formatDay(localDayOfTime(savedAt)), !refusal && waiting)}</Meta>
         {refusal && (
           <>
             <Text colour="danger">{refusal}</Text>

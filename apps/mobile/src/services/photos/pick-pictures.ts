@@ -6,21 +6,13 @@ import {
   type Moment,
   type Picture,
 } from '@bonsai/domain';
-import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
-import {
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  type ImagePickerAsset,
-} from 'expo-image-picker';
 import { count, messageOf } from '@/core/format';
 import type { PhotoFiles } from '../device/device';
 import { StorageFailed } from '../storage/storage';
-import { mayUseCamera } from './camera-access';
-import { readExifDate } from './exif-date';
+import type { ChosenFile, PictureSource } from './chosen-file';
+import { chooseFiles, discardPickedCopies } from './picker';
 
-export type PictureSource = 'camera' | 'gallery';
-
-export class AccessDenied extends Error {}
+export { AccessDenied, type PictureSource } from './chosen-file';
 
 export interface Picked {
   pictures: Picture[];
@@ -28,80 +20,64 @@ export interface Picked {
   problems: string[];
 }
 
-const LONGEST_SIDE = 3000;
-
-/** The system's gallery picker hands over only what the keeper chooses, and needs no permission. */
-async function launch(source: PictureSource, room: number): Promise<ImagePickerAsset[]> {
-  if (source === 'camera' && !(await mayUseCamera())) throw new AccessDenied();
-  try {
-    const { assets } = await (source === 'camera'
-      ? launchCameraAsync({ exif: true })
-      : launchImageLibraryAsync({
-          exif: true,
-          allowsMultipleSelection: true,
-          selectionLimit: room,
-        }));
-    return assets ?? [];
-  } catch (error) {
-    if (/permission/i.test(messageOf(error))) throw new AccessDenied();
-    throw error;
-  }
-}
-
-/** Drawing it afresh turns it upright, and leaves HEIC and the location behind. */
-async function toJpeg(uri: string): Promise<ImageResult> {
-  const context = ImageManipulator.manipulate(uri);
-  let image = await context.renderAsync();
-  if (Math.max(image.width, image.height) > LONGEST_SIDE) {
-    const size = image.width > image.height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE };
-    image.release();
-    image = await context.resize(size).renderAsync();
-  }
-  try {
-    return await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
-  } finally {
-    image.release();
-    context.release();
-  }
-}
-
-async function keep(asset: ImagePickerAsset, files: PhotoFiles, moment: Moment): Promise<Picture> {
-  const takenOn = exifDay(await readExifDate(asset), moment.today);
-  const { uri, width, height } = await toJpeg(asset.uri).catch(() => {
-    const tooLarge = asset.width * asset.height > LIMITS.photoPixels;
+async function keep(file: ChosenFile, files: PhotoFiles, moment: Moment): Promise<Picture> {
+  const { tags, pixels } = await file.describe();
+  const { uri, width, height } = await file.redraw().catch(() => {
     throw new NotPossible(
-      tooLarge
+      pixels > LIMITS.photoPixels
         ? 'This image is too large for this device to open.'
-        : 'This is not an image that can be read.',
+        : 'This is not an image that can be read here. JPEG, PNG and WebP always work.',
     );
   });
   const fileId = moment.newId();
   await files.keep(fileId, uri).catch((error: unknown) => {
     throw new StorageFailed(error);
   });
-  return { storagePath: storagePathOf(fileId), width, height, takenOn };
+  return {
+    storagePath: storagePathOf(fileId),
+    width,
+    height,
+    takenOn: exifDay(tags, moment.today),
+  };
 }
 
-/** Each picture is in the app's own storage by the time this resolves. */
+async function keepAll(
+  chosen: ChosenFile[],
+  room: number,
+  files: PhotoFiles,
+  moment: Moment,
+): Promise<Picked> {
+  const picked: Picked = { pictures: [], problems: [] };
+  for (const file of chosen) {
+    if (picked.pictures.length === room) {
+      picked.problems.push(
+        `There was room for ${count(room, 'more photo')}, so the rest were left out.`,
+      );
+      break;
+    }
+    try {
+      picked.pictures.push(await keep(file, files, moment));
+    } catch (error) {
+      picked.problems.push(`${file.name}: ${messageOf(error)}`);
+    }
+  }
+  return picked;
+}
+
+let choicesUnderWay = 0;
+
+/** Each picture is in the app's own storage by the time this resolves, and no other copy is left. */
 export async function pickPictures(
   source: PictureSource,
   room: number,
   files: PhotoFiles,
   moment: Moment,
 ): Promise<Picked> {
-  const assets = await launch(source, room);
-  const picked: Picked = { pictures: [], problems: [] };
-  for (const asset of assets.slice(0, room)) {
-    try {
-      picked.pictures.push(await keep(asset, files, moment));
-    } catch (error) {
-      picked.problems.push(`${asset.fileName ?? 'Photo'}: ${messageOf(error)}`);
-    }
+  choicesUnderWay++;
+  try {
+    return await keepAll(await chooseFiles(source, room), room, files, moment);
+  } finally {
+    // A keeper can close the sheet and choose again while the first pictures are still being drawn.
+    if (--choicesUnderWay === 0) discardPickedCopies();
   }
-  if (assets.length > room) {
-    picked.problems.push(
-      `There was room for ${count(room, 'more photo')}, so the rest were left out.`,
-    );
-  }
-  return picked;
 }
