@@ -2,7 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-const CLI = fileURLToPath(new URL('../../apps/server/src/cli.ts', import.meta.url));
+export const CLI = fileURLToPath(new URL('../../apps/server/src/cli.ts', import.meta.url));
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
 interface Command {
@@ -13,9 +13,11 @@ interface Command {
   exited: Promise<number | null>;
 }
 
-/** Runs `bonsai-records` from source, with no settings but these. */
-function launch(args: string[], env: Record<string, string>): Command {
-  const child = spawn(process.execPath, ['--import', 'tsx', CLI, ...args], {
+const FROM_SOURCE = [process.execPath, '--import', 'tsx', CLI];
+
+/** Runs `bonsai-records` with no settings but these. */
+function launch([program = '', ...args]: string[], env: Record<string, string>): Command {
+  const child = spawn(program, args, {
     cwd: ROOT,
     env: { PORT: '0', ...env },
   });
@@ -28,7 +30,7 @@ export async function runCommand(
   args: string[],
   env: Record<string, string> = {},
 ): Promise<{ code: number | null; output: string }> {
-  const command = launch(args, env);
+  const command = launch([...FROM_SOURCE, ...args], env);
   return { code: await command.exited, output: command.output() };
 }
 
@@ -37,8 +39,11 @@ export interface ServerProcess extends Command {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-export function startProcess(env: Record<string, string>): Promise<ServerProcess> {
-  const command = launch([], env);
+export function startProcess(
+  env: Record<string, string>,
+  commandLine = FROM_SOURCE,
+): Promise<ServerProcess> {
+  const command = launch(commandLine, env);
   const stop = (signal?: NodeJS.Signals) => (command.child.kill(signal), command.exited);
   return new Promise((resolve, reject) => {
     command.child.stdout?.on('data', () => {

@@ -76,15 +76,24 @@ async function queryPostgres(url: string, text: string): Promise<unknown[]> {
 
 const { TEST_DATABASE_URL = '', TEST_S3_URL = '' } = process.env;
 
-async function startShared(env: Env = {}): Promise<Stack> {
+/** A new PostgreSQL database and a new prefix in the bucket. */
+export async function sharedStorage(): Promise<{ env: Env; drop: () => Promise<void> }> {
   const name = `test_${newId().replaceAll('-', '')}`;
   await queryPostgres(TEST_DATABASE_URL, `create database ${name}`);
   const [database, bucket] = [new URL(TEST_DATABASE_URL), new URL(TEST_S3_URL)];
   database.pathname = name;
   bucket.pathname += `/${name}`;
-  return startStack(2, { DATABASE_URL: database.href, S3_URL: bucket.href, ...env }, async () => {
-    await queryPostgres(TEST_DATABASE_URL, `drop database ${name} with (force)`);
-  });
+  return {
+    env: { DATABASE_URL: database.href, S3_URL: bucket.href },
+    async drop() {
+      await queryPostgres(TEST_DATABASE_URL, `drop database ${name} with (force)`);
+    },
+  };
+}
+
+async function startShared(env: Env = {}): Promise<Stack> {
+  const storage = await sharedStorage();
+  return startStack(2, { ...storage.env, ...env }, storage.drop);
 }
 
 export const HAS_SERVICES = Boolean(TEST_DATABASE_URL && TEST_S3_URL);

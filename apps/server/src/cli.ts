@@ -25,13 +25,21 @@ Settings, as environment variables:
   SMTP_URL, MAIL_FROM   Sends reset codes; without them, codes are printed here
   SIGNUP                open or closed (open)
   TRUST_PROXY           The address of the reverse proxy
+  ALLOWED_ORIGINS       Other web origins that may call the API
   WEB_DIR               Another web build to serve`;
+
+const EXIT_WITHIN_MS = 25_000;
 
 async function serve(config: Config): Promise<void> {
   const server = await startServer(config);
+  function stop(): Promise<void> {
+    // A database, bucket or mail server that hangs must not keep the process. An exit loses nothing.
+    setTimeout(() => process.exit(1), EXIT_WITHIN_MS).unref();
+    return server.close();
+  }
   let closing: Promise<void> | undefined;
   for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.on(signal, () => void (closing ??= server.close()));
+    process.on(signal, () => void (closing ??= stop()));
   }
   console.log(`Bonsai Records is at ${server.url}`);
 }

@@ -13,6 +13,7 @@ export interface Config {
   mail: { url: string; from: string } | undefined;
   signUpOpen: boolean;
   trustedProxies: string[];
+  allowedOrigins: string[];
 }
 
 function urlOf(protocols: string[], example: string, accepts = (_: URL) => true) {
@@ -25,6 +26,14 @@ function isNetwork(text: string): boolean {
   const [, address = '', bits = '1'] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(text) ?? [];
   return isIP(address) > 0 && Number(bits) <= (isIP(address) === 4 ? 32 : 128);
 }
+
+const isOrigin = (text: string): boolean =>
+  URL.canParse(text) && /^https?:\/\/[^/*]+\/?$/i.test(text);
+
+const list = v.pipe(
+  v.optional(v.string(), ''),
+  v.transform((text) => text.split(/[\s,]+/).filter(Boolean)),
+);
 
 const NOT_A_PORT = 'must be a whole number from 0 to 65535';
 
@@ -44,9 +53,12 @@ const settings = v.object({
   MAIL_FROM: v.optional(v.pipe(v.string(), v.includes('@', 'must hold an e-mail address'))),
   SIGNUP: v.optional(v.picklist(['open', 'closed'], 'must be open or closed'), 'open'),
   TRUST_PROXY: v.pipe(
-    v.optional(v.string(), ''),
-    v.transform((list) => list.split(/[\s,]+/).filter(Boolean)),
+    list,
     v.everyItem(isNetwork, 'must list IP addresses or networks, such as 127.0.0.1,10.0.0.0/8'),
+  ),
+  ALLOWED_ORIGINS: v.pipe(
+    list,
+    v.everyItem(isOrigin, 'must list origins, such as https://app.example.com'),
   ),
 });
 
@@ -69,6 +81,7 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     mail: SMTP_URL && MAIL_FROM ? { url: SMTP_URL, from: MAIL_FROM } : undefined,
     signUpOpen: rest.SIGNUP === 'open',
     trustedProxies: rest.TRUST_PROXY,
+    allowedOrigins: rest.ALLOWED_ORIGINS.map((text) => new URL(text).origin),
   };
 }
 

@@ -6,9 +6,11 @@ import { withoutMessage } from './log';
 import { closeServices, openServices, type Surroundings } from './services';
 import { HOUR } from './time';
 
+const FINISH_WITHIN_MS = 8000;
+
 export interface RunningServer {
   url: string;
-  /** Finishes the requests in hand, then lets go of the port and the database. */
+  /** Gives the requests in hand a while to finish, then lets go of the port and the database. */
   close(): Promise<void>;
 }
 
@@ -28,7 +30,11 @@ export async function startServer(
     clearInterval(hourly);
     // A connection that is busy now would otherwise be kept alive after its answer.
     const hangUp = setInterval(() => app.server.closeIdleConnections(), 50);
-    await app.close().finally(() => clearInterval(hangUp));
+    const cutOff = setTimeout(() => app.server.closeAllConnections(), FINISH_WITHIN_MS);
+    await app.close().finally(() => {
+      clearInterval(hangUp);
+      clearTimeout(cutOff);
+    });
     await tidying;
     await closeServices(services);
   }

@@ -5,6 +5,7 @@ import Sqlite from 'better-sqlite3';
 import type { Config } from '../config';
 import { refuseNewerFormat } from '../database/migrate';
 import { flush, PARTIAL } from '../photos/folder-store';
+import { makeDatabasePrivate } from '../private-files';
 import { photosIn } from '../services';
 
 const ALL_PAGES = 0x7fffffff;
@@ -21,6 +22,7 @@ export async function copyDatabase(from: string, to: string): Promise<void> {
   const source = new Sqlite(from, { fileMustExist: true });
   try {
     refuseNewerFormat(source.prepare('select format from server').pluck().get() as number);
+    makeDatabasePrivate(to);
     await source.backup(to, { progress: () => ALL_PAGES });
   } finally {
     source.close();

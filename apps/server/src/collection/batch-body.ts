@@ -2,33 +2,48 @@ import { readFile } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { finished } from 'node:stream/promises';
 import { LIMITS, parseBatch, Refusal, type WriteBatch } from '@bonsai/domain';
+import type { FastifyRequest } from 'fastify';
 import { oneHeavyJobAtATime, spooled } from '../http/heavy-work';
 
+// A tiny batch costs about what its connection does. Small ones share a budget of memory.
+const TINY_BYTES = 16 * 1024;
 const SMALL_BYTES = 512 * 1024;
+const ALL_SMALL_BYTES = 8 * 2 ** 20;
+let smallBytesHeld = 0;
 
-// The largest valid write has about 50 brackets and commas.
-const MAX_PARTS = LIMITS.batchWrites * 60;
-const [QUOTE, BACKSLASH, COMMA, BRACKET, BRACE] = Buffer.from('"\\,[{');
+// A valid write has at most about 50 values, of which 20 are objects or lists, nested 6 deep.
+const MAX_VALUES = LIMITS.batchWrites * 50;
+const MAX_CONTAINERS = LIMITS.batchWrites * 20;
+const MAX_DEPTH = 32;
+const [QUOTE, BACKSLASH, COMMA, BRACKET, BRACE, BRACKET_END, BRACE_END] = Buffer.from('"\\,[{]}');
 
 const tooLarge = (): Refusal =>
   new Refusal(413, null, `One batch can be at most ${LIMITS.batchBytes / 2 ** 20} MiB`);
 
-/** Parsed, 32 MiB of `{},` takes twenty times that, so such a text is refused beforehand. */
+/** Parsed, 32 MiB of `{},` or `[` takes twenty times that, so such a text is refused beforehand. */
 function refuseIntricate(json: Buffer): void {
-  let parts = 0;
+  let [commas, containers, depth] = [0, 0, 0];
   let inText = false;
   for (let index = 0; index < json.length; index++) {
     const byte = json[index];
     if (byte === QUOTE) inText = !inText;
     else if (byte === BACKSLASH) index++;
-    else if (!inText && (byte === COMMA || byte === BRACKET || byte === BRACE)) parts++;
+    else if (inText) continue;
+    else if (byte === COMMA) commas++;
+    else if (byte === BRACKET_END || byte === BRACE_END) depth--;
+    else if (byte === BRACKET || byte === BRACE) {
+      containers++;
+      if (++depth <= MAX_DEPTH) continue;
+      throw new Refusal(400, null, `JSON can be nested at most ${MAX_DEPTH} deep`);
+    }
   }
-  if (parts <= MAX_PARTS) return;
+  if (containers <= MAX_CONTAINERS && commas + containers <= MAX_VALUES) return;
   const writes = LIMITS.batchWrites.toLocaleString('en');
   throw new Refusal(400, 'writes', `This holds more values than a batch of ${writes} writes can`);
 }
 
 function parse(json: Buffer): WriteBatch {
+  refuseIntricate(json);
   try {
     return parseBatch(JSON.parse(json.toString()));
   } catch (error) {
@@ -44,17 +59,21 @@ function collect(request: IncomingMessage): Promise<Buffer> {
 
 /** Reads the batch in a request. Large ones wait on disk, and take their turn in memory. */
 export async function withBatch(
-  request: IncomingMessage,
+  request: FastifyRequest,
   use: (batch: WriteBatch) => Promise<void>,
 ): Promise<void> {
   const length = Number(request.headers['content-length']);
   if (length > LIMITS.batchBytes) throw tooLarge();
-  if (length <= SMALL_BYTES) return use(parse(await collect(request)));
-  return spooled(request, LIMITS.batchBytes, tooLarge, (path) =>
-    oneHeavyJobAtATime(async () => {
-      const json = await readFile(path);
-      refuseIntricate(json);
-      return use(parse(json));
-    }),
-  );
+  const isSmall = length <= SMALL_BYTES && smallBytesHeld + length <= ALL_SMALL_BYTES;
+  if (!isSmall && !(length <= TINY_BYTES)) {
+    return spooled(request, { body: request.raw, maxBytes: LIMITS.batchBytes, tooLarge }, (path) =>
+      oneHeavyJobAtATime(async () => use(parse(await readFile(path)))),
+    );
+  }
+  smallBytesHeld += length;
+  try {
+    return await use(parse(await collect(request.raw)));
+  } finally {
+    smallBytesHeld -= length;
+  }
 }

@@ -5,6 +5,7 @@ import type { Services } from '../services';
 import { inAccountTransaction } from './account-transaction';
 import { loadSource } from './load-source';
 import { storeDraft } from './store-draft';
+import { limitStoryMerges } from './story-limits';
 
 const noteBatch = compiledOnce(
   (_, account: number, id: string) =>
@@ -19,6 +20,9 @@ export function commitBatch(services: Services, uid: string, batch: WriteBatch):
     const noted = await noteBatch(transaction, transaction.account, batch.id);
     if (!noted.numAffectedRows) return;
     const source = await loadSource(transaction, batch.writes);
-    await storeDraft(transaction, applyWrites(new Draft(source), batch.writes), source);
+    const refuseLongStories = limitStoryMerges(source, batch.writes);
+    const draft = applyWrites(new Draft(source), batch.writes);
+    refuseLongStories(draft);
+    await storeDraft(transaction, draft, source);
   });
 }

@@ -1,5 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import { Kysely, sql, SqliteDialect, type SqliteDatabase } from 'kysely';
+import { makeDatabasePrivate } from '../private-files';
 import type { Database, Dialect } from './database';
 import type { Schema } from './schema';
 import { sharedCommit } from './shared-commit';
@@ -36,6 +37,7 @@ function reusingStatements(file: Sqlite.Database): SqliteDatabase {
 }
 
 export function openSqlite(path: string): Database {
+  makeDatabasePrivate(path);
   const file = new Sqlite(path);
   file.pragma('journal_mode = WAL');
   // A WAL file reopens at NORMAL, which does not flush at a commit.

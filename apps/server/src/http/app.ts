@@ -1,4 +1,3 @@
-import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import { accountRoute, authRoutes } from '../accounts/routes';
 import { uidOfToken } from '../accounts/tokens';
@@ -6,7 +5,9 @@ import { batchRoute, syncRoute } from '../collection/routes';
 import { photoRoutes } from '../photos/routes';
 import type { Services } from '../services';
 import { MINUTE } from '../time';
+import { limitEachAddress } from './address-rate';
 import { answerErrors, BODY_BYTES } from './errors';
+import { limitOrigins } from './origins';
 import { webBuild } from './web-build';
 
 declare module 'fastify' {
@@ -21,6 +22,11 @@ type Routes = (app: FastifyInstance, services: Services) => void | Promise<void>
 /** Each group gets its own scope, so that its parsers and hooks stay with it. */
 function mount(app: FastifyInstance, services: Services, groups: Routes[]): void {
   for (const routes of groups) app.register(async (scope) => routes(scope, services));
+}
+
+async function signedOut(app: FastifyInstance, services: Services): Promise<void> {
+  await limitEachAddress(app);
+  mount(app, services, [authRoutes]);
 }
 
 function signedIn(app: FastifyInstance, services: Services): void {
@@ -44,6 +50,7 @@ export function buildApp(services: Services): FastifyInstance {
     trustProxy: services.config.trustedProxies.length > 0 && services.config.trustedProxies,
     bodyLimit: BODY_BYTES,
     connectionTimeout: 2 * MINUTE,
+    requestTimeout: 30 * MINUTE,
     return503OnClosing: false,
     frameworkErrors: (_error, _request, reply: FastifyReply) =>
       void reply.status(400).send({ field: null, message: 'The address is malformed' }),
@@ -53,12 +60,7 @@ export function buildApp(services: Services): FastifyInstance {
     reply.header('Cache-Control', 'no-store').header('X-Content-Type-Options', 'nosniff');
     done();
   });
-  // Tokens travel in a header and never in a cookie, so another origin gains nothing by calling.
-  app.register(cors, {
-    methods: ['GET', 'POST', 'DELETE'],
-    exposedHeaders: ['Retry-After'],
-    maxAge: 7200,
-  });
-  mount(app, services, [healthRoute, authRoutes, signedIn, webBuild]);
+  limitOrigins(app, services.config);
+  mount(app, services, [healthRoute, signedOut, signedIn, webBuild]);
   return app;
 }

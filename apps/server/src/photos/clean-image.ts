@@ -1,18 +1,26 @@
+import { readFile } from 'node:fs/promises';
 import { LIMITS, Refusal } from '@bonsai/domain';
-import sharp, { type Metadata } from 'sharp';
+import type { Metadata, OutputInfo } from 'sharp';
+import {
+  ConverterFailed,
+  convertHere,
+  convertInOwnProcess,
+  openPicture,
+  type Step,
+} from './convert-picture';
 
 const THUMB_SHORT_SIDE = 480;
 const THUMB_LONG_SIDE = 4 * THUMB_SHORT_SIDE;
 
-// WebP and interlaced files are decoded whole, not strip by strip. These keep that within 512 MB.
-const MAX_INTERLACED_BYTES = 300_000_000;
-const HALVED_ABOVE_PIXELS = 25_000_000;
+// A decoder holds hundreds of whole rows. The panoramas of phones are under 30,000 pixels long.
+const MAX_SIDE = 30_000;
+const MAX_SIDE_AT_16_BITS = 10_000;
+// WebP, interlaced and rotated pictures are held whole, some several times over.
+const MAX_INTERLACED_BYTES = 200_000_000;
+const HALVED_ABOVE_PIXELS = { png: 13_000_000, wholeJpeg: 25_000_000 };
 
-// No other decoder ever sees an upload.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] });
-sharp.cache(false);
-sharp.concurrency(1);
+// The app's own uploads are within this, and are spared the start of a process.
+const ORDINARY_SIDE = 3000;
 
 export interface CleanImage {
   format: 'jpeg' | 'png';
@@ -24,42 +32,83 @@ function notAnImage(): never {
   throw new Refusal(415, 'file', 'The file must be a whole JPEG, PNG or WebP image');
 }
 
-function refuseTooLarge({ width, height, channels, depth, format, isProgressive }: Metadata): void {
-  if (width * height > LIMITS.photoPixels) {
-    const limit = `A photo can have at most ${LIMITS.photoPixels / 1e6} megapixels`;
+/** An interlaced file is unpacked whole. A JPEG then takes two bytes a sample, as 16 bits do. */
+function unpackedBytes(found: Metadata): number {
+  const { width, height, channels, depth, format, chromaSubsampling } = found;
+  const samples = chromaSubsampling === '4:2:0' ? 1.5 : channels;
+  return width * height * samples * (format === 'jpeg' || depth === 'ushort' ? 2 : 1);
+}
+
+function refuseTooLarge(found: Metadata): void {
+  const refuse = (limit: string): never => {
     throw new Refusal(413, 'file', limit);
+  };
+  const [maxSide, kind] =
+    found.depth === 'ushort' ? [MAX_SIDE_AT_16_BITS, '16-bit photo'] : [MAX_SIDE, 'photo'];
+  if (Math.max(found.width, found.height) > maxSide) {
+    refuse(`A side of a ${kind} can be at most ${maxSide.toLocaleString('en')} pixels`);
   }
-  const sampleBytes = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
-  if (isProgressive && width * height * channels * sampleBytes > MAX_INTERLACED_BYTES) {
-    const limit = `An interlaced photo can unpack to at most ${MAX_INTERLACED_BYTES / 1e6} MB`;
-    throw new Refusal(413, 'file', limit);
+  if (found.width * found.height > LIMITS.photoPixels) {
+    refuse(`A photo can have at most ${LIMITS.photoPixels / 1e6} megapixels`);
+  }
+  if (found.isProgressive && unpackedBytes(found) > MAX_INTERLACED_BYTES) {
+    refuse(`An interlaced photo can unpack to at most ${MAX_INTERLACED_BYTES / 1e6} MB`);
   }
 }
 
-/** Encodes the pixels afresh and upright, which leaves behind the location and all other metadata. */
-export async function cleanImage(path: string): Promise<CleanImage> {
-  const upload = sharp(path, { limitInputPixels: false, failOn: 'error', autoOrient: true });
-  const found = await upload.metadata().catch(notAnImage);
-  const { width, height } = found.autoOrient;
-  refuseTooLarge(found);
-  if ((found.isProgressive || found.format === 'webp') && width * height > HALVED_ABOVE_PIXELS) {
-    upload.resize(Math.ceil(width / 2));
-  }
-  // These two encoders work strip by strip. WebP's, or optimised JPEG coding, holds the whole picture.
-  const format = found.format === 'png' || found.hasAlpha ? 'png' : 'jpeg';
-  const encoder =
-    format === 'png' ? upload.png() : upload.jpeg({ quality: 90, optimiseCoding: false });
-  const full = await encoder.toBuffer().catch(notAnImage);
+function isHalved(found: Metadata, format: CleanImage['format']): boolean {
+  const pixels = found.width * found.height;
+  if (format === 'png') return pixels > HALVED_ABOVE_PIXELS.png;
+  return (found.isProgressive || found.format === 'webp') && pixels > HALVED_ABOVE_PIXELS.wholeJpeg;
+}
+
+function blamePhoto(error: Error): never {
+  if (error instanceof ConverterFailed) throw error;
+  // libvips gives no code for a full disk.
+  if (/No space left/i.test(error.message)) throw Object.assign(error, { code: 'ENOSPC' });
+  return notAnImage();
+}
+
+function thumbSteps({ width, height }: OutputInfo): Step[] {
   const scale = Math.min(
     1,
     THUMB_SHORT_SIDE / Math.min(width, height),
     THUMB_LONG_SIDE / Math.max(width, height),
   );
   const scaled = (side: number): number => Math.max(1, Math.round(side * scale));
-  const thumb = await sharp(full)
-    .resize(scaled(width), scaled(height), { fit: 'fill' })
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer();
-  return { format, full, thumb };
+  return [
+    ['resize', { width: scaled(width), height: scaled(height), fit: 'fill' }],
+    ['flatten', { background: 'white' }],
+    ['jpeg', {}],
+  ];
+}
+
+/**
+ * Encodes the pixels afresh and upright, which leaves behind the location and all other metadata.
+ * It writes files beside `path`, which must be in a temporary folder.
+ */
+export async function cleanImage(path: string): Promise<CleanImage> {
+  const found = await openPicture(path).metadata().catch(notAnImage);
+  refuseTooLarge(found);
+  const { width, height } = found.autoOrient;
+  const isOrdinary = Math.max(width, height) <= ORDINARY_SIDE && found.depth !== 'ushort';
+  const convert = isOrdinary ? convertHere : convertInOwnProcess;
+  const format = found.format === 'png' || found.hasAlpha ? 'png' : 'jpeg';
+  const [fullPath, thumbPath] = [`${path}.full`, `${path}.thumb`];
+
+  /** Encodes at this width, or at a narrower one at which the file could be uploaded again. */
+  async function encode(atWidth: number): Promise<OutputInfo> {
+    // These encoders work strip by strip. WebP's, or optimised JPEG coding, holds the whole picture.
+    const steps: Step[] = [
+      ['resize', { width: atWidth }],
+      [format, format === 'png' ? {} : { quality: 90, optimiseCoding: false }],
+    ];
+    const written = await convert(path, steps, fullPath).catch(blamePhoto);
+    if (written.size <= LIMITS.photoBytes) return written;
+    return encode(Math.floor(atWidth * 0.95 * Math.sqrt(LIMITS.photoBytes / written.size)));
+  }
+
+  const written = await encode(Math.ceil(width / (isHalved(found, format) ? 2 : 1)));
+  await convert(fullPath, thumbSteps(written), thumbPath).catch(blamePhoto);
+  return { format, full: await readFile(fullPath), thumb: await readFile(thumbPath) };
 }

@@ -1,5 +1,6 @@
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { makePrivate } from '../private-files';
 import type { FileStore } from './file-store';
 
 export const PARTIAL = '.partial';
@@ -14,11 +15,12 @@ export async function flush(path: string): Promise<void> {
 
 export async function openFolderStore(root: string): Promise<FileStore> {
   await mkdir(root, { recursive: true, mode: 0o700 });
+  makePrivate(root);
   return {
     async put(key, bytes) {
       const path = join(root, key);
       try {
-        await writeFile(path + PARTIAL, bytes, { flush: true });
+        await writeFile(path + PARTIAL, bytes, { flush: true, mode: 0o600 });
         await rename(path + PARTIAL, path);
       } catch (error) {
         await rm(path + PARTIAL, { force: true });

@@ -43,7 +43,8 @@ export async function photoRoutes(app: FastifyInstance, services: Services): Pro
   app.post('/photos/:id/file', async (request) => {
     const storagePath = await pathOfPhoto(services, request.uid, idIn(request));
     const file = await fileIn(request);
-    await spooled(file, LIMITS.photoBytes, tooLarge, async (path) => {
+    const upload = { body: file, maxBytes: LIMITS.photoBytes, tooLarge };
+    await spooled(request, upload, async (path) => {
       const image = await oneHeavyJobAtATime(() => cleanImage(path));
       await addFile(services, request.uid, storagePath, image);
     }).catch((error: unknown) => {

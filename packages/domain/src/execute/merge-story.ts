@@ -1,11 +1,13 @@
 import { diffArrays, type ArrayChange } from 'diff';
 
-// Past this many differing lines a diff gives up, which bounds the time that one merge can take.
+// A diff takes up to lines × edits steps. Past either bound it gives up, and both texts are kept.
 const MAX_EDITED_LINES = 1000;
+const MAX_STEPS = 4_000_000;
 
 function diffLines(from: string[], to: string[]): ArrayChange<string>[] {
+  const maxEditLength = Math.min(MAX_EDITED_LINES, MAX_STEPS / (from.length + to.length));
   return (
-    diffArrays(from, to, { maxEditLength: MAX_EDITED_LINES }) ?? [
+    diffArrays(from, to, { maxEditLength }) ?? [
       { value: from, count: from.length, added: false, removed: true },
       { value: to, count: to.length, added: true, removed: false },
     ]
@@ -43,8 +45,11 @@ export function mergeStory(base: string, theirs: string, mine: string): string {
   if (mine === base) return theirs;
   const lines = base.split('\n');
   const [their, my] = [editsOf(lines, theirs), editsOf(lines, mine)];
-  const addedAt = (line: number): string[] =>
-    diffLines(their.added.get(line) ?? [], my.added.get(line) ?? []).flatMap(({ value }) => value);
+  function addedAt(line: number): string[] {
+    const [theirLines, myLines] = [their.added.get(line), my.added.get(line)];
+    if (!theirLines || !myLines) return theirLines ?? myLines ?? [];
+    return diffLines(theirLines, myLines).flatMap(({ value }) => value);
+  }
   return lines
     .flatMap((text, line) =>
       their.dropped.has(line) || my.dropped.has(line) ? addedAt(line) : [...addedAt(line), text],
