@@ -87,7 +87,7 @@ test('whatever is wrong with a request, the answer is a `{field, message}` and t
     ['POST /auth/login', { body: { email: 'x'.repeat(20_000) } }, 413, '16 KiB'],
     ['POST /auth/refresh', { body: { refreshToken: '\0' } }, 401],
     ['GET /sync?since=a&since=b', {}, 400],
-    [`GET /sync?page=${keeper.bonsaiId}_1_99_1`, {}, 400],
+    [`GET /sync?page=${keeper.bonsaiId}_1_records_x`, {}, 400],
     ['GET /files/%00', {}, 404],
     ['GET /files/%zz', {}, 400],
     ['GET /nothing', {}, 404],
