@@ -5,6 +5,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import { noFeatureCycle } from './scripts/no-feature-cycle.js';
 
 const APP = ['apps/mobile/{app,src}/**/*.{ts,tsx}'];
 const DOMAIN = ['packages/domain/src/**/*.ts'];
@@ -30,6 +31,17 @@ const NO_CLOCK = [
 const NO_COLOUR = {
   selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
   message: 'Colours come from the theme.',
+};
+
+/** A call in the body of a component or hook itself, and not in a handler or an effect. */
+const NO_STALE_RENDER = {
+  selector: [
+    'FunctionDeclaration[id.name=/^([A-Z]|use[A-Z])/] CallExpression',
+    ':matches([callee.name=/^(current[A-Z]|whoOf$|allOf$)/],',
+    '[callee.property.name=/^(getState|getValues|getFieldState|watch)$/])',
+    ':not(:function :function *)',
+  ].join(''),
+  message: 'React Compiler would keep this result for ever. Read it with a hook.',
 };
 
 export default defineConfig(
@@ -73,10 +85,20 @@ export default defineConfig(
       ],
     },
   },
-  { files: APP, extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: APP,
+    extends: [reactHooks.configs.flat.recommended],
+    // React Compiler passes over what it cannot compile, and these rules make it say so.
+    rules: { 'react-hooks/todo': 'error', 'react-hooks/invariant': 'error' },
+  },
+  {
+    files: ['apps/mobile/src/features/**/*.{ts,tsx}'],
+    plugins: { local: { rules: { 'no-feature-cycle': noFeatureCycle } } },
+    rules: { 'local/no-feature-cycle': 'error' },
+  },
   {
     files: [...APP, ...DOMAIN],
-    rules: { 'no-restricted-syntax': ['error', ...NO_CLOCK, NO_COLOUR] },
+    rules: { 'no-restricted-syntax': ['error', ...NO_CLOCK, NO_COLOUR, NO_STALE_RENDER] },
   },
   {
     files: ['apps/mobile/src/core/{clock,theme/palette}.ts'],

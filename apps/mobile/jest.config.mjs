@@ -19,12 +19,13 @@ const SHIPPED_AS_SOURCE = [
 
 function project({ watchPlugins: _, ...preset }) {
   const [transformer, options] = preset.transform[SOURCE];
+  const caller = { ...options.caller, supportsReactCompiler: true };
   return {
     ...preset,
     // Metro takes Expo's Babel preset without being told. Jest does not.
     transform: {
       ...preset.transform,
-      [SOURCE]: [transformer, { ...options, presets: [BABEL] }],
+      [SOURCE]: [transformer, { ...options, caller, presets: [BABEL] }],
     },
     transformIgnorePatterns: [
       `/node_modules/(?![.]pnpm/|${SHIPPED_AS_SOURCE.join('|')})`,

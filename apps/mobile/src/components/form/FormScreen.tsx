@@ -20,6 +20,11 @@ interface Props<Texts extends FieldValues, Values> {
   children: ReactNode;
 }
 
+/** It takes the whole state, which is new at each change, while `errors` is changed in place. */
+function hasErrors({ errors }: { errors: object }): boolean {
+  return Object.keys(errors).length > 0;
+}
+
 /** The one form shell: a fixed button above the keyboard, and a guard on unsaved changes. */
 export function FormScreen<Texts extends FieldValues, Values>({
   title,
@@ -30,8 +35,9 @@ export function FormScreen<Texts extends FieldValues, Values>({
   note,
   children,
 }: Props<Texts, Values>): ReactNode {
-  const { isDirty, errors, submitCount } = useFormState({ control: form.control });
-  const invalid = Object.keys(errors).length > 0;
+  const state = useFormState({ control: form.control });
+  const { isDirty, submitCount } = state;
+  const invalid = hasErrors(state);
   const afterSubmit = useEffectEvent(() => invalid && onInvalid?.());
   useEffect(() => void afterSubmit(), [submitCount]);
   // An Undo of something earlier would read as part of this form.

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useHoldReload } from '@/core/reload-holds';
 import { Button } from '../Button';
 import { Column } from '../Layout';
 import { Problem } from '../Text';
@@ -21,7 +22,8 @@ export function InlineForm<Texts extends FieldValues, Values>({
   children,
 }: Props<Texts, Values>): ReactNode {
   const { submit, problem } = useSubmit(form, save);
-  const { isSubmitting } = useFormState({ control: form.control });
+  const { isSubmitting, isDirty } = useFormState({ control: form.control });
+  useHoldReload(isDirty);
   return (
     <FormProvider {...form}>
       <Column gap="l">

@@ -14,6 +14,8 @@ export interface InputProps extends TextInputProps {
 
 /** What is wrong with these fields, a line each. */
 export function useProblems(...names: string[]): string {
+  // react-hook-form changes `errors` in place, so a result that is kept by its identity goes stale.
+  'use no memo';
   const { errors } = useFormState({ name: names });
   return names
     .flatMap((name) => get<object, FieldError | undefined>(errors, name)?.message ?? [])

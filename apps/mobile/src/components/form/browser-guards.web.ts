@@ -1,9 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
+import { useHoldReload } from '@/core/reload-holds';
 import { goBack } from '../Screen';
 
 /** Has the browser ask before the tab is closed or reloaded. */
 export function useUnloadGuard(unsaved: boolean): void {
+  useHoldReload(unsaved);
   useEffect(() => {
     if (!unsaved) return;
     const warn = (event: Event): void => event.preventDefault();
@@ -23,7 +25,8 @@ export function useBrowserBackGuard(unsaved: boolean): void {
   useEffect(() => {
     if (!unsaved || !focused) return;
     // Kept from the first time, as the address lags behind when a screen above this one closes.
-    const entry = (own.current ??= { state: history.state, address: location.href });
+    const entry = own.current ?? { state: history.state as unknown, address: location.href };
+    own.current = entry;
     interceptBack = (event) => {
       if (location.href === entry.address) return;
       event.stopImmediatePropagation();

@@ -32,9 +32,9 @@ export function MenuView({ menu }: { menu: Menu }): null {
       // Only as a modal does it answer Android's Back button.
       useModal: Platform.OS === 'android',
     };
-    showActionSheetWithOptions(options, (index = items.length) => {
+    showActionSheetWithOptions(options, (index) => {
       useOverlays.setState({ menu: null });
-      attempt(() => items[index]?.onPress());
+      attempt(() => items[index ?? items.length]?.onPress());
     });
   });
   useEffect(() => show(menu), [menu]);

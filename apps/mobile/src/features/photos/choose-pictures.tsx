@@ -35,16 +35,18 @@ function PictureSources({ room, onChosen }: Props): ReactNode {
     try {
       const { photoFiles } = currentAccount();
       const { pictures, problems } = await pickPictures(source, room, photoFiles, moment());
-      if (pictures.length === 0) return setProblem(problems.join('\n'));
-      await onChosen(pictures);
-      closeSheet();
-      if (problems.length > 0) showToast({ message: problems.join('\n'), failed: true });
+      if (pictures.length === 0) {
+        setProblem(problems.join('\n'));
+      } else {
+        await onChosen(pictures);
+        closeSheet();
+        if (problems.length > 0) showToast({ message: problems.join('\n'), failed: true });
+      }
     } catch (error) {
       if (error instanceof AccessDenied) setDenied(source);
       else setProblem(messageOf(error));
-    } finally {
-      setBusy(false);
     }
+    setBusy(false);
   }
 
   const openSettings = (): void =>

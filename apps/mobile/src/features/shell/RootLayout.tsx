@@ -12,6 +12,7 @@ import { showToast } from '@/components/overlay/toast';
 import { BannerContext } from '@/components/Screen';
 import { FONTS, SchemeContext, SIZE, themedStyles } from '@/core/theme';
 import { currentAccount, resumeSession, useSession } from '@/stores/session';
+import { followNewBuilds } from './follow-new-builds';
 import { ScreenStack } from './stacks';
 import { SyncBanner } from './SyncBanner';
 
@@ -61,6 +62,7 @@ export function RootLayout(): ReactNode {
   useEffect(() => {
     if (!started) void resumeSession();
   }, [started]);
+  useEffect(() => followNewBuilds(), []);
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();
   }, [ready]);
