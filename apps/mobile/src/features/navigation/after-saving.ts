@@ -8,8 +8,8 @@ const listeners = new Map<string, Listener | undefined>();
  * Opens a form, and tells its opener when it has saved. The form needs nothing from this, so after a
  * reload, which ends the opener too, it works as before.
  */
-export function openForm(address: Exclude<Href, string>, onSaved?: Listener): void {
-  listeners.set(address.pathname, onSaved);
+export function openForm(address: Extract<Href, string>, onSaved?: Listener): void {
+  listeners.set(address.replace(/[?#].*/, ''), onSaved);
   router.navigate(address);
 }
 

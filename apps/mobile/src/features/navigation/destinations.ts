@@ -44,8 +44,8 @@ export function openNewTree(garden: string): void {
 }
 
 export function openRecordForm({ treeIds, onSaved, type }: Chosen & { type?: WorkType }): void {
-  const params = { ...(type && { type }), ...listing(treeIds) };
-  openForm({ pathname: '/record/new', params }, onSaved);
+  const trees = listing(treeIds);
+  openForm(type ? `/record/new?type=${type}${trees}` : `/record/new${trees}`, onSaved);
 }
 
 export function openBatch(record: TreeRecord): void {
@@ -57,15 +57,15 @@ export function openRecordEditor(params: RecordEditAddress): void {
 }
 
 export function openTodoForm({ treeIds, onSaved }: Chosen): void {
-  openForm({ pathname: '/todo/new', params: listing(treeIds) }, onSaved);
+  openForm(`/todo/new${listing(treeIds)}`, onSaved);
 }
 
 export function openTodoEditor(todos: readonly Todo[]): void {
-  router.navigate({ pathname: '/todo/edit', params: listing(todos.map(({ id }) => id)) });
+  router.navigate(`/todo/edit${listing(todos.map(({ id }) => id))}`);
 }
 
 export function openMeasuringRound({ treeIds, onSaved }: Chosen): void {
-  openForm({ pathname: '/measure', params: listing(treeIds) }, onSaved);
+  openForm(`/measure${listing(treeIds)}`, onSaved);
 }
 
 export function openPhoto({ id, bonsaiId }: Photo): void {
@@ -77,5 +77,5 @@ export function openSubstrateEditor(id: string): void {
 }
 
 export function openNewSubstrate(onAdded?: (id: string) => void): void {
-  openForm({ pathname: '/substrate' }, (id) => id && onAdded?.(id));
+  openForm('/substrate', (id) => id && onAdded?.(id));
 }
