@@ -7,7 +7,6 @@ import {
   changeTrees,
   moveTrees,
   planWork,
-  recordRepot,
   recordWork,
   storagePathOf,
   STYLE_SUGGESTIONS,
@@ -143,14 +142,9 @@ class SampleCollection {
 
   private repot(date: Day): void {
     const treeIds = this.ids(` ${(yearOf(date) % TREES_PER_KIND) + 1}$`);
-    const potting = {
-      values: { potDepthCm: 6, potDescription: 'Unglazed oval' },
-      laterEntries: [],
-    };
-    const work = { type: 'repot', date, notes: 'Took a third of the roots' } as const;
-    this.keeper.act(date, (collection, moment) =>
-      recordRepot(treeIds, work, potting, collection, moment),
-    );
+    const potting = { potDepthCm: 6, potDescription: 'Unglazed oval' };
+    const work = { type: 'repot', date, notes: 'Took a third of the roots', potting } as const;
+    this.keeper.act(date, (collection, moment) => recordWork(treeIds, work, collection, moment));
   }
 
   private measure(day: Day): void {

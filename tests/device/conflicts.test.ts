@@ -43,7 +43,7 @@ describe('Stale batch', () => {
 
   test('19 waterings and the note arrive, and the tree stays deleted', async () => {
     const { phone, tablet, treeIds, agreed } = await afterStaleWatering();
-    const note = { ...WATERING, type: 'note' } as const;
+    const note = { ...WATERING, type: 'note', notes: 'Moss' } as const;
     await phone.save((view, moment) => recordWork([treeIds[1]!], note, view, moment));
     const { bonsai, records } = await agreed(phone, tablet);
     expect(bonsai).toHaveLength(19);

@@ -111,9 +111,14 @@ const ACTIONS = {
   },
   repot(s) {
     const values = { substrateId: s.maybeId(s.substrates), potLengthCm: 10 + s.roll(20) };
-    const potting = { values, laterEntries: s.entries };
     const work = { ...s.work(), type: 'repot' } as const;
-    return domain.recordRepot(s.treeIds(), work, potting, s.view, s.moment);
+    return domain.recordWork(
+      s.treeIds(),
+      { ...work, potting: values },
+      s.view,
+      s.moment,
+      s.entries,
+    );
   },
   editRecords(s) {
     const whole = s.one([true, false]);

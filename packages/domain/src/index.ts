@@ -1,3 +1,4 @@
+export * from './actions/batches';
 export * from './actions/change-trees';
 export * from './actions/changed-values';
 export * from './actions/clone-tree';
@@ -33,6 +34,7 @@ export * from './forms/typed-day';
 export * from './forms/typed-field';
 export * from './forms/typed-length';
 export * from './forms/typed-number';
+export * from './forms/work-form';
 export * from './forms/typed-text';
 export * from './model/collection';
 export * from './model/covered-trees';

@@ -15,7 +15,6 @@ import {
   isDay,
   picturesOf,
   planWork,
-  recordRepot,
   recordWork,
   repeatToday,
   setBatchTrees,
@@ -149,9 +148,7 @@ test('repeating is a new batch for today, and a deleted batch comes back whole',
 test('a repot’s entries follow when its date is corrected', () => {
   const { world, ids, group } = benchOf(2);
   const work = { type: 'repot', date: '2026-03-01' } as const;
-  world.act((all, moment) =>
-    recordRepot(ids, work, { values: { potDepthCm: 6 }, laterEntries: [] }, all, moment),
-  );
+  world.act((all, moment) => recordWork(ids, { ...work, potting: { potDepthCm: 6 } }, all, moment));
   world.act((all, moment) =>
     editRecords(group(), { ...work, date: '2026-03-08' }, false, all, moment),
   );

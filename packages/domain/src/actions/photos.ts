@@ -4,6 +4,7 @@ import { groupBy } from '../model/group-by';
 import { LIMITS } from '../model/limits';
 import type { Photo, Tree, TreeRecord } from '../model/rows';
 import { create, onlyWhile, remove, update, type Write } from '../wire/writes';
+import { updateChanged } from './changed-values';
 import { newRecord } from './new-rows';
 
 /** A stored picture. Each tree that shows it gets a Photo row of its own. */
@@ -60,17 +61,39 @@ export function setCover(tree: Tree, photo: Photo, moment: Moment): Write[] {
   return [update('bonsai', tree, { coverPhotoId: photo.id, updatedAt: moment.now })];
 }
 
-/** `records` are the tree's. A photo record that held nothing else goes too. */
+function withoutPhoto(record: TreeRecord, photoId: string): Write {
+  const { id, type, notes, photoIds } = record;
+  const rest = photoIds.filter((other) => other !== photoId);
+  if (type === 'photo' && notes === '' && rest.length === 0) {
+    return { ...remove('records', record), ...onlyWhile('records', id, { notes, photoIds }) };
+  }
+  return update('records', record, { photoIds: rest });
+}
+
+/**
+ * Deletes a photo from one tree, whose `records` these are. A photo record that held nothing else
+ * goes too. Any other record leaves its batch, whose trees all show the same pictures.
+ */
 export function deletePhoto(photo: Photo, records: readonly TreeRecord[]): Write[] {
   const holders = records.filter((record) => record.photoIds.includes(photo.id));
-  const unlisted = holders.map((record): Write => {
-    const { id, notes, photoIds } = record;
-    const rest = photoIds.filter((other) => other !== photo.id);
-    const emptied = record.type === 'photo' && notes === '' && rest.length === 0;
-    return {
-      ...(emptied ? remove('records', record) : update('records', record, { photoIds: rest })),
-      ...onlyWhile('records', id, { notes, photoIds }),
-    };
-  });
-  return [...unlisted, remove('photos', photo)];
+  return [
+    ...holders.flatMap((record) => [
+      ...updateChanged('records', record, { batchId: null }),
+      withoutPhoto(record, photo.id),
+    ]),
+    remove('photos', photo),
+  ];
+}
+
+/** Deletes a picture from every tree of a batch. */
+export function deleteBatchPhoto(
+  { storagePath }: Photo,
+  { records, photos }: { records: readonly TreeRecord[]; photos: readonly Photo[] },
+): Write[] {
+  const copies = photos.filter((photo) => photo.storagePath === storagePath);
+  return records.flatMap((record) =>
+    copies
+      .filter(({ id }) => record.photoIds.includes(id))
+      .flatMap((photo) => [withoutPhoto(record, photo.id), remove('photos', photo)]),
+  );
 }

@@ -1,12 +1,13 @@
+import { SubjectGone } from '../execute/changes';
 import { NotPossible, type Collection, type Moment } from '../model/collection';
 import { coveredTrees } from '../model/covered-trees';
 import type { Day } from '../model/day';
 import type { Some } from '../model/group-by';
 import type { Photo, Tree, TreeRecord } from '../model/rows';
 import type { WorkType } from '../model/work-types';
-import { create, remove, type Write } from '../wire/writes';
+import { create, onlyWhile, remove, type Write } from '../wire/writes';
 import { changeTrees, type TreeEdit } from './change-trees';
-import { updateChanged } from './changed-values';
+import { changedValues, updateChanged } from './changed-values';
 import { batchIdFor, newRecord } from './new-rows';
 import { attachPictures, type Picture } from './photos';
 
@@ -15,9 +16,28 @@ export interface Work {
   date: Day;
   notes?: string;
   pictures?: readonly Picture[];
+  /** The pot and mix that a repot puts the trees into. */
+  potting?: TreeEdit['values'];
 }
 
-function recordOn(trees: Tree[], work: Work, batchId: string | null, moment: Moment): Write[] {
+/** A Note says nothing without its text, nor a Photo record without its picture. */
+export function missingDetail({
+  type,
+  notes = '',
+  pictures = [],
+}: Pick<Work, 'type' | 'notes' | 'pictures'>):
+  { field: 'notes' | 'pictures'; message: string } | undefined {
+  if (type === 'note' && notes === '') return { field: 'notes', message: 'A note needs some text' };
+  if (type !== 'photo' || pictures.length > 0) return undefined;
+  return { field: 'pictures', message: 'A photo record needs a photo' };
+}
+
+export function recordOn(
+  trees: Tree[],
+  work: Work,
+  batchId: string | null,
+  moment: Moment,
+): Write[] {
   const { type, date, notes = '', pictures = [] } = work;
   return trees.flatMap((tree) => {
     const { photoIds, writes } = attachPictures(tree, pictures, date, moment);
@@ -26,30 +46,22 @@ function recordOn(trees: Tree[], work: Work, batchId: string | null, moment: Mom
   });
 }
 
+/** Records the work. A repot also gives the trees their new pot and mix, as of the record's date. */
 export function recordWork(
   treeIds: readonly string[],
   work: Work,
   collection: Collection,
   moment: Moment,
+  laterEntries: readonly TreeRecord[] = [],
 ): Write[] {
+  const missing = missingDetail(work);
+  if (missing) throw new NotPossible(missing.message);
   const trees = coveredTrees(treeIds, collection, work.date);
-  return recordOn(trees, work, batchIdFor(trees, moment), moment);
-}
-
-/** Records the work and gives the trees their new pot and mix, logged on the record's date. */
-export function recordRepot(
-  treeIds: readonly string[],
-  work: Work,
-  potting: { values: TreeEdit['values']; laterEntries: readonly TreeRecord[] },
-  collection: Collection,
-  moment: Moment,
-): Write[] {
-  const trees = coveredTrees(treeIds, collection, work.date);
-  const edits = trees.map(({ id }) => ({ treeId: id, values: potting.values }));
-  return [
-    ...recordWork(treeIds, work, collection, moment),
-    ...changeTrees(edits, collection, moment, { date: work.date, entries: potting.laterEntries }),
-  ];
+  const records = recordOn(trees, work, batchIdFor(trees, moment), moment);
+  const { type, date, potting: values } = work;
+  if (type !== 'repot' || !values) return records;
+  const edits = trees.map(({ id }) => ({ treeId: id, values }));
+  return [...records, ...changeTrees(edits, collection, moment, { date, entries: laterEntries })];
 }
 
 /** Records that are corrected as one, with the rows that hang on them. */
@@ -70,14 +82,23 @@ export function picturesOf({ records: [first], photos }: RecordGroup): Photo[] {
   return first.photoIds.flatMap((id) => photos.find((photo) => photo.id === id) ?? []);
 }
 
-/** A record that is edited apart from its batch leaves it, so a batch stays one piece of work. */
+/**
+ * Changes only what differs from the group's first record, which the form showed. A record that is
+ * edited apart from its batch leaves it, so a batch stays one piece of work.
+ */
 export function editRecords(
   group: RecordGroup,
-  { pictures = [], ...values }: Work,
+  { type, date, notes, pictures = [] }: Work,
   leaveBatch: boolean,
   { trees }: Collection,
   moment: Moment,
 ): Write[] {
+  if (!group.records.some(({ bonsaiId }) => trees.has(bonsaiId))) throw new SubjectGone('bonsai');
+  const values = changedValues(group.records[0], {
+    type,
+    date,
+    ...(notes !== undefined && { notes }),
+  });
   const pathOf = new Map(group.photos.map((photo) => [photo.id, photo.storagePath]));
   const opened = new Set(picturesOf(group).map((photo) => photo.storagePath));
   const kept = new Set(pictures.map((picture) => picture.storagePath));
@@ -87,16 +108,19 @@ export function editRecords(
   const edited = group.records.flatMap((record) => {
     const tree = trees.get(record.bonsaiId);
     if (!tree) return [];
-    const attached = attachPictures(tree, added, values.date, moment);
+    const attached = attachPictures(tree, added, date, moment);
     const photoIds = record.photoIds.filter((id) => !isDropped(pathOf.get(id)));
     const set = { ...values, photoIds: [...photoIds, ...attached.photoIds] };
     if (updateChanged('records', record, set).length === 0) return [];
     const batchId = leaveBatch ? null : record.batchId;
-    return [...attached.writes, ...updateChanged('records', record, { ...set, batchId })];
+    const newPhotos = attached.writes
+      .filter(({ table }) => table === 'photos')
+      .map((write) => ({ ...write, ...onlyWhile('records', record.id, {}) }));
+    return [...newPhotos, ...updateChanged('records', record, { ...set, batchId })];
   });
   return [
     ...edited,
-    ...group.entries.flatMap((entry) => updateChanged('records', entry, { date: values.date })),
+    ...group.entries.flatMap((entry) => updateChanged('records', entry, { date })),
     ...photosOf(group.records, group.photos)
       .filter((photo) => isDropped(photo.storagePath))
       .map((photo) => remove('photos', photo)),
@@ -107,28 +131,6 @@ export function deleteRecords(records: readonly TreeRecord[], photos: readonly P
   return [
     ...records.map((record) => remove('records', record)),
     ...photosOf(records, photos).map((photo) => remove('photos', photo)),
-  ];
-}
-
-/** Adds trees to a batch and drops others, so that it covers exactly `treeIds`. */
-export function setBatchTrees(
-  group: RecordGroup,
-  treeIds: readonly string[],
-  collection: Collection,
-  moment: Moment,
-): Write[] {
-  const [{ type, date, notes, batchId: oldBatchId }] = group.records;
-  if (type === 'propertyChange') throw new NotPossible('Changes are logged by editing the trees.');
-  const had = new Set(group.records.map((record) => record.bonsaiId));
-  const wanted = new Set(treeIds);
-  const added = coveredTrees(treeIds, collection, date).filter((tree) => !had.has(tree.id));
-  const dropped = group.records.filter((record) => !wanted.has(record.bonsaiId));
-  // A single record lends its id to the batch that it grows into, so the batch keeps its name.
-  const batchId = oldBatchId ?? (added.length > 0 ? group.records[0].id : null);
-  return [
-    ...group.records.flatMap((record) => updateChanged('records', record, { batchId })),
-    ...recordOn(added, { type, date, notes, pictures: picturesOf(group) }, batchId, moment),
-    ...deleteRecords(dropped, group.photos),
   ];
 }
 

@@ -76,7 +76,7 @@ const record = {
   change: orNull(change),
   fromTodoId: orNull(idField),
   batchId: orNull(idField),
-  /** Names the Action that made it, for as long as that Action alone may take it back. */
+  /** With a derived id: names the save that made it, for as long as that save alone may undo it. */
   completionId: orNull(idField),
   createdAt: timeField,
 };

@@ -58,7 +58,7 @@ export function treeHistory(
 
 /** The same for all the records that were saved as one piece of work. */
 export function batchKey({ id, batchId, bonsaiId, createdAt, type, date }: TreeRecord): string {
-  const alone = type === 'propertyChange' ? `${bonsaiId}/${createdAt}` : id;
+  const alone = type === 'propertyChange' ? `${bonsaiId}/${createdAt}` : `record/${id}`;
   return `${batchId ?? alone}/${type}/${date}`;
 }
 

@@ -17,14 +17,14 @@ export interface Chosen {
   onSaved?: (() => void) | undefined;
 }
 
-/** The day and the type say where in the history to look for the batch. */
-export type BatchAddress = { batch: string; day: Day; type: string };
+/** The day says where in the history to look for the batch. */
+export type BatchAddress = { batch: string; day: Day };
 
 /** Without `only`, the edit is for every record of the batch. */
 export type RecordEditAddress = BatchAddress & { only?: string; from?: 'batch' };
 
 export function batchAddressOf(record: TreeRecord): BatchAddress {
-  return { batch: batchKey(record), day: record.date, type: record.type };
+  return { batch: batchKey(record), day: record.date };
 }
 
 export function openGarden(id: string, tab = 'trees'): void {

@@ -1,4 +1,4 @@
-import { deletePhoto, setCover, type Photo, type Tree } from '@bonsai/domain';
+import { setCover, type Photo, type Tree } from '@bonsai/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button, IconButton } from '@/components/Button';
@@ -9,19 +9,13 @@ import { goBack, Screen } from '@/components/Screen';
 import { Meta } from '@/components/Text';
 import { dotted, formatDay } from '@/core/format';
 import { useCollection } from '@/stores/collection';
-import { readHistory } from '@/stores/history';
 import { commit, onTrees } from '../saving/commit';
 import { Gone } from '@/components/Gone';
 import { useHistoryRows } from '@/stores/history-rows';
 import { useOnce } from '@/components/use-once';
+import { askToDeletePhoto } from './delete-photo';
 import { PhotoImage } from './PhotoImage';
 import { UploadFailures, useUploadLabel } from './upload-state';
-
-async function remove(photo: Photo, tree: Tree): Promise<void> {
-  goBack();
-  const { rows } = await readHistory({ table: 'records', treeIds: [tree.id] });
-  await commit(onTrees('Photo deleted'), () => deletePhoto(photo, rows));
-}
 
 interface Props {
   tree: Tree;
@@ -50,7 +44,11 @@ function PhotoView({ tree, photo, newer, older }: Props): ReactNode {
             onPress={() => attempt(makeCover)}
           />
         </Column>
-        <Button look="danger" label="Delete" onPress={() => once(() => remove(photo, tree))} />
+        <Button
+          look="danger"
+          label="Delete"
+          onPress={() => once(() => askToDeletePhoto(photo, goBack))}
+        />
       </Row>
     </>
   );

@@ -11,11 +11,16 @@ import { PhotoImage } from './PhotoImage';
 
 export function PicturesField(): ReactNode {
   const styles = useStyles();
-  const { field } = useController<{ pictures: Picture[] }, 'pictures'>({ name: 'pictures' });
+  const { field, fieldState } = useController<{ pictures: Picture[] }, 'pictures'>({
+    name: 'pictures',
+  });
   const { value: pictures, onChange } = field;
   const room = LIMITS.recordPhotos - pictures.length;
   return (
-    <Field label={`Photos (${pictures.length} of ${LIMITS.recordPhotos})`}>
+    <Field
+      label={`Photos (${pictures.length} of ${LIMITS.recordPhotos})`}
+      problem={fieldState.error?.message}
+    >
       <Row gap="s" wrap>
         {pictures.map((picture, index) => (
           <View key={picture.storagePath}>

@@ -1,6 +1,7 @@
 import {
   batchTitle,
   byName,
+  missingDetail,
   picturesOf,
   repeatToday,
   showChange,
@@ -15,6 +16,7 @@ import { Group, GroupRow } from '@/components/Group';
 import { Column, Row } from '@/components/Layout';
 import { List } from '@/components/List';
 import { Reading } from '@/components/Reading';
+import { attempt } from '@/components/overlay/toast';
 import { goBack, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { count, formatDay } from '@/core/format';
@@ -23,16 +25,17 @@ import { useHistory } from '@/stores/history';
 import {
   batchAddressOf,
   openRecordEditor,
+  openRecordForm,
   openTree,
   type BatchAddress,
 } from '../navigation/destinations';
 import { Gone } from '@/components/Gone';
+import { readBatch, readGroup } from '@/stores/record-groups';
 import { useFormats } from '@/stores/formats';
 import { useOnce } from '@/components/use-once';
 import { PhotoStrip } from '../photos/PhotoTile';
 import { BatchTreesEditor } from './BatchTreesEditor';
-import { deleteGroup, readBatch, readGroup } from './record-groups';
-import { commitWork } from './record-work';
+import { commitWork, deleteGroup } from './record-work';
 
 function BatchView({
   group,
@@ -60,15 +63,18 @@ function BatchView({
       goBack();
       return work();
     });
-  const repeat = (work: WorkType): Promise<void> =>
-    commitWork(work, (view, moment) => repeatToday(group, view, moment));
+  const repeat = async (work: WorkType): Promise<void> => {
+    if (missingDetail({ type: work, notes })) return openRecordForm({ treeIds, type: work });
+    goBack();
+    await commitWork(work, (view, moment) => repeatToday(group, view, moment));
+  };
   const edit = (): void => openRecordEditor({ ...batchAddressOf(records[0]), from: 'batch' });
   const isWork = type !== 'propertyChange';
   const pictures = picturesOf(group);
   return (
     <Screen
       title={batchTitle(records)}
-      footer={isWork && <Button label="Repeat today" onPress={andLeave(() => repeat(type))} />}
+      footer={isWork && <Button label="Repeat today" onPress={() => attempt(() => repeat(type))} />}
     >
       <List
         data={rows}
@@ -107,14 +113,14 @@ function BatchView({
 }
 
 export function BatchScreen(): ReactNode {
-  const { batch, day, type } = useLocalSearchParams<BatchAddress>();
+  const { batch, day } = useLocalSearchParams<BatchAddress>();
   const [editingTrees, setEditingTrees] = useState(false);
   const stopEditing = useCallback(() => setEditingTrees(false), []);
   const { value: group, problem } = useHistory(
     useCallback(async () => {
-      const [first, ...rest] = await readBatch({ batch, day, type });
+      const [first, ...rest] = await readBatch({ batch, day });
       return first ? readGroup([first, ...rest]) : null;
-    }, [batch, day, type]),
+    }, [batch, day]),
   );
   if (group === null) return <Gone what="record" />;
   if (!group) return <Reading title="Record" problem={problem} />;

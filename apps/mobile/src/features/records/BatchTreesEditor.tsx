@@ -1,4 +1,12 @@
-import { byName, searchTrees, setBatchTrees, treeIdsOf, type RecordGroup } from '@bonsai/domain';
+import {
+  byName,
+  searchTrees,
+  setBatchTrees,
+  SubjectGone,
+  treeIdsOf,
+  type Changes,
+  type RecordGroup,
+} from '@bonsai/domain';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Button, IconButton } from '@/components/Button';
 import { ChoiceRow } from '@/components/ChoiceRow';
@@ -8,10 +16,19 @@ import { attempt } from '@/components/overlay/toast';
 import { useDismissKey } from '@/components/overlay/use-dismiss-key';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
-import { count } from '@/core/format';
+import { count, dotted } from '@/core/format';
 import { useCollection } from '@/stores/collection';
+import { readDay } from '@/stores/record-groups';
 import { commit } from '../saving/commit';
 import { toggled } from '@/core/toggled';
+
+function addedAndDropped({ created, deleted }: Changes): string {
+  const [added, dropped] = [created.records.length, deleted.records.length];
+  return dotted(
+    added > 0 && `${count(added, 'tree')} added`,
+    dropped > 0 && `${count(dropped, 'tree')} dropped`,
+  );
+}
 
 export function BatchTreesEditor({
   group,
@@ -29,10 +46,14 @@ export function BatchTreesEditor({
   useDismissKey(onDone);
 
   const save = async (): Promise<void> => {
-    onDone();
-    await commit(`Record is now on ${count(ticked.size, 'tree')}`, (view, moment) =>
-      setBatchTrees(opened, [...ticked], view, moment),
+    const ofTheDay = await readDay(opened.records[0].date);
+    if (!ofTheDay.some(({ id }) => opened.records.some((record) => record.id === id))) {
+      throw new SubjectGone('records');
+    }
+    await commit(addedAndDropped, (view, moment) =>
+      setBatchTrees(opened, [...ticked], view, moment, ofTheDay),
     );
+    onDone();
   };
   return (
     <Screen

@@ -1,4 +1,11 @@
-import { editRecords, picturesOf, treeIdsOf, type RecordGroup } from '@bonsai/domain';
+import {
+  editRecords,
+  picturesOf,
+  treeIdsOf,
+  workSchema,
+  type RecordGroup,
+  type WorkType,
+} from '@bonsai/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -10,10 +17,10 @@ import { closeScreens } from '@/components/Screen';
 import { count } from '@/core/format';
 import { useToday } from '@/core/use-today';
 import { useFirstRead } from '@/stores/history';
+import { readBatch, readGroup } from '@/stores/record-groups';
 import { commit, onTrees } from '../saving/commit';
 import type { RecordEditAddress } from '../navigation/destinations';
-import { readBatch, readGroup } from './record-groups';
-import { WorkFields, workSchema } from './WorkFields';
+import { WorkFields } from './WorkFields';
 
 interface Correction {
   group: RecordGroup;
@@ -31,10 +38,11 @@ function RecordEdit({ group, leaveBatch, leave }: Correction & { leave: () => vo
   const today = useToday();
   const [{ type, date, notes }] = group.records;
   const treeIds = treeIdsOf(group.records);
+  const opened = { type: type as WorkType, date, notes, pictures: picturesOf(group) };
   const form = useForm({
     // A record made east of here can be dated tomorrow, and may keep that date.
-    resolver: valibotResolver(workSchema(date > today ? date : today)),
-    defaultValues: { type, date, notes, pictures: picturesOf(group) },
+    resolver: valibotResolver(workSchema(date > today ? date : today, opened)),
+    defaultValues: opened,
   });
   return (
     <FormScreen

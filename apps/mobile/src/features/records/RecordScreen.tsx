@@ -1,11 +1,9 @@
 import {
-  propertyFormSchema,
+  newWorkSchema,
   propertyTexts,
-  recordRepot,
   recordWork,
   REPOT_PROPERTIES,
-  type PropertyTexts,
-  type PropertyValues,
+  type NewWorkTexts,
   type Work,
   type WorkType,
 } from '@bonsai/domain';
@@ -13,7 +11,6 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import * as v from 'valibot';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Meta } from '@/components/Text';
 import { count } from '@/core/format';
@@ -25,17 +22,12 @@ import { useFormats } from '@/stores/formats';
 import { entriesAfter } from '../properties/later-entries';
 import { PropertyFields } from '../properties/PropertyFields';
 import { commitWork } from './record-work';
-import { WorkFields, workSchema, type WorkTexts } from './WorkFields';
+import { WorkFields } from './WorkFields';
 
-type Values = Required<Work> & { potting: Partial<PropertyValues> };
-
-async function record(treeIds: readonly string[], { potting, ...work }: Values): Promise<void> {
-  if (work.type !== 'repot') {
-    return commitWork(work.type, (view, moment) => recordWork(treeIds, work, view, moment));
-  }
+async function record(treeIds: readonly string[], work: Work): Promise<void> {
   const laterEntries = await entriesAfter(treeIds, work.date);
   await commitWork(work.type, (view, moment) =>
-    recordRepot(treeIds, work, { values: potting, laterEntries }, view, moment),
+    recordWork(treeIds, work, view, moment, laterEntries),
   );
 }
 
@@ -45,7 +37,7 @@ function NewRecord({ treeIds, onSaved }: Chosen): ReactNode {
   const formats = useFormats();
   const visible = useCollection((view) => view.settings.visibleProperties);
   const properties = REPOT_PROPERTIES.filter(({ key }) => visible.includes(key));
-  const form = useForm<WorkTexts & { potting: PropertyTexts }, unknown, Values>({
+  const form = useForm<NewWorkTexts, unknown, Work>({
     defaultValues: {
       type: type ?? '',
       date: today,
@@ -53,16 +45,7 @@ function NewRecord({ treeIds, onSaved }: Chosen): ReactNode {
       pictures: [],
       potting: propertyTexts(properties, {}, formats),
     },
-    resolver: (texts, context, options) => {
-      // What was typed about a pot is no concern of another type of work.
-      const asked = texts.type === 'repot' ? properties : [];
-      const potting = propertyFormSchema(asked, {}, { units: formats.units, today });
-      return valibotResolver(v.intersect([workSchema(today), v.object({ potting })]))(
-        texts,
-        context,
-        options,
-      );
-    },
+    resolver: valibotResolver(newWorkSchema(properties, { units: formats.units, today })),
   });
   const repotting =
     useWatch({ control: form.control, name: 'type' }) === 'repot' && properties.length > 0;

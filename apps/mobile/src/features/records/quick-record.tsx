@@ -1,4 +1,4 @@
-import { recordWork, type WorkType } from '@bonsai/domain';
+import { missingDetail, recordWork, type WorkType } from '@bonsai/domain';
 import type { ReactNode } from 'react';
 import { Column } from '@/components/Layout';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
@@ -11,14 +11,11 @@ import { Tile, TypeGrid } from '../kinds/TypeGrid';
 import { whoOf } from '../tree-names/name-trees';
 import { commitWork } from './record-work';
 
-/** These would say nothing without their text or picture, so they lead to the form. */
-const NEED_DETAILS: readonly WorkType[] = ['note', 'photo'];
-
 function QuickRecord(chosen: Chosen): ReactNode {
   const { treeIds, onSaved } = chosen;
   const record = async (type: WorkType): Promise<void> => {
     if (!closeSheet()) return;
-    if (NEED_DETAILS.includes(type)) return openRecordForm({ ...chosen, type });
+    if (missingDetail({ type })) return openRecordForm({ ...chosen, type });
     await commitWork(type, (view, moment) =>
       recordWork(treeIds, { type, date: moment.today }, view, moment),
     );

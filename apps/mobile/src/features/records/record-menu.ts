@@ -1,8 +1,9 @@
 import { labelsOf, type Some, type TreeRecord } from '@bonsai/domain';
 import { openMenu } from '@/components/overlay/overlays';
 import { count, dotted, formatDay } from '@/core/format';
+import { readBatch } from '@/stores/record-groups';
 import { batchAddressOf, openRecordEditor } from '../navigation/destinations';
-import { deleteGroup, readBatch } from './record-groups';
+import { deleteGroup } from './record-work';
 
 /** For a record from a batch, each choice comes twice: this tree, or all of them. */
 export async function openRecordMenu(record: TreeRecord): Promise<void> {

@@ -1,8 +1,17 @@
-import { todosMetBy, labelsOf, type Changes, type WorkType } from '@bonsai/domain';
+import {
+  deleteRecords,
+  labelsOf,
+  todosMetBy,
+  type Changes,
+  type Some,
+  type TreeRecord,
+  type WorkType,
+} from '@bonsai/domain';
 import type { Action } from '@/components/Button';
 import { attempt } from '@/components/overlay/toast';
 import { count } from '@/core/format';
 import { currentCollection } from '@/stores/collection';
+import { readGroup } from '@/stores/record-groups';
 import { commit, onTrees, type MakeWrites } from '../saving/commit';
 import { actionTodos } from '../todos/action-todos';
 
@@ -16,4 +25,9 @@ function offerToMarkDone({ created }: Changes): Action[] {
 /** Saves new records. Where to-dos of that work are due, the Undo bar also offers to close them. */
 export async function commitWork(type: WorkType, change: MakeWrites): Promise<void> {
   await commit(onTrees(labelsOf(type).done), change, { offers: offerToMarkDone });
+}
+
+export async function deleteGroup(records: Some<TreeRecord>): Promise<void> {
+  const { photos } = await readGroup(records);
+  await commit(onTrees('Record deleted'), () => deleteRecords(records, photos));
 }

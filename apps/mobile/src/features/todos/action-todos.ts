@@ -8,7 +8,7 @@ import {
 } from '@bonsai/domain';
 import { moment } from '@/services/device/moment';
 import { currentCollection } from '@/stores/collection';
-import { readHistory } from '@/stores/history';
+import { readDay } from '@/stores/record-groups';
 import { commit, onTrees } from '../saving/commit';
 
 export async function actionTodos(
@@ -19,13 +19,8 @@ export async function actionTodos(
   const todos = chosen.flatMap(({ id }) => openTodos.get(id) ?? []);
   const title = titleOf(stillThere('todos', todos[0]));
   const now = moment();
-  const { rows: madeToday } = await readHistory({
-    table: 'records',
-    treeIds: [...new Set([...treeIdsOf(todos), ...(options.alsoOn ?? [])])],
-    from: now.today,
-    until: now.today,
-    withRedated: true,
-  });
+  const treeIds = new Set([...treeIdsOf(todos), ...(options.alsoOn ?? [])]);
+  const madeToday = await readDay(now.today, [...treeIds]);
   await commit(
     onTrees(`Done: ${title}`),
     (view) => completeTodos(todos, view, now, { ...options, madeToday }),

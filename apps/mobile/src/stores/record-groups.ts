@@ -1,0 +1,38 @@
+import {
+  recordGroup,
+  recordsOfBatch,
+  treeIdsOf,
+  type Day,
+  type RecordGroup,
+  type Some,
+  type TreeRecord,
+} from '@bonsai/domain';
+import { currentCollection } from './collection';
+import { readHistory } from './history';
+
+/** One day's records, with those that were redated from it. It reads every tree unless some are named. */
+export async function readDay(
+  day: Day,
+  treeIds: readonly string[] = [...currentCollection().trees.keys()],
+): Promise<TreeRecord[]> {
+  const days = { from: day, until: day, withRedated: true };
+  return (await readHistory({ table: 'records', treeIds, ...days })).rows;
+}
+
+/** The records that were saved as one piece of work, whichever gardens they are in. */
+export async function readBatch({
+  batch,
+  day,
+}: {
+  batch: string;
+  day: Day;
+}): Promise<TreeRecord[]> {
+  return recordsOfBatch(batch, await readDay(day));
+}
+
+export async function readGroup(records: Some<TreeRecord>): Promise<RecordGroup> {
+  const withPhotos = treeIdsOf(records.filter((record) => record.photoIds.length > 0));
+  const photos = await readHistory({ table: 'photos', treeIds: withPhotos });
+  const ofTheDay = await readDay(records[0].date, treeIdsOf(records));
+  return recordGroup(records, photos.rows, ofTheDay);
+}
