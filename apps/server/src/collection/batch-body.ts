@@ -4,6 +4,7 @@ import { finished } from 'node:stream/promises';
 import { LIMITS, parseBatch, Refusal, type WriteBatch } from '@bonsai/domain';
 import type { FastifyRequest } from 'fastify';
 import { oneHeavyJobAtATime, spooled } from '../http/heavy-work';
+import { refuseIntricate } from '../http/intricate-json';
 
 // A tiny batch costs about what its connection does. Small ones share a budget of memory.
 const TINY_BYTES = 16 * 1024;
@@ -11,36 +12,8 @@ const SMALL_BYTES = 512 * 1024;
 const ALL_SMALL_BYTES = 8 * 2 ** 20;
 let smallBytesHeld = 0;
 
-// A valid write has at most about 50 values, of which 20 are objects or lists, nested 6 deep.
-const MAX_VALUES = LIMITS.batchWrites * 50;
-const MAX_CONTAINERS = LIMITS.batchWrites * 20;
-const MAX_DEPTH = 32;
-const [QUOTE, BACKSLASH, COMMA, BRACKET, BRACE, BRACKET_END, BRACE_END] = Buffer.from('"\\,[{]}');
-
 const tooLarge = (): Refusal =>
   new Refusal(413, null, `One batch can be at most ${LIMITS.batchBytes / 2 ** 20} MiB`);
-
-/** Parsed, 32 MiB of `{},` or `[` takes twenty times that, so such a text is refused beforehand. */
-function refuseIntricate(json: Buffer): void {
-  let [commas, containers, depth] = [0, 0, 0];
-  let inText = false;
-  for (let index = 0; index < json.length; index++) {
-    const byte = json[index];
-    if (byte === QUOTE) inText = !inText;
-    else if (byte === BACKSLASH) index++;
-    else if (inText) continue;
-    else if (byte === COMMA) commas++;
-    else if (byte === BRACKET_END || byte === BRACE_END) depth--;
-    else if (byte === BRACKET || byte === BRACE) {
-      containers++;
-      if (++depth <= MAX_DEPTH) continue;
-      throw new Refusal(400, null, `JSON can be nested at most ${MAX_DEPTH} deep`);
-    }
-  }
-  if (containers <= MAX_CONTAINERS && commas + containers <= MAX_VALUES) return;
-  const writes = LIMITS.batchWrites.toLocaleString('en');
-  throw new Refusal(400, 'writes', `This holds more values than a batch of ${writes} writes can`);
-}
 
 function parse(json: Buffer): WriteBatch {
   refuseIntricate(json);

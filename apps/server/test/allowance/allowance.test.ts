@@ -21,10 +21,14 @@ describe.runIf(process.platform === 'linux').each(DATABASES)('on %s', (database)
   beforeAll(async () => void (server = await startWatched(database === 'PostgreSQL')));
   afterAll(() => server.close());
 
-  test.for(CASES)('$name', { timeout: 600_000 }, async (each) => {
-    await each.run(server);
-    await server.expectHeld();
-  });
+  test.for(CASES.map((each) => [each.name, each] as const))(
+    '%s',
+    { timeout: 600_000 },
+    async ([, each]) => {
+      await each.run(server);
+      await server.expectHeld();
+    },
+  );
 
   test('a dripping request does not keep the server from stopping', async () => {
     const { accessToken, sync } = await signUp(server);

@@ -1,4 +1,4 @@
-import { readFile, rm } from 'node:fs/promises';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
@@ -97,7 +97,10 @@ export async function startWatched(onPostgres: boolean): Promise<WatchedServer> 
     async expectHeld() {
       await stopWriting();
       const bytes = Math.max(peak, await residentBytes(pid, 'VmHWM'));
-      if (CGROUP_PROCS) console.log(`Peak so far: ${Math.round(bytes / 2 ** 20)} MB resident`);
+      // The next case gets a peak of its own.
+      peak = 0;
+      await writeFile(`/proc/${pid}/clear_refs`, '5');
+      if (CGROUP_PROCS) console.log(`Peak: ${Math.round(bytes / 2 ** 20)} MB resident`);
       expect(server.output()).toBe(`Bonsai Records is at ${server.url}\n`);
       expect(new Set(answers)).toEqual(new Set([200]));
       expect((await neighbour.pages()).flatMap((page) => page.records)).toHaveLength(
