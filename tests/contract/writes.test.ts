@@ -124,7 +124,7 @@ onEveryBackend((newKeeper) => {
     await edit('One!\nTwo\nThree', 'One\nTwo\nThree');
     expect(await edit('One\nTwo\nThree!', 'One\nTwo\nThree')).toBe('One!\nTwo\nThree!');
     const [theirs, mine] = ['a'.repeat(LIMITS.story), 'b'.repeat(LIMITS.story)];
-    await send(update('bonsai', tree, { story: theirs }));
+    await send({ ...update('bonsai', tree, { story: theirs }), base: {} });
     expect(await edit(mine, 'old')).toBe(`${theirs}\n${mine}`);
   });
 

@@ -1,7 +1,8 @@
+import { actionRecords } from './action-records';
 import type { MigrationStep } from './step';
 
 /** The steps of format 2, in order, each from a file of its own in this folder. */
-const TO_FORMAT_2: MigrationStep[] = [];
+const TO_FORMAT_2: MigrationStep[] = [actionRecords];
 
 /** Only ever add to this list. Its first entry leads from format 1 to format 2. */
 export const MIGRATIONS: readonly (readonly MigrationStep[])[] = [TO_FORMAT_2];
