@@ -163,7 +163,7 @@ test('Search and Order: accents and case are ignored, numbers count, and the sor
   await listed().toEqual(['Érable']);
   await phone.fill({ 'Search trees': 'oak' });
   await phone.tap('Show all trees');
-  await phone.tap('Sort');
+  await phone.tap('Sort and view');
   await phone.pick('Longest since watered');
   await phone.see('Never watered');
   await phone.page.reload();
@@ -224,7 +224,7 @@ test('a list is where it was after a visit to one of its trees, and shows what c
   await phone.signIn(account);
   await phone.open('Bench');
   await phone.row('Tree 1').hover();
-  await phone.page.mouse.wheel(0, 3000);
+  await phone.page.mouse.wheel(0, 3450);
   await expect(phone.row('Tree 36')).toBeInViewport();
   await phone.open('Tree 36');
   await phone.tap('Edit');

@@ -16,10 +16,10 @@ test('all 30 trees are watered in two taps, and one more takes it back', async (
   await phone.tap('Water');
   await stored(({ records }) => records.length).toBe(30);
   expect(phone.taps).toBe(2);
-  await expect(phone.row('Bench')).toContainText('watered today');
+  await expect(phone.gardenCard('Bench')).toContainText('watered today');
   await phone.tap('Undo');
   await stored(({ records }) => records.length).toBe(0);
-  await expect(phone.row('Bench')).not.toContainText('watered');
+  await expect(phone.gardenCard('Bench')).not.toContainText('watered');
 });
 
 test('any work on one tree takes three taps', async ({ phone, account, stored }) => {

@@ -43,9 +43,9 @@ test('a season with 60 trees on three benches reads the same on a second device'
   for (let day = 0; day < 14; day++) {
     await wakeOn(addDays('2025-06-01', day));
     await phone.setOffline(day === 5);
-    if (day > 0) await expect(phone.row('East')).toContainText('watered yesterday');
+    if (day > 0) await expect(phone.gardenCard('East')).toContainText('watered yesterday');
     await record('All My Bonsai', 'Water');
-    await expect(phone.row('East')).toContainText('watered today');
+    await expect(phone.gardenCard('East')).toContainText('watered today');
     if (day === 10) await record('Patio', 'Prune');
   }
   await phone.open('Patio');

@@ -29,6 +29,11 @@ export class Phone {
     return this.button(new RegExp(`^${start.replace(/[()+.]/g, '\\$&')}(?!\\w| \\(copy)`));
   }
 
+  /** A garden's card on the home screen. */
+  gardenCard(name: string): Locator {
+    return this.row(name).locator('xpath=../..');
+  }
+
   field(label: string): Locator {
     return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
   }

@@ -19,10 +19,12 @@ const byId = <Row extends { id: string }>(rows: Iterable<Row>) =>
 /** Worked out from all the rows, with none of the engine's code. */
 function naiveSummary(tree: Tree, { records, photos }: RowLists): Summary {
   const summary: Summary = { records: {}, cover: null };
-  for (const { bonsaiId, type, date } of records) {
+  const oldestFirst = [...records].sort((a, b) =>
+    compareText(a.date + a.createdAt, b.date + b.createdAt),
+  );
+  for (const { bonsaiId, type, date, createdAt } of oldestFirst) {
     if (bonsaiId !== tree.id) continue;
-    const [count, last] = summary.records[type] ?? [0, date];
-    summary.records[type] = [count + 1, date > last ? date : last];
+    summary.records[type] = [(summary.records[type]?.[0] ?? 0) + 1, date, Date.parse(createdAt)];
   }
   const age = (photo: RowLists['photos'][0]) => photo.takenOn + photo.createdAt + photo.id;
   const own = photos.filter(({ bonsaiId }) => bonsaiId === tree.id);

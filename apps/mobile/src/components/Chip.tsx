@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { RADIUS, SPACE, themedStyles } from '@/core/theme';
 import type { Action } from './Button';
+import { Icon, type IconName } from './icons/Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -23,6 +24,28 @@ export function Chip({ label, onPress, chosen }: Action & { chosen?: boolean }):
   return (
     <Touchable onPress={onPress} {...choice}>
       <Tag label={label} chosen={chosen} />
+    </Touchable>
+  );
+}
+
+/** A chip that is on or off by itself. One that is on shows that a tap takes it off. */
+export function ToggleChip({
+  label,
+  onPress,
+  on,
+  icon,
+}: Action & { on: boolean; icon?: IconName }): ReactNode {
+  const styles = useStyles();
+  const colour = on ? 'onGreen' : 'secondary';
+  return (
+    <Touchable role="checkbox" aria-checked={on} onPress={onPress}>
+      <View style={[styles.tag, styles.withIcons, on && styles.chosen]}>
+        {icon && <Icon name={icon} size={16} colour={colour} />}
+        <Text kind="chip" colour={colour} numberOfLines={1} style={styles.shrink}>
+          {label}
+        </Text>
+        {on && <Icon name="close" size={16} colour={colour} />}
+      </View>
     </Touchable>
   );
 }
@@ -60,6 +83,8 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   chosen: { borderColor: palette.green, backgroundColor: palette.green },
+  withIcons: { flexDirection: 'row', gap: SPACE.xs },
+  shrink: { flexShrink: 1 },
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { gap: SPACE.s, alignItems: 'center' },
   gutter: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },

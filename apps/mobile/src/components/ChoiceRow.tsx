@@ -29,7 +29,7 @@ export function ChoiceRow({ label, detail, icon, chosen, ticked, onPress }: Prop
       {icon && <Icon name={icon} size={22} colour="green" />}
       <Column grow>
         <Text colour={icon ? 'green' : 'text'}>{label}</Text>
-        {!!detail && <Meta numberOfLines={3}>{detail}</Meta>}
+        {!!detail && <Meta>{detail}</Meta>}
       </Column>
       {chosen && <Icon name="check" colour="green" />}
     </Touchable>

@@ -30,6 +30,12 @@ export async function readBatch({
   return recordsOfBatch(batch, await readDay(day));
 }
 
+/** The records of these trees. An address that lists no trees means the whole batch. */
+export function partOfBatch(records: TreeRecord[], treeIds: readonly string[]): TreeRecord[] {
+  const wanted = new Set(treeIds);
+  return wanted.size === 0 ? records : records.filter(({ bonsaiId }) => wanted.has(bonsaiId));
+}
+
 export async function readGroup(records: Some<TreeRecord>): Promise<RecordGroup> {
   const withPhotos = treeIdsOf(records.filter((record) => record.photoIds.length > 0));
   const photos = await readHistory({ table: 'photos', treeIds: withPhotos });

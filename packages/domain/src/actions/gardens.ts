@@ -1,7 +1,7 @@
 import type { Collection, Moment } from '../model/collection';
 import { compareText } from '../model/row-order';
 import type { Garden, Tree } from '../model/rows';
-import { create, remove, type Create, type Write } from '../wire/writes';
+import { create, onlyWhile, remove, type Create, type Write } from '../wire/writes';
 import { updateChanged } from './changed-values';
 
 type Gardens = Collection['gardens'];
@@ -31,7 +31,14 @@ export function shiftGarden(garden: Garden, step: -1 | 1, gardens: Gardens): Wri
   return order.flatMap((each, sortIndex) => updateChanged('gardens', each, { sortIndex }));
 }
 
-/** Only the trees named go with it. One that another device added meanwhile becomes unassigned. */
+/**
+ * Only the trees named go with it, and only those that still stand there and are kept. One that
+ * another device added meanwhile becomes unassigned.
+ */
 export function deleteGarden(garden: Garden, withTrees: readonly Tree[]): Write[] {
-  return [...withTrees.map((tree) => remove('bonsai', tree)), remove('gardens', garden)];
+  const trees = withTrees.map((tree) => ({
+    ...remove('bonsai', tree),
+    ...onlyWhile('bonsai', tree.id, { gardenId: garden.id, departure: null }),
+  }));
+  return [...trees, remove('gardens', garden)];
 }

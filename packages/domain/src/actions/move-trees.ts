@@ -1,8 +1,23 @@
 import { NIL } from 'uuid';
 import type { Collection, Moment } from '../model/collection';
-import type { Tree } from '../model/rows';
-import type { Write } from '../wire/writes';
+import { fieldValue, type Tree } from '../model/rows';
+import { onlyWhile, type Write } from '../wire/writes';
 import { changeTrees, type TreeEdit } from './change-trees';
+
+/** Each edit names a garden. A tree stays where it is if another device has deleted that garden. */
+export function moveEach(
+  edits: readonly TreeEdit[],
+  collection: Collection,
+  moment: Moment,
+): Write[] {
+  const targets = new Map(edits.map(({ treeId, values }) => [treeId, values.gardenId]));
+  return changeTrees(edits, collection, moment).map((write) => {
+    const treeId =
+      write.op === 'create' ? fieldValue(write.row, 'bonsaiId') : fieldValue(write, 'id');
+    const gardenId = targets.get(treeId as string);
+    return gardenId ? { ...write, ...onlyWhile('gardens', gardenId, {}) } : write;
+  });
+}
 
 export function moveTrees(
   treeIds: readonly string[],
@@ -11,11 +26,11 @@ export function moveTrees(
   moment: Moment,
 ): Write[] {
   const edits = treeIds.map((treeId) => ({ treeId, values: { gardenId } }));
-  return changeTrees(edits, collection, moment);
+  return moveEach(edits, collection, moment);
 }
 
 export interface WayBack {
-  /** For `changeTrees`. */
+  /** For `moveEach`. */
   edits: TreeEdit[];
   /** Trees that stay, because the garden they came from is gone. */
   stranded: Tree[];

@@ -83,8 +83,8 @@ export function picturesOf({ records: [first], photos }: RecordGroup): Photo[] {
 }
 
 /**
- * Changes only what differs from the group's first record, which the form showed. A record that is
- * edited apart from its batch leaves it, so a batch stays one piece of work.
+ * Changes only what differs from the group's first record, which the form showed. Records that are
+ * edited apart from their batch leave it, so a batch stays one piece of work.
  */
 export function editRecords(
   group: RecordGroup,
@@ -105,6 +105,8 @@ export function editRecords(
   const added = pictures.filter((picture) => !opened.has(picture.storagePath));
   const isDropped = (path = ''): boolean => opened.has(path) && !kept.has(path);
 
+  const ownBatchId = batchIdFor(group.records, moment);
+
   const edited = group.records.flatMap((record) => {
     const tree = trees.get(record.bonsaiId);
     if (!tree) return [];
@@ -112,7 +114,7 @@ export function editRecords(
     const photoIds = record.photoIds.filter((id) => !isDropped(pathOf.get(id)));
     const set = { ...values, photoIds: [...photoIds, ...attached.photoIds] };
     if (updateChanged('records', record, set).length === 0) return [];
-    const batchId = leaveBatch ? null : record.batchId;
+    const batchId = leaveBatch ? ownBatchId : record.batchId;
     const newPhotos = attached.writes
       .filter(({ table }) => table === 'photos')
       .map((write) => ({ ...write, ...onlyWhile('records', record.id, {}) }));

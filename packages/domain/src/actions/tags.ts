@@ -1,6 +1,6 @@
+import { nameKey } from '../forms/typed-text';
 import type { Collection, Moment } from '../model/collection';
 import { existingTrees } from '../model/covered-trees';
-import { sameName } from '../model/same-name';
 import type { Tag } from '../model/rows';
 import { create, remove, type Write } from '../wire/writes';
 import { updateChanged } from './changed-values';
@@ -12,8 +12,8 @@ export interface Tagging {
   removeIds?: readonly string[];
 }
 
-export function findTag(name: string, tags: Iterable<Tag>): Tag | undefined {
-  return [...tags].find((tag) => sameName(tag.name, name));
+function findTag(name: string, tags: Iterable<Tag>): Tag | undefined {
+  return [...tags].find((tag) => nameKey(tag.name) === nameKey(name));
 }
 
 /** Each tree keeps the tags that `tagging` does not name. */

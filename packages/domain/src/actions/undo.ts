@@ -1,6 +1,7 @@
 import { saysTheSame } from '../execute/changes';
 import type { Draft } from '../execute/draft';
 import { changedKeys } from '../execute/merge-fields';
+import { movesFollowGarden } from '../execute/moves';
 import type { Moment } from '../model/collection';
 import { MERGED_FIELDS } from '../model/merged-fields';
 import { isOwned } from '../model/owned';
@@ -26,6 +27,7 @@ function revertFields(table: Table, before: Row, after: Row, moment: Moment): Wr
   const touch = table === 'bonsai' ? { updatedAt: moment.now } : {};
   return Object.entries<unknown>(changedValues(after, before)).flatMap(([name, value]): Write[] => {
     if (name === 'updatedAt' || (table === 'bonsai' && VALUE_FIELDS.has(name))) return [];
+    if (name === 'moves' && movesFollowGarden(before as Tree, after as Tree)) return [];
     if (MERGED_FIELDS[name] === 'map') return revertKeys(table, name, before, after, touch);
     const unchanged = MERGED_FIELDS[name] ? {} : { [name]: fieldValue(after, name) };
     const revert = update(table, after, { [name]: value, ...touch });

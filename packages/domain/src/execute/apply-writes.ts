@@ -15,6 +15,7 @@ import type { Condition, Create, Update, Write } from '../wire/writes';
 import { addedOn, withDatedValues } from './dated-values';
 import type { Draft } from './draft';
 import { mergeFields } from './merge-fields';
+import { outOfGarden, withMoves } from './moves';
 import { idsIn, REFERENCES, withoutTargets } from './references';
 import { isByAnotherAction, settleAction } from './settle-action';
 
@@ -88,8 +89,9 @@ function applyUpdate(draft: Draft, write: Update, path: string): void {
   if (done) return draft.put('todos', settleAction(row as Todo, values as Partial<Todo>, done));
   const updated = { ...row, ...mergeFields(row, values, base) } as Row;
   if (table !== 'bonsai') return store(draft, table, updated);
-  const treeWrite = write as Update<'bonsai'>;
-  store(draft, table, withDatedValues(row as Tree, updated as Tree, treeWrite, draft.now()));
+  const [tree, treeWrite] = [row as Tree, { ...write, set: values } as Update<'bonsai'>];
+  const dated = withDatedValues(tree, updated as Tree, treeWrite, draft.now());
+  store(draft, table, withMoves(tree, dated, treeWrite, draft.now()));
 }
 
 function applyDelete(draft: Draft, table: Table, id: string): void {
@@ -104,7 +106,9 @@ function applyDelete(draft: Draft, table: Table, id: string): void {
         continue;
       }
       const value = withoutTargets(referrer, reference, [id]);
-      draft.put(reference.table, { ...referrer, [reference.field]: value });
+      const cleared = { ...referrer, [reference.field]: value };
+      const isMove = reference.field === 'gardenId';
+      draft.put(reference.table, isMove ? outOfGarden(referrer as Tree, draft.now()) : cleared);
     }
   }
 }

@@ -14,7 +14,7 @@ export interface Reference {
 export const REFERENCES: readonly Reference[] = [
   { table: 'bonsai', field: 'gardenId', target: 'gardens', onDelete: 'clear', checked: true },
   { table: 'bonsai', field: 'substrateId', target: 'substrates', onDelete: 'clear', checked: true },
-  { table: 'bonsai', field: 'tagIds', target: 'tags', onDelete: 'unlist', checked: false },
+  { table: 'bonsai', field: 'tagIds', target: 'tags', onDelete: 'unlist', checked: true },
   { table: 'bonsai', field: 'coverPhotoId', target: 'photos', onDelete: 'clear', checked: false },
   { table: 'records', field: 'bonsaiId', target: 'bonsai', onDelete: 'cascade', checked: true },
   { table: 'records', field: 'photoIds', target: 'photos', onDelete: 'unlist', checked: false },

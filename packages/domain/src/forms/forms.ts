@@ -9,11 +9,8 @@ import { labelsOf, type WorkType } from '../model/work-types';
 import { readPastDay, trimmedField, typedField, type FormSchema } from './typed-field';
 import { readNumber, type Reading } from './typed-number';
 
-type NameSchema = FormSchema<{ name: string }, { name: string }>;
+export type NameSchema = FormSchema<{ name: string }, { name: string }>;
 
-export const gardenNameSchema: NameSchema = v.object({
-  name: trimmedField(ROW_FIELDS.gardens.name),
-});
 export const treeNameSchema: NameSchema = v.object({ name: trimmedField(ROW_FIELDS.bonsai.name) });
 
 /** Any type passes, so that editing a row keeps a type that only a newer server knows. */

@@ -18,14 +18,13 @@ export const DEPARTURE_LABELS = { died: 'Died', sold: 'Sold', given: 'Given away
 export type DepartureReason = keyof typeof DEPARTURE_LABELS;
 export const DEPARTURE_REASONS = Object.keys(DEPARTURE_LABELS) as readonly DepartureReason[];
 
-const departure = v.strictObject(
-  {
-    reason: choiceField('Reason', DEPARTURE_REASONS),
-    day: dayField('Date'),
-    note: orEmpty(textField('Note', LIMITS.departureNote)),
-  },
-  objectMessage,
-);
+export const DEPARTURE_FIELDS = {
+  reason: choiceField('Reason', DEPARTURE_REASONS),
+  day: dayField('Date'),
+  note: orEmpty(textField('Note', LIMITS.departureNote)),
+};
+
+const departure = v.strictObject(DEPARTURE_FIELDS, objectMessage);
 
 const move = v.strictObject(
   {

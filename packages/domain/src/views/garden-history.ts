@@ -14,7 +14,7 @@ interface Dated {
   savedAt: string;
 }
 
-/** Trees that came to a garden, left it, or left the collection together. */
+/** Trees that came to a garden, left it, or left the collection on one day. */
 export interface Passage extends Dated {
   kind: 'arrived' | 'left' | DepartureReason;
   /** Each tree with the garden that it came from or went to. A tree that is no longer kept has none. */
@@ -40,7 +40,7 @@ function movesOf(tree: Tree, gardenId: string): Passage[] {
     const [kind, otherGardenId] =
       to === gardenId ? ['arrived' as const, from] : ['left' as const, to];
     const trees: Passage['trees'] = [{ treeId: tree.id, otherGardenId }];
-    return [{ key: `${kind}/${day}/${savedAt}`, kind, day, savedAt, trees, note: '' }];
+    return [{ key: `${kind}/${day}`, kind, day, savedAt, trees, note: '' }];
   });
 }
 
@@ -69,7 +69,8 @@ export function passagesOf(gardenId: string, trees: readonly Tree[]): Passage[] 
  */
 export function gardenHistory(
   gardenId: string,
-  { rows: records, hasMore }: { rows: readonly TreeRecord[]; hasMore: boolean },
+  records: readonly TreeRecord[],
+  hasMore: boolean,
   passages: readonly Passage[],
 ): GardenHistoryRow[] {
   // A move has its own row, whether or not it was logged as well.

@@ -1,5 +1,5 @@
 import type { Collection } from '../model/collection';
-import { FIRST_DAY, LAST_DAY, type Day } from '../model/day';
+import { FIRST_DAY, instantOf, LAST_DAY, type Day } from '../model/day';
 import type { Tree, TreeRecord } from '../model/rows';
 import type { Move } from '../model/tree-places';
 import { ALL_TREES, FORMER_TREES, UNASSIGNED } from './gardens';
@@ -15,7 +15,7 @@ export interface RecordScope {
 
 /** On the day of a move, the order of saving decides. */
 const isBefore = ({ date, createdAt }: Saved, move: Move): boolean =>
-  date === move.day ? Date.parse(createdAt) < Date.parse(move.savedAt) : date < move.day;
+  date === move.day ? instantOf(createdAt) < instantOf(move.savedAt) : date < move.day;
 
 /** The gardens that a tree has stood in, oldest first. The one at an index ends with that move. */
 export function placesOf({ moves, gardenId }: Tree): string[] {

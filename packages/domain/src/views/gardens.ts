@@ -1,10 +1,10 @@
 import { orderedGardens } from '../actions/gardens';
+import { nameKey } from '../forms/typed-text';
 import type { Collection } from '../model/collection';
 import { isKept } from '../model/covered-trees';
 import type { Day } from '../model/day';
 import { groupBy } from '../model/group-by';
 import type { Garden, Photo, Todo, Tree } from '../model/rows';
-import { sameName } from '../model/same-name';
 import { lastDone, type Summaries } from './summary';
 
 /** The three gardens that are never stored. They stand where a garden's id would. */
@@ -28,10 +28,10 @@ export function gardenNameProblem(
   gardens: Collection['gardens'],
   ownId?: string,
 ): string | undefined {
-  const builtIn = [...VIRTUAL_NAMES.values()].find((taken) => sameName(taken, name));
+  const builtIn = [...VIRTUAL_NAMES.values()].find((taken) => nameKey(taken) === nameKey(name));
   if (builtIn) return `“${builtIn}” is built in. Choose another name`;
   const namesake = [...gardens.values()].find(
-    (garden) => garden.id !== ownId && sameName(garden.name, name),
+    (garden) => garden.id !== ownId && nameKey(garden.name) === nameKey(name),
   );
   return namesake && `You already have a garden called “${namesake.name}”`;
 }
@@ -63,10 +63,8 @@ export interface GardenOverview {
   dueTodos: number;
   /** The last day of watering, and how many of the trees it reached. */
   watered: { day: Day; trees: number } | undefined;
-  covers: Photo[];
+  cover: Photo | null;
 }
-
-const COVERS_SHOWN = 4;
 
 /** The rows of the home screen. */
 export function gardenOverviews(
@@ -93,12 +91,11 @@ export function gardenOverviews(
       openTodos: 0,
       dueTodos: 0,
       watered: undefined,
-      covers: [],
+      cover: null,
     };
     for (const tree of trees) {
       const summary = summaries.get(tree.id);
-      if (summary?.cover && overview.covers.length < COVERS_SHOWN)
-        overview.covers.push(summary.cover);
+      overview.cover ??= summary?.cover ?? null;
       if (!isKept(tree)) continue;
       const day = lastDone(summary, 'water');
       if (day && day > (overview.watered?.day ?? '')) overview.watered = { day, trees: 0 };

@@ -2,10 +2,15 @@ import type { PropertyField } from '../model/properties';
 import type { Tree } from '../model/rows';
 import { textSearch } from './fold-text';
 
+/** What a search looks at besides a tree's own name. */
+export function searchedTexts({ species, commonName, ownValues }: Tree): string[] {
+  return [species, commonName, ...Object.values(ownValues)].flatMap((text) => text ?? []);
+}
+
 export function searchTrees(trees: Tree[], query: string): Tree[] {
   if (query.trim() === '') return trees;
   const { matches } = textSearch(query);
-  return trees.filter((tree) => matches([tree.name, tree.species, tree.commonName].join(' ')));
+  return trees.filter((tree) => matches([tree.name, ...searchedTexts(tree)].join(' ')));
 }
 
 /** What the keeper has typed into this field on any tree. */

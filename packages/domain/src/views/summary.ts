@@ -3,7 +3,7 @@ import type { Photo } from '../model/rows';
 import { WORK_TYPES, type RecordType, type WorkType } from '../model/work-types';
 
 /** How many rows of one kind there are, the day of the newest, and when in that day it was saved. */
-type Tally = [count: number, last: Day, savedAtMs?: number];
+export type Tally = [count: number, last: Day, savedAtMs?: number];
 export type Tallies<Kind extends string = string> = Partial<Record<Kind, Tally>>;
 
 /** What the lists need of a tree's history, so that they never read it. */

@@ -1,11 +1,10 @@
 import type { Collection } from '../model/collection';
 import type { Day } from '../model/day';
-import { compareText } from '../model/row-order';
 import type { Tag, Tree } from '../model/rows';
 import type { RecordType } from '../model/work-types';
 import { searchTrees } from './search';
 import { lastDone, wiredSince, type Summaries } from './summary';
-import { byName } from './tree-order';
+import { byName, earliestFirst } from './tree-order';
 
 /** The one way to narrow a list of trees. Every part that is set has to hold. */
 export interface TreeFilter {
@@ -21,16 +20,6 @@ export const NO_FILTER: TreeFilter = { text: '', tagIds: [], lastDone: null, wir
 
 /** What the filter looks at. None of it is history. */
 export type FilterFacts = Pick<Collection, 'tags'> & { summaries: Summaries };
-
-/** Whether the filter can leave a tree out, and does more than order them. */
-export function isNarrowing({ text, tagIds, lastDone, wireOn }: TreeFilter): boolean {
-  return text.trim() !== '' || tagIds.length > 0 || wireOn || !!lastDone?.before;
-}
-
-/** Trees that have no day come first, and the order given settles ties. */
-export function earliestFirst(trees: Tree[], dayOf: (tree: Tree) => Day | undefined): Tree[] {
-  return [...trees].sort((a, b) => compareText(dayOf(a) ?? '', dayOf(b) ?? ''));
-}
 
 export function filterTrees(
   trees: Tree[],
@@ -56,7 +45,10 @@ export function filterTrees(
 }
 
 /** The tags that any of these trees carries, by name. */
-export function tagsOn(trees: Iterable<Tree>, tags: Collection['tags']): Tag[] {
+export function tagsOn(
+  trees: Iterable<{ tagIds: readonly string[] }>,
+  tags: Collection['tags'],
+): Tag[] {
   const ids = new Set([...trees].flatMap((tree) => tree.tagIds));
   return [...ids].flatMap((id) => tags.get(id) ?? []).sort(byName);
 }

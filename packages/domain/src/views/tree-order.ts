@@ -1,12 +1,13 @@
 import { orderedGardens } from '../actions/gardens';
 import type { Collection } from '../model/collection';
-import { LAST_DAY } from '../model/day';
+import { LAST_DAY, type Day } from '../model/day';
 import { compareText } from '../model/row-order';
 import type { Todo, Tree } from '../model/rows';
 import { lastDone, type Summaries } from './summary';
 
 export const TREE_ORDERS = {
   name: 'Name',
+  walk: 'My own order',
   due: 'Next due',
   thirst: 'Longest since watered',
 } as const;
@@ -40,17 +41,19 @@ export function nextDueByTree(openTodos: Iterable<Todo>): Map<string, Todo> {
   return next;
 }
 
-/** Reorders trees that are already in order of name, which then settles ties. */
+/** Trees that have no day come first, and the order given settles ties. */
+export function earliestFirst(trees: Tree[], dayOf: (tree: Tree) => Day | undefined): Tree[] {
+  return [...trees].sort((a, b) => compareText(dayOf(a) ?? '', dayOf(b) ?? ''));
+}
+
+/** Reorders trees that are already in order of name or of the walk, which then settles ties. */
 export function orderTrees(
-  named: Tree[],
+  trees: Tree[],
   order: TreeOrder,
   nextDue: ReadonlyMap<string, Todo>,
   summaries: Summaries,
 ): Tree[] {
-  if (order === 'name') return named;
-  const dayOf = ({ id }: Tree): string =>
-    order === 'due'
-      ? (nextDue.get(id)?.dueOn ?? LAST_DAY)
-      : (lastDone(summaries.get(id), 'water') ?? '');
-  return [...named].sort((a, b) => compareText(dayOf(a), dayOf(b)));
+  if (order === 'due') return earliestFirst(trees, ({ id }) => nextDue.get(id)?.dueOn ?? LAST_DAY);
+  if (order !== 'thirst') return trees;
+  return earliestFirst(trees, ({ id }) => lastDone(summaries.get(id), 'water'));
 }

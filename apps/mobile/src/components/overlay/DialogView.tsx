@@ -14,6 +14,7 @@ export function DialogView({
   confirm,
   cancel = 'Cancel',
   harmless,
+  instead,
   answer,
 }: Props): ReactNode {
   const styles = useStyles();
@@ -31,6 +32,15 @@ export function DialogView({
           {title}
         </Text>
         <Text colour="secondary">{message}</Text>
+        {instead && (
+          <Button
+            label={instead.label}
+            onPress={() => {
+              answer(false);
+              instead.onPress();
+            }}
+          />
+        )}
         <Button look={harmless ? 'solid' : 'danger'} label={confirm} onPress={() => answer(true)} />
         <Button look="plain" label={cancel} onPress={decline} />
       </ScrollView>

@@ -14,6 +14,8 @@ export interface Question {
   confirm: string;
   cancel?: string;
   harmless?: boolean;
+  /** A gentler way, which is offered first. Taking it answers no. */
+  instead?: { label: string; onPress: () => void } | undefined;
 }
 
 export interface MenuItem {

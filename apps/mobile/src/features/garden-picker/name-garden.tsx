@@ -1,11 +1,12 @@
 import { addGarden, gardenNameSchema, renameGarden, type Garden } from '@bonsai/domain';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
+import { currentCollection } from '@/stores/collection';
 import { commit, save } from '../saving/commit';
 import { NameForm } from '../fields/NameForm';
 
 function askName(
   title: string,
-  name: string,
+  garden: Garden | undefined,
   button: string,
   onName: (name: string) => Promise<unknown>,
 ): void {
@@ -17,8 +18,8 @@ function askName(
     title,
     content: (
       <NameForm
-        schema={gardenNameSchema}
-        name={name}
+        schema={gardenNameSchema(currentCollection().gardens, garden?.id)}
+        name={garden?.name ?? ''}
         example="Bench A"
         button={button}
         save={saveAndClose}
@@ -28,7 +29,7 @@ function askName(
 }
 
 export function createGarden(onCreated?: (id: string) => void): void {
-  askName('New garden', '', 'Create garden', async (name) => {
+  askName('New garden', undefined, 'Create garden', async (name) => {
     const { writes } = await save(`Created ${name}`, ({ gardens }, moment) =>
       addGarden(name, gardens, moment),
     );
@@ -37,7 +38,7 @@ export function createGarden(onCreated?: (id: string) => void): void {
 }
 
 export function askNewName(garden: Garden): void {
-  askName('Rename garden', garden.name, 'Rename', (name) =>
+  askName('Rename garden', garden, 'Rename', (name) =>
     commit(`Renamed to ${name}`, () => renameGarden(garden, name)),
   );
 }

@@ -1,108 +1,127 @@
-import type { Day, GardenOverview } from '@bonsai/domain';
-import { dequal } from 'dequal';
-import { memo, type ReactNode } from 'react';
-import { Button, IconButton } from '@/components/Button';
+import { FORMER_TREES, type Day, type GardenOverview } from '@bonsai/domain';
+import type { ReactNode } from 'react';
+import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/icons/Icon';
 import { Column, Row } from '@/components/Layout';
 import { Meta, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { count, dotted, relativeDay } from '@/core/format';
+import { capitalise, count, dotted, formatNumber, relativeDay } from '@/core/format';
 import { RADIUS, SPACE, themedStyles } from '@/core/theme';
-import { openGarden } from '../navigation/destinations';
-import { allOf } from '../tree-names/name-trees';
+import { openGarden, openUnwatered } from '../navigation/destinations';
 import { PhotoImage } from '../photos/PhotoImage';
-import { quickRecord } from '../records/quick-record';
 import { openGardenMenu } from './garden-menu';
+import { recordOnGarden } from './record-on-garden';
 
 interface Props {
   overview: GardenOverview;
   today: Day;
 }
 
-function GardenCard({ overview, today }: Props): ReactNode {
+/** Says how many trees the last watering reached. If it missed some, a tap lists those. */
+function Watering({ overview: { id, name, trees, watered }, today }: Props): ReactNode {
   const styles = useStyles();
-  const { id, name, garden, trees, openTodos, dueTodos, watered, covers } = overview;
-  const menu = garden && (() => openGardenMenu(garden));
-  const todos = dotted(count(openTodos, 'to-do'), dueTodos > 0 && `${dueTodos} due`);
-  const colour = dueTodos > 0 ? 'danger' : 'secondary';
-  const record = (): void => {
-    const treeIds = trees.map((tree) => tree.id);
-    quickRecord({ treeIds }, allOf(treeIds));
-  };
+  const when = watered && `watered ${relativeDay(watered.day, today)}`;
+  if (!watered || watered.trees === trees.length) {
+    const all = when && (trees.length > 1 ? `All ${when}` : capitalise(when));
+    return <Meta style={styles.watering}>{all ?? 'No watering yet'}</Meta>;
+  }
+  const share = `${formatNumber(watered.trees)} of ${formatNumber(trees.length)} ${when}`;
   return (
-    <Card>
-      <Row style={styles.top}>
-        <Touchable onPress={() => openGarden(id)} onLongPress={menu} style={styles.main}>
-          <Column>
-            <Text kind="name">{name}</Text>
-            <Meta>
-              {dotted(
-                count(trees.length, 'tree'),
-                watered && `watered ${relativeDay(watered.day, today)}`,
-              )}
-            </Meta>
-          </Column>
-          {covers.length > 0 && (
-            <Row gap="s">
-              {covers.map((photo) => (
-                <PhotoImage key={photo.id} photo={photo} drawing={36} style={styles.cover} />
-              ))}
-            </Row>
+    <Touchable
+      aria-label={`${share} in ${name}. Show the others`}
+      onPress={() => openUnwatered(id, watered.day)}
+      style={styles.watering}
+    >
+      <Text kind="meta" colour="green" style={styles.link}>
+        {share}
+      </Text>
+    </Touchable>
+  );
+}
+
+function TodoCount({ id, name, openTodos, dueTodos }: GardenOverview): ReactNode {
+  const styles = useStyles();
+  const open = count(openTodos, 'to-do');
+  const due = dueTodos > 0 && `${formatNumber(dueTodos)} due`;
+  return (
+    <Touchable
+      aria-label={`${dotted(open, due)} in ${name}`}
+      onPress={() => openGarden(id, 'todos')}
+      style={styles.todos}
+    >
+      <Meta>{open}</Meta>
+      {due && (
+        <Text kind="label" colour="danger">
+          {due}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+export function GardenRow({ overview, today }: Props): ReactNode {
+  const styles = useStyles();
+  const { id, name, garden, trees, cover } = overview;
+  const menu = garden && (() => openGardenMenu(garden));
+  const open = (): void => openGarden(id);
+  const isKept = id !== FORMER_TREES;
+  return (
+    <Card style={styles.card}>
+      <Touchable accessible={false} aria-hidden tabIndex={-1} onPress={open} onLongPress={menu}>
+        <PhotoImage photo={cover} drawing={44} style={styles.cover} />
+      </Touchable>
+      <Column grow>
+        <Row>
+          <Touchable onPress={open} onLongPress={menu} style={styles.main}>
+            <Text kind="name" style={styles.name}>
+              {name}
+            </Text>
+            <Meta>{count(trees.length, 'tree')}</Meta>
+          </Touchable>
+          {isKept && <TodoCount {...overview} />}
+          {menu ? (
+            <IconButton icon="more" label={`Menu for ${name}`} onPress={menu} />
+          ) : (
+            <Column style={styles.noMenu} />
           )}
-        </Touchable>
-        {menu && <IconButton icon="more" label={`Menu for ${name}`} onPress={menu} />}
-      </Row>
-      <Row wrap style={styles.bottom}>
-        <Touchable
-          aria-label={`${todos} in ${name}`}
-          onPress={() => openGarden(id, 'todos')}
-          style={styles.todos}
-        >
-          <Icon name="calendar" size={18} colour={colour} />
-          <Text kind={dueTodos > 0 ? 'label' : 'meta'} colour={colour} style={styles.shrink}>
-            {todos}
-          </Text>
-        </Touchable>
-        {trees.length > 0 && (
-          <Button
-            look="tinted"
-            icon="record"
-            label="Record"
-            spoken={`Record on ${name}`}
-            onPress={record}
-          />
+        </Row>
+        {isKept && trees.length > 0 && (
+          <Row wrap style={styles.bottom}>
+            <Watering overview={overview} today={today} />
+            <Touchable
+              aria-label={`Record on ${name}`}
+              onPress={() => recordOnGarden(trees)}
+              style={styles.record}
+            >
+              <Icon name="record" size={20} colour="green" />
+              <Text kind="label" colour="green">
+                Record
+              </Text>
+            </Touchable>
+          </Row>
         )}
-      </Row>
+      </Column>
     </Card>
   );
 }
 
-/** The overviews are made afresh at each save, and most of them say the same as before. */
-export const GardenRow = memo(GardenCard, dequal);
-
-const useStyles = themedStyles(() => ({
-  top: { alignItems: 'flex-start' },
-  main: {
-    flex: 1,
-    gap: SPACE.s,
-    paddingHorizontal: SPACE.l,
-    paddingTop: SPACE.m,
-    paddingBottom: SPACE.s,
-  },
-  cover: { width: 56, flexShrink: 1, aspectRatio: 1, borderRadius: RADIUS.chip },
-  bottom: {
-    justifyContent: 'space-between',
-    paddingLeft: SPACE.l,
-    paddingRight: SPACE.s,
-    paddingBottom: SPACE.s,
-  },
-  todos: {
+const useStyles = themedStyles((palette) => ({
+  card: { flexDirection: 'row', marginTop: SPACE.s },
+  cover: { flex: 1, width: 64 },
+  main: { flex: 1, paddingLeft: SPACE.m, paddingTop: SPACE.xs },
+  name: { lineHeight: 24 },
+  todos: { alignItems: 'flex-end', paddingLeft: SPACE.s, paddingTop: SPACE.xs, maxWidth: '35%' },
+  noMenu: { width: SPACE.m },
+  bottom: { justifyContent: 'flex-end' },
+  watering: { flexGrow: 1, flexBasis: 120, paddingLeft: SPACE.m, paddingRight: SPACE.xs },
+  link: { textDecorationLine: 'underline' },
+  record: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.s,
-    paddingRight: SPACE.s,
-    maxWidth: '100%',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.m,
+    borderTopLeftRadius: RADIUS.input,
+    backgroundColor: palette.tint,
   },
-  shrink: { flexShrink: 1 },
 }));

@@ -1,5 +1,6 @@
-import { gardenOverviews } from '@bonsai/domain';
-import { useMemo, type ReactNode } from 'react';
+import { gardenOverviews, type GardenOverview } from '@bonsai/domain';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useShallow } from 'zustand/shallow';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
@@ -37,18 +38,23 @@ export function GardensScreen(): ReactNode {
       openTodos,
     })),
   );
-  const overviews = useMemo(
-    () => gardenOverviews(view, view.summaries, view.openTodos.values(), today),
-    [view, today],
-  );
+  const overviews = gardenOverviews(view, view.summaries, view.openTodos.values(), today);
+
+  const listRef = useRef<FlashListRef<GardenOverview>>(null);
+  const [createdId, setCreatedId] = useState<string>();
+  useEffect(() => {
+    // A new garden comes last, but for the built-in rows.
+    if (createdId) listRef.current?.scrollToEnd();
+  }, [createdId]);
   return (
     <Screen title="Gardens" place="tab">
       <List
+        ref={listRef}
         data={overviews}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <GardenRow overview={item} today={today} />}
         ListFooterComponent={view.gardens.size === 0 ? NoGardens : null}
-        fab={{ icon: 'plus', label: 'New garden', onPress: () => createGarden() }}
+        fab={{ icon: 'plus', label: 'New garden', onPress: () => createGarden(setCreatedId) }}
       />
     </Screen>
   );

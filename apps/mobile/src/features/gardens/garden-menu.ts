@@ -1,6 +1,7 @@
 import {
   countOf,
   deleteGarden,
+  FORMER_TREES,
   orderedGardens,
   shiftGarden,
   treesIn,
@@ -16,10 +17,12 @@ async function askHowToDelete(garden: Garden): Promise<void> {
   const view = currentCollection();
   const trees = treesIn(garden.id, view);
   const title = `Delete ${garden.name}?`;
+  const hasFormer = treesIn(FORMER_TREES, view).some(({ gardenId }) => gardenId === garden.id);
+  const spared = hasFormer ? ' Its former trees stay.' : '';
   const remove = (doomed: typeof trees): Promise<unknown> =>
     commit(`Deleted ${garden.name}`, () => deleteGarden(garden, doomed));
   if (trees.length === 0) {
-    if (await ask({ title, message: 'It has no trees.', confirm: 'Delete garden' }))
+    if (await ask({ title, message: 'It has no trees.' + spared, confirm: 'Delete garden' }))
       await remove([]);
     return;
   }
@@ -31,7 +34,8 @@ async function askHowToDelete(garden: Garden): Promise<void> {
   const everything = `Delete ${count(trees.length, 'tree')} and ${count(records, 'record')}`;
   const removeAll = async (): Promise<void> => {
     const message =
-      'Its trees go with it, with their records, to-dos and photos. This cannot be undone.';
+      'Its trees go with it, with their records, to-dos and photos. This cannot be undone.' +
+      spared;
     if (await ask({ title, message, confirm: everything })) await remove(trees);
   };
   openMenu(title, [

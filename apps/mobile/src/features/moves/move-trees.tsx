@@ -1,5 +1,5 @@
 import {
-  changeTrees,
+  moveEach,
   gardenName,
   groupBy,
   moveTrees,
@@ -40,7 +40,7 @@ async function sendBack(way: WayBack): Promise<void> {
   if (note && way.edits.length === 0) return showToast({ message: note });
   await commit(
     ({ treeIds }) => dotted(`Moved back ${whoOf(treeIds)}`, note),
-    (view, moment) => changeTrees(way.edits, view, moment),
+    (view, moment) => moveEach(way.edits, view, moment),
   );
 }
 
@@ -55,7 +55,7 @@ export function askWhereToMove({ treeIds, onSaved }: Chosen): void {
     <ChoiceRow
       icon="move"
       label={trees.length === 1 ? 'Back to where it was' : 'Back to where they were'}
-      detail={dotted(...destinations(way), strandedNote(way))}
+      detail={[strandedNote(way), dotted(...destinations(way))].filter(Boolean).join('\n')}
       onPress={() => closeSheet() && run(() => sendBack(way))}
     />
   );

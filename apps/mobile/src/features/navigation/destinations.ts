@@ -31,6 +31,15 @@ export function openGarden(id: string, tab = 'trees'): void {
   router.navigate({ pathname: '/garden/[id]', params: { id, tab } });
 }
 
+/** Opens a garden on the trees that have not been watered on this day or since. */
+export function openUnwatered(id: string, unwatered: Day): void {
+  router.navigate({ pathname: '/garden/[id]', params: { id, unwatered } });
+}
+
+export function openWalkOrder(garden: string): void {
+  router.navigate({ pathname: '/own-order', params: { garden } });
+}
+
 export function openTree(id: string): void {
   router.navigate({ pathname: '/tree/[id]', params: { id } });
 }
@@ -48,12 +57,17 @@ export function openRecordForm({ treeIds, onSaved, type }: Chosen & { type?: Wor
   openForm(type ? `/record/new?type=${type}${trees}` : `/record/new${trees}`, onSaved);
 }
 
-export function openBatch(record: TreeRecord): void {
-  router.navigate({ pathname: '/record/batch', params: batchAddressOf(record) });
+function partAddress(address: RecordEditAddress, treeIds: readonly string[] | undefined): string {
+  return new URLSearchParams(address).toString() + (treeIds ? listing(treeIds) : '');
 }
 
-export function openRecordEditor(params: RecordEditAddress): void {
-  router.navigate({ pathname: '/record/edit', params });
+/** With `treeIds`, it opens only their part of the batch. */
+export function openBatch(record: TreeRecord, treeIds?: readonly string[]): void {
+  router.navigate(`/record/batch?${partAddress(batchAddressOf(record), treeIds)}`);
+}
+
+export function openRecordEditor(address: RecordEditAddress, treeIds?: readonly string[]): void {
+  router.navigate(`/record/edit?${partAddress(address, treeIds)}`);
 }
 
 export function openTodoForm({ treeIds, onSaved }: Chosen): void {

@@ -11,7 +11,7 @@ import {
 } from '@bonsai/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { Button } from '@/components/Button';
+import { Button, type Action } from '@/components/Button';
 import { Group, GroupRow } from '@/components/Group';
 import { Column, Row } from '@/components/Layout';
 import { List } from '@/components/List';
@@ -29,21 +29,23 @@ import {
   openTree,
   type BatchAddress,
 } from '../navigation/destinations';
+import { useListedIds } from '../navigation/listed-ids';
 import { Gone } from '@/components/Gone';
-import { readBatch, readGroup } from '@/stores/record-groups';
+import { partOfBatch, readBatch, readGroup } from '@/stores/record-groups';
 import { useFormats } from '@/stores/formats';
 import { useOnce } from '@/components/use-once';
 import { PhotoStrip } from '../photos/PhotoTile';
 import { BatchTreesEditor } from './BatchTreesEditor';
 import { commitWork, deleteGroup } from './record-work';
 
-function BatchView({
-  group,
-  onEditTrees,
-}: {
+interface Props {
   group: RecordGroup;
+  /** Present when `group` is only a part of its batch, such as the trees of one garden. */
+  whole: Action | undefined;
   onEditTrees: () => void;
-}): ReactNode {
+}
+
+function BatchView({ group, whole, onEditTrees }: Props): ReactNode {
   const trees = useCollection((view) => view.trees);
   const formats = useFormats();
   const once = useOnce();
@@ -68,7 +70,8 @@ function BatchView({
     goBack();
     await commitWork(work, (view, moment) => repeatToday(group, view, moment));
   };
-  const edit = (): void => openRecordEditor({ ...batchAddressOf(records[0]), from: 'batch' });
+  const edit = (): void =>
+    openRecordEditor({ ...batchAddressOf(records[0]), from: 'batch' }, whole && treeIds);
   const isWork = type !== 'propertyChange';
   const pictures = picturesOf(group);
   return (
@@ -94,7 +97,7 @@ function BatchView({
               {pictures.length > 0 && <PhotoStrip photos={pictures} />}
               <Row gap="s" wrap>
                 {isWork && <Button look="outline" label="Edit" onPress={edit} />}
-                {isWork && (
+                {isWork && !whole && (
                   <Button look="outline" label="Add or drop trees" onPress={onEditTrees} />
                 )}
                 <Button
@@ -103,6 +106,7 @@ function BatchView({
                   onPress={andLeave(() => deleteGroup(records))}
                 />
               </Row>
+              {whole && <Button look="tinted" {...whole} />}
             </Column>
             <Group heading={count(treeIds.length, 'tree')} />
           </>
@@ -116,14 +120,30 @@ export function BatchScreen(): ReactNode {
   const { batch, day } = useLocalSearchParams<BatchAddress>();
   const [editingTrees, setEditingTrees] = useState(false);
   const stopEditing = useCallback(() => setEditingTrees(false), []);
-  const { value: group, problem } = useHistory(
+  const listed = useListedIds();
+  const [partTreeIds, setPartTreeIds] = useState(listed);
+  const { value, problem } = useHistory(
     useCallback(async () => {
-      const [first, ...rest] = await readBatch({ batch, day });
-      return first ? readGroup([first, ...rest]) : null;
-    }, [batch, day]),
+      const records = await readBatch({ batch, day });
+      const [first, ...rest] = partOfBatch(records, partTreeIds);
+      return first ? { group: await readGroup([first, ...rest]), records } : null;
+    }, [batch, day, partTreeIds]),
   );
-  if (group === null) return <Gone what="record" />;
-  if (!group) return <Reading title="Record" problem={problem} />;
+  if (value === null) return <Gone what="record" />;
+  if (!value) return <Reading title="Record" problem={problem} />;
+  const { group, records } = value;
+  const whole =
+    group.records.length < records.length
+      ? {
+          label: `Open the whole batch of ${count(treeIdsOf(records).length, 'tree')}`,
+          onPress: () => setPartTreeIds([]),
+        }
+      : undefined;
   if (editingTrees) return <BatchTreesEditor group={group} onDone={stopEditing} />;
-  return <BatchView group={group} onEditTrees={() => setEditingTrees(true)} />;
+  const editTrees = (): void => {
+    // A tree that is added may be of another garden, and has to show.
+    setPartTreeIds([]);
+    setEditingTrees(true);
+  };
+  return <BatchView group={group} whole={whole} onEditTrees={editTrees} />;
 }

@@ -17,9 +17,10 @@ import { closeScreens } from '@/components/Screen';
 import { count } from '@/core/format';
 import { useToday } from '@/core/use-today';
 import { useFirstRead } from '@/stores/history';
-import { readBatch, readGroup } from '@/stores/record-groups';
+import { partOfBatch, readBatch, readGroup } from '@/stores/record-groups';
 import { commit, onTrees } from '../saving/commit';
 import type { RecordEditAddress } from '../navigation/destinations';
+import { useListedIds } from '../navigation/listed-ids';
 import { WorkFields } from './WorkFields';
 
 interface Correction {
@@ -27,11 +28,16 @@ interface Correction {
   leaveBatch: boolean;
 }
 
-async function readCorrection({ only, ...address }: RecordEditAddress): Promise<Correction | null> {
+async function readCorrection(
+  { only, ...address }: RecordEditAddress,
+  treeIds: readonly string[],
+): Promise<Correction | null> {
   const batch = await readBatch(address);
-  const [first, ...rest] = only ? batch.filter(({ id }) => id === only) : batch;
+  const [first, ...rest] = only
+    ? batch.filter(({ id }) => id === only)
+    : partOfBatch(batch, treeIds);
   if (!first) return null;
-  return { group: await readGroup([first, ...rest]), leaveBatch: !!only && batch.length > 1 };
+  return { group: await readGroup([first, ...rest]), leaveBatch: batch.length > 1 + rest.length };
 }
 
 function RecordEdit({ group, leaveBatch, leave }: Correction & { leave: () => void }): ReactNode {
@@ -63,7 +69,8 @@ function RecordEdit({ group, leaveBatch, leave }: Correction & { leave: () => vo
 
 export function RecordEditScreen(): ReactNode {
   const address = useLocalSearchParams<RecordEditAddress>();
-  const { value: correction, problem } = useFirstRead(() => readCorrection(address));
+  const treeIds = useListedIds();
+  const { value: correction, problem } = useFirstRead(() => readCorrection(address, treeIds));
   if (correction === null) return <Gone what="record" />;
   if (!correction) return <Reading title="Edit record" problem={problem} />;
   // The edit may change the batch's address, so the batch's own page closes too.

@@ -1,8 +1,9 @@
-import type { Tree } from '@bonsai/domain';
+import { isKept, type Tree } from '@bonsai/domain';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/Button';
 import { goBack, Screen } from '@/components/Screen';
 import { TabStrip } from '@/components/TabStrip';
+import { DepartureNotice } from '../former-trees/DepartureNotice';
 import { treeRoute } from '../navigation/tree-route';
 import { useTab } from '../navigation/use-tab';
 import { PhotosTab } from '../photos/PhotosTab';
@@ -26,12 +27,14 @@ function TreePage({ tree }: { tree: Tree }): ReactNode {
   const Pane = PANES[tab];
   const actions = (
     <>
-      <IconButton
-        look="tinted"
-        icon="record"
-        label={`Record on ${tree.name}`}
-        onPress={() => quickRecord({ treeIds: [tree.id] })}
-      />
+      {isKept(tree) && (
+        <IconButton
+          look="tinted"
+          icon="record"
+          label={`Record on ${tree.name}`}
+          onPress={() => quickRecord({ treeIds: [tree.id] })}
+        />
+      )}
       <IconButton
         icon="more"
         label={`Menu for ${tree.name}`}
@@ -42,6 +45,7 @@ function TreePage({ tree }: { tree: Tree }): ReactNode {
   const header = (
     <>
       <Portrait tree={tree} />
+      <DepartureNotice tree={tree} />
       <TabStrip labels={TABS} current={tab} onChoose={setTab} />
     </>
   );

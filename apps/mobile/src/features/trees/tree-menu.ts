@@ -1,11 +1,13 @@
-import { countOf, deleteTree, type Tree } from '@bonsai/domain';
+import { countOf, deleteTree, isKept, type Tree } from '@bonsai/domain';
 import { ask, openMenu } from '@/components/overlay/overlays';
 import { count } from '@/core/format';
 import { currentCollection } from '@/stores/collection';
 import { readHistory } from '@/stores/history';
 import { commit } from '../saving/commit';
-import { openTreeEditor } from '../navigation/destinations';
+import { openRecordForm, openTreeEditor } from '../navigation/destinations';
 import { askWhereToMove } from '../moves/move-trees';
+import { askHowTreesLeft, bringBack } from '../former-trees/departure-sheet';
+import { askForTags } from '../tags/tag-sheet';
 import { askHowToClone } from './clone-sheet';
 
 async function confirmDelete(tree: Tree, leave?: () => void): Promise<void> {
@@ -14,18 +16,33 @@ async function confirmDelete(tree: Tree, leave?: () => void): Promise<void> {
   const todos = (await readHistory({ table: 'todos', treeIds })).rows.length;
   const photos = (await readHistory({ table: 'photos', treeIds })).rows.length;
   const belongings = `${count(records, 'record')}, ${count(todos, 'to-do')} and ${count(photos, 'photo')}`;
-  const message = `Its ${belongings} go with it. This cannot be undone.`;
-  if (!(await ask({ title: `Delete ${tree.name}?`, message, confirm: 'Delete tree' }))) return;
+  const instead = isKept(tree)
+    ? { label: 'No longer kept', onPress: () => askHowTreesLeft({ treeIds }) }
+    : undefined;
+  const gentler = instead ? ' To keep its history, mark it as no longer kept.' : '';
+  const message = `Its ${belongings} go with it. This cannot be undone.${gentler}`;
+  const title = `Delete ${tree.name}?`;
+  if (!(await ask({ title, message, confirm: 'Delete tree', instead }))) return;
   leave?.();
   await commit(`Deleted ${tree.name}`, () => deleteTree(tree));
 }
 
 /** `leave` closes the tree's own page when it is deleted. */
 export function openTreeMenu(tree: Tree, leave?: () => void): void {
+  const chosen = { treeIds: [tree.id] };
+  const kept = isKept(tree);
   openMenu(tree.name, [
+    !kept && { label: 'Bring back', onPress: () => bringBack(chosen) },
+    !kept && {
+      label: 'Correct how it left',
+      onPress: () => askHowTreesLeft(chosen, tree.departure),
+    },
+    !kept && { label: 'Add earlier work', onPress: () => openRecordForm(chosen) },
     { label: 'Edit', onPress: () => openTreeEditor(tree.id) },
     { label: 'Clone', onPress: () => askHowToClone(tree) },
-    { label: 'Move to garden', onPress: () => askWhereToMove({ treeIds: [tree.id] }) },
+    kept && { label: 'Move to garden', onPress: () => askWhereToMove(chosen) },
+    { label: 'Tags', onPress: () => askForTags(chosen) },
+    kept && { label: 'No longer kept', onPress: () => askHowTreesLeft(chosen) },
     { label: 'Delete', destructive: true, onPress: () => confirmDelete(tree, leave) },
   ]);
 }

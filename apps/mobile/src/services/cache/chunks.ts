@@ -1,11 +1,14 @@
 import {
   dayInId,
   dayOf,
+  groupBy,
+  instantOf,
   newestFirst,
   type Day,
   type OwnedRow,
   type OwnedTable,
   type Tallies,
+  type Tally,
   type Todo,
   type TreeRecord,
 } from '@bonsai/domain';
@@ -36,12 +39,14 @@ export function kindOf(table: OwnedTable, row: OwnedRow): string {
 }
 
 export function tally(table: OwnedTable, rows: Iterable<OwnedRow>): Tallies {
+  const order = newestFirst(table);
   const tallies: Tallies = {};
-  for (const row of rows) {
-    const day = dayOf(table, row);
-    const counted = (tallies[kindOf(table, row)] ??= [0, day]);
-    counted[0]++;
-    if (day > counted[1]) counted[1] = day;
+  for (const [kind, own] of groupBy(rows, (row) => kindOf(table, row))) {
+    const newest = own.reduce((a, b) => (order(a, b) <= 0 ? a : b));
+    const counted: Tally = [own.length, dayOf(table, newest)];
+    // The time tells which of a day's work came last, as when a tree is unwired and wired again.
+    if (table === 'records') counted.push(instantOf((newest as TreeRecord).createdAt));
+    tallies[kind] = counted;
   }
   return tallies;
 }

@@ -9,7 +9,9 @@ import {
   type Draft,
   type OwnedRow,
   type OwnedTable,
+  type RecordScope,
   type Row,
+  type TreeRecord,
 } from '@bonsai/domain';
 import { kindOf, type Chunk } from './chunks';
 import type { TreeLogs } from './tree-logs';
@@ -23,6 +25,8 @@ export interface LogQuery<T extends OwnedTable = OwnedTable> {
   until?: Day;
   /** Also the records that an Action made on those days, and that were since given another. */
   withRedated?: boolean;
+  /** For records: only a part of each tree's history, such as its stays in one garden. */
+  scope?: RecordScope | undefined;
   /** Stop at the end of the day that brings this many rows. */
   limit?: number;
 }
@@ -53,6 +57,7 @@ export async function readLog<T extends OwnedTable>(
     table,
     treeIds,
     kind,
+    scope,
     from = FIRST_DAY,
     until = LAST_DAY,
     limit = Infinity,
@@ -67,6 +72,7 @@ export async function readLog<T extends OwnedTable>(
     const day = dayOf(table, row);
     if (!isInRange(day) && !(withRedated && isInRange(dayInId(row.id)))) return;
     if (kind !== undefined && kindOf(table, row) !== kind) return;
+    if (scope && !scope.holds(row as TreeRecord)) return;
     rows.push(row);
     counts.set(day, (counts.get(day) ?? 0) + 1);
   };
@@ -75,7 +81,11 @@ export async function readLog<T extends OwnedTable>(
     .flatMap(([treeId, list]) =>
       list
         .filter((chunk) => chunk.table === table)
-        .map((chunk) => ({ treeId, chunk, newest: newestDay(chunk, kind) })),
+        .map((chunk) => {
+          const last = newestDay(chunk, kind);
+          const newest = scope ? (scope.lastDayWithin(treeId, chunk.from, last) ?? '') : last;
+          return { treeId, chunk, newest };
+        }),
     )
     .filter(
       ({ chunk, newest }) =>

@@ -1,0 +1,1 @@
+export { WalkOrderScreen as default } from '@/features/gardens/WalkOrderScreen';

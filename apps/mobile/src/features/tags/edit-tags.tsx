@@ -1,0 +1,66 @@
+import { byName, deleteTag, namesakeOf, renameTag, tagNameSchema, type Tag } from '@bonsai/domain';
+import { ChoiceRow } from '@/components/ChoiceRow';
+import { ask, closeSheet, openMenu, openSheet } from '@/components/overlay/overlays';
+import { count } from '@/core/format';
+import { currentCollection } from '@/stores/collection';
+import { NameForm } from '../fields/NameForm';
+import { commit } from '../saving/commit';
+
+function treesWith(tag: Tag): string {
+  const trees = [...currentCollection().trees.values()];
+  return count(trees.filter(({ tagIds }) => tagIds.includes(tag.id)).length, 'tree');
+}
+
+async function rename(tag: Tag, name: string): Promise<void> {
+  const namesake = namesakeOf(tag, name, currentCollection().tags);
+  closeSheet();
+  if (namesake) {
+    const title = `Join ${tag.name} to ${namesake.name}?`;
+    const message = `That name is taken, so the two tags would become one. This cannot be undone.`;
+    if (!(await ask({ title, message, confirm: 'Join the tags' }))) return;
+  }
+  await commit(namesake ? `Joined to ${namesake.name}` : `Renamed to ${name}`, (view, moment) =>
+    renameTag(tag, name, view, moment),
+  );
+}
+
+function askNewName(tag: Tag): void {
+  const content = (
+    <NameForm
+      schema={tagNameSchema}
+      name={tag.name}
+      example="Pines"
+      button="Rename"
+      save={(name) => rename(tag, name)}
+    />
+  );
+  openSheet({ title: 'Rename tag', content });
+}
+
+async function confirmRemoval(tag: Tag): Promise<void> {
+  const message = `It comes off ${treesWith(tag)}, and nothing else changes. This cannot be undone.`;
+  if (!(await ask({ title: `Remove ${tag.name}?`, message, confirm: 'Remove tag' }))) return;
+  await commit(`Removed ${tag.name}`, () => deleteTag(tag));
+}
+
+function openTagMenu(tag: Tag): void {
+  openMenu(tag.name, [
+    { label: 'Rename', onPress: () => askNewName(tag) },
+    { label: 'Remove from every tree', destructive: true, onPress: () => confirmRemoval(tag) },
+  ]);
+}
+
+export function askWhichTagToEdit(): void {
+  const content = [...currentCollection().tags.values()]
+    .sort(byName)
+    .map((tag) => (
+      <ChoiceRow
+        key={tag.id}
+        icon="tag"
+        label={tag.name}
+        detail={treesWith(tag)}
+        onPress={() => closeSheet() && openTagMenu(tag)}
+      />
+    ));
+  openSheet({ title: 'Edit tags', content });
+}
