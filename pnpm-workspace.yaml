@@ -11,5 +11,4 @@ onlyBuiltDependencies:
   - esbuild
 
 ignoredBuiltDependencies:
-  - exifreader
   - unrs-resolver

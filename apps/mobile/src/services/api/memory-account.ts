@@ -2,6 +2,7 @@ import {
   applyWrites,
   DEFAULT_SETTINGS,
   Draft,
+  instantOf,
   isOwned,
   parseBatch,
   perTable,
@@ -68,7 +69,7 @@ export class MemoryAccount {
   }
 
   changes({ since, page }: SyncQuery): SyncPage {
-    const after = since ? Date.parse(since) : 0;
+    const after = since ? instantOf(since) : 0;
     if (Number.isNaN(after)) throw new Refusal(400, 'since', 'This must be the cursor of a sync');
     if (page) throw new Refusal(400, 'page', 'There is no such page');
     const isNew = (key: string): boolean => (this.stamps.get(key) ?? FIRST_STAMP) > after;

@@ -10,8 +10,9 @@ export interface Size {
 /** A file that the camera or the gallery has handed over. It may turn out to be no picture. */
 export interface ChosenFile {
   name: string;
-  /** Its EXIF tags by name, and its count of pixels, or 0 where that cannot be told. */
-  describe(): Promise<{ tags: Record<string, unknown>; pixels: number }>;
+  exifTags(): Promise<Record<string, unknown>>;
+  /** Gives 0 for what is no picture. */
+  countPixels(): Promise<number>;
   /**
    * Makes a copy of the size that `keptSize` gives. Drawing it afresh turns it upright, and leaves
    * HEIC and the location behind. What is transparent stays so, as it does on the server.

@@ -21,10 +21,10 @@ export interface Picked {
 }
 
 async function keep(file: ChosenFile, files: PhotoFiles, moment: Moment): Promise<Picture> {
-  const { tags, pixels } = await file.describe();
-  const { uri, width, height } = await file.redraw().catch(() => {
+  const tags = await file.exifTags();
+  const { uri, width, height } = await file.redraw().catch(async () => {
     throw new NotPossible(
-      pixels > LIMITS.photoPixels
+      (await file.countPixels()) > LIMITS.photoPixels
         ? 'This image is too large for this device to open.'
         : 'This is not an image that can be read here. JPEG, PNG and WebP always work.',
     );

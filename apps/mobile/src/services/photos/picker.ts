@@ -47,7 +47,8 @@ function toChosenFile(asset: ImagePickerAsset): ChosenFile {
   handedOver.add(asset.uri);
   return {
     name: asset.fileName ?? 'Photo',
-    describe: () => Promise.resolve({ tags: asset.exif ?? {}, pixels: asset.width * asset.height }),
+    exifTags: () => Promise.resolve(asset.exif ?? {}),
+    countPixels: () => Promise.resolve(asset.width * asset.height),
     redraw: () => redraw(asset),
   };
 }

@@ -1,8 +1,5 @@
 // Expo's picker is not used in a browser. It reads no EXIF there, and refuses a whole choice for one
 // file of a type that the system does not know.
-import { createReader } from 'exifreader/core';
-import { avif, heic, jpeg, png, tiff, webp } from 'exifreader/formats';
-import { exif } from 'exifreader/groups';
 import {
   AccessDenied,
   keptSize,
@@ -10,6 +7,7 @@ import {
   type ChosenFile,
   type PictureSource,
 } from './chosen-file';
+import { readExifTags } from './exif-tags';
 
 /** Not every browser knows this permission by name. Its own camera dialog then asks. */
 async function isCameraDenied(): Promise<boolean> {
@@ -20,14 +18,21 @@ async function isCameraDenied(): Promise<boolean> {
   }
 }
 
-async function describe(file: File): ReturnType<ChosenFile['describe']> {
-  const reader = createReader({ formats: [jpeg, png, webp, heic, avif, tiff], groups: [exif] });
-  const found = await reader.load(file, { expanded: false }).catch(() => ({}));
-  const tags = Object.fromEntries(
-    Object.entries<{ description?: string }>(found).map(([name, tag]) => [name, tag.description]),
-  );
-  const side = (name: string): number => parseInt(tags[name] ?? '0', 10);
-  return { tags, pixels: side('Image Width') * side('Image Height') };
+const copies = new Set<string>();
+
+function addressOf(blob: Blob): string {
+  const uri = URL.createObjectURL(blob);
+  copies.add(uri);
+  return uri;
+}
+
+/** An image element tells its size from the header, even where the pixels cannot be decoded. */
+function countPixels(file: File): Promise<number> {
+  return new Promise((resolve) => {
+    const image = new Image();
+    image.onload = image.onerror = () => resolve(image.naturalWidth * image.naturalHeight);
+    image.src = addressOf(file);
+  });
 }
 
 function hasTransparency(context: CanvasRenderingContext2D): boolean {
@@ -35,8 +40,6 @@ function hasTransparency(context: CanvasRenderingContext2D): boolean {
   for (let alpha = 3; alpha < data.length; alpha += 4) if (data[alpha] !== 255) return true;
   return false;
 }
-
-const copies = new Set<string>();
 
 async function redraw(file: File): ReturnType<ChosenFile['redraw']> {
   const bitmap = await createImageBitmap(file);
@@ -50,9 +53,7 @@ async function redraw(file: File): ReturnType<ChosenFile['redraw']> {
   const type = file.type === 'image/png' || hasTransparency(context) ? 'image/png' : 'image/jpeg';
   const blob = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, type, QUALITY));
   if (!blob) throw new Error('The browser could not encode the picture');
-  const uri = URL.createObjectURL(blob);
-  copies.add(uri);
-  return { ...size, uri };
+  return { ...size, uri: addressOf(blob) };
 }
 
 export async function chooseFiles(source: PictureSource): Promise<ChosenFile[]> {
@@ -73,7 +74,8 @@ export async function chooseFiles(source: PictureSource): Promise<ChosenFile[]> 
   input.remove();
   return Array.from(input.files ?? [], (file) => ({
     name: file.name,
-    describe: () => describe(file),
+    exifTags: () => readExifTags(file),
+    countPixels: () => countPixels(file),
     redraw: () => redraw(file),
   }));
 }
