@@ -28,6 +28,12 @@ const NO_CLOCK = [
   'MemberExpression[object.name="Date"][property.name="now"]',
 ].map((selector) => ({ selector, message: 'Take the time as an argument, or from core/clock.' }));
 
+const NO_DATE_PARSE = {
+  object: 'Date',
+  property: 'parse',
+  message: 'Hermes takes the months 00 and 13. Use instantOf or utcMidnight.',
+};
+
 const NO_COLOUR = {
   selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
   message: 'Colours come from the theme.',
