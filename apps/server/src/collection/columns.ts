@@ -11,21 +11,27 @@ interface SchemaPart {
   options?: readonly (SchemaPart | string)[];
 }
 
-/** Whether the field holds a list or an object. Its column then holds JSON text. */
-function isStructured({ type, wrapped, pipe = [], options = [] }: SchemaPart): boolean {
+function hasPart(wanted: RegExp, { type, wrapped, pipe = [], options = [] }: SchemaPart): boolean {
   const parts = [wrapped, ...pipe, ...options].filter((part) => typeof part === 'object');
-  return /array|object|record|tuple/.test(type) || parts.some(isStructured);
+  return wanted.test(type) || parts.some((part) => hasPart(wanted, part));
 }
+
+/** The column of a list or an object holds JSON text. */
+const STRUCTURED = /array|object|record|tuple/;
 
 const BYTES_AROUND_A_VALUE = 20;
 
 /** For each table, the aggregate that gives its rows as they go over the wire. */
 export const rowsAsJson = perDialect((dialect) =>
-  perTable((table) =>
-    dialect.jsonArray(COLUMNS[table], (name) =>
-      isStructured(fieldValue(ROW_FIELDS[table], name) as SchemaPart),
-    ),
-  ),
+  perTable((table) => {
+    const holds = (wanted: RegExp, name: string): boolean =>
+      hasPart(wanted, fieldValue(ROW_FIELDS[table], name) as SchemaPart);
+    return dialect.jsonArray(
+      COLUMNS[table],
+      (name) => holds(STRUCTURED, name),
+      (name) => holds(/^number$/, name) && !holds(STRUCTURED, name),
+    );
+  }),
 );
 
 /** A row's values in the order of `COLUMNS`, then its size. */

@@ -25,7 +25,11 @@ export interface Dialect {
    * Gathers the selected rows into the UTF-8 bytes of a JSON array of objects. Rows that are
    * selected by a span of stamps come in that order.
    */
-  jsonArray(columns: readonly string[], holdsJson: (column: string) => boolean): Expression<Buffer>;
+  jsonArray(
+    columns: readonly string[],
+    holdsJson: (column: string) => boolean,
+    holdsNumber?: (column: string) => boolean,
+  ): Expression<Buffer>;
 }
 
 export type Work<Result> = (queries: Queries) => Promise<Result>;

@@ -14,8 +14,14 @@ const dialect: Dialect = {
   list: (values) => JSON.stringify(values),
   among: (column, list) => sql`${sql.ref(column)} in (select value from json_each(${list}))`,
   jsonValues: (column) => sql`json_group_array(${sql.ref(column)})`,
-  jsonArray(columns, holdsJson) {
-    const pairs = columns.map((name) => `'${name}', ${holdsJson(name) ? 'json' : ''}("${name}")`);
+  jsonArray(columns, holdsJson, holdsNumber) {
+    const pairs = columns.map((name) => {
+      // The JSON functions of SQLite 3.53.0 round a number to 15 digits.
+      const value = holdsNumber?.(name)
+        ? `json(iif(typeof("${name}") = 'real', printf('%!.17g', "${name}"), "${name}"))`
+        : `${holdsJson(name) ? 'json' : ''}("${name}")`;
+      return `'${name}', ${value}`;
+    });
     // A span is read along the index of stamps. An `order by` would copy each row once more.
     return sql.raw(`cast(json_group_array(json_object(${pairs.join()})) as blob)`);
   },
