@@ -104,7 +104,10 @@ export default defineConfig(
   },
   {
     files: [...APP, ...DOMAIN],
-    rules: { 'no-restricted-syntax': ['error', ...NO_CLOCK, NO_COLOUR, NO_STALE_RENDER] },
+    rules: {
+      'no-restricted-syntax': ['error', ...NO_CLOCK, NO_COLOUR, NO_STALE_RENDER],
+      'no-restricted-properties': ['error', NO_DATE_PARSE],
+    },
   },
   {
     files: ['apps/mobile/src/core/{clock,theme/palette}.ts'],

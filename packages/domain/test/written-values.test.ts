@@ -167,6 +167,7 @@ describe('days', () => {
     '45',
     'before 2015',
     '2015-2016',
+    '3-4 March 2020',
   ])('"%s" is refused', (typed) => {
     expect(read(typed)).toEqual({ problem: expect.stringContaining('must be a calendar day') });
   });

@@ -66,7 +66,9 @@ function meaningsOf(typed: string, today: Day): Meanings {
 
   // The last is the month, since a weekday such as the French "mar." can come before it.
   const month = words.filter(Boolean).pop()?.toString();
-  if (month && third === undefined) {
+  if (month) {
+    // "3-4 March 2020" is more than one day.
+    if (third !== undefined) return inEitherOrder();
     if (isYearFirst) return inEitherOrder(dayOf(today, first, month, second));
     // "March 14" has no year, and "Mar-14" could be either a day or a year.
     return inEitherOrder(second === undefined ? undefined : dayOf(today, second, month, first));
