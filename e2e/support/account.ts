@@ -35,14 +35,17 @@ export async function newAccount(server: string) {
     idOf,
     act,
     /** Gardens by name, with their trees. The empty name stands for no garden. */
-    async plant(gardens: Record<string, string[]>, values: Partial<PropertyValues> = {}) {
+    async plant(
+      gardens: Record<string, string[]>,
+      values: Partial<PropertyValues> = {},
+      day = utcToday(),
+    ) {
       for (const [garden, names] of Object.entries(gardens)) {
         const gardenId = garden
-          ? keeper.act(utcToday(), (all, moment) => addGarden(garden, all.gardens, moment))[0].row
-              .id
+          ? keeper.act(day, (all, moment) => addGarden(garden, all.gardens, moment))[0].row.id
           : null;
         for (const name of names)
-          keeper.act(utcToday(), (_, moment) => addTree({ name, gardenId, ...values }, moment));
+          keeper.act(day, (_, moment) => addTree({ name, gardenId, ...values }, moment));
       }
       await send();
     },

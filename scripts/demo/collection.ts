@@ -5,6 +5,7 @@ import {
   addSubstrate,
   addTree,
   changeTrees,
+  moveEach,
   moveTrees,
   planWork,
   recordWork,
@@ -18,6 +19,7 @@ import {
   type Tree,
   type WorkType,
 } from '@bonsai/domain';
+import { arrange, happenings, idsNamed } from './arrangements';
 import { Keeper } from './keeper';
 import { paintTree, PORTRAIT } from './portrait';
 
@@ -50,19 +52,19 @@ class SampleCollection {
   constructor(today: Day) {
     const first = addDays(today, -365 * YEARS);
     this.plant(first);
-    for (let day = first; day < today; day = addDays(day, 1))
+    for (let day = first; day < today; day = addDays(day, 1)) {
       this.tend(day, (yearOf(day) - yearOf(first)) / YEARS);
+      happenings(this.keeper, day, today);
+    }
     this.plan(today);
   }
 
   private trees(named = ''): Tree[] {
-    return [...this.keeper.rows.of('bonsai').values()].filter(({ name }) =>
-      new RegExp(named).test(name),
-    );
+    return this.ids(named).flatMap((id) => this.keeper.rows.get('bonsai', id) ?? []);
   }
 
   private ids(named = ''): string[] {
-    return this.trees(named).map(({ id }) => id);
+    return idsNamed(this.keeper, named);
   }
 
   private plant(day: Day): void {
@@ -98,6 +100,7 @@ class SampleCollection {
         keeper.act(day, (_, moment) => addTree(values, moment));
       }
     });
+    arrange(keeper, day, gardenIds);
     const story = 'Bought as garden stock, leaning in a plastic pot.\nThe lean became the design.';
     keeper.act(day, (_, moment) =>
       this.trees('Juniper 1').flatMap((tree) => writeStory(tree, story, '', moment)),
@@ -119,7 +122,7 @@ class SampleCollection {
       '03-14': () => this.repot(day),
       '04-12': () =>
         this.keeper.act(day, (all, moment) =>
-          changeTrees(wayBack(this.trees('Olive|Elm|Azalea'), all.gardens).edits, all, moment),
+          moveEach(wayBack(this.trees('Olive|Elm|Azalea'), all.gardens).edits, all, moment),
         ),
       '05-09': () => this.record(day, 'pinch', 'Maple|Juniper'),
       '06-20': () => this.record(day, 'prune', 'Elm|Hornbeam|Azalea', 'Cut back to two leaves'),

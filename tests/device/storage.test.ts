@@ -47,7 +47,9 @@ describe('the cost of a long history', () => {
     await phone.save((view, moment) => recordWork(treeIds, WATERING, view, moment));
     await phone.save((view, moment) => planWork(treeIds, plan, view, moment));
     const { traffic, view } = await phone.restart();
-    expect(view.summaries.get(tree.id)?.records).toEqual({ water: [1001, WATERING.date] });
+    expect(view.summaries.get(tree.id)?.records).toEqual({
+      water: [1001, WATERING.date, expect.any(Number)],
+    });
     expect(traffic.read.filter((key) => key.includes('/trees/'))).toEqual([]);
   });
 

@@ -88,7 +88,21 @@ const ACTIONS = {
   restoreOldValue: (s) => domain.restoreOldValue(s.one(s.entries), s.view, s.moment),
   move: (s) => domain.moveTrees(s.treeIds(), s.maybeId(s.gardens), s.view, s.moment),
   moveBack: (s) =>
-    domain.changeTrees(domain.wayBack(s.bonsai, s.view.gardens).edits, s.view, s.moment),
+    domain.moveEach(domain.wayBack(s.bonsai, s.view.gardens).edits, s.view, s.moment),
+  tag(s) {
+    const removeIds = s.tags.filter(() => s.roll(3) === 0).map(({ id }) => id);
+    const add = [s.one([s.words(), ...s.tags.map(({ name }) => name)])];
+    return domain.tagTrees(s.treeIds(), { add, removeIds }, s.view, s.moment);
+  },
+  renameTag: (s) =>
+    domain.renameTag(s.one(s.tags), s.one([s.words(), s.one(s.tags).name]), s.view, s.moment),
+  deleteTag: (s) => domain.deleteTag(s.one(s.tags)),
+  noLongerKept(s) {
+    const departure = { reason: s.one(domain.DEPARTURE_REASONS), day: s.day(), note: s.words() };
+    return domain.setDeparture([s.one(s.bonsai).id], departure, s.view, s.moment);
+  },
+  bringBack: (s) => domain.setDeparture(s.treeIds(), null, s.view, s.moment),
+  walkOrder: (s) => domain.setWalkOrder(s.treeIds().reverse(), s.view, s.moment),
   deleteTree: (s) => domain.deleteTree(s.one(s.bonsai)),
   clone(s) {
     const tree = s.one(s.bonsai);

@@ -1,7 +1,7 @@
 import { cp, readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { compareText, TABLES, type SyncPage } from '@bonsai/domain';
+import { compareText, placesOf, TABLES, type SyncPage } from '@bonsai/domain';
 import Sqlite from 'better-sqlite3';
 import { expect, test } from 'vitest';
 import { startEmbedded } from '../../../tests/support/stacks';
@@ -42,6 +42,32 @@ test.each(await readdir(FIXTURES))('%s opens whole', async (name) => {
   expect(withRowsById(page)).toMatchObject({ ...withRowsById(sync), cursor: page.cursor });
   expect(page.cursor >= sync.cursor).toBe(true);
   expect((await keeper.request(`GET ${sync.photos[0].storagePath}`)).status).toBe(200);
+});
+
+test.each([
+  ['as it was stored', '', ['Bench', 'Greenhouse', 'Bench']],
+  [
+    'whose gardens were renamed since',
+    `update gardens set name = 'New ' || name`,
+    ['New Bench', 'New Greenhouse', 'New Bench'],
+  ],
+  [
+    'that went on with logging off, and whose entries name no garden for certain',
+    `update gardens set name = 'Bench';
+     update bonsai set "gardenId" = null, "previousGardenId" = null where name = 'Olive'`,
+    [undefined, undefined, undefined, undefined],
+  ],
+])('a released tree %s gets its former places from its log', async (_, change, places) => {
+  const DATA_DIR = await copyOf('first-release');
+  new Sqlite(databaseIn(DATA_DIR)).exec(change).close();
+  const { keeper, sync } = await signIn(DATA_DIR);
+  const { gardens } = await keeper.sync({});
+  const { bonsai } = await keeper.sync({ since: sync.cursor });
+  const olive = bonsai.find(({ name }) => name === 'Olive')!;
+  expect(placesOf(olive).map((place) => gardens.find(({ id }) => id === place)?.name)).toEqual(
+    places,
+  );
+  expect(olive.moves.slice(0, 2).map(({ day }) => day)).toEqual(['2026-04-10', '2026-05-15']);
 });
 
 test('an older format is migrated at the start, with its rows', async () => {
