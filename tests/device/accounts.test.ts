@@ -1,15 +1,12 @@
 import { expect, test, vi } from 'vitest';
-import { scopeOf } from '@/services/account';
+import { scopeOf } from '@/services/kept-accounts';
 import { newId } from '../support/rows';
 import { Disk } from './app';
 import { dailyWaterings, withServer } from './keeper';
 
 // These import the phone's own modules, and naming an account's storage uses none of them.
-vi.mock('@/services/api/tokens', () => ({}));
-vi.mock('@/services/device/moment', () => ({}));
-vi.mock('@/services/device/photo-files', () => ({}));
-vi.mock('@/services/storage/device-storage', () => ({}));
-vi.mock('@/services/sync/keep-in-sync', () => ({}));
+vi.mock('@/services/device/moment', () => ({ newId: null }));
+vi.mock('@/services/storage/device-storage', () => ({ deviceStorage: null }));
 
 const newKeeper = withServer();
 

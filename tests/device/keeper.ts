@@ -27,7 +27,7 @@ export function withServer() {
     await syncAll(phone);
     const onServer = () => freshSync(connect());
     return {
-      ...{ stack, phone, trees, onServer },
+      ...{ stack, phone, trees, tokens, onServer },
       tree: trees[0]!,
       treeIds: trees.map(({ id }) => id),
       /** Another device in sync, or on the same disk another tab. */

@@ -9,7 +9,8 @@ import {
   type Tree,
 } from '@bonsai/domain';
 import { describe, expect, test, vi } from 'vitest';
-import { Unreachable } from '@/services/api/api';
+import { ProxyRefusal, Unreachable } from '@/services/api/api';
+import { wordsForStatus } from '@/services/api/refusal-words';
 import { PhotoSource } from '@/services/photos/photo-source';
 import { freeSpaceWeekly } from '@/services/free-space';
 import { aPhoto } from '../support/rows';
@@ -38,10 +39,10 @@ describe('an upload', () => {
       records: { length: 2 },
     });
     const restarted = await phone.restart();
-    expect(await restarted.uploader.countWaiting()).toBe(1);
+    expect(await restarted.uploader.waitingPhotos()).toHaveLength(1);
     offline.mockRestore();
     expect((await agreed(restarted)).photos).toMatchObject([{ uploadState: 'uploaded' }]);
-    expect(await restarted.uploader.countWaiting()).toBe(0);
+    expect(await restarted.uploader.waitingPhotos()).toEqual([]);
   });
 
   test('that is refused says why, lets the others go, and waits for Retry', async () => {
@@ -72,6 +73,37 @@ describe('an upload', () => {
     expect(phone.replica.pendingPhotos()).toMatchObject([{ id: stuck }]);
   });
 
+  test.each([502, 507, 429])(
+    'that meets a %d is marked, and goes by itself later',
+    async (status) => {
+      let seconds = 0;
+      const now = () => new Date(Date.UTC(2026, 5, 20, 8, 0, seconds)).toISOString();
+      const { phone, tree, agreed } = await newKeeper(1, { now });
+      await photograph(phone, tree, JPEG);
+      const busy = vi.spyOn(phone.api, 'uploadPhoto').mockRejectedValue(new ProxyRefusal(status));
+      const triedAt: number[] = [];
+      for (; seconds <= 40; seconds += 5) {
+        await syncAll(phone);
+        if (busy.mock.calls.length > triedAt.length) triedAt.push(seconds);
+      }
+      expect(triedAt).toEqual([0, 5, 15, 35]);
+      expect(Object.values(phone.uploader.failures.getState())).toEqual([wordsForStatus(status)]);
+
+      for (let record = 0; record < 8; record++)
+        await photograph(phone, tree, JPEG, JPEG, JPEG, JPEG, JPEG);
+      const restarted = await phone.restart();
+      await syncAll(restarted);
+      expect(busy, 'A busy server is not sent all forty').toHaveBeenCalledTimes(5);
+      busy.mockRestore();
+      seconds += 5;
+      const listings = vi.spyOn(restarted.replica.device.files, 'names');
+      const { photos } = await agreed(restarted);
+      expect(photos.map(({ uploadState }) => uploadState)).toEqual(Array(41).fill('uploaded'));
+      expect(restarted.uploader.failures.getState()).toEqual({});
+      expect(listings).not.toHaveBeenCalled();
+    },
+  );
+
   test('goes once for all the trees of a batch', async () => {
     const { phone, treeIds, agreed } = await newKeeper(5);
     const work = { ...WATERING, pictures: [await phone.takePicture()] };
@@ -95,6 +127,25 @@ describe('an upload', () => {
     expect(phone.uploader.failures.getState()).toEqual({});
     expect((await agreed(phone)).photos).toEqual([{ ...rows[1], uploadState: 'uploaded' }]);
   });
+});
+
+test('a screen of thumbnails is fetched three at a time', async () => {
+  const { phone, tree } = await newKeeper();
+  let [running, most] = [0, 0];
+  vi.spyOn(phone.api, 'fetchPhoto').mockImplementation(async () => {
+    most = Math.max(most, ++running);
+    await new Promise(setImmediate);
+    running--;
+    return JPEG;
+  });
+  const source = new PhotoSource(phone.replica.device.files, phone.api);
+  const photos = Array.from({ length: 20 }, () =>
+    aPhoto({ bonsaiId: tree.id, uploadState: 'uploaded' }),
+  );
+  expect(await Promise.all(photos.map((photo) => source.uri(photo, 'thumb')))).not.toContain(
+    undefined,
+  );
+  expect(most).toBe(3);
 });
 
 test('a picture that was seen once shows offline, in either size', async () => {

@@ -1,52 +1,22 @@
-import { readdir, rm } from 'node:fs/promises';
-import { join } from 'node:path';
 import {
   addGarden,
   addPhotos,
   changeSettings,
-  changeTrees,
   completeTodos,
   create,
   remove,
   update,
-  writeStory,
-  type PropertyValues,
 } from '@bonsai/domain';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { Unreachable } from '@/services/api/api';
-import { backup } from '../../apps/server/src/backup/backup';
-import { restore } from '../../apps/server/src/backup/restore';
-import { readConfig } from '../../apps/server/src/config';
-import { photosIn } from '../../apps/server/src/services';
 import { aRecord, aTodo, aTree } from '../support/rows';
-import { tempFolder, type Stack } from '../support/stacks';
 import { App, Disk } from './app';
+import { backUp, edit, write } from './backups';
 import { dailyWaterings, syncAll, withServer } from './keeper';
 import { useSizes } from './sizes';
 import { shownBy } from './snapshot';
 
 const newKeeper = withServer();
-
-/** Gives the function that loses all that is newer, photo files included. */
-async function backUp({ env }: Stack) {
-  const folder = await tempFolder();
-  onTestFinished(() => rm(folder, { recursive: true }));
-  await backup(readConfig(env), folder);
-  return async () => {
-    const photos = photosIn(env.DATA_DIR);
-    for (const name of await readdir(photos)) await rm(join(photos, name), { recursive: true });
-    await restore(readConfig(env), folder);
-  };
-}
-
-const edit = (app: App, treeId: string, values: Partial<PropertyValues>) =>
-  app.save((view, moment) => changeTrees([{ treeId, values }], view, moment));
-
-const write = (app: App, treeId: string, words: string) =>
-  app.save(({ trees }, moment) => {
-    const tree = trees.get(treeId)!;
-    return writeStory(tree, tree.story + words, tree.story, moment);
-  });
 
 /** A phone with every kind of change since the backup, and an unsent one that builds on them. */
 async function aheadOfBackup() {

@@ -18,7 +18,7 @@ export interface Stack {
   passTime(ms: number): void;
   resetCodeOf(email: string): string | undefined;
   /** Stops the servers and starts them on the same ports. A start also runs the clean-up. */
-  restart(): Promise<void>;
+  restart(whileStopped?: () => Promise<void>): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -54,8 +54,9 @@ async function startStack(
         .findLast((line) => line.includes(email))
         ?.split(' ')
         .pop(),
-    async restart() {
+    async restart(whileStopped) {
       await stop();
+      await whileStopped?.();
       servers = await Promise.all(urls.map((url) => start(new URL(url).port)));
     },
     async close() {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createMailer, type Mailer } from './accounts/mailer';
@@ -23,6 +24,8 @@ export interface Services extends Surroundings {
   database: Database;
   files: FileStore;
   mailer: Mailer;
+  /** New at each start, so that edits on the two sides of a restore are told apart. */
+  runId: string;
 }
 
 /** A backup is laid out as the data folder is. */
@@ -54,6 +57,7 @@ export async function openServices(config: Config, surroundings: Surroundings): 
     config,
     database,
     files,
+    runId: randomUUID(),
     mailer: createMailer(config, surroundings.log),
   };
 }

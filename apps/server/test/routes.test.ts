@@ -13,6 +13,7 @@ const OPEN_ROUTES = [
   'GET /*',
   'OPTIONS *',
   'GET /health',
+  'GET /auth/server',
   ...['signup', 'login', 'refresh', 'logout', 'reset', 'reset/confirm'].map(
     (name) => `POST /auth/${name}`,
   ),

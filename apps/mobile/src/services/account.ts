@@ -1,28 +1,18 @@
-import { derivedId, type User } from '@bonsai/domain';
 import type { Api } from './api/api';
 import { createHttpApi } from './api/http-api';
-import { storedTokens } from './api/tokens';
+import { NO_TOKENS, storedTokens } from './api/tokens';
 import type { PhotoFiles } from './device/device';
 import { moment } from './device/moment';
 import { photoFilesOf } from './device/photo-files';
 import { tabsOf } from './device/tabs';
 import { freeSpaceWeekly } from './free-space';
+import { scopeOf, type Identity } from './kept-accounts';
 import { PhotoSource } from './photos/photo-source';
 import { Uploader } from './photos/uploader';
 import { deviceStorage } from './storage/device-storage';
 import { keepInSync, type SyncLoop } from './sync/keep-in-sync';
 import { Replica } from './sync/replica';
 import { Syncer, type SyncState } from './sync/syncer';
-
-export interface Identity {
-  server: string;
-  user: User;
-}
-
-/** Names all that the device keeps of one account on one server. Short, as it begins every key. */
-export function scopeOf({ server, user }: Identity): string {
-  return derivedId(server, user.uid).slice(-12);
-}
 
 /** Everything that runs while one account is signed in. */
 export class Account {
@@ -33,6 +23,7 @@ export class Account {
   readonly uploader: Uploader;
   readonly photos: PhotoSource;
   readonly photoFiles: PhotoFiles;
+  private closed = false;
   private loop: SyncLoop | undefined;
   private stopListening: (() => void) | undefined;
 
@@ -45,7 +36,11 @@ export class Account {
       moment,
     };
     this.tokens = storedTokens(scope);
-    this.api = createHttpApi(identity.server, this.tokens);
+    // Once closed, it must neither use nor replace the tokens of a later sign-in at another address.
+    this.api = createHttpApi(identity.server, {
+      read: () => (this.closed ? NO_TOKENS : this.tokens).read(),
+      write: (tokens) => (this.closed ? NO_TOKENS : this.tokens).write(tokens),
+    });
     this.replica = new Replica(scope, device);
     this.syncer = new Syncer(this.replica, this.api);
     this.uploader = new Uploader(this.replica, this.api, () => void this.syncNow());
@@ -64,6 +59,7 @@ export class Account {
   }
 
   close(): void {
+    this.closed = true;
     this.loop?.stop();
     this.syncer.stop();
     this.stopListening?.();

@@ -1,11 +1,19 @@
 import type { SignedIn } from '@bonsai/domain';
 import { create } from 'zustand';
 import { messageOf } from '@/core/format';
-import { Account, scopeOf, type Identity } from '@/services/account';
+import { Account } from '@/services/account';
 import { SessionExpired } from '@/services/api/api';
 import { storedTokens } from '@/services/api/tokens';
 import { newId } from '@/services/device/moment';
 import { DEFAULT_SERVER } from '@/services/device/server-address';
+import {
+  dropAccount,
+  identityAt,
+  keepAccount,
+  keptAccounts,
+  scopeOf,
+  type Identity,
+} from '@/services/kept-accounts';
 import { discardPickedCopies } from '@/services/photos/picker';
 import { deviceStorage } from '@/services/storage/device-storage';
 import { JsonStore } from '@/services/storage/json-store';
@@ -18,6 +26,8 @@ interface Session {
   email: string;
   /** Why the keeper is looking at Sign in. */
   notice: string | null;
+  /** While nobody is signed in: the accounts whose data is on this device. */
+  kept: Identity[];
 }
 
 export const useSession = create<Session>(() => ({
@@ -26,6 +36,7 @@ export const useSession = create<Session>(() => ({
   server: DEFAULT_SERVER,
   email: '',
   notice: null,
+  kept: [],
 }));
 
 const LAST_SIGN_IN = 'last-sign-in';
@@ -37,23 +48,38 @@ export function currentAccount(): Account {
   return account;
 }
 
-function leave(notice: string | null): void {
+async function leave(notice: string | null): Promise<void> {
   useSession.getState().account?.close();
   useSession.setState({ account: null, notice });
+  useSession.setState({ kept: await keptAccounts() });
 }
 
-/** All that is stored stays, and goes out when the same account signs in again. */
-function expire(account: Account): void {
+/**
+ * With its tokens gone, the account opens again only by its password, offline too. All else stays,
+ * since after a restore it may be the last copy.
+ */
+async function expire(account: Account): Promise<void> {
   const kept = account.replica.outbox.entries.length > 0;
   const rest = kept ? ' Your unsent changes are kept, and go out when you do.' : '';
-  leave(new SessionExpired().message + rest);
+  await Promise.all([account.tokens.erase(), leave(new SessionExpired().message + rest)]);
+}
+
+/** Only a sync shows that the address is the account's own server, so its id is taken after one. */
+async function learnServerId(account: Account): Promise<void> {
+  const serverId = await account.api.serverId();
+  if (serverId === account.identity.serverId || useSession.getState().account !== account) return;
+  account.identity.serverId = serverId;
+  await keepAccount(account.identity);
 }
 
 async function enter(identity: Identity): Promise<void> {
   const account = new Account(identity);
   await account.open();
+  let learning: Promise<unknown> | undefined;
   account.syncer.state.subscribe(({ kind }) => {
-    if (kind === 'expired' && useSession.getState().account === account) expire(account);
+    if (useSession.getState().account !== account) return;
+    if (kind === 'expired') void expire(account);
+    if (kind === 'ok') learning ??= learnServerId(account).catch(() => undefined);
   });
   useSession.setState({
     account,
@@ -63,34 +89,47 @@ async function enter(identity: Identity): Promise<void> {
   });
 }
 
-/** Opens the account that was signed in last. It needs no network. */
+/** Opens the account that was signed in last, unless its sign-in has ended. It needs no network. */
 export async function resumeSession(): Promise<void> {
   try {
     const [stored] = await store.get([LAST_SIGN_IN]);
     const { server = DEFAULT_SERVER, user } = (stored ?? {}) as Partial<Identity>;
     useSession.setState({ server, email: user?.email ?? '' });
-    if (user) await enter({ server, user });
+    const identity = user && (await identityAt(server, user));
+    // A sign-in from before accounts were listed joins the list. A full device must still open.
+    if (identity && !identity.scope) await keepAccount(identity).catch(() => undefined);
+    if (identity && (await storedTokens(scopeOf(identity)).read())) await enter(identity);
+    else await leave(identity ? new SessionExpired().message : null);
   } catch (error) {
     useSession.setState({ notice: messageOf(error) });
   }
   useSession.setState({ started: true });
 }
 
+/** Also moves the open account to a new address, once the keeper has signed in there. */
 export async function startSession(server: string, { user, ...tokens }: SignedIn): Promise<void> {
-  const identity = { server, user };
+  const identity = await identityAt(server, user);
+  await keepAccount(identity);
+  // The address is stored first, so that a crash never leaves the new tokens with the old one.
+  await store.set([[LAST_SIGN_IN, { server, user }]]);
+  useSession.getState().account?.close();
   await storedTokens(scopeOf(identity)).write(tokens);
-  await store.set([[LAST_SIGN_IN, identity]]);
   await enter(identity);
 }
 
 async function forget(account: Account): Promise<void> {
-  await store.set([[LAST_SIGN_IN, { server: account.identity.server }]]);
+  await store.set([[LAST_SIGN_IN, { server: useSession.getState().server }]]);
   account.close();
   await account.tokens.erase();
   await account.replica.erase();
+  await dropAccount(account.identity);
   discardPickedCopies();
   useSession.setState({ email: '' });
-  leave(null);
+  await leave(null);
+}
+
+export function eraseKeptAccount(identity: Identity): Promise<void> {
+  return forget(new Account(identity));
 }
 
 export async function signOut(): Promise<void> {

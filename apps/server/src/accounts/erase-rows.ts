@@ -10,6 +10,8 @@ const KEYS = {
   ...perTable(() => 'stamp'),
   moved: 'stamp',
   deleted: '"table", id',
+  edits: 'stamp',
+  cursors: 'cursor',
   listings: 'target, id',
   batches: 'id',
 };

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { Refusal, type ResetConfirmation } from '@bonsai/domain';
+import { LIMITS, Refusal, type ResetConfirmation } from '@bonsai/domain';
 import { sql } from 'kysely';
 import type { Services } from '../services';
 import { DAY, MINUTE } from '../time';
@@ -11,7 +11,11 @@ const CODE_CHARACTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 const CODE_LENGTH = 10;
 const CODE_MS = 30 * MINUTE;
 const MAX_TRIES = 5;
-const CODES: Quota = { max: 5, periodMs: DAY, limit: 'An account is sent 5 codes a day' };
+const CODES: Quota = {
+  max: LIMITS.resetCodesADay,
+  periodMs: DAY,
+  limit: `An account is sent ${LIMITS.resetCodesADay} codes a day`,
+};
 
 const newCode = (): string =>
   Array.from(

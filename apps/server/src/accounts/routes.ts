@@ -14,6 +14,9 @@ import { signIn, signUp } from './sign-in';
 import { endSession, refresh } from './tokens';
 
 export function authRoutes(app: FastifyInstance, services: Services): void {
+  app.get('/auth/server', () =>
+    services.database.queries.selectFrom('server').select('id').executeTakeFirstOrThrow(),
+  );
   app.post('/auth/signup', async ({ body, ip }, reply) =>
     reply.status(201).send(await signUp(services, parseOrRefuse(signUpSchema, body), ip)),
   );

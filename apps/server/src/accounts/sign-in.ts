@@ -56,14 +56,15 @@ export async function signIn(
   address: string,
 ): Promise<SignedIn> {
   const { database, now } = services;
-  const subject = `${address} ${email}`;
   const { id, passwordHash, ...user } = await fewAtATime(async () => {
-    await spend(services, WRONG_PASSWORDS, subject);
     const account = await database.queries
       .selectFrom('accounts')
       .select(['id', 'passwordHash', 'uid', 'email', 'createdAt'])
       .where('email', '=', email)
       .executeTakeFirst();
+    // Guesses count against one password, so a reset starts the count again at every address.
+    const subject = `${address} ${email} ${account?.passwordHash}`;
+    await spend(services, WRONG_PASSWORDS, subject);
     if (!(await matches(password, account?.passwordHash)) || !account) throw wrongPassword();
     await refund(services, WRONG_PASSWORDS, subject);
     return account;

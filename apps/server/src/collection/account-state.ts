@@ -10,13 +10,14 @@ export interface AccountState {
   cursor: number;
   restoredCursor: number | null;
   rowsWritten: number;
+  editsFrom: number;
   epoch: string;
 }
 
 export const notSignedIn = (): Refusal => new Refusal(401, null, 'Sign in again');
 
 const select = (uid: string) => sql`
-  select id, settings, "settingsCursor", cursor, "restoredCursor", "rowsWritten",
+  select id, settings, "settingsCursor", cursor, "restoredCursor", "rowsWritten", "editsFrom",
     (select epoch from server) epoch
   from accounts where uid = ${uid}`;
 

@@ -22,6 +22,11 @@ const advance = compiledOnce(
     sql`update accounts set cursor = ${cursor}, "rowsWritten" = ${rowsWritten} where id = ${account}`,
 );
 
+const keepCursor = compiledOnce(
+  (_, account: number, cursor: number) =>
+    sql`insert into cursors (account, cursor) values (${account}, ${cursor}) on conflict do nothing`,
+);
+
 /** One transaction on one account, which it has to itself. */
 export class AccountTransaction implements Scope {
   readonly queries: Scope['queries'];
@@ -49,6 +54,11 @@ export class AccountTransaction implements Scope {
     return ++this.stamp;
   }
 
+  /** The present in milliseconds. Like the cursor, it never goes back. */
+  time(): number {
+    return Math.floor(this.stamp / STAMPS_PER_MS) + 1;
+  }
+
   nextEra(): number {
     return Math.floor(this.rowsWritten++ / ROWS_PER_ERA);
   }
@@ -65,6 +75,7 @@ export class AccountTransaction implements Scope {
   /** Raises the account's cursor above every stamp that was handed out. */
   async finish(settings?: Settings): Promise<void> {
     const cursor = Math.ceil(this.nextStamp() / STAMPS_PER_MS);
+    await keepCursor(this, this.account, this.state.cursor);
     await advance(this, this.account, cursor, this.rowsWritten);
     if (!settings) return;
     await this.queries

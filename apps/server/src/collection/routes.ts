@@ -1,21 +1,14 @@
-import { parseOrRefuse, timeField } from '@bonsai/domain';
+import { parseOrRefuse } from '@bonsai/domain';
 import type { FastifyInstance } from 'fastify';
-import * as v from 'valibot';
 import { compressReplies } from '../http/compression';
 import { turnsByKey, waitForTurn } from '../http/turns';
 import type { Services } from '../services';
 import { withBatch } from './batch-body';
 import { commitBatch } from './commit-batch';
 import { syncPage } from './sync-page';
+import { syncQuery } from './sync-query';
 
 const PAGES_AT_ONCE = 4;
-
-const syncQuery = v.object({
-  since: v.optional(
-    v.pipe(timeField, v.transform(Date.parse), v.finite('This must be the cursor of a sync')),
-  ),
-  page: v.optional(v.string('This must be given once')),
-});
 
 export function batchRoute(app: FastifyInstance, services: Services): void {
   app.removeAllContentTypeParsers();

@@ -1,21 +1,31 @@
-import { Refusal, targetId, type Draft, type Source, type Tree, type Write } from '@bonsai/domain';
+import {
+  fitsLength,
+  LIMITS,
+  Refusal,
+  targetId,
+  type Draft,
+  type Source,
+  type Tree,
+  type Write,
+} from '@bonsai/domain';
 
-// Two stories of full length fit, so two devices can never pass it by themselves.
-const MAX_MERGED_LENGTH = 250_000;
 const MAX_MERGES = 20;
 
-const storyIn = (values: object = {}): string | undefined => (values as Partial<Tree>).story;
+export const storyIn = (values: object = {}): string | undefined => (values as Partial<Tree>).story;
 
-function refuseTooLong(story: string): void {
-  // A code point is at most two units, so most texts are judged without being taken apart.
-  if (story.length <= MAX_MERGED_LENGTH) return;
-  if (story.length <= 2 * MAX_MERGED_LENGTH && [...story].length <= MAX_MERGED_LENGTH) return;
-  const limit = MAX_MERGED_LENGTH.toLocaleString('en');
+export function refuseTooLong(story: string): void {
+  if (fitsLength(story, LIMITS.mergedStory)) return;
+  const limit = LIMITS.mergedStory.toLocaleString('en');
   throw new Refusal(
     413,
     'story',
     `With the edits from other devices, this story would pass ${limit} characters. Shorten it first.`,
   );
+}
+
+export function refuseTooMany(merges: number): void {
+  if (merges <= MAX_MERGES) return;
+  throw new Refusal(413, 'writes', `One batch can merge at most ${MAX_MERGES} edits of stories`);
 }
 
 /**
@@ -40,8 +50,7 @@ export function limitStoryMerges(source: Source, writes: readonly Write[]): (dra
     if (base === undefined || current === undefined || (isKnown && base === current)) continue;
     uncertain.add(id);
     [base, current].forEach(refuseTooLong);
-    if (++merges <= MAX_MERGES) continue;
-    throw new Refusal(413, 'writes', `One batch can merge at most ${MAX_MERGES} edits of stories`);
+    refuseTooMany(++merges);
   }
   return (draft) => {
     for (const id of merges > 0 ? uncertain : [])

@@ -3,7 +3,7 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 import { perDialect, type Scope } from '../database/database';
 import { rowsAsJson } from './columns';
 
-export type ListName = Table | 'deleted' | 'moved';
+export type ListName = Table | 'deleted' | 'moved' | 'edits';
 
 /** The lists of a sync, in the order that pages are filled. */
 export const LISTS: readonly ListName[] = [
@@ -11,6 +11,8 @@ export const LISTS: readonly ListName[] = [
   'deleted',
   'moved',
   ...TABLES.filter(isOwned),
+  // Last, so that a device never holds the time of a value that it has not got yet.
+  'edits',
 ];
 
 export const tellsOfRemovals = (list: ListName): boolean => list === 'deleted' || list === 'moved';
@@ -43,7 +45,8 @@ const FILTERS: Partial<Record<ListName, string>> = {
 
 const asJson = perDialect((dialect): Record<ListName, Expression<Buffer>> => {
   const places = dialect.jsonArray(['table', 'id', 'bonsaiId', 'date'], () => false);
-  return { ...rowsAsJson(dialect), deleted: places, moved: places };
+  const edits = dialect.jsonArray(['table', 'id', 'times'], (name) => name === 'times');
+  return { ...rowsAsJson(dialect), deleted: places, moved: places, edits };
 });
 
 function within(list: ListName, { account, after, upTo }: Span): RawBuilder<unknown> {

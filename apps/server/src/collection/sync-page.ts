@@ -1,6 +1,7 @@
 import { LIMITS, type Settings, type SyncPage } from '@bonsai/domain';
 import type { Database, Scope } from '../database/database';
 import { isoTime } from '../time';
+import { committedBatches, hasIssued } from './account-history';
 import { accountState } from './account-state';
 import { STAMPS_PER_MS } from './account-transaction';
 import { readToken, writeToken, type Position } from './page-token';
@@ -21,6 +22,9 @@ export interface PageQuery {
   /** In milliseconds. */
   since?: number | undefined;
   page?: string | undefined;
+  seen?: number | undefined;
+  batches?: string[] | undefined;
+  edits?: boolean | undefined;
 }
 
 type Lists = Map<ListName, Buffer>;
@@ -68,8 +72,8 @@ async function countAll(scope: Scope, wanted: readonly ListName[], span: Span): 
   return total;
 }
 
-function assemble(rest: Omit<SyncPage, ListName>, lists: Lists): Buffer {
-  const parts = LISTS.flatMap((name) => [
+function assemble(rest: Omit<SyncPage, ListName>, names: ListName[], lists: Lists): Buffer {
+  const parts = names.flatMap((name) => [
     Buffer.from(`,"${name}":`),
     lists.get(name) ?? Buffer.from('[]'),
   ]);
@@ -95,7 +99,9 @@ export function syncPage(database: Database, uid: string, query: PageQuery): Pro
       after: since * STAMPS_PER_MS,
       upTo: cursor * STAMPS_PER_MS,
     };
-    const wanted = LISTS.filter(
+    const { seen, batches, edits } = query;
+    const listed = LISTS.filter((name) => edits || name !== 'edits');
+    const wanted = listed.filter(
       (name) => since < cursor && (query.since !== undefined || !tellsOfRemovals(name)),
     );
     const withSettings = !resumed && account.settingsCursor > since;
@@ -109,7 +115,11 @@ export function syncPage(database: Database, uid: string, query: PageQuery): Pro
         total: next && !resumed ? await countAll(scope, wanted, span) : null,
         epoch,
         restoredCursor: restoredCursor === null ? null : isoTime(restoredCursor),
+        ...(seen !== undefined && { lost: !(await hasIssued(scope, account, seen)) }),
+        ...(batches && { arrived: await committedBatches(scope, account, batches) }),
+        ...(edits && { editsFrom: account.editsFrom }),
       },
+      listed,
       lists,
     );
   });

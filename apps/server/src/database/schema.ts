@@ -1,4 +1,4 @@
-import type { OwnedTable, Table } from '@bonsai/domain';
+import type { EditedTable, OwnedTable, Table } from '@bonsai/domain';
 import type { Generated, Kysely } from 'kysely';
 
 /** A row that `/sync` lists. Stamps are explained in collection/account-transaction.ts. */
@@ -16,7 +16,7 @@ type RowTables = Record<Exclude<Table, 'photos'>, Stamped> & {
 };
 
 export interface Schema extends RowTables {
-  server: { format: number; epoch: string };
+  server: { format: number; epoch: string; id: Generated<string> };
   accounts: {
     /** A short stand-in for `uid`, which halves the size of every index. */
     id: Generated<number>;
@@ -29,6 +29,8 @@ export interface Schema extends RowTables {
     cursor: number;
     restoredCursor: number | null;
     rowsWritten: Generated<number>;
+    /** The account's cursor when edits began to be timed, and cursors to be kept. */
+    editsFrom: Generated<number>;
   };
   /** One row for each pair of tokens. The pairs that descend from one sign-in share `session`. */
   tokens: {
@@ -43,6 +45,10 @@ export interface Schema extends RowTables {
   resets: { account: number; codeHash: string; tries: number; until: number };
   quotas: { key: string; used: number; until: number };
   batches: { account: number; id: string };
+  /** The cursors that an account has had, by which a history that was lost is noticed. */
+  cursors: { account: number; cursor: number };
+  /** The domain's `EditTimes` of each row that was ever changed, as JSON. */
+  edits: Stamped & { table: EditedTable; times: string };
   /** Rows that went with their tree have no stamp, so `/sync` never meets them. */
   deleted: Omit<Stamped, 'stamp'> & {
     table: Table;

@@ -9,6 +9,8 @@ export const LIMITS = {
   shortText: 200,
   notes: 10_000,
   story: 100_000,
+  /** Two stories of full length fit, so two devices can never pass it by themselves. */
+  mergedStory: 250_000,
   recordPhotos: 6,
   components: 12,
   ownProperties: 100,
@@ -20,6 +22,8 @@ export const LIMITS = {
   batchWrites: 50_000,
   batchBytes: 32 * 1024 * 1024,
   pageRows: 10_000,
+  batchesAsked: 50,
+  resetCodesADay: 5,
   photoBytes: 30_000_000,
   photoPixels: 50_000_000,
 } as const;

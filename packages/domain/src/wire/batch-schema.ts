@@ -5,6 +5,7 @@ import {
   idField,
   listField,
   objectMessage,
+  timeField,
   type Field,
 } from '../model/fields';
 import { LIMITS } from '../model/limits';
@@ -18,6 +19,7 @@ import {
   type Table,
 } from '../model/rows';
 import { parseOrRefuse } from './refusal';
+import { editTimesField, sentBackFields } from './sent-back-fields';
 import type { WriteBatch } from './writes';
 
 // A field that this release does not know is refused: dropping it would lose what a newer app saved.
@@ -85,10 +87,16 @@ const done = maybe(
 );
 
 const op = v.any();
+const create = byTable((table) => ({ op, when, asOf, row: whole(ROW_FIELDS[table]) }));
+const sentBack = byTable((table) => ({
+  op,
+  row: whole(sentBackFields(table)),
+  editTimes: editTimesField,
+}));
 const write = chosenBy(
   'op',
   {
-    create: byTable((table) => ({ op, when, asOf, row: whole(ROW_FIELDS[table]) })),
+    create: v.lazy((input) => (fieldValue(input as object, 'editTimes') ? sentBack : create)),
     update: byTable(
       (table) => ({
         op,
@@ -100,7 +108,7 @@ const write = chosenBy(
         ...(table === 'todos' && { done }),
       }),
       {
-        settings: { op, when, set: some(SETTINGS_FIELDS), base },
+        settings: { op, when, set: some(SETTINGS_FIELDS), base, editTimes: maybe(editTimesField) },
       },
     ),
     delete: byTable(() => ({ op, when, id: idField })),
@@ -115,6 +123,7 @@ export const batchSchema = v.object(
     id: idField,
     writes: listField(write, LIMITS.batchWrites, TOO_MANY_WRITES),
     epoch: maybe(idField),
+    seen: maybe(timeField),
   },
   objectMessage,
 );

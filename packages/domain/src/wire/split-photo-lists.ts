@@ -8,6 +8,8 @@ import type { Create, Update, Write } from './writes';
  */
 export function splitPhotoLists(anyWrite: Write): Write[] {
   if (anyWrite.table !== 'records' || anyWrite.op === 'delete') return [anyWrite];
+  // A row that is sent back after a restore goes whole.
+  if (anyWrite.op === 'create' && anyWrite.editTimes) return [anyWrite];
   const write = anyWrite as Create<'records'> | Update<'records'>;
   const values: Partial<TreeRecord> = write.op === 'create' ? write.row : write.set;
   const rest = values.photoIds?.slice(LIMITS.recordPhotos) ?? [];

@@ -1,3 +1,4 @@
+import type { RowEdits } from '../model/edit-times';
 import type { OwnedTable, Place } from '../model/owned';
 import type { Rows, Settings, Table } from '../model/rows';
 
@@ -8,6 +9,12 @@ export type RowLists = { [T in Table]: Rows[T][] };
 export interface SyncQuery {
   since?: string | null;
   page?: string | null;
+  /** The last cursor that the client saw. The answer says whether the server has `lost` it. */
+  seen?: string | null;
+  /** Batch ids with commas between them. The answer lists those that have `arrived`. */
+  batches?: string | null;
+  /** Asks for `edits` and `editsFrom`. */
+  edits?: boolean;
 }
 
 export interface SyncPage extends RowLists {
@@ -25,4 +32,9 @@ export interface SyncPage extends RowLists {
   epoch: string;
   /** After a restore: the account's cursor in the backup. */
   restoredCursor: string | null;
+  lost?: boolean;
+  arrived?: string[];
+  edits?: RowEdits[];
+  /** When edits began to be timed, in milliseconds. Every value held then counts as this recent. */
+  editsFrom?: number;
 }

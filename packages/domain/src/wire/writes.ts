@@ -1,4 +1,5 @@
 import type { Day } from '../model/day';
+import type { EditTimes } from '../model/edit-times';
 import { baseFor } from '../model/merged-fields';
 import { isOwned } from '../model/owned';
 import type { Row, Settings, Table } from '../model/rows';
@@ -28,6 +29,8 @@ export interface Create<T extends Table = Table> extends Guarded {
   row: Row<T>;
   /** For a tree, the day as of which its values are known. */
   asOf?: Day;
+  /** Marks a row that is sent back after a restore. It replaces only what is older. */
+  editTimes?: EditTimes;
   /** Another device may make the same row, so a device looks for it on its day. Never sent. */
   mayExist?: true;
 }
@@ -58,6 +61,7 @@ interface SettingsUpdate extends Guarded {
   table: 'settings';
   set: Partial<Settings>;
   base?: Partial<Settings>;
+  editTimes?: EditTimes;
 }
 
 export type RowWrite = Create | Update | Delete;
@@ -68,6 +72,8 @@ export interface WriteBatch {
   writes: Write[];
   /** The epoch that the device last synced in. A server that was restored since answers 409. */
   epoch?: string;
+  /** The last cursor that the device saw. A server that has lost it answers 409 in the same way. */
+  seen?: string | null;
 }
 
 function aim<T extends Table>(table: T, row: Row<T>): Aimed<T> {

@@ -38,19 +38,23 @@ export function AccountPage({ title, line, first, children }: Props): ReactNode 
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
+export function ServerField(): ReactNode {
+  return (
+    <TextField
+      name="server"
+      label="Server"
+      placeholder="bonsai.example.com"
+      inputMode="url"
+      {...VERBATIM}
+    />
+  );
+}
+
 /** Where the account is, and whose it is. */
 export function AddressFields(): ReactNode {
   return (
     <>
-      {CAN_CHOOSE_SERVER && (
-        <TextField
-          name="server"
-          label="Server"
-          placeholder="bonsai.example.com"
-          inputMode="url"
-          {...VERBATIM}
-        />
-      )}
+      {CAN_CHOOSE_SERVER && <ServerField />}
       <TextField
         name="email"
         label="E-mail"

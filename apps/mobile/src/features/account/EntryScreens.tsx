@@ -10,6 +10,7 @@ import { Column } from '@/components/Layout';
 import { Problem } from '@/components/Text';
 import { startSession, useSession } from '@/stores/session';
 import { AccountPage, AddressFields, apiAt, PasswordField } from './AccountPage';
+import { KeptAccounts } from './KeptAccounts';
 
 const WAYS = {
   signIn: { button: 'Sign in', schema: signInSchema },
@@ -62,6 +63,7 @@ export function SignInScreen(): ReactNode {
     <AccountPage first title="Sign in" line="The life of every tree, written down.">
       <Problem>{notice ?? undefined}</Problem>
       <EntryForm way="signIn" />
+      <KeptAccounts />
     </AccountPage>
   );
 }

@@ -1,4 +1,4 @@
-import { resetConfirmSchema, resetRequestSchema, serverAddressField } from '@bonsai/domain';
+import { LIMITS, resetConfirmSchema, resetRequestSchema, serverAddressField } from '@bonsai/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -6,6 +6,7 @@ import * as v from 'valibot';
 import { Button } from '@/components/Button';
 import { InlineForm } from '@/components/form/InlineForm';
 import { TextField } from '@/components/form/TextField';
+import { resetPassword } from '@/services/api/reset-password';
 import { startSession, useSession } from '@/stores/session';
 import { AccountPage, AddressFields, apiAt, PasswordField } from './AccountPage';
 
@@ -35,9 +36,7 @@ function ConfirmForm({ server, email }: Asked): ReactNode {
     defaultValues: { email, code: '', password: '' },
   });
   const confirm = async (confirmation: v.InferOutput<typeof resetConfirmSchema>): Promise<void> => {
-    const api = apiAt(server);
-    await api.confirmReset(confirmation);
-    await startSession(server, await api.signIn({ email, password: confirmation.password }));
+    await startSession(server, await resetPassword(apiAt(server), confirmation));
   };
   return (
     <InlineForm form={form} button="Set password" save={confirm}>
@@ -60,8 +59,8 @@ function ConfirmForm({ server, email }: Asked): ReactNode {
 export function ResetScreen(): ReactNode {
   const [asked, setAsked] = useState<Asked>();
   const line = asked
-    ? `If ${asked.email} has an account, a code is on its way. It works for 30 minutes. A server that sends no mail writes it to its log.`
-    : 'We will send a code to your e-mail address.';
+    ? `If ${asked.email} has an account, a code is on its way, unless it has had its ${LIMITS.resetCodesADay} codes for the day. The latest code works for 30 minutes. A server that sends no mail writes it to its log.`
+    : `We will send a code to your e-mail address. An account is sent at most ${LIMITS.resetCodesADay} codes in 24 hours.`;
   return (
     <AccountPage title="Reset password" line={line}>
       {asked ? <ConfirmForm {...asked} /> : <RequestForm onSent={setAsked} />}

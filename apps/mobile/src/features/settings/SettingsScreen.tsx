@@ -9,8 +9,10 @@ import { Row } from '@/components/Layout';
 import { attempt } from '@/components/overlay/toast';
 import { Screen } from '@/components/Screen';
 import { SPACE } from '@/core/theme';
+import { CAN_CHOOSE_SERVER } from '@/services/device/server-address';
 import { useCollection } from '@/stores/collection';
 import { useSession } from '@/stores/session';
+import { useWaitingPhotos } from '@/stores/waiting-photos';
 import { save, type MakeWrites } from '../saving/commit';
 import { confirmDeleteAccount, confirmSignOut } from './leave-account';
 
@@ -22,7 +24,8 @@ const set = (values: Partial<Settings>): void => apply(() => changeSettings(valu
 
 export function SettingsScreen(): ReactNode {
   const settings = useCollection((view) => view.settings);
-  const unsent = useCollection((view) => view.unsent.length);
+  const photos = useWaitingPhotos()?.length ?? 0;
+  const unsent = useCollection((view) => view.unsent.length) + photos;
   const { email, server } = useSession();
   return (
     <Screen title="Settings" place="tab">
@@ -65,7 +68,11 @@ export function SettingsScreen(): ReactNode {
         </Group>
         <Group heading="Account">
           <GroupRow label="E-mail" value={email} />
-          <GroupRow label="Server" value={server} />
+          <GroupRow
+            label="Server"
+            value={server}
+            {...(CAN_CHOOSE_SERVER && { onPress: () => router.navigate('/server-address') })}
+          />
           <GroupRow
             label="Unsent changes"
             value={unsent > 0 ? `${unsent}` : 'None'}

@@ -1,4 +1,5 @@
-import { useMemo, type ReactNode } from 'react';
+import type { Photo } from '@bonsai/domain';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,18 +11,23 @@ import { goBack, Screen } from '@/components/Screen';
 import { Meta, Text } from '@/components/Text';
 import { localDayOfTime } from '@/core/clock';
 import { dotted, formatDay } from '@/core/format';
-import type { Entry } from '@/services/outbox/outbox';
+import { isSentBack, type Entry } from '@/services/outbox/outbox';
 import { holdBack } from '@/services/outbox/waiting';
 import { useCollection } from '@/stores/collection';
 import { currentAccount } from '@/stores/session';
+import { useWaitingPhotos } from '@/stores/waiting-photos';
+import { UnsentPhotoRow } from './UnsentPhotoRow';
 
 async function retry({ id }: Entry): Promise<void> {
   await currentAccount().syncer.retry(id);
   await currentAccount().syncNow();
 }
 
-async function discard({ id, label }: Entry): Promise<void> {
-  const message = `“${label}” will be gone for good, along with later changes to what it made.`;
+async function discard(entry: Entry): Promise<void> {
+  const { id, label } = entry;
+  const message = isSentBack(entry)
+    ? 'The server lost these trees, records or edits in a restore, and this may be their last copy. They will be gone for good, along with later changes to them.'
+    : `“${label}” will be gone for good, along with later changes to what it made.`;
   if (!(await ask({ title: 'Discard this change?', message, confirm: 'Discard' }))) return;
   await currentAccount().syncer.discard(id);
   await currentAccount().syncNow();
@@ -49,24 +55,55 @@ function UnsentRow({ entry, held }: { entry: Entry; held: boolean }): ReactNode 
   );
 }
 
+async function retryAll(entries: readonly Entry[], photos: readonly Photo[]): Promise<void> {
+  const account = currentAccount();
+  for (const { id, refusal } of entries) if (refusal) await account.syncer.retry(id);
+  await account.uploader.forgetFailure(...photos.map(({ storagePath }) => storagePath));
+  await account.syncNow();
+}
+
+type Item = { entry: Entry; held: boolean } | { photo: Photo };
+
+function itemsOf(entries: readonly Entry[], photos: readonly Photo[]): Item[] {
+  const isHeld = holdBack();
+  return [
+    ...entries.map((entry) => ({ entry, held: isHeld(entry) })),
+    ...photos.map((photo) => ({ photo })),
+  ];
+}
+
 export function UnsentScreen(): ReactNode {
   const unsent = useCollection((view) => view.unsent);
-  const rows = useMemo(() => {
-    const isHeld = holdBack();
-    return unsent.map((entry) => ({ entry, held: isHeld(entry) }));
-  }, [unsent]);
+  const photos = useWaitingPhotos();
+  const items = itemsOf(unsent, photos ?? []);
   return (
     <Screen title="Unsent changes">
       <List
-        data={rows}
-        keyExtractor={({ entry }) => entry.id}
-        renderItem={({ item }) => <UnsentRow {...item} />}
+        data={items}
+        keyExtractor={(item) => ('entry' in item ? item.entry.id : item.photo.storagePath)}
+        getItemType={(item) => ('entry' in item ? 'change' : 'photo')}
+        renderItem={({ item }) =>
+          'entry' in item ? <UnsentRow {...item} /> : <UnsentPhotoRow {...item} />
+        }
+        ListHeaderComponent={
+          items.length > 0 ? (
+            <Column padded style={{ paddingBottom: 0 }}>
+              <Button
+                look="outline"
+                label="Retry all"
+                onPress={() => attempt(() => retryAll(unsent, photos ?? []))}
+              />
+            </Column>
+          ) : null
+        }
         ListEmptyComponent={
-          <EmptyState
-            heading="Everything is sent"
-            line="Changes wait here while the server is out of reach."
-            action={{ label: 'Done', onPress: goBack }}
-          />
+          photos ? (
+            <EmptyState
+              heading="Everything is sent"
+              line="Changes and photos wait here while the server is out of reach."
+              action={{ label: 'Done', onPress: goBack }}
+            />
+          ) : null
         }
       />
     </Screen>

@@ -5,7 +5,7 @@ import { currentAccount, deleteAccount, signOut } from '@/stores/session';
 export async function confirmSignOut(): Promise<void> {
   const { replica, uploader } = currentAccount();
   const changes = replica.outbox.entries.length;
-  const photos = await uploader.countWaiting();
+  const photos = (await uploader.waitingPhotos()).length;
   const unsent = [
     changes > 0 && count(changes, 'change'),
     photos > 0 && count(photos, 'photo'),

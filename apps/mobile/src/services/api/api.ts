@@ -1,12 +1,21 @@
-import type {
-  WriteBatch,
-  Credentials,
-  ResetConfirmation,
-  SignedIn,
-  SyncPage,
-  SyncQuery,
-  Tokens,
+import {
+  Refusal,
+  type Credentials,
+  type ResetConfirmation,
+  type SignedIn,
+  type SyncPage,
+  type SyncQuery,
+  type Tokens,
+  type WriteBatch,
 } from '@bonsai/domain';
+import { wordsForStatus } from './refusal-words';
+
+/** An error that came without the server's own words, from something in front of it. */
+export class ProxyRefusal extends Refusal {
+  constructor(status: number) {
+    super(status, null, wordsForStatus(status));
+  }
+}
 
 /** No answer came. The server may still have done what was asked. */
 export class Unreachable extends Error {
@@ -34,6 +43,8 @@ export type PhotoSize = 'thumb' | 'full';
 /** Every call rejects with a `Refusal`, `Unreachable` or `SessionExpired`. */
 export interface Api {
   isHealthy(): Promise<boolean>;
+  /** The same at whatever address the server is reached. */
+  serverId(): Promise<string>;
   signUp(credentials: Credentials): Promise<SignedIn>;
   signIn(credentials: Credentials): Promise<SignedIn>;
   signOut(refreshToken: string): Promise<void>;

@@ -1,32 +1,47 @@
 import { readPage, Refusal, type ReceivedPage, type SignedIn, type Tokens } from '@bonsai/domain';
 import axios, { isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
-import { SessionExpired, Unreachable, type Api, type TokenKeeper } from './api';
+import { ProxyRefusal, SessionExpired, Unreachable, type Api, type TokenKeeper } from './api';
 
 const STALL_MS = 15_000;
+/** What a link of 32 kbit/s carries in that time. */
+const SLOWEST_BYTES_PER_STALL = 60_000;
 
 function explain(error: unknown): unknown {
   if (!isAxiosError<{ field?: string | null; message?: string } | null>(error)) return error;
   // A connection that breaks part-way through a good reply is also an error with a response.
   if (!error.response || error.response.status < 400) return new Unreachable();
   const { status, data } = error.response;
-  return new Refusal(status, data?.field ?? null, data?.message ?? `The server answered ${status}`);
+  // Only the server's own refusals have a `field`. A proxy's message is seldom meant for a keeper.
+  if (data?.field === undefined || !data.message) return new ProxyRefusal(status);
+  return new Refusal(status, data.field, data.message);
 }
 
-/** Gives up after `stallMs` without progress, so that a big photo can take its time on a slow link. */
+/**
+ * Gives up after `stallMs` without progress, so that a big photo can take its time on a slow link.
+ * Bytes count as progress once the system has buffered them, which can be minutes before they arrive.
+ * So a `patient` call also waits as long as the slowest link would take to carry them.
+ */
 async function send<Data>(
   client: AxiosInstance,
   config: AxiosRequestConfig,
   stallMs: number,
+  patient = false,
 ): Promise<Data> {
   const stalled = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const wait = (): void => {
+  const startedAt = performance.now();
+  const wait = (bufferedBytes = 0): void => {
+    const arrivesAt = startedAt + (stallMs * bufferedBytes) / SLOWEST_BYTES_PER_STALL;
     clearTimeout(timer);
-    timer = setTimeout(() => stalled.abort(), stallMs);
+    timer = setTimeout(() => stalled.abort(), stallMs + Math.max(0, arrivesAt - performance.now()));
   };
   wait();
   try {
-    const progress = { signal: stalled.signal, onUploadProgress: wait, onDownloadProgress: wait };
+    const progress: AxiosRequestConfig = {
+      signal: stalled.signal,
+      onUploadProgress: ({ loaded }) => wait(patient ? loaded : 0),
+      onDownloadProgress: () => wait(),
+    };
     const { status, data } = await client.request<Data>({ ...config, ...progress });
     // A Wi-Fi login page that answers 200 is no acknowledgement.
     if (status !== 204 && !(data && typeof data === 'object')) throw new Unreachable();
@@ -63,10 +78,10 @@ export function createHttpApi(server: string, tokens: TokenKeeper, stallMs = STA
 
   let renewal: Promise<void> | undefined;
 
-  async function signed<Data>(config: AxiosRequestConfig): Promise<Data> {
+  async function signed<Data>(config: AxiosRequestConfig, patient = false): Promise<Data> {
     const attempt = ({ accessToken }: Tokens): Promise<Data> => {
       const headers = { ...config.headers, Authorization: `Bearer ${accessToken}` };
-      return send(client, { ...config, headers }, stallMs);
+      return send(client, { ...config, headers }, stallMs, patient);
     };
     const first = await currentTokens();
     try {
@@ -80,24 +95,37 @@ export function createHttpApi(server: string, tokens: TokenKeeper, stallMs = STA
     }
   }
 
+  const unanswered = new Set<string>();
+
+  /** Keeps to the time-out at first, and is patient with a batch or photo that got no answer before. */
+  async function upload(id: string, url: string, data: object): Promise<void> {
+    try {
+      await signed({ method: 'post', url, data }, unanswered.delete(id));
+    } catch (error) {
+      if (error instanceof Unreachable) unanswered.add(id);
+      throw error;
+    }
+  }
+
   return {
     isHealthy: () =>
       send(client, { url: '/health' }, stallMs).then(
         () => true,
         () => false,
       ),
+    serverId: async () => (await send<{ id: string }>(client, { url: '/auth/server' }, stallMs)).id,
     signUp: (credentials) => post<SignedIn>('/auth/signup', credentials),
     signIn: (credentials) => post<SignedIn>('/auth/login', credentials),
     signOut: (refreshToken) => post('/auth/logout', { refreshToken }),
     requestReset: (email) => post('/auth/reset', { email }),
     confirmReset: (confirmation) => post('/auth/reset/confirm', confirmation),
     deleteAccount: () => signed({ method: 'delete', url: '/account' }),
-    sendBatch: (data) => signed({ method: 'post', url: '/batch', data }),
+    sendBatch: (data) => upload(data.id, '/batch', data),
     sync: (params) => signed<ReceivedPage>({ url: '/sync', params }).then(readPage),
     uploadPhoto(photoId, file) {
       const data = new FormData();
       data.append('file', file as Blob);
-      return signed({ method: 'post', url: `/photos/${photoId}/file`, data });
+      return upload(photoId, `/photos/${photoId}/file`, data);
     },
     async fetchPhoto(url, size) {
       const params = size === 'thumb' ? { size } : {};

@@ -58,6 +58,7 @@ export class MemoryServer {
 
     return {
       isHealthy: () => Promise.resolve(!this.offline),
+      serverId: () => call('serverId', () => this.epoch),
       signUp: (body) => call('signUp', () => this.signUp(body)),
       signIn: (body) => call('signIn', () => this.signIn(body)),
       signOut: (token) => call('signOut', () => void this.sessions.delete(token)),

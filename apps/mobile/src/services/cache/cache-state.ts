@@ -1,5 +1,6 @@
 import {
   DEFAULT_SETTINGS,
+  instantOf,
   settingsWithDefaults,
   TABLES,
   type Settings,
@@ -14,6 +15,8 @@ export interface CacheState {
   revision: string | null;
   epoch: string | null;
   cursor: string | null;
+  /** The cursor of the last page that was begun, which no row of the cache is newer than. */
+  seen: string | null;
   /** Where a sync of several pages goes on. */
   next: string | null;
   /** A sync is not stored to its end, so the cache may hold any part of what it brings. */
@@ -29,12 +32,16 @@ export interface CacheState {
   tables: readonly string[];
   /** Every row is being fetched again, over what the cache holds. */
   refetching: boolean;
+  editChunks: number;
+  /** A value with no edit time of its own is known to have held at this time. */
+  editsFrom: number;
 }
 
 export const UNSYNCED: CacheState = {
   revision: null,
   epoch: null,
   cursor: null,
+  seen: null,
   next: null,
   partial: false,
   holds: [],
@@ -44,11 +51,20 @@ export const UNSYNCED: CacheState = {
   shelves: [],
   tables: TABLES,
   refetching: false,
+  editChunks: 0,
+  editsFrom: 0,
 };
 
 /** Takes over a state that an earlier release may have stored. */
 export function readState(stored: Partial<CacheState>): CacheState {
-  const state = { ...UNSYNCED, ...stored, settings: settingsWithDefaults(stored.settings ?? {}) };
+  const seen = stored.cursor ?? null;
+  const state = {
+    ...UNSYNCED,
+    // A cache with no edit times is as recent as its cursor.
+    ...(seen && { seen, editsFrom: instantOf(seen) }),
+    ...stored,
+    settings: settingsWithDefaults(stored.settings ?? {}),
+  };
   if (TABLES.every((table) => stored.tables?.includes(table))) return state;
   return { ...state, tables: TABLES, refetching: true, next: null };
 }

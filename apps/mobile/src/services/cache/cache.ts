@@ -1,6 +1,8 @@
 import {
   OWNED_TABLES,
   ownerReference,
+  instantOf,
+  KnownEdits,
   TABLES,
   type Draft,
   type OwnedTable,
@@ -14,6 +16,7 @@ import type { JsonStore } from '../storage/json-store';
 import { readState, UNSYNCED, type CacheState } from './cache-state';
 import { CurrentRows } from './current-rows';
 import { CacheDamaged, readIntact } from './damage';
+import { EditLog } from './edit-log';
 import { readLog, type LogPage, type LogQuery } from './read-log';
 import { summarise, treesAmong } from './summarise';
 import { TreeLogs } from './tree-logs';
@@ -21,7 +24,10 @@ import { TreeLogs } from './tree-logs';
 const STATE = 'state';
 
 const rowCount = (page: SyncPage): number =>
-  TABLES.reduce((sum, table) => sum + page[table].length, page.deleted.length + page.moved.length);
+  TABLES.reduce(
+    (sum, table) => sum + page[table].length,
+    page.deleted.length + page.moved.length + (page.edits?.length ?? 0),
+  );
 
 /** The device's copy of what the server holds. Only sync pages change it. */
 export class Cache {
@@ -30,6 +36,7 @@ export class Cache {
   /** Set when a read finds damage, for the next sync to repair. */
   damaged = false;
   private logs: TreeLogs;
+  private readonly editLog: EditLog;
   private readonly lock = new Mutex();
 
   constructor(
@@ -38,6 +45,7 @@ export class Cache {
   ) {
     this.current = CurrentRows.empty(store);
     this.logs = this.openLogs();
+    this.editLog = new EditLog(store.within('edits'));
   }
 
   /** Reads the stored cache, unless memory already agrees with it. Tells whether it did. */
@@ -67,6 +75,13 @@ export class Cache {
     });
   }
 
+  /** When each part of the cached rows was last edited. */
+  async knownEdits(): Promise<KnownEdits> {
+    const known = new KnownEdits(this.state.editsFrom);
+    known.add(await this.editLog.read(this.state.editChunks));
+    return known;
+  }
+
   /**
    * Rows first and the cursor last, so that a crash between them only repeats the page. `holds` comes
    * with the page that brings the cache up to date. Tells whether anything changed.
@@ -77,8 +92,11 @@ export class Cache {
     await this.exclusively(async () => {
       // A first sync lists no deletions, so nothing of an earlier attempt at one may stay.
       if (!this.state.epoch) await this.wipe();
-      if (!this.state.partial) await this.storeState({ partial: true });
+      if (!this.state.partial || this.state.seen !== page.cursor) {
+        await this.storeState({ partial: true, seen: page.cursor });
+      }
       await this.storeRows(page);
+      const editChunks = await this.editLog.append(this.state.editChunks, page.edits ?? []);
       await this.storeState({
         epoch: page.epoch,
         cursor: page.next ? this.state.cursor : page.cursor,
@@ -86,6 +104,8 @@ export class Cache {
         refetching: refetching && page.next !== null,
         partial: !holds,
         holds: holds ?? [],
+        editChunks,
+        editsFrom: holds ? (page.editsFrom ?? instantOf(page.cursor)) : this.state.editsFrom,
         fetched: (this.state.next ? this.state.fetched : 0) + rowCount(page),
         total: page.total ?? this.state.total,
         settings: page.settings ?? this.state.settings,

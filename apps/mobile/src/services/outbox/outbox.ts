@@ -19,6 +19,8 @@ export interface Entry extends Unsent {
 /** Rows that go back to a restored server go ahead of the changes that build on them. */
 export type Lane = 'ahead' | 'behind';
 
+export const isSentBack = ({ key }: Entry): boolean => key.startsWith('ahead/');
+
 const numberOf = (key: string): number => Number(key.split('/')[1]);
 
 /** A batch may have been saved by an earlier release, whose rows had fewer fields. */
@@ -66,6 +68,18 @@ export class Outbox {
     const entries = [...this.entries];
     entries.splice(at < 0 ? entries.length : at, 0, { ...unsent, key });
     this.entries = entries;
+  }
+
+  /** Puts smaller batches in an entry's place. After a crash, both it and they may be there. */
+  async split({ key, ...unsent }: Entry, pieces: Write[][], newId: () => string): Promise<void> {
+    await this.store.set(
+      pieces.map((writes, at) => [
+        `${key}/${String(at).padStart(4, '0')}`,
+        { ...unsent, id: newId(), writes },
+      ]),
+    );
+    await this.store.remove([key]);
+    await this.load();
   }
 
   async amend(id: string, changes: Partial<Unsent>): Promise<void> {

@@ -1,14 +1,23 @@
 import { fileIdOf, type Photo } from '@bonsai/domain';
+import { Semaphore } from 'async-mutex';
 import type { Api, PhotoSize } from '../api/api';
 import type { PhotoFiles } from '../device/device';
 
 const THUMB = '.thumb';
+
+/**
+ * Android queues the requests to one host past five, and a queued request would run into the stall
+ * timer. This leaves room for a sync and an upload.
+ */
+const DOWNLOADS_AT_ONCE = 3;
 
 export const fileIdOfName = (name: string): string => name.replace(THUMB, '');
 
 /** Finds the picture to show for a photo. What is fetched is kept, so that it shows offline. */
 export class PhotoSource {
   private readonly fetching = new Map<string, Promise<void>>();
+  private readonly downloads = new Semaphore(DOWNLOADS_AT_ONCE);
+  private asked = 0;
 
   constructor(
     private readonly files: PhotoFiles,
@@ -32,8 +41,9 @@ export class PhotoSource {
   private fetch(name: string, storagePath: string, size: PhotoSize): Promise<void> {
     const fetching =
       this.fetching.get(name) ??
-      this.api
-        .fetchPhoto(storagePath, size)
+      // The picture that was asked for last is the one most likely to be still on the screen.
+      this.downloads
+        .runExclusive(() => this.api.fetchPhoto(storagePath, size), 1, ++this.asked)
         .then((bytes) => this.files.write(name, bytes))
         .finally(() => this.fetching.delete(name));
     this.fetching.set(name, fetching);

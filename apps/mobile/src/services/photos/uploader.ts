@@ -1,12 +1,25 @@
-import { fileIdOf, groupBy, Refusal, type Photo } from '@bonsai/domain';
+import { fileIdOf, groupBy, instantOf, Refusal, type Photo } from '@bonsai/domain';
 import { createStore } from 'zustand/vanilla';
 import type { Api } from '../api/api';
+import { isPassing } from '../api/passing';
 import type { Replica } from '../sync/replica';
 
 const FAILURES = 'failed-uploads';
+const FINAL_FAILURES = 'refused-uploads';
 
-/** Why each refused file was refused, by storage path. */
+const FIRST_PAUSE_MS = 5000;
+const LONGEST_PAUSE_MS = 15 * 60_000;
+
+/** Why each file's last upload failed, by storage path. */
 export type UploadFailures = Readonly<Record<string, string>>;
+
+const pathOf = (photo: Photo): string => photo.storagePath;
+
+interface Tries {
+  count: number;
+  /** When the server last turned it away for the moment. */
+  putOffAt?: number;
+}
 
 /**
  * Sends the files that the server awaits and this device holds. The cache's pending Photo rows are
@@ -14,9 +27,10 @@ export type UploadFailures = Readonly<Record<string, string>>;
  */
 export class Uploader {
   readonly failures = createStore<UploadFailures>(() => ({}));
+  /** The files that sending again would not help. Only these wait for the keeper's Retry. */
+  private final = new Set<string>();
   private readonly sent = new WeakSet<Photo>();
-  /** How often each file was tried, so that one which never gets through goes last. */
-  private readonly tries = new Map<string, number>();
+  private readonly tries = new Map<string, Tries>();
   private busy = false;
 
   constructor(
@@ -26,15 +40,19 @@ export class Uploader {
   ) {}
 
   async open(): Promise<void> {
-    const [stored] = await this.replica.store.get([FAILURES]);
-    if (stored && typeof stored === 'object')
-      this.failures.setState(stored as UploadFailures, true);
+    const [failures, final] = await this.replica.store.get([FAILURES, FINAL_FAILURES]);
+    if (failures && typeof failures === 'object')
+      this.failures.setState(failures as UploadFailures, true);
+    if (Array.isArray(final)) this.final = new Set(final as string[]);
   }
 
-  /** How many files exist on this device alone. */
-  async countWaiting(): Promise<number> {
-    const held = await this.heldHere(this.replica.pendingPhotos());
-    return new Set(held.map((photo) => photo.storagePath)).size;
+  /** One photo for each file that exists on this device alone. Others wait for their own device. */
+  async waitingPhotos(): Promise<Photo[]> {
+    const waiting: Photo[] = [];
+    for (const [path, [photo]] of groupBy(this.replica.pendingPhotos(), pathOf)) {
+      if (await this.replica.device.files.uploadPart(fileIdOf(path))) waiting.push(photo);
+    }
+    return waiting;
   }
 
   /** Rejects when the server cannot be reached. The files then stay pending. */
@@ -43,58 +61,81 @@ export class Uploader {
     this.busy = true;
     try {
       const tried = new Set<string>();
-      for (let next; (next = await this.nextAwaited(tried));) {
-        tried.add(next[0]);
-        this.tries.set(next[0], this.triesOf(next[0]) + 1);
-        await this.upload(...next);
+      for (let due; (due = this.duePhotos(tried)).length > 0;) {
+        for (const photo of due) {
+          tried.add(photo.storagePath);
+          if (!(await this.upload(photo))) return;
+        }
       }
     } finally {
       this.busy = false;
     }
   }
 
-  forgetFailure(storagePath: string): Promise<void> {
-    const { [storagePath]: _, ...others } = this.failures.getState();
-    return this.keepFailures(others);
+  /** Makes these files due at the next sync, whatever stopped them. */
+  forgetFailure(...storagePaths: string[]): Promise<void> {
+    for (const path of storagePaths) {
+      this.final.delete(path);
+      this.tries.delete(path);
+    }
+    const kept = Object.entries(this.failures.getState()).filter(
+      ([path]) => !storagePaths.includes(path),
+    );
+    return this.keepFailures(Object.fromEntries(kept));
   }
 
-  private async nextAwaited(tried: Set<string>): Promise<[string, Photo[]] | undefined> {
-    const pending = [...this.replica.cache.current.rows.of('photos').values()];
-    const held = await this.heldHere(pending);
-    const failures = this.failures.getState();
-    return [...groupBy(held, (photo) => photo.storagePath)]
-      .filter(([path, [photo]]) => !tried.has(path) && !(path in failures) && !this.sent.has(photo))
-      .sort(([a], [b]) => this.triesOf(a) - this.triesOf(b))[0];
+  /** A file that never gets through goes last, so that it holds up no other. */
+  private duePhotos(tried: Set<string>): Photo[] {
+    const triesOf = (photo: Photo): number => this.tries.get(photo.storagePath)?.count ?? 0;
+    return [...groupBy(this.replica.cache.current.rows.of('photos').values(), pathOf)]
+      .filter(([path, [photo]]) => !tried.has(path) && !this.sent.has(photo) && this.isDue(path))
+      .map(([, [photo]]) => photo)
+      .sort((a, b) => triesOf(a) - triesOf(b));
   }
 
-  /** Other pending photos wait for the device that took them. */
-  private async heldHere(photos: Photo[]): Promise<Photo[]> {
-    const names = new Set(photos.length > 0 ? await this.replica.device.files.names() : []);
-    return names.size > 0 ? photos.filter((photo) => names.has(fileIdOf(photo.storagePath))) : [];
+  private isDue(storagePath: string): boolean {
+    if (this.final.has(storagePath)) return false;
+    const { count = 0, putOffAt } = this.tries.get(storagePath) ?? {};
+    const pause = Math.min(FIRST_PAUSE_MS * 2 ** (count - 1), LONGEST_PAUSE_MS);
+    // The clock may have been set back meanwhile.
+    return putOffAt === undefined || Math.abs(this.now() - putOffAt) >= pause;
   }
 
-  private triesOf(storagePath: string): number {
-    return this.tries.get(storagePath) ?? 0;
+  private now(): number {
+    return instantOf(this.replica.device.moment().now);
   }
 
-  private async upload(storagePath: string, photos: Photo[]): Promise<void> {
+  /** Tells whether the server is in a state to take the next file. */
+  private async upload(photo: Photo): Promise<boolean> {
+    const { id, storagePath } = photo;
     const file = await this.replica.device.files.uploadPart(fileIdOf(storagePath));
-    const [photo] = photos;
-    if (!file || !photo) return;
+    if (!file) return true;
+    const count = (this.tries.get(storagePath)?.count ?? 0) + 1;
+    this.tries.set(storagePath, { count });
     try {
-      await this.api.uploadPhoto(photo.id, file);
-      this.sent.add(photo);
+      await this.api.uploadPhoto(id, file);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       // That row was just deleted. The next sync tells whether another still needs the file.
-      if (error.status === 404) return;
-      return this.keepFailures({ ...this.failures.getState(), [storagePath]: error.message });
+      if (error.status === 404) return true;
+      // While the server is away, a proxy or a Wi-Fi login page may answer in its place.
+      const isFinal = !isPassing(error) && (await this.api.isHealthy());
+      if (isFinal) this.final.add(storagePath);
+      else this.tries.set(storagePath, { count, putOffAt: this.now() });
+      await this.keepFailures({ ...this.failures.getState(), [storagePath]: error.message });
+      return isFinal;
     }
+    this.sent.add(photo);
+    if (storagePath in this.failures.getState()) await this.forgetFailure(storagePath);
     this.onUploaded();
+    return true;
   }
 
   private async keepFailures(failures: UploadFailures): Promise<void> {
     this.failures.setState(failures, true);
-    await this.replica.store.set([[FAILURES, failures]]);
+    await this.replica.store.set([
+      [FAILURES, failures],
+      [FINAL_FAILURES, [...this.final]],
+    ]);
   }
 }

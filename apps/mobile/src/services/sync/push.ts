@@ -1,6 +1,8 @@
-import { Refusal } from '@bonsai/domain';
-import type { Api } from '../api/api';
-import type { Entry } from '../outbox/outbox';
+import { inPieces, jsonBytes, LIMITS, Refusal } from '@bonsai/domain';
+import { ProxyRefusal, type Api } from '../api/api';
+import { isPassing } from '../api/passing';
+import { storyEditOf } from '../outbox/autosaves';
+import { isSentBack, type Entry } from '../outbox/outbox';
 import { toSend } from '../outbox/to-send';
 import { holdBack } from '../outbox/waiting';
 import type { Replica } from './replica';
@@ -8,14 +10,19 @@ import type { Replica } from './replica';
 /** How often a healthy server may answer 500 to one batch before it is set aside. */
 const TRIES_ON_500 = 5;
 
-const isPassing = ({ status }: Refusal): boolean =>
-  status >= 500 || status === 408 || status === 429;
+/** A smaller batch is sent again sooner than the server is asked whether it has it. */
+const WORTH_ASKING_BYTES = 30_000;
 
-/** Sends the outbox in order. */
+/** The batch that a push stopped at, which is worth trying again later. */
+export interface PushFailure {
+  id: string;
+  error: unknown;
+}
+
+/** Sends the outbox in order, in rounds that are short enough for one sync to ask about. */
 export class Pusher {
   /** Acknowledged, but still in the outbox until the cache holds their result. */
   readonly acknowledged = new Set<string>();
-  private epoch: string | null = null;
   private readonly failures = new Map<string, number>();
 
   constructor(
@@ -23,33 +30,77 @@ export class Pusher {
     private readonly api: Api,
   ) {}
 
-  /** Throws when it is worth trying again later. */
-  async push(): Promise<void> {
-    const { epoch } = this.replica.cache.state;
-    // What a server acknowledged before it was restored, it may have lost.
-    if (epoch !== this.epoch) this.acknowledged.clear();
-    this.epoch = epoch;
+  /** The batches that go next. No other batch of the outbox can have reached the server. */
+  round(): Entry[] {
     const isHeld = holdBack();
+    const storyIds = new Set<string>();
+    const round: Entry[] = [];
     for (const entry of this.replica.outbox.entries) {
-      if (this.acknowledged.has(entry.id) || isHeld(entry)) continue;
+      if (isHeld(entry)) continue;
+      const storyId = storyEditOf(entry)?.id;
+      // A story's later autosaves stay unsent for now, which is what lets them be joined.
+      if (round.length === LIMITS.batchesAsked || (storyId && storyIds.has(storyId))) break;
+      if (storyId) storyIds.add(storyId);
+      round.push(entry);
+    }
+    return round;
+  }
+
+  /** A large batch may have arrived with no answer, and an acknowledged one may have been lost. */
+  shouldAskFirst(): boolean {
+    return this.round().some(
+      ({ id, writes }) => this.acknowledged.has(id) || jsonBytes(writes) > WORTH_ASKING_BYTES,
+    );
+  }
+
+  /** Takes the server's word on which of the batches it has, and gives those. */
+  confirm(askedIds: string[], arrivedIds: string[] | undefined): string[] {
+    const held = arrivedIds ?? askedIds.filter((id) => this.acknowledged.has(id));
+    this.acknowledged.clear();
+    for (const id of held) this.acknowledged.add(id);
+    return held;
+  }
+
+  async push(): Promise<PushFailure | undefined> {
+    for (let entry; (entry = this.round().find(({ id }) => !this.acknowledged.has(id)));) {
       try {
-        await this.send(entry);
+        if (!(await this.deliver(entry))) return;
       } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        // The server was restored. The pull that follows notices, and puts the lost rows first.
-        if (error.field === 'epoch') return;
-        if (!(await this.isFinal(entry, error))) throw error;
-        const refusal = error.message;
-        await this.replica.settle(() => this.replica.outbox.amend(entry.id, { refusal }));
-        isHeld({ ...entry, refusal });
+        return { id: entry.id, error };
       }
     }
   }
 
+  /** Tells whether the next batch can follow. */
+  private async deliver(entry: Entry): Promise<boolean> {
+    try {
+      await this.send(entry);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      // The server was restored. The pull that follows notices, and puts the lost rows first.
+      if (error.field === 'epoch') return false;
+      if (!(await this.isFinal(entry, error))) throw error;
+      await this.replica.settle(() => this.splitOrSetAside(entry, error));
+    }
+    return true;
+  }
+
   private async send({ id, writes }: Entry): Promise<void> {
-    const { epoch } = this;
-    await this.api.sendBatch({ id, writes: toSend(writes), ...(epoch && { epoch }) });
+    const { epoch, seen } = this.replica.cache.state;
+    await this.api.sendBatch({ id, writes: toSend(writes), ...(epoch && { epoch, seen }) });
     this.acknowledged.add(id);
+  }
+
+  /** A keeper's change is all or nothing, but rows that are sent back can go in any pieces. */
+  private splitOrSetAside(entry: Entry, refusal: Refusal): Promise<void> {
+    const { outbox, device } = this.replica;
+    const { id, writes } = entry;
+    // An account that is over its quota gets 413 too, and smaller pieces would not help it.
+    const isTooLarge = refusal.status === 413 && (refusal instanceof ProxyRefusal || refusal.field);
+    if (!isTooLarge || !isSentBack(entry) || writes.length < 2) {
+      return outbox.amend(id, { refusal: refusal.message });
+    }
+    return outbox.split(entry, inPieces(writes, jsonBytes(writes) / 4), device.moment().newId);
   }
 
   private async isFinal({ id }: Entry, refusal: Refusal): Promise<boolean> {

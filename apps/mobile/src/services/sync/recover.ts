@@ -1,78 +1,68 @@
 import {
-  changeSettings,
-  ServerRows,
+  inPieces,
   isOwned,
   resend,
+  resendSettings,
+  ServerRows,
   TABLES,
-  type RestoredServer,
   type SyncPage,
   type Write,
 } from '@bonsai/domain';
 import type { Api } from '../api/api';
-import type { Cache } from '../cache/cache';
 import { THE_BEGINNING } from '../cache/cache-state';
+import { isSentBack } from '../outbox/outbox';
 import type { Replica } from './replica';
 
-const BATCH_CHARACTERS = 2_000_000;
+const LABEL = 'Sent back to the restored server';
 
-async function serverRowsSince(api: Api, since: string): Promise<ServerRows> {
+async function readServerRows(api: Api): Promise<ServerRows> {
   const serverRows = new ServerRows();
   let page: string | null = null;
   do {
-    const reply: SyncPage = await api.sync({ since, page });
+    const reply: SyncPage = await api.sync({ since: THE_BEGINNING, page, edits: true });
     serverRows.add(reply);
     page = reply.next;
   } while (page);
   return serverRows;
 }
 
-async function writesToResend(cache: Cache, server: RestoredServer): Promise<Write[]> {
+async function writesToResend({ cache }: Replica, server: ServerRows): Promise<Write[]> {
+  const edits = await cache.knownEdits();
   const treeIds = [...cache.current.rows.of('bonsai').keys()];
   const lists: Write[][] = [];
   for (const table of TABLES) {
     const rows = isOwned(table)
       ? (await cache.read({ table, treeIds })).rows
       : [...cache.current.rows.of(table).values()];
-    lists.push(rows.flatMap((row) => resend(table, row, server)));
+    lists.push(rows.flatMap((row) => resend(table, row, edits, server)));
   }
-  if (server.deviceIsAhead && !server.sinceRestore.hasSettings) {
-    lists.push(changeSettings(cache.state.settings));
-  }
-  return lists.flat();
+  return lists.flat().concat(resendSettings(cache.state.settings, edits, server));
 }
 
-function inBatches(writes: Write[]): Write[][] {
-  const batches: Write[][] = [];
-  let room = 0;
-  for (const write of writes) {
-    if (room <= 0) {
-      batches.push([]);
-      room = BATCH_CHARACTERS;
-    }
-    batches.at(-1)?.push(write);
-    room -= JSON.stringify(write).length;
-  }
-  return batches;
+/** Each write once, with the rows that others point at first. */
+function inSendingOrder(writes: Write[]): Write[] {
+  const distinct = [...new Map(writes.map((write) => [JSON.stringify(write), write])).values()];
+  return [...TABLES, 'settings'].flatMap((name) => distinct.filter(({ table }) => table === name));
 }
 
 /**
- * After the server was restored from a backup, queues what it lost, and only then empties the cache
- * for a sync from the start. A crash part-way repeats this, which is harmless.
+ * After the server has lost part of its history, queues what it lacks, and only then empties the
+ * cache for a sync from the start. A crash part-way repeats this, which is harmless.
  */
-export async function recover(replica: Replica, api: Api, restored: SyncPage): Promise<void> {
+export async function recover(replica: Replica, api: Api): Promise<void> {
   const { cache, outbox, device } = replica;
-  const backupCursor = restored.restoredCursor ?? THE_BEGINNING;
-  const writes = await writesToResend(cache, {
-    all: await serverRowsSince(api, THE_BEGINNING),
-    sinceRestore: await serverRowsSince(api, backupCursor),
-    deviceIsAhead: (cache.state.cursor ?? '') > backupCursor,
-  });
+  const lacking = await writesToResend(replica, await readServerRows(api));
   await replica.settle(async () => {
-    for (const batch of inBatches(writes)) {
+    // What still waits from an earlier restore may need rows that this one has taken away.
+    const earlier = outbox.entries.filter(
+      (entry) => isSentBack(entry) && entry.writes.some((write) => 'editTimes' in write),
+    );
+    const writes = inSendingOrder(lacking.concat(earlier.flatMap((entry) => entry.writes)));
+    for (const piece of inPieces(writes)) {
       const { newId, now } = device.moment();
-      const label = 'Sent back to the restored server';
-      await outbox.add({ id: newId(), label, savedAt: now, writes: batch }, 'ahead');
+      await outbox.add({ id: newId(), label: LABEL, savedAt: now, writes: piece }, 'ahead');
     }
+    await outbox.remove(earlier.map(({ id }) => id));
     await cache.reset();
   });
 }

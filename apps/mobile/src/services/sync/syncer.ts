@@ -1,7 +1,10 @@
+import { Refusal } from '@bonsai/domain';
 import { createStore } from 'zustand/vanilla';
 import { SessionExpired, Unreachable, type Api } from '../api/api';
 import { nextQuery } from '../cache/cache-state';
 import { CacheDamaged } from '../cache/damage';
+import { joinableAutosaves, joinAutosaves } from '../outbox/autosaves';
+import { StorageFailed } from '../storage/storage';
 import { Pusher } from './push';
 import { recover } from './recover';
 import type { Replica } from './replica';
@@ -13,6 +16,11 @@ function stateAfter(error: unknown): SyncState {
   if (error instanceof Unreachable) return { kind: 'offline' };
   if (error instanceof SessionExpired) return { kind: 'expired' };
   return { kind: 'failing', message: error instanceof Error ? error.message : String(error) };
+}
+
+/** A device that is full, or is refused a sync, still sends its own changes. */
+function unlessSendingCanGoOn(error: unknown): void {
+  if (!(error instanceof StorageFailed || error instanceof Refusal)) throw error;
 }
 
 /** Brings a replica and the server into agreement: the outbox goes out, then changes come in. */
@@ -69,6 +77,9 @@ export class Syncer {
       if ((await cache.refresh()) || (await outbox.isBehind())) await replica.reload();
       if (cache.damaged) throw new CacheDamaged();
       await outbox.remove(cache.state.holds);
+      if (joinableAutosaves(outbox.entries)) {
+        await replica.settle(() => joinAutosaves(outbox)).catch(unlessSendingCanGoOn);
+      }
       await this.pushAndPull();
     } catch (error) {
       if (!(error instanceof CacheDamaged)) throw error;
@@ -79,28 +90,44 @@ export class Syncer {
     }
   }
 
+  /** A batch that cannot get through holds up later batches, but never what comes in. */
   private async pushAndPull(): Promise<void> {
     const { replica, pusher } = this;
+    // A batch goes with the epoch, which a sync brings, so that no restore can pass unnoticed.
+    if (!replica.cache.state.epoch && pusher.round().length > 0) await this.pull();
+    else if (pusher.shouldAskFirst()) await this.pull().catch(unlessSendingCanGoOn);
+    while (!this.stopped) {
+      const failure = await pusher.push();
+      // The keeper hears of it now, and not only after a second time-out.
+      if (failure?.error instanceof Unreachable) this.state.setState({ kind: 'offline' }, true);
+      const { arrived, recovered } = await this.pull();
+      if (failure && !arrived.includes(failure.id)) throw failure.error;
+      if (pusher.round().length === 0 || (arrived.length === 0 && !recovered)) return;
+    }
+  }
+
+  /** Brings the cache up to date, and takes the batches that it then holds out of the outbox. */
+  private async pull(): Promise<{ arrived: string[]; recovered: boolean }> {
+    const { replica, pusher } = this;
     const { cache, outbox } = replica;
-    let pushed = false;
-    for (;;) {
-      const { next, epoch } = cache.state;
-      // A batch goes with the epoch, which a first page brings, so no restore can pass unnoticed.
-      if (!pushed && (epoch || outbox.entries.length === 0)) {
-        await pusher.push();
-        pushed = true;
+    for (let recovered = false; ;) {
+      const { next, epoch, seen } = cache.state;
+      const asked = pusher.round().map(({ id }) => id);
+      const batches = asked.join() || null;
+      const page = await this.api.sync({ ...nextQuery(cache.state), seen, batches, edits: true });
+      if (this.stopped) return { arrived: [], recovered };
+      if (epoch && (page.epoch !== epoch || page.lost)) {
+        pusher.confirm([], []);
+        await recover(replica, this.api);
+        recovered = true;
+        continue;
       }
-      const page = await this.api.sync(nextQuery(cache.state));
-      if (this.stopped) return;
-      if (epoch && page.epoch !== epoch) {
-        await recover(replica, this.api, page);
-        return this.pushAndPull();
-      }
+      const arrived = pusher.confirm(asked, page.arrived);
       // Several pages lack the rows that changed between them, so a sync ends with a single one.
-      const holds = pushed && !next && !page.next ? [...pusher.acknowledged] : undefined;
+      const holds = !next && !page.next ? arrived : undefined;
       if (await cache.storePage(page, holds))
         await replica.settle(() => outbox.remove(holds ?? []));
-      if (holds) return pusher.acknowledged.clear();
+      if (holds) return { arrived, recovered };
     }
   }
 }

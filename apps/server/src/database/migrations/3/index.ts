@@ -1,10 +1,16 @@
 import type { Scope } from '../../database';
 import { actionRecords } from './action-records';
+import { editTimes } from './edit-times';
 import { propertyDays } from './property-days';
 import { treePlaces } from './tree-places';
 
 /** In order, each from a file of its own in this folder. A step never reads the domain's schema. */
-const STEPS: ((scope: Scope) => Promise<void>)[] = [treePlaces, propertyDays, actionRecords];
+const STEPS: ((scope: Scope) => Promise<void>)[] = [
+  editTimes,
+  treePlaces,
+  propertyDays,
+  actionRecords,
+];
 
 export async function format3(scope: Scope): Promise<void> {
   for (const step of STEPS) await step(scope);

@@ -1,0 +1,1 @@
+export { ServerAddressScreen as default } from '@/features/account/ServerAddressScreen';

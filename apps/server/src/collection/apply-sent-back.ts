@@ -1,0 +1,116 @@
+import {
+  applyWrites,
+  editsKey,
+  hasLaterTime,
+  idsIn,
+  latestTimes,
+  mergeSentBack,
+  REFERENCES,
+  Refusal,
+  SETTINGS_ROW,
+  targetId,
+  timeOf,
+  WHOLE_ROW,
+  type Create,
+  type Draft,
+  type Row,
+  type RowEdits,
+  type Table,
+  type Write,
+} from '@bonsai/domain';
+import { isAmong } from '../database/database';
+import { STAMPS_PER_MS, type AccountTransaction } from './account-transaction';
+import { loadEditTimes, storeEditTimes } from './store-edit-times';
+import { refuseTooLong, refuseTooMany, storyIn } from './story-limits';
+
+type SentBack = Write & { editTimes: RowEdits['times'] };
+
+export const isSentBack = (write: Write): write is SentBack =>
+  'editTimes' in write && write.editTimes !== undefined;
+
+const nameOf = (write: Write): Omit<RowEdits, 'times'> => ({
+  table: write.table,
+  id: write.table === SETTINGS_ROW ? SETTINGS_ROW : targetId(write),
+});
+
+async function deletionTimes(
+  transaction: AccountTransaction,
+  rows: Omit<RowEdits, 'times'>[],
+): Promise<Map<string, number>> {
+  const found = await transaction.queries
+    .selectFrom('deleted')
+    .select(['table', 'id', 'stamp'])
+    .where('account', '=', transaction.account)
+    .where(isAmong(transaction, 'table', [...new Set(rows.map(({ table }) => table))]))
+    .where(
+      isAmong(
+        transaction,
+        'id',
+        rows.map(({ id }) => id),
+      ),
+    )
+    .execute();
+  // A row with no stamp went with its tree, which never comes back.
+  return new Map(found.map((row) => [editsKey(row), (row.stamp ?? Infinity) / STAMPS_PER_MS]));
+}
+
+/** A newer value may name a row that this server has seen deleted. */
+function withoutDeletedLinks(draft: Draft, table: Table, row: Row): Row {
+  const cleared = REFERENCES.filter(
+    (reference) => reference.table === table && reference.onDelete !== 'cascade',
+  ).map((reference) => {
+    const { field, target, onDelete } = reference;
+    const kept = idsIn(row, reference).filter(
+      (id) => draft.get(target, id) ?? draft.absence(target, id) !== 'deleted',
+    );
+    return [field, onDelete === 'unlist' ? kept : (kept[0] ?? null)];
+  });
+  return { ...row, ...Object.fromEntries(cleared) } as Row;
+}
+
+/**
+ * Applies the rows that a device sends back after a restore. They are no new edits: they keep the
+ * times that they come with, and replace only what is older.
+ */
+export async function applySentBack(
+  transaction: AccountTransaction,
+  draft: Draft,
+  writes: readonly Write[],
+): Promise<void> {
+  if (!writes.every(isSentBack)) {
+    throw new Refusal(400, 'writes', 'Either every write of a batch has editTimes, or none has');
+  }
+  const names = writes.map(nameOf);
+  const known = await loadEditTimes(transaction, names);
+  const deletedAt = await deletionTimes(transaction, names);
+  const edits: RowEdits[] = [];
+  let storyMerges = 0;
+  for (const write of writes) {
+    const { table, id } = nameOf(write);
+    const [times, sentTimes] = [known.of(table, id), write.editTimes];
+    if (write.table === SETTINGS_ROW) {
+      const sent = { row: write.set, times: sentTimes };
+      draft.settings = mergeSentBack(table, { row: draft.settings, times }, sent);
+    } else {
+      const stored = draft.get(write.table, id);
+      if (stored) {
+        const sent = { row: (write as Create).row, times: sentTimes };
+        const merged = mergeSentBack(table, { row: stored, times }, sent);
+        const story = storyIn(merged);
+        if (story !== storyIn(sent.row) && story !== storyIn(stored)) {
+          refuseTooLong(story ?? '');
+          refuseTooMany(++storyMerges);
+        }
+        draft.put(write.table, withoutDeletedLinks(draft, write.table, merged));
+      } else if (timeOf(sentTimes, WHOLE_ROW) > (deletedAt.get(editsKey({ table, id })) ?? -1)) {
+        applyWrites(draft, [write]);
+      }
+      if (!draft.get(write.table, id)) continue;
+    }
+    if (!hasLaterTime(sentTimes, times)) continue;
+    const entry = { table, id, times: latestTimes(times, sentTimes) };
+    known.add([entry]);
+    edits.push(entry);
+  }
+  await storeEditTimes(transaction, edits);
+}

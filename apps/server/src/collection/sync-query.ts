@@ -1,0 +1,30 @@
+import { idField, instantOf, LIMITS, listField, timeField } from '@bonsai/domain';
+import * as v from 'valibot';
+
+const once = v.string('This must be given once');
+const cursor = v.pipe(
+  timeField,
+  v.transform(instantOf),
+  v.finite('This must be the cursor of a sync'),
+);
+
+const TOO_MANY_BATCHES = `One sync can ask about at most ${LIMITS.batchesAsked} batches`;
+
+export const syncQuery = v.object({
+  since: v.optional(cursor),
+  page: v.optional(once),
+  seen: v.optional(cursor),
+  batches: v.optional(
+    v.pipe(
+      once,
+      v.transform((text): unknown => text.split(',')),
+      listField(idField, LIMITS.batchesAsked, TOO_MANY_BATCHES),
+    ),
+  ),
+  edits: v.optional(
+    v.pipe(
+      v.picklist(['true', 'false'], 'This must be true or false'),
+      v.transform((text) => text === 'true'),
+    ),
+  ),
+});

@@ -1,0 +1,71 @@
+import { dequal } from 'dequal';
+import {
+  EDITED_FIELDS,
+  timeOf,
+  WHOLE_ROW,
+  type EditedField,
+  type EditedTable,
+  type EditTimes,
+} from '../model/edit-times';
+import { fieldValue } from '../model/rows';
+import { changedKeys, mergeFields } from './merge-fields';
+
+/** One version of a row, with the times of its edits. */
+export interface TimedRow<Values extends object = object> {
+  row: Values;
+  times: EditTimes;
+}
+
+/**
+ * Whether the sent value is the newer. An empty one that has no time of its own never is: it may be
+ * only the default that a device gave to a field which its copy was too old to have.
+ */
+function isNewer(part: string, value: unknown, stored: TimedRow, sent: TimedRow): boolean {
+  if (!(part in sent.times) && (value === undefined || dequal(value, []))) return false;
+  return timeOf(sent.times, part) > timeOf(stored.times, part);
+}
+
+function mergeKeys(name: string, stored: TimedRow, sent: TimedRow): object {
+  const [theirs, mine] = [stored, sent].map(({ row }) => fieldValue(row, name)) as [object, object];
+  const merged = new Map<string, unknown>(Object.entries(theirs));
+  for (const key of changedKeys(theirs, mine)) {
+    if (!isNewer(`${name}.${key}`, fieldValue(mine, key), stored, sent)) continue;
+    if (key in mine) merged.set(key, fieldValue(mine, key));
+    else merged.delete(key);
+  }
+  return Object.fromEntries(merged);
+}
+
+/** Whether `one` holds an edit of this text or list that `other` has never met. */
+function hasUnmetEdit(name: string, one: TimedRow, other: TimedRow): boolean {
+  return Object.keys(one.times).some(
+    (part) =>
+      (part === WHOLE_ROW || part.startsWith(`${name}@`)) &&
+      timeOf(one.times, part) > timeOf(other.times, part),
+  );
+}
+
+function mergeField({ name, shape }: EditedField, stored: TimedRow, sent: TimedRow): unknown {
+  const [theirs, mine] = [fieldValue(stored.row, name), fieldValue(sent.row, name)];
+  if (mine === undefined || dequal(theirs, mine)) return theirs;
+  if (shape === 'value') return isNewer(name, mine, stored, sent) ? mine : theirs;
+  if (shape === 'map') return mergeKeys(name, stored, sent);
+  if (!hasUnmetEdit(name, sent, stored)) return theirs;
+  if (!hasUnmetEdit(name, stored, sent)) return mine;
+  // Each was edited without the other in sight. From an empty base, the merge keeps all of both.
+  const base = { [name]: shape === 'lines' ? '' : [] };
+  return mergeFields(stored.row, { [name]: mine }, base)[name];
+}
+
+/**
+ * Joins a row that a device sent back with the stored one. Each part keeps its later edit, so the
+ * result does not depend on which device came first, or on how many restores lay between.
+ */
+export function mergeSentBack<Values extends object>(
+  table: EditedTable,
+  stored: TimedRow<Values>,
+  sent: TimedRow,
+): Values {
+  const fields = EDITED_FIELDS[table].map((field) => [field.name, mergeField(field, stored, sent)]);
+  return { ...stored.row, ...Object.fromEntries(fields) } as Values;
+}

@@ -1,0 +1,27 @@
+/** Passes a proxy that allows 1 MB with room to spare, and takes about a minute at 32 kbit/s. */
+const PIECE_BYTES = 256_000;
+
+// Node, browsers and Hermes all have it, but the domain is compiled with none of their types.
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+const encoder = new TextEncoder();
+
+export const jsonBytes = (value: unknown): number => encoder.encode(JSON.stringify(value)).length;
+
+/**
+ * Cuts a list into pieces of at most `maxBytes` as JSON, in order. An item is never cut, so one that
+ * is larger goes alone. To keep several writes in one batch, give them as one item.
+ */
+export function inPieces<Item>(items: readonly Item[], maxBytes: number = PIECE_BYTES): Item[][] {
+  const pieces: Item[][] = [];
+  let room = 0;
+  for (const item of items) {
+    const bytes = jsonBytes(item) + 1;
+    if (bytes > room) {
+      pieces.push([]);
+      room = maxBytes;
+    }
+    pieces.at(-1)?.push(item);
+    room -= bytes;
+  }
+  return pieces;
+}
