@@ -196,6 +196,7 @@ test('a tag narrows Trees, History, To-dos and Record, and is renamed and remove
   await phone.see('On 1 of the 2 trees');
   await phone.fill({ 'New tags': 'Pines' });
   await phone.tap('Save tags');
+  await phone.miss('New tags');
   await chip(phone, 'Pines');
   await phone.miss('Ash');
   await phone.tab('To-dos');

@@ -4,10 +4,11 @@ import {
   setBatchTrees,
   SubjectGone,
   treeIdsOf,
+  treesOpenToWork,
   type Changes,
   type RecordGroup,
 } from '@bonsai/domain';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button, IconButton } from '@/components/Button';
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { Row } from '@/components/Layout';
@@ -42,7 +43,11 @@ export function BatchTreesEditor({
   const [opened] = useState(group);
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set(treeIdsOf(group.records)));
   const [query, setQuery] = useState('');
-  const named = useMemo(() => [...trees.values()].sort(byName), [trees]);
+  const inBatch = new Set(treeIdsOf(opened.records));
+  const open = new Set(treesOpenToWork([...trees.keys()], { trees }, opened.records[0].date));
+  const named = [...trees.values()]
+    .filter((tree) => open.has(tree) || inBatch.has(tree.id))
+    .sort(byName);
   useDismissKey(onDone);
 
   const save = async (): Promise<void> => {

@@ -15,6 +15,7 @@ import { Portrait } from './Portrait';
 import { openTreeMenu } from './tree-menu';
 
 const TABS = { details: 'Details', history: 'History', todos: 'To-dos', photos: 'Photos' };
+const FORMER_TABS = { details: TABS.details, history: TABS.history, photos: TABS.photos };
 const PANES = {
   details: DetailsTab,
   history: TreeHistoryTab,
@@ -23,7 +24,9 @@ const PANES = {
 };
 
 function TreePage({ tree }: { tree: Tree }): ReactNode {
-  const [tab, setTab] = useTab(TABS);
+  // A former tree's to-dos wait unseen, in case it is brought back.
+  const labels = (isKept(tree) ? TABS : FORMER_TABS) as typeof TABS;
+  const [tab, setTab] = useTab(labels);
   const Pane = PANES[tab];
   const actions = (
     <>
@@ -46,7 +49,7 @@ function TreePage({ tree }: { tree: Tree }): ReactNode {
     <>
       <Portrait tree={tree} />
       <DepartureNotice tree={tree} />
-      <TabStrip labels={TABS} current={tab} onChoose={setTab} />
+      <TabStrip labels={labels} current={tab} onChoose={setTab} />
     </>
   );
   return (
