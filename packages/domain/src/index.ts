@@ -83,3 +83,4 @@ export * from './wire/read-page';
 export * from './wire/refusal';
 export * from './wire/sync';
 export * from './wire/writes';
+export { caretAfterChange } from './views/caret';

@@ -52,12 +52,24 @@ export function Button({
 interface IconProps extends Action {
   icon: IconName;
   look?: 'solid' | 'tinted' | 'plain';
+  repeatable?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, look = 'plain' }: IconProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  look = 'plain',
+  repeatable,
+}: IconProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable style={[styles.round, styles[`${look}Round`]]} onPress={onPress} aria-label={label}>
+    <Touchable
+      style={[styles.round, styles[`${look}Round`]]}
+      onPress={onPress}
+      repeatable={repeatable}
+      aria-label={label}
+    >
       <Icon name={icon} colour={look === 'plain' ? 'text' : INK[look]} />
     </Touchable>
   );

@@ -8,15 +8,18 @@ import {
 } from 'react-native';
 import { SIZE } from '@/core/theme';
 import { feelLongPress } from '@/core/touch-feedback';
+import { shieldFromSecondTap } from './tap-shield';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> {
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
   onLongPress?: (() => void) | undefined;
+  /** For a control that stays where it is and is meant to be tapped in quick succession. */
+  repeatable?: boolean | undefined;
 }
 
 /** Everything that can be tapped: large enough for a thumb, and visibly pressed. */
-export function Touchable({ style, onPress, onLongPress, ...rest }: Props): ReactNode {
+export function Touchable({ style, onPress, onLongPress, repeatable, ...rest }: Props): ReactNode {
   const longPress =
     onLongPress &&
     (() => {
@@ -26,7 +29,10 @@ export function Touchable({ style, onPress, onLongPress, ...rest }: Props): Reac
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={() => {
+        if (!repeatable) shieldFromSecondTap();
+        onPress();
+      }}
       onLongPress={longPress}
       style={({ pressed }) => [styles.target, style, (pressed || rest.disabled) && styles.dimmed]}
       {...rest}

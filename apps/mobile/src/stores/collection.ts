@@ -2,6 +2,7 @@ import { collectionOf, DEFAULT_SETTINGS } from '@bonsai/domain';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import type { CollectionState } from '@/services/sync/replica';
+import { FIRST_REVISIONS } from '@/services/sync/revisions';
 import { useSession } from './session';
 
 /** What a screen reads in the moment between signing out and being taken away. */
@@ -12,7 +13,7 @@ const SIGNED_OUT = createStore<CollectionState>(() => ({
   unsent: [],
   synced: false,
   progress: null,
-  revision: 0,
+  revisions: FIRST_REVISIONS,
 }));
 
 /** A part of the signed-in account's collection, unsent changes included. It follows every change. */

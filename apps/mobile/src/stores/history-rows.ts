@@ -31,6 +31,7 @@ export function useHistoryRows<T extends OwnedTable>(
       const scope = gardenId ? workDoneIn(gardenId, currentCollection().trees) : undefined;
       return readHistory({ table, treeIds: ids ? ids.split(',') : [], kind, scope, limit });
     }, [table, ids, kind, gardenId, limit]),
+    treeIds,
   );
   // Doubling keeps the whole cost of a long scroll in step with its length.
   const loadMore = (): void => {

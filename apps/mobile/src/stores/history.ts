@@ -1,7 +1,9 @@
 import type { OwnedTable } from '@bonsai/domain';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { messageOf } from '@/core/format';
 import type { LogPage, LogQuery } from '@/services/cache/read-log';
+import { revisionOf } from '@/services/sync/revisions';
 import { useCollection } from './collection';
 import { currentAccount } from './session';
 
@@ -27,18 +29,29 @@ function load<Value>(read: () => Promise<Value>): Promise<Loaded<Value>> {
   );
 }
 
-/** Runs a read of the history, and again after every change. `read` has to be memoised. */
-export function useHistory<Value>(read: () => Promise<Value>): Loaded<Value> {
-  const revision = useCollection((view) => view.revision);
-  const [loaded, setLoaded] = useState<Loaded<Value>>({});
+/**
+ * Runs a read of the history, and again when one of these trees changes, or any tree if none is named.
+ * A covered screen catches up when it is next shown.
+ */
+export function useHistory<Value>(
+  read: () => Promise<Value>,
+  treeIds?: readonly string[],
+): Loaded<Value> {
+  const focused = useIsFocused();
+  const revision = useCollection((view) => (focused ? revisionOf(view.revisions, treeIds) : null));
+  const [last, setLast] = useState<{ read?: unknown; revision?: number; loaded: Loaded<Value> }>({
+    loaded: {},
+  });
+  const upToDate = last.read === read && last.revision === revision;
   useEffect(() => {
+    if (revision === null || upToDate) return;
     let wanted = true;
-    void load(read).then((result) => wanted && setLoaded(result));
+    void load(read).then((loaded) => wanted && setLast({ read, revision, loaded }));
     return () => {
       wanted = false;
     };
-  }, [read, revision]);
-  return loaded;
+  }, [read, revision, upToDate]);
+  return last.loaded;
 }
 
 /** Runs a read once, for a form, whose subject must not shift while it is open. */

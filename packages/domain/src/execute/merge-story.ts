@@ -4,7 +4,7 @@ import { diffArrays, type ArrayChange } from 'diff';
 const MAX_EDITED_LINES = 1000;
 const MAX_STEPS = 4_000_000;
 
-function diffLines(from: string[], to: string[]): ArrayChange<string>[] {
+export function diffLines(from: string[], to: string[]): ArrayChange<string>[] {
   const maxEditLength = Math.min(MAX_EDITED_LINES, MAX_STEPS / (from.length + to.length));
   return (
     diffArrays(from, to, { maxEditLength }) ?? [

@@ -3,8 +3,10 @@ import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from
 import { Button } from '../Button';
 import { showToast } from '../overlay/toast';
 import { goBack, Screen } from '../Screen';
-import { Problem } from '../Text';
+import { Meta, Problem } from '../Text';
+import { useKeptForm } from './use-kept-form';
 import { useLeaveGuard } from './use-leave-guard';
+import { usePreparations, WaitForContext } from './use-preparations';
 import { useSubmit } from './use-submit';
 
 interface Props<Texts extends FieldValues, Values> {
@@ -25,7 +27,10 @@ function hasErrors({ errors }: { errors: object }): boolean {
   return Object.keys(errors).length > 0;
 }
 
-/** The one form shell: a fixed button above the keyboard, and a guard on unsaved changes. */
+/**
+ * The one form shell: a fixed button above the keyboard, a guard on unsaved changes, and a copy of
+ * them on the device.
+ */
 export function FormScreen<Texts extends FieldValues, Values>({
   title,
   form,
@@ -42,15 +47,22 @@ export function FormScreen<Texts extends FieldValues, Values>({
   useEffect(() => void afterSubmit(), [submitCount]);
   // An Undo of something earlier would read as part of this form.
   useEffect(() => showToast(null), []);
-  const liftGuard = useLeaveGuard(isDirty);
-  const { submit, problem } = useSubmit(form, async (values) => {
+  const { restored, forget } = useKeptForm(form);
+  const { preparing, waitFor, allDone } = usePreparations();
+  const liftGuard = useLeaveGuard(isDirty || preparing, forget);
+  const saveAndLeave = async (values: Values): Promise<void> => {
     const leave = (await save(values)) ?? goBack;
+    forget();
     liftGuard();
     leave();
-  });
+  };
+  const { submit, problem } = useSubmit(form, saveAndLeave, allDone);
   const marked = invalid ? 'Not saved yet. See what is marked above.' : undefined;
   const footer = (
     <>
+      {restored && isDirty && (
+        <Meta role="status">What you entered earlier is back, and is not saved yet.</Meta>
+      )}
       {note}
       <Problem>{problem ?? marked}</Problem>
       <Button label={button} onPress={submit} />
@@ -59,7 +71,7 @@ export function FormScreen<Texts extends FieldValues, Values>({
   return (
     <FormProvider {...form}>
       <Screen title={title} footer={footer}>
-        {children}
+        <WaitForContext value={waitFor}>{children}</WaitForContext>
       </Screen>
     </FormProvider>
   );

@@ -5,7 +5,7 @@ import { ask } from '../overlay/overlays';
 import { useBrowserBackGuard, useUnloadGuard } from './browser-guards';
 
 /** Asks before typed text is thrown away. Gives the function that lifts the guard after a save. */
-export function useLeaveGuard(unsaved: boolean): () => void {
+export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation();
   const saved = useRef(false);
   useUnloadGuard(unsaved);
@@ -17,7 +17,11 @@ export function useLeaveGuard(unsaved: boolean): () => void {
       message: 'What you entered here has not been saved.',
       confirm: 'Discard',
       cancel: 'Keep editing',
-    }).then((discard) => discard && navigation.dispatch(data.action));
+    }).then((discard) => {
+      if (!discard) return;
+      onDiscard?.();
+      navigation.dispatch(data.action);
+    });
   });
   return () => (saved.current = true);
 }

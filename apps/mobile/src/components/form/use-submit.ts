@@ -15,6 +15,7 @@ export interface Submission {
 export function useSubmit<Texts extends FieldValues, Values>(
   form: UseFormReturn<Texts, unknown, Values>,
   save: (values: Values) => Promise<unknown>,
+  fieldsReady?: () => Promise<void>,
 ): Submission {
   const busy = useRef(false);
   const [problem, setProblem] = useState<string>();
@@ -30,9 +31,8 @@ export function useSubmit<Texts extends FieldValues, Values>(
     if (busy.current) return;
     busy.current = true;
     setProblem(undefined);
-    form
-      .handleSubmit(save, () => (busy.current = false))()
-      .catch(fail);
+    const validateAndSave = form.handleSubmit(save, () => (busy.current = false));
+    (fieldsReady ? fieldsReady().then(() => validateAndSave()) : validateAndSave()).catch(fail);
   };
   return { submit, problem };
 }

@@ -3,6 +3,7 @@ import { use, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SchemeContext, TYPE, usePalette } from '@/core/theme';
+import { shieldFromSecondTap } from '../tap-shield';
 import { useOverlays, type Menu } from './overlays';
 import { attempt } from './toast';
 
@@ -33,6 +34,7 @@ export function MenuView({ menu }: { menu: Menu }): null {
       useModal: Platform.OS === 'android',
     };
     showActionSheetWithOptions(options, (index) => {
+      shieldFromSecondTap();
       useOverlays.setState({ menu: null });
       attempt(() => items[index ?? items.length]?.onPress());
     });

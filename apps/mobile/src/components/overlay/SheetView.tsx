@@ -10,6 +10,7 @@ import { MOTION_MS, RADIUS, SPACE, themedStyles } from '@/core/theme';
 import { IconButton } from '../Button';
 import { InputContext } from '../form/input-context';
 import { Row } from '../Layout';
+import { shieldFromSecondTap } from '../tap-shield';
 import { Text } from '../Text';
 import { closeSheet, type Sheet } from './overlays';
 import { SheetInput } from './sheet-input';
@@ -48,7 +49,10 @@ export function SheetView({ title, content, closing, onClosed }: Props): ReactNo
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={closeSheet}
+        onPress={() => {
+          shieldFromSecondTap();
+          closeSheet();
+        }}
         style={[StyleSheet.absoluteFill, !closing && styles.scrim]}
       />
       <BottomSheet

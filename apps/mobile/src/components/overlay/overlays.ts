@@ -44,7 +44,7 @@ export function openSheet(sheet: Sheet): void {
   useOverlays.setState({ sheet: { ...sheet, key: ++sheetsOpened, closing: false } });
 }
 
-/** Tells whether it was still open, so that the second tap of a double tap can be ignored. */
+/** Tells whether it was still open, so that a sheet that is already closing takes no second choice. */
 export function closeSheet(): boolean {
   const { sheet } = useOverlays.getState();
   if (!sheet || sheet.closing) return false;

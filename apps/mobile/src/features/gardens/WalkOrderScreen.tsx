@@ -8,11 +8,11 @@ import { useLeaveGuard } from '@/components/form/use-leave-guard';
 import { Gone } from '@/components/Gone';
 import { Column, Row } from '@/components/Layout';
 import { List } from '@/components/List';
+import { attempt } from '@/components/overlay/toast';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
 import { goBack, Screen } from '@/components/Screen';
 import { Meta, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useOnce } from '@/components/use-once';
 import { formatNumber } from '@/core/format';
 import { RADIUS, SPACE, themedStyles } from '@/core/theme';
 import { toggled } from '@/core/toggled';
@@ -55,7 +55,6 @@ function WalkRow({ tree, place, onTap, onPlace }: RowProps): ReactNode {
 }
 
 function WalkOrder({ gardenId, name }: { gardenId: string; name: string }): ReactNode {
-  const once = useOnce();
   // The rows stay where they are while they are numbered, so that none moves under the thumb.
   const [trees] = useState(() => {
     const view = currentCollection();
@@ -94,7 +93,7 @@ function WalkOrder({ gardenId, name }: { gardenId: string; name: string }): Reac
         order.length > 0 && <Button look="plain" label="Start again" onPress={() => setOrder([])} />
       }
       footer={
-        <Button label="Save order" disabled={order.length === 0} onPress={() => once(save)} />
+        <Button label="Save order" disabled={order.length === 0} onPress={() => attempt(save)} />
       }
     >
       <List

@@ -12,7 +12,6 @@ import { useCollection } from '@/stores/collection';
 import { commit, onTrees } from '../saving/commit';
 import { Gone } from '@/components/Gone';
 import { useHistoryRows } from '@/stores/history-rows';
-import { useOnce } from '@/components/use-once';
 import { askToDeletePhoto } from './delete-photo';
 import { PhotoImage } from './PhotoImage';
 import { UploadFailures, useUploadLabel } from './upload-state';
@@ -27,7 +26,6 @@ interface Props {
 function PhotoView({ tree, photo, newer, older }: Props): ReactNode {
   const isCover = useCollection((view) => view.summaries.get(tree.id)?.cover?.id === photo.id);
   const state = useUploadLabel(photo);
-  const once = useOnce();
   const show = ({ id }: Photo): void => router.setParams({ id });
 
   const makeCover = (): Promise<unknown> =>
@@ -47,7 +45,7 @@ function PhotoView({ tree, photo, newer, older }: Props): ReactNode {
         <Button
           look="danger"
           label="Delete"
-          onPress={() => once(() => askToDeletePhoto(photo, goBack))}
+          onPress={() => attempt(() => askToDeletePhoto(photo, goBack))}
         />
       </Row>
     </>
@@ -57,13 +55,17 @@ function PhotoView({ tree, photo, newer, older }: Props): ReactNode {
       <PhotoImage photo={photo} size="full" whole drawing={160} style={{ flex: 1 }} />
       <Row>
         <Column grow>
-          {newer && <IconButton icon="back" label="Newer photo" onPress={() => show(newer)} />}
+          {newer && (
+            <IconButton icon="back" label="Newer photo" repeatable onPress={() => show(newer)} />
+          )}
         </Column>
         <Meta centred style={{ flex: 4, paddingVertical: 14 }}>
           {dotted(formatDay(photo.takenOn), state, isCover && 'Cover')}
         </Meta>
         <Column grow>
-          {older && <IconButton icon="forward" label="Older photo" onPress={() => show(older)} />}
+          {older && (
+            <IconButton icon="forward" label="Older photo" repeatable onPress={() => show(older)} />
+          )}
         </Column>
       </Row>
     </Screen>

@@ -1,10 +1,12 @@
 import { LIMITS, type Picture } from '@bonsai/domain';
-import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { use, useState, type ReactNode } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { Field } from '@/components/form/Field';
+import { WaitForContext } from '@/components/form/use-preparations';
 import { Row } from '@/components/Layout';
+import { Meta } from '@/components/Text';
 import { RADIUS, themedStyles } from '@/core/theme';
 import { choosePictures } from './choose-pictures';
 import { PhotoImage } from './PhotoImage';
@@ -16,6 +18,22 @@ export function PicturesField(): ReactNode {
   });
   const { value: pictures, onChange } = field;
   const room = LIMITS.recordPhotos - pictures.length;
+  const { getValues } = useFormContext<{ pictures: Picture[] }>();
+  const waitFor = use(WaitForContext);
+  const [preparing, setPreparing] = useState(false);
+
+  // The sheet can be closed meanwhile, so the form is asked what it holds by the time they are ready.
+  const add = (): void =>
+    choosePictures(
+      room,
+      (added) => onChange([...getValues('pictures'), ...added]),
+      (work) => {
+        const end = (): void => setPreparing(false);
+        setPreparing(true);
+        work.then(end, end);
+        waitFor(work);
+      },
+    );
   return (
     <Field
       label={`Photos (${pictures.length} of ${LIMITS.recordPhotos})`}
@@ -40,10 +58,12 @@ export function PicturesField(): ReactNode {
             look="outline"
             icon="photo"
             label="Add photo"
-            onPress={() => choosePictures(room, (added) => onChange([...pictures, ...added]))}
+            disabled={preparing}
+            onPress={add}
           />
         )}
       </Row>
+      {preparing && <Meta>Photos are on their way. Saving waits for them.</Meta>}
     </Field>
   );
 }

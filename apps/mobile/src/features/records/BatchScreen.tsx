@@ -33,7 +33,6 @@ import { useListedIds } from '../navigation/listed-ids';
 import { Gone } from '@/components/Gone';
 import { partOfBatch, readBatch, readGroup } from '@/stores/record-groups';
 import { useFormats } from '@/stores/formats';
-import { useOnce } from '@/components/use-once';
 import { PhotoStrip } from '../photos/PhotoTile';
 import { BatchTreesEditor } from './BatchTreesEditor';
 import { commitWork, deleteGroup } from './record-work';
@@ -48,7 +47,6 @@ interface Props {
 function BatchView({ group, whole, onEditTrees }: Props): ReactNode {
   const trees = useCollection((view) => view.trees);
   const formats = useFormats();
-  const once = useOnce();
   const { records } = group;
   const [{ type, date, notes }] = records;
   const treeIds = treeIdsOf(records);
@@ -61,7 +59,7 @@ function BatchView({ group, whole, onEditTrees }: Props): ReactNode {
   );
 
   const andLeave = (work: () => Promise<void>) => () =>
-    once(() => {
+    attempt(() => {
       goBack();
       return work();
     });

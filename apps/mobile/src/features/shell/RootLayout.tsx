@@ -10,9 +10,11 @@ import { OverlayHost } from '@/components/overlay/OverlayHost';
 import { useOverlays } from '@/components/overlay/overlays';
 import { showToast } from '@/components/overlay/toast';
 import { BannerContext } from '@/components/Screen';
+import { TapShieldHost } from '@/components/tap-shield';
 import { FONTS, SchemeContext, SIZE, themedStyles } from '@/core/theme';
 import { currentAccount, resumeSession, useSession } from '@/stores/session';
 import { followNewBuilds } from './follow-new-builds';
+import { KeptFormsProvider } from './KeptFormsProvider';
 import { ScreenStack } from './stacks';
 import { SyncBanner } from './SyncBanner';
 
@@ -33,23 +35,27 @@ function Routes(): ReactNode {
     [signedIn],
   );
   return (
-    <GestureHandlerRootView style={styles.window}>
-      <View role="main" style={styles.column}>
-        <OverlayHost>
-          <RefreshContext value={refresh}>
-            <BannerContext value={signedIn && BANNER}>
-              <ScreenStack>
-                <Stack.Protected guard={signedIn}>
-                  <Stack.Screen name="(signed-in)" />
-                </Stack.Protected>
-                <Stack.Protected guard={!signedIn}>
-                  <Stack.Screen name="(signed-out)" />
-                </Stack.Protected>
-              </ScreenStack>
-            </BannerContext>
-          </RefreshContext>
-        </OverlayHost>
-      </View>
+    <GestureHandlerRootView>
+      <TapShieldHost style={styles.window}>
+        <View role="main" style={styles.column}>
+          <OverlayHost>
+            <RefreshContext value={refresh}>
+              <BannerContext value={signedIn && BANNER}>
+                <KeptFormsProvider>
+                  <ScreenStack>
+                    <Stack.Protected guard={signedIn}>
+                      <Stack.Screen name="(signed-in)" />
+                    </Stack.Protected>
+                    <Stack.Protected guard={!signedIn}>
+                      <Stack.Screen name="(signed-out)" />
+                    </Stack.Protected>
+                  </ScreenStack>
+                </KeptFormsProvider>
+              </BannerContext>
+            </RefreshContext>
+          </OverlayHost>
+        </View>
+      </TapShieldHost>
     </GestureHandlerRootView>
   );
 }
@@ -78,6 +84,6 @@ export function RootLayout(): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
-  window: { flex: 1, alignItems: 'center', backgroundColor: palette.inset },
+  window: { flex: 1, alignItems: 'center', overflow: 'hidden', backgroundColor: palette.inset },
   column: { flex: 1, width: '100%', maxWidth: SIZE.column, overflow: 'hidden' },
 }));

@@ -7,6 +7,11 @@ export interface StoryStore {
   write(story: string, base: string): Promise<unknown>;
 }
 
+export interface UnsavedStory {
+  text: string;
+  base: string;
+}
+
 /** The text being typed, and the base that both this editor and the server merge from. */
 export class StoryDraft {
   text: string;
@@ -15,13 +20,23 @@ export class StoryDraft {
 
   constructor(
     private readonly store: StoryStore,
-    private readonly onMerged: (text: string) => void,
+    private readonly onMerged: (before: string, after: string) => void,
   ) {
     this.text = this.base = store.read() ?? '';
   }
 
-  get unsaved(): boolean {
-    return this.text !== this.base;
+  get unsaved(): UnsavedStory | undefined {
+    const { text, base } = this;
+    return text === base ? undefined : { text, base };
+  }
+
+  /** Takes up what an earlier editor could not save, along with what has been written since. */
+  restore({ text, base }: UnsavedStory): void {
+    this.text = mergeStory(base, this.text, text);
+  }
+
+  discard(): void {
+    this.text = this.base;
   }
 
   type(text: string): void {
@@ -41,8 +56,9 @@ export class StoryDraft {
   takeIn(): void {
     const stored = this.store.read() ?? this.base;
     if (this.saving.isLocked() || stored === this.base) return;
-    this.text = mergeStory(this.base, stored, this.text);
+    const before = this.text;
+    this.text = mergeStory(this.base, stored, before);
     this.base = stored;
-    this.onMerged(this.text);
+    this.onMerged(before, this.text);
   }
 }

@@ -3,11 +3,11 @@ import { useMemo, type ReactNode } from 'react';
 import { Button, type Action } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
+import { attempt } from '@/components/overlay/toast';
 import { count } from '@/core/format';
 import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
 import { openTodoForm } from '../navigation/destinations';
-import { useOnce } from '@/components/use-once';
 import { actionTodos } from './action-todos';
 import { TodoRow } from './TodoRow';
 
@@ -20,7 +20,6 @@ interface Props {
 
 export function GardenTodosTab({ treeIds, onEveryTree, addTree }: Props): ReactNode {
   const today = useToday();
-  const once = useOnce();
   const openTodos = useCollection((view) => view.openTodos);
   const groups = useMemo(() => {
     const here = new Set(treeIds);
@@ -40,14 +39,14 @@ export function GardenTodosTab({ treeIds, onEveryTree, addTree }: Props): ReactN
           look="tinted"
           label={label}
           spoken={`${label}: ${title}`}
-          onPress={() => once(() => actionTodos(todos, onEveryTree ? { alsoOn: treeIds } : {}))}
+          onPress={() => attempt(() => actionTodos(todos, onEveryTree ? { alsoOn: treeIds } : {}))}
         />
         {owners < reach && (
           <Button
             look="outline"
             label={only}
             spoken={`${only}: ${title}`}
-            onPress={() => once(() => actionTodos(todos))}
+            onPress={() => attempt(() => actionTodos(todos))}
           />
         )}
       </>

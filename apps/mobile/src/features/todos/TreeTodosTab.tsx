@@ -2,18 +2,17 @@ import { titleOf, todoGroups, type Tree } from '@bonsai/domain';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { List } from '@/components/List';
+import { attempt } from '@/components/overlay/toast';
 import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
 import { openTodoForm } from '../navigation/destinations';
 import { HistoryEmpty } from '@/components/HistoryEmpty';
 import { useHistoryRows } from '@/stores/history-rows';
-import { useOnce } from '@/components/use-once';
 import { actionTodos } from './action-todos';
 import { TodoRow } from './TodoRow';
 
 export function TreeTodosTab({ tree, header }: { tree: Tree; header: ReactElement }): ReactNode {
   const today = useToday();
-  const once = useOnce();
   const openTodos = useCollection((view) => view.openTodos);
   const done = useHistoryRows('todos', [tree.id], { kind: 'done', pageSize: 50 });
   const todos = useMemo(() => {
@@ -37,7 +36,7 @@ export function TreeTodosTab({ tree, header }: { tree: Tree; header: ReactElemen
               icon="check"
               label="Action"
               spoken={`Action: ${titleOf(item)}`}
-              onPress={() => once(() => actionTodos([item]))}
+              onPress={() => attempt(() => actionTodos([item]))}
             />
           )}
         </TodoRow>

@@ -33,6 +33,8 @@ const keyOf = ({ treeId, chunk }: TreeChunk): string => `${treeId}/${chunk.numbe
 export class TreeLogs {
   private readonly lists = new Map<string, Chunk[]>();
   private readonly recent = new QuickLRU<string, OwnedRow[]>({ maxSize: 600 });
+  /** A new reader of the store knows nothing of what came before it. */
+  private changedTrees: string[] | 'all' = 'all';
 
   /** Every tree that `isCached` has a list, if only an empty one, so that a lost list shows. */
   constructor(
@@ -61,6 +63,17 @@ export class TreeLogs {
     return keys.map((key) => found.get(key) ?? []);
   }
 
+  /** The trees whose rows have changed since the last call. */
+  takeChangedTrees(): string[] | 'all' {
+    const { changedTrees } = this;
+    this.changedTrees = [];
+    return changedTrees;
+  }
+
+  private noteChanged(treeIds: readonly string[]): void {
+    if (this.changedTrees !== 'all') this.changedTrees = this.changedTrees.concat(treeIds);
+  }
+
   /** Safe to repeat after a crash at any point. */
   async apply(left: readonly Place[], arrived: RowLists): Promise<void> {
     const changes: RowPlacement[] = [...left];
@@ -69,7 +82,9 @@ export class TreeLogs {
     }
     const byTree = groupBy(changes, (change) => change.bonsaiId);
     const newTrees = arrived.bonsai.map(({ id }) => id).filter((id) => !this.isCached(id));
-    const before = await this.chunkLists([...new Set([...byTree.keys(), ...newTrees])]);
+    const treeIds = [...new Set([...byTree.keys(), ...newTrees])];
+    this.noteChanged(treeIds);
+    const before = await this.chunkLists(treeIds);
     const lists = new Map([...before].map(([treeId, chunks]) => [treeId, [...chunks]]));
     const touched = [...byTree].flatMap(([treeId, ofTree]) =>
       [...groupByChunk(lists.get(treeId) ?? [], ofTree)].map(([chunk, own]) => ({
@@ -115,6 +130,7 @@ export class TreeLogs {
   }
 
   async drop(treeIds: string[]): Promise<void> {
+    this.noteChanged(treeIds);
     const lists = await this.chunkLists(treeIds);
     const keys = [...lists].flatMap(([treeId, list]) =>
       list.map((chunk) => keyOf({ treeId, chunk })),

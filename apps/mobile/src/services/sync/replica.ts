@@ -27,6 +27,7 @@ import { Overlay } from '../outbox/overlay';
 import { toSend } from '../outbox/to-send';
 import { JsonStore } from '../storage/json-store';
 import type { KeyValueStore } from '../storage/storage';
+import { FIRST_REVISIONS, revised, treesTouchedBy, type Revisions } from './revisions';
 
 /** What the screens show: the cache, with the outbox applied in order. */
 export interface CollectionState extends Collection {
@@ -37,8 +38,7 @@ export interface CollectionState extends Collection {
   synced: boolean;
   /** The share that has arrived of a sync of several pages. */
   progress: number | null;
-  /** Rises with every change, for whatever reads the history. */
-  revision: number;
+  revisions: Revisions;
 }
 
 /** What the keeper did, in their words, or a function that words it from what really changed. */
@@ -75,6 +75,7 @@ export class Replica {
   readonly view;
   private overlay: Overlay;
   private readonly lock = new Mutex();
+  private revisions = FIRST_REVISIONS;
   private erased = false;
 
   constructor(
@@ -90,7 +91,7 @@ export class Replica {
     this.cache = new Cache(this.store.within('cache'), newId);
     this.outbox = new Outbox(this.store.within('outbox'));
     this.overlay = new Overlay(this.cache);
-    this.view = createStore<CollectionState>(() => this.compose(0));
+    this.view = createStore<CollectionState>(() => this.compose());
   }
 
   /** Whether a read has found damage, which the next sync repairs. */
@@ -130,6 +131,7 @@ export class Replica {
       await this.outbox.add({ id, label, savedAt: moment.now, writes });
       this.overlay.add(writes);
       await surviveDamage(this.overlay.summarise(draft));
+      this.revisions = revised(this.revisions, treesTouchedBy(draft));
       this.publish();
       this.device.tabs.announce();
       return saved;
@@ -170,6 +172,11 @@ export class Replica {
           overlay.add(writes);
         }
         await surviveDamage(overlay.summarise(overlay.draft));
+        const stored = await this.cache.withLogs((logs) =>
+          Promise.resolve(logs.takeChangedTrees()),
+        );
+        const unsent = [this.overlay.draft, overlay.draft].flatMap(treesTouchedBy);
+        this.revisions = revised(revised(this.revisions, stored), unsent);
         this.overlay = overlay;
         this.publish();
       }),
@@ -181,7 +188,7 @@ export class Replica {
     return this.outbox.entries.filter(({ id }) => !held.has(id));
   }
 
-  private compose(revision: number): CollectionState {
+  private compose(): CollectionState {
     const { overlay, cache } = this;
     const { epoch, next, fetched, total } = cache.state;
     const todos = [...overlay.current('todos')];
@@ -192,14 +199,14 @@ export class Replica {
       unsent: this.unsent(),
       synced: epoch !== null,
       progress: next === null ? null : Math.min(1, fetched / Math.max(total, 1)),
-      revision,
+      revisions: this.revisions,
     };
   }
 
   /** What did not change keeps its identity, so that only the screens concerned draw again. */
   private publish(): void {
     const shown = this.view.getState();
-    const changed = Object.entries(this.compose(shown.revision + 1)).filter(
+    const changed = Object.entries(this.compose()).filter(
       ([name, value]) => !shallow(shown[name as keyof CollectionState], value),
     );
     this.view.setState(Object.fromEntries(changed));
