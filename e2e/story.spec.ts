@@ -57,3 +57,22 @@ test('a story past the limit is refused, and is not left behind without a questi
   await phone.tap('Keep editing');
   await expect(phone.field('Story')).toHaveValue(/^a{100001}$/);
 });
+
+test('the caret stays on its words when another device’s lines arrive', async ({
+  phone,
+  stored,
+  secondPhone,
+}) => {
+  await phone.fill({ Story: 'One\nTwo\nThree' });
+  await stored(({ bonsai }) => bonsai[0]?.story).toBe('One\nTwo\nThree');
+  await phone.page.keyboard.press('ArrowUp');
+  const other = await secondPhone();
+  await other.openTree('Ash');
+  await other.tap('Tree story');
+  await other.fill({ Story: 'Zero\nOne\nTwo\nThree\nFour' });
+  await stored(({ bonsai }) => bonsai[0]?.story).toContain('Four');
+  await phone.sync();
+  await expect(phone.field('Story')).toHaveValue(/Four/);
+  await phone.page.keyboard.type(' and a half');
+  await expect(phone.field('Story')).toHaveValue('Zero\nOne\nTwo and a half\nThree\nFour');
+});
