@@ -5,6 +5,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { count } from '@/core/format';
 import { SPACE, themedStyles } from '@/core/theme';
+import { awaitsServerUpdate } from '@/services/outbox/waiting';
 import type { SyncState } from '@/services/sync/syncer';
 import { useCollection } from '@/stores/collection';
 import { useSyncState } from '@/stores/sync-status';
@@ -22,6 +23,9 @@ export function SyncBanner(): ReactNode {
     useCollection((view) => view.progress),
   );
   const refused = useCollection((view) => view.unsent.filter((entry) => entry.refusal).length);
+  const onlyServerIsOld = useCollection(({ unsent }) =>
+    unsent.every((entry) => !entry.refusal || awaitsServerUpdate(entry)),
+  );
   const onList = usePathname() === '/unsent';
   return (
     <>
@@ -35,7 +39,9 @@ export function SyncBanner(): ReactNode {
       {refused > 0 && !onList && (
         <Touchable onPress={() => router.navigate('/unsent')} style={styles.banner}>
           <Text kind="label" colour="danger" centred>
-            {`${count(refused, 'change was', 'changes were')} not accepted. See unsent changes`}
+            {onlyServerIsOld
+              ? `Update the server to send ${count(refused, 'change')}. See unsent changes`
+              : `${count(refused, 'change was', 'changes were')} not accepted. See unsent changes`}
           </Text>
         </Touchable>
       )}

@@ -179,7 +179,7 @@ export class Cache {
     };
     return summarise(
       { records: treesTouchedIn('records'), covers: treesTouchedIn('photos') },
-      { withLogs: (use) => use(this.logs), stored: this.current.summaries },
+      { withLogs: (read) => read(this.logs), stored: this.current.summaries },
     );
   }
 

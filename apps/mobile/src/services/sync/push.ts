@@ -1,10 +1,10 @@
-import { inPieces, jsonBytes, LIMITS, Refusal } from '@bonsai/domain';
+import { inPieces, jsonBytes, LIMITS, needsNewerServer, Refusal } from '@bonsai/domain';
 import { ProxyRefusal, type Api } from '../api/api';
 import { isPassing } from '../api/passing';
 import { storyEditOf } from '../outbox/autosaves';
 import { isSentBack, type Entry } from '../outbox/outbox';
 import { toSend } from '../outbox/to-send';
-import { holdBack } from '../outbox/waiting';
+import { awaitsServerUpdate, holdBack, SERVER_TOO_OLD } from '../outbox/waiting';
 import type { Replica } from './replica';
 
 /** How often a healthy server may answer 500 to one batch before it is set aside. */
@@ -24,11 +24,18 @@ export class Pusher {
   /** Acknowledged, but still in the outbox until the cache holds their result. */
   readonly acknowledged = new Set<string>();
   private readonly failures = new Map<string, number>();
+  /** The batches that the server was found too old for during this sync. */
+  private readonly tooNew = new Set<string>();
 
   constructor(
     private readonly replica: Replica,
     private readonly api: Api,
   ) {}
+
+  /** The server may have been updated since the last sync. */
+  beginSync(): void {
+    this.tooNew.clear();
+  }
 
   /** The batches that go next. No other batch of the outbox can have reached the server. */
   round(): Entry[] {
@@ -36,7 +43,8 @@ export class Pusher {
     const storyIds = new Set<string>();
     const round: Entry[] = [];
     for (const entry of this.replica.outbox.entries) {
-      if (isHeld(entry)) continue;
+      const isOfferedAgain = awaitsServerUpdate(entry) && !this.tooNew.has(entry.id);
+      if (isHeld(isOfferedAgain ? { ...entry, refusal: undefined } : entry)) continue;
       const storyId = storyEditOf(entry)?.id;
       // A story's later autosaves stay unsent for now, which is what lets them be joined.
       if (round.length === LIMITS.batchesAsked || (storyId && storyIds.has(storyId))) break;
@@ -79,8 +87,9 @@ export class Pusher {
       if (!(error instanceof Refusal)) throw error;
       // The server was restored. The pull that follows notices, and puts the lost rows first.
       if (error.field === 'epoch') return false;
-      if (!(await this.isFinal(entry, error))) throw error;
-      await this.replica.settle(() => this.splitOrSetAside(entry, error));
+      if (needsNewerServer(error)) await this.awaitServerUpdate(entry);
+      else if (!(await this.isFinal(entry, error))) throw error;
+      else await this.replica.settle(() => this.splitOrSetAside(entry, error));
     }
     return true;
   }
@@ -89,6 +98,13 @@ export class Pusher {
     const { epoch, seen } = this.replica.cache.state;
     await this.api.sendBatch({ id, writes: toSend(writes), ...(epoch && { epoch, seen }) });
     this.acknowledged.add(id);
+  }
+
+  private async awaitServerUpdate(entry: Entry): Promise<void> {
+    const { replica } = this;
+    this.tooNew.add(entry.id);
+    if (awaitsServerUpdate(entry)) return;
+    await replica.settle(() => replica.outbox.amend(entry.id, { refusal: SERVER_TOO_OLD }));
   }
 
   /** A keeper's change is all or nothing, but rows that are sent back can go in any pieces. */

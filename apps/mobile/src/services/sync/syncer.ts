@@ -93,6 +93,7 @@ export class Syncer {
   /** A batch that cannot get through holds up later batches, but never what comes in. */
   private async pushAndPull(): Promise<void> {
     const { replica, pusher } = this;
+    pusher.beginSync();
     // A batch goes with the epoch, which a sync brings, so that no restore can pass unnoticed.
     if (!replica.cache.state.epoch && pusher.round().length > 0) await this.pull();
     else if (pusher.shouldAskFirst()) await this.pull().catch(unlessSendingCanGoOn);
