@@ -1,64 +1,11 @@
 import * as domain from '@bonsai/domain';
-import type { App } from '../device/app';
-import { shownBy } from '../device/snapshot';
+import type { Scene } from './scene';
 
-/** Gives a whole number below `bound`. */
-export type Roll = (bound: number) => number;
+/** Gives the writes of one thing that a keeper does, chosen from what the device shows. */
+export type Action = (scene: Scene) => domain.Write[] | Promise<domain.Write[]>;
 
-class NothingToChoose extends Error {}
-
-/** What a keeper sees and chooses from, on one device at one moment. */
-async function sceneOf(app: App, roll: Roll) {
-  const shown = await shownBy(app);
-  const moment = app.moment();
-  const one = <Item>(items: readonly Item[]) => {
-    if (items.length === 0) throw new NothingToChoose();
-    return items[roll(items.length)]!;
-  };
-  const some = <Item>(items: readonly Item[]) => {
-    const sure = one(items);
-    return items.filter((item) => item === sure || roll(3) > 0);
-  };
-  const day = () => domain.addDays(moment.today, -roll(12));
-  const words = () => `${one(['Moss', 'Érable', '盆栽', '🌳🌲'])} ${roll(1000)}`;
-  const pictures = (count: number) =>
-    Promise.all(Array.from({ length: count }, () => app.takePicture()));
-  const ownedBy = <Row extends { bonsaiId: string }>(rows: Row[], { id }: domain.Tree) =>
-    rows.filter(({ bonsaiId }) => bonsaiId === id);
-  const entries = shown.records.filter(({ type }) => type === 'propertyChange');
-  const maybeId = (rows: { id: string }[]) => one([null, ...rows.map(({ id }) => id)]);
-  return {
-    ...{ ...shown, view: app.view, moment, roll, one, some, day, words, pictures, ownedBy },
-    ...{ entries, maybeId },
-    treeIds: () => some(shown.bonsai).map(({ id }) => id),
-    work: () => ({ type: one(domain.WORK_TYPES), date: day(), notes: one(['', words()]) }),
-    plan: () => ({
-      type: one(domain.WORK_TYPES),
-      title: words(),
-      dueOn: day(),
-      repeatDays: one([null, 1, 7]),
-    }),
-    mix: () => ({ name: words(), components: [{ type: words(), parts: 1 + roll(9) }] }),
-    todoGroup() {
-      const todo = one(shown.openTodos);
-      const group = shown.openTodos.filter(({ batchId }) => batchId && batchId === todo.batchId);
-      return group.length > 0 && roll(3) > 0 ? group : [todo];
-    },
-    group(whole: boolean): domain.RecordGroup {
-      const record = one(shown.records.filter(({ type }) => type !== 'propertyChange'));
-      const key = domain.batchKey(record);
-      const rest = shown.records.filter((each) => each !== record && domain.batchKey(each) === key);
-      const records: domain.RecordGroup['records'] = [record, ...(whole ? rest : [])];
-      const own = entries.filter((entry) => records.some((each) => domain.sameSave(each, entry)));
-      return { records, photos: shown.photos, entries: own };
-    },
-  };
-}
-
-type Scene = Awaited<ReturnType<typeof sceneOf>>;
-type Outcome = domain.Write[];
-
-const ACTIONS = {
+/** A new entry is all that a new action needs: it is then drawn, undone, redone and checked. */
+export const ACTIONS = {
   addGarden: (s) => domain.addGarden(s.words(), s.view.gardens, s.moment),
   renameGarden: (s) => domain.renameGarden(s.one(s.gardens), s.words()),
   shiftGarden: (s) => domain.shiftGarden(s.one(s.gardens), s.one([-1, 1]), s.view.gardens),
@@ -134,15 +81,18 @@ const ACTIONS = {
       s.entries,
     );
   },
-  editRecords(s) {
+  async editRecords(s) {
     const whole = s.one([true, false]);
     const group = s.group(whole);
-    const work = { ...s.work(), pictures: s.one([[], domain.picturesOf(group)]) };
+    const work = {
+      ...s.work(),
+      pictures: [...s.one([[], domain.picturesOf(group)]), ...(await s.pictures(s.one([0, 0, 1])))],
+    };
     return domain.editRecords(group, work, !whole, s.view, s.moment);
   },
   deleteRecords: (s) => domain.deleteRecords(s.group(s.one([true, false])).records, s.photos),
   deleteEntry: (s) => domain.deleteRecords([s.one(s.entries)], []),
-  regroup: (s) => domain.setBatchTrees(s.group(true), s.treeIds(), s.view, s.moment),
+  regroup: (s) => domain.setBatchTrees(s.group(true), s.treeIds(), s.view, s.moment, s.records),
   repeat: (s) => domain.repeatToday(s.group(true), s.view, s.moment),
   plan: (s) => domain.planWork(s.treeIds(), s.plan(), s.view, s.moment),
   editTodos: (s) => domain.editTodos(s.todoGroup(), s.plan()),
@@ -168,6 +118,10 @@ const ACTIONS = {
     return domain.setCover(s.view.trees.get(photo.bonsaiId)!, photo, s.moment);
   },
   deletePhoto: (s) => domain.deletePhoto(s.one(s.photos), s.records),
+  deleteBatchPhoto(s) {
+    const group = s.group(true);
+    return domain.deleteBatchPhoto(s.one(domain.picturesOf(group)), group);
+  },
   addSubstrate: (s) => domain.addSubstrate(s.mix(), s.moment),
   editSubstrate: (s) => domain.editSubstrate(s.one(s.substrates), s.mix()),
   cloneSubstrate: (s) => domain.cloneSubstrate(s.one(s.substrates), s.moment),
@@ -178,24 +132,7 @@ const ACTIONS = {
       domain.changeSettings({ logPropertyChanges: s.roll(3) > 0 }),
       domain.showProperty('heightCm', s.one([true, false]), s.view.settings),
     ]),
-} satisfies Record<string, (scene: Scene) => Outcome | Promise<Outcome>>;
+} satisfies Record<string, Action>;
 
 export type ActionName = keyof typeof ACTIONS;
 export const ACTION_NAMES = Object.keys(ACTIONS) as ActionName[];
-
-/** The writes of one user action, with its own Undo if it has one. None if it cannot be done. */
-export async function choose(name: ActionName, app: App, roll: Roll) {
-  try {
-    const outcome: Outcome = await ACTIONS[name](await sceneOf(app, roll));
-    return { writes: outcome, undo: undefined };
-  } catch (error) {
-    if (!(error instanceof NothingToChoose || error instanceof domain.NotPossible)) throw error;
-    return { writes: [], undo: undefined };
-  }
-}
-
-/** A seeded Lehmer generator. */
-export function rollsOf(seed: number): Roll {
-  let state = (seed % 2_147_483_646) + 1;
-  return (bound) => (state = (state * 48_271) % 2_147_483_647) % bound;
-}

@@ -3,44 +3,56 @@ import { expect } from 'vitest';
 import { MemoryAccount } from '@/services/api/memory-account';
 import { toSend } from '@/services/outbox/to-send';
 import { snapshotOf, type Snapshot } from '../device/snapshot';
+import { WorkDone } from './work-done';
 
-interface Attempt {
+export interface Attempt {
   app: number;
   writes: Write[];
   /** The app said "saved". One that was killed before it could may still be sent. */
   saved: boolean;
+  /** The save that this one is the Undo of. */
+  undoes: Attempt | undefined;
 }
 
 const textOf = (writes: Write[]) => JSON.stringify(toSend(writes));
 
+/** Autosaves that wait in a row may go as one batch, so a story is judged by its words alone. */
+const isAutosave = ([write, another]: Write[]) =>
+  !another && write?.op === 'update' && 'story' in write.set;
+
 /** What the keepers did and what the server committed, noted from outside the engine. */
 export class Ledger {
   readonly committed = new Map<string, WriteBatch>();
+  readonly work = new WorkDone();
   private readonly attempts: Attempt[] = [];
   private readonly deleted = new Set<string>();
   private readonly redated = new Set<string>();
 
-  attempt(app: number, writes: Write[]) {
+  attempt(app: number, writes: Write[], undoes?: Attempt) {
     for (const write of writes) {
       if (write.op === 'delete') this.deleted.add(write.id);
       if ('id' in write && 'set' in write && ('date' in write.set || 'dueOn' in write.set))
         this.redated.add(write.id);
     }
-    const attempt = { app, writes, saved: false };
+    const attempt = { app, writes, saved: false, undoes };
     this.attempts.push(attempt);
+    this.work.note(attempt);
     return attempt;
   }
 
   /** Each saved batch was committed once, as it was saved and in its device's order. */
   expectExactlyOnce() {
-    const committed = [...this.committed.values()].map(({ writes }) => textOf(writes));
-    const unclaimed = this.attempts.map(({ writes }) => textOf(writes));
+    const attempts = this.attempts.filter(({ writes }) => !isAutosave(writes));
+    const committed = [...this.committed.values()]
+      .filter(({ writes }) => !isAutosave(writes))
+      .map(({ writes }) => textOf(writes));
+    const unclaimed = attempts.map(({ writes }) => textOf(writes));
     for (const text of committed) {
       expect(unclaimed.includes(text), `A batch was doubled or changed: ${text}`).toBe(true);
       unclaimed.splice(unclaimed.indexOf(text), 1);
     }
     const reached = new Map<number, number>();
-    for (const { app, writes } of this.attempts.filter(({ saved }) => saved)) {
+    for (const { app, writes } of attempts.filter(({ saved }) => saved)) {
       const at = committed.indexOf(textOf(writes), reached.get(app));
       expect(at, `A saved batch is lost or out of order: ${textOf(writes)}`).not.toBe(-1);
       reached.set(app, at + 1);
@@ -60,6 +72,7 @@ export class Ledger {
    * added to a story is, where the batch was saved by `app`, or by any if none is named.
    */
   expectKept(shown: Snapshot, { app, whole = true }: { app?: number; whole?: boolean } = {}) {
+    this.work.expectKept(shown, app, whole);
     const ids = new Set(TABLES.flatMap((table) => shown[table].map(({ id }) => id)));
     const isKept = (row: Row) =>
       !this.deleted.has(row.id) &&
@@ -75,8 +88,12 @@ export class Ledger {
       if (isDue) expectStoryKept(attempt.writes, shown);
       if (missing.length === 0) continue;
       if (isDue) expect(missing, 'Saved rows are missing').toEqual([]);
-      // An Action's records have derived ids, so another device's batch may bring some of them.
-      else if (whole && missing.length < rows.length && !attempt.writes.some(({ when }) => when))
+      // Another device's batch may bring some of the rows that have derived ids.
+      else if (
+        whole &&
+        missing.length < rows.length &&
+        !attempt.writes.some((write) => write.when || 'mayExist' in write)
+      )
         expect(missing, 'A batch is half there').toEqual([]);
     }
   }

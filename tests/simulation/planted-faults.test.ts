@@ -48,12 +48,16 @@ test('it catches a cursor that is stored before its rows', async () => {
     if (!page.next) await cache['storeState']({ cursor: page.cursor, next: null });
     await storeRows(page);
   });
-  expect(await firstBrokenPromise()).toMatch(/rows are missing|half there|differs from a fresh/);
+  expect(await firstBrokenPromise()).toMatch(
+    /Work is not there|rows are missing|half there|differs from a fresh/,
+  );
 });
 
 test('it catches a dropped request that counts as sent', async () => {
   plant(Pusher.prototype, 'send', (pusher, entry: Entry, send) =>
     send(entry).catch(() => pusher.acknowledged.add(entry.id)),
   );
-  expect(await firstBrokenPromise()).toMatch(/rows are missing|Words are missing|batch is lost/);
+  expect(await firstBrokenPromise()).toMatch(
+    /Work is not there|rows are missing|Words are missing|batch is lost/,
+  );
 });

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
-import { ACTION_NAMES, type ActionName } from './actions';
+import type { Sizes } from '../device/sizes';
+import { ACTION_NAMES, type Action, type ActionName } from './actions';
 
 /** Three devices. The last has two browser tabs. */
 export const DISK_OF_APP = [0, 1, 2, 2];
 
-const OFTEN: ActionName[] = ['record', 'editRecords', 'action', 'writeStory', 'addTree'];
+const OFTEN: ActionName[] = ['record', 'editRecords', 'action', 'action', 'writeStory', 'addTree'];
 
 const app = fc.nat(DISK_OF_APP.length - 1);
 const action = fc.record({
@@ -27,11 +28,12 @@ const mishap = fc.oneof(
   { weight: 7, arbitrary: fc.constant({}) },
   { weight: 2, arbitrary: fc.record({ killAfter: fc.oneof(fc.nat(6), fc.nat(40)) }) },
   { weight: 1, arbitrary: fc.record({ room: fc.nat(3000) }) },
-) as fc.Arbitrary<{ killAfter?: number; room?: number }>;
+) as fc.Arbitrary<Mishap>;
 
 const step = fc.oneof(
   { weight: 14, arbitrary: fc.record({ app, deed, mishap }) },
   { weight: 7, arbitrary: fc.record({ app, sync: fc.array(fate, { maxLength: 8 }), mishap }) },
+  { weight: 1, arbitrary: fc.record({ app, nextDay: fc.constant(true) }) },
   { weight: 1, arbitrary: fc.record({ app, restart: fc.constant(true) }) },
   {
     weight: 1,
@@ -39,7 +41,7 @@ const step = fc.oneof(
   },
 );
 
-export const script = fc.record({
+export const script: fc.Arbitrary<Script> = fc.record({
   seed: fc.noShrink(fc.nat()),
   sizes: fc.record({
     chunkRows: fc.constantFrom(100, 1, 3),
@@ -50,8 +52,33 @@ export const script = fc.record({
   steps: fc.array(step, { maxLength: 50, size: 'max' }),
 });
 
-type Drawn<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;
-export type Script = Drawn<typeof script>;
-export type Step = Drawn<typeof step>;
-export type Deed = Drawn<typeof deed>;
-export type Fate = Drawn<typeof fate>;
+/** An action by its name and the seed of its choices, or one that is written out. */
+export type Deed = { name: ActionName | 'undo'; seed: number } | Action;
+
+export type Fate =
+  | ('arrives' | 'dropped' | 'reply lost' | 'repeated' | 'late' | 'busy')
+  | { meanwhile: Deed; app: number };
+
+export interface Mishap {
+  /** How many keys the app writes or removes before it is killed. */
+  killAfter?: number;
+  /** How many more characters its storage takes. */
+  room?: number;
+}
+
+export type Step = { app: number; mishap?: Mishap } & (
+  | { deed: Deed }
+  | { sync: Fate[] }
+  | { nextDay: true }
+  | { restart: true }
+  | { tokensExpire: 'renewed' | 'reply lost' }
+);
+
+export interface Script {
+  seed: number;
+  sizes: Sizes;
+  yearsWrong: number[];
+  /** What the first device does before the steps. The second has synced it, and the third has not. */
+  opening?: Deed[];
+  steps: Step[];
+}

@@ -1,4 +1,4 @@
-import { derivedId, Refusal, type Write } from '@bonsai/domain';
+import { derivedId, NotPossible, Refusal, type Write } from '@bonsai/domain';
 import { expect } from 'vitest';
 import { Unreachable, type Api } from '@/services/api/api';
 import { CacheDamaged } from '@/services/cache/damage';
@@ -9,11 +9,14 @@ import { freshSync, shownBy, snapshotOf } from '../device/snapshot';
 import { connectTo, tokenKeeper } from '../support/backends';
 import { newCredentials } from '../support/rows';
 import type { Stack } from '../support/stacks';
-import { choose, rollsOf, type ActionName } from './actions';
-import { Ledger } from './ledger';
+import { ACTIONS, type ActionName } from './actions';
+import { Ledger, type Attempt } from './ledger';
+import { NothingToChoose, rollsOf, sceneOf } from './scene';
 import { DISK_OF_APP, type Deed, type Fate, type Script, type Step } from './script';
 
 const OVER_AN_HOUR = 3_700_000;
+// Small pages cost a request each, so they are kept for the syncs that meet faults.
+const WHOLE_PAGES = { pageRows: 10_000 };
 const OPENING: ActionName[] = [
   'addGarden',
   'addGarden',
@@ -26,17 +29,22 @@ const OPENING: ActionName[] = [
   'record',
   'plan',
 ];
-const WITHOUT_UNDO = ['writeStory', 'deleteTree', 'deleteGarden', 'deleteSubstrate'];
+
+interface Undo {
+  writes: Write[];
+  undoes: Attempt;
+}
 
 /** One account's devices, and the network between them and the real server. */
 class World {
   private readonly ledger = new Ledger();
   private readonly apps: App[] = [];
-  private readonly undos = new Map<number, Write[]>();
+  private readonly undos = new Map<number, Undo>();
   private fates: Fate[] = [];
   private late: (() => Promise<unknown>)[] = [];
   private losingTokens = false;
   private ticks = 0;
+  private dayOfJune = 20;
 
   constructor(
     private readonly stack: Stack,
@@ -59,24 +67,28 @@ class World {
       const { disk, api } = disks[number]!;
       const year = 2026 + this.script.yearsWrong[index]!;
       const app = new App(disk, this.overTheNetwork(api, disk), {
-        now: () => new Date(Date.UTC(year, 5, 20, 0, this.ticks++)).toISOString(),
+        now: () => new Date(Date.UTC(year, 5, this.dayOfJune, 0, 0, this.ticks++)).toISOString(),
         newId: () => derivedId(`${this.script.seed}/${this.ticks++}`),
       });
       this.apps.push(await app.open());
     }
-    for (const [seed, name] of OPENING.entries())
-      await this.act(0, { name, seed: seed + this.script.seed });
+    const { seed, sizes, opening } = this.script;
+    useSizes({ ...sizes, ...WHOLE_PAGES });
+    for (const deed of opening ?? OPENING.map((name, at) => ({ name, seed: seed + at })))
+      await this.act(0, deed);
     // The last device starts with nothing, so that its first sync meets the faults too.
     for (const app of this.apps.slice(0, 2)) await app.sync();
+    useSizes(sizes);
   }
 
   async take(step: Step) {
     const app = this.apps[step.app]!;
-    const { killAfter = Infinity, room = Infinity } = 'mishap' in step ? step.mishap : {};
+    const { killAfter = Infinity, room = Infinity } = step.mishap ?? {};
     app.writesLeft = killAfter;
     app.disk.room = app.disk.used + room;
     if ('deed' in step) await this.act(step.app, step.deed);
     if ('sync' in step) await this.sync(app, step.sync);
+    if ('nextDay' in step) this.dayOfJune++;
     if ('tokensExpire' in step) {
       this.stack.passTime(OVER_AN_HOUR);
       this.losingTokens = step.tokensExpire === 'reply lost';
@@ -92,7 +104,8 @@ class World {
 
   async end() {
     for (const request of this.late.splice(0)) await request().catch(() => undefined);
-    for (const app of [...this.apps, ...this.apps, ...this.apps]) {
+    useSizes({ ...this.script.sizes, ...WHOLE_PAGES });
+    for (const app of [...this.apps, ...this.apps]) {
       for (const path of Object.keys(app.uploader.failures.getState()))
         await app.uploader.forgetFailure(path);
       await app.hearOtherTabs();
@@ -102,6 +115,7 @@ class World {
     const fresh = await freshSync(this.apps[0]!.api);
     this.ledger.expectExactlyOnce();
     this.ledger.expectKept(fresh);
+    this.ledger.work.expectNoneDoubled(fresh);
     for (const lines of fresh.bonsai.map(({ story }) => story.split('\n').filter(Boolean)))
       expect(lines, 'Words are doubled').toEqual([...new Set(lines)]);
     expect(fresh, 'The server differs from its batches applied once').toEqual(this.ledger.replay());
@@ -128,20 +142,24 @@ class World {
     if (app.view.progress !== null) this.reach('a sync of several pages cut off');
   }
 
-  private async act(index: number, { name, seed }: Deed) {
+  private async act(index: number, deed: Deed) {
     const app = this.apps[index]!;
+    const { name, seed } = typeof deed === 'function' ? { name: deed, seed: 0 } : deed;
+    const action = typeof name === 'function' ? name : name !== 'undo' && ACTIONS[name];
     try {
-      const { writes, undo } =
-        name === 'undo'
-          ? { writes: this.undos.get(index) ?? [], undo: [] }
-          : await choose(name, app, rollsOf(seed));
+      const { writes = [], undoes }: Partial<Undo> = action
+        ? { writes: await action(await sceneOf(app, rollsOf(seed))) }
+        : (this.undos.get(index) ?? {});
       if (writes.length === 0) return;
-      const attempt = this.ledger.attempt(index, writes);
-      const wayBack = await app.save(writes);
+      const attempt = this.ledger.attempt(index, writes, undoes);
+      this.undos.delete(index);
+      const undo = await app.save(writes);
       attempt.saved = true;
-      this.undos.set(index, WITHOUT_UNDO.includes(name) ? [] : (undo ?? wayBack));
-      this.reach(name);
+      if (name !== 'writeStory') this.undos.set(index, { writes: undo, undoes: attempt });
+      if (typeof name === 'string') this.reach(undoes?.undoes ? 'redo' : name);
     } catch (error) {
+      const isDrawn = typeof deed !== 'function';
+      if (isDrawn && (error instanceof NothingToChoose || error instanceof NotPossible)) return;
       // A tab cannot read past another's sync that broke off, until it reloads.
       const isBehind = error instanceof CacheDamaged && app.disk.apps.size > 1;
       if (!app.killed && !isBehind && !(error instanceof StorageFailed)) throw error;
@@ -198,7 +216,6 @@ class World {
 export async function play(stack: Stack, script: Script, reach = (_what: string) => {}) {
   // One address may sign up only so many accounts an hour.
   stack.passTime(OVER_AN_HOUR);
-  useSizes(script.sizes);
   try {
     const world = new World(stack, script, reach);
     await world.begin();

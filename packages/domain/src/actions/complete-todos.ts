@@ -60,13 +60,14 @@ export function completeTodos(
 
   function recordOf(todo: Todo, bonsaiId: string): TreeRecord {
     const { type, title } = todo;
-    const id = datedId(date, seriesOf(todo), bonsaiId);
-    const earlier = existing.get(id);
     // A record that was corrected to another day or type no longer stands for today's work.
-    const isTaken = earlier && (earlier.date !== date || earlier.type !== type);
+    const isTaken = (earlier?: TreeRecord): boolean =>
+      !!earlier && (earlier.date !== date || earlier.type !== type);
+    let id = datedId(date, seriesOf(todo), bonsaiId);
+    while (isTaken(existing.get(id))) id = datedId(date, id);
     const isShared = todo.batchId !== null || others.length > 0;
     const values = {
-      id: isTaken ? moment.newId() : id,
+      id,
       notes: title === labelsOf(type).action ? '' : title,
       fromTodoId: bonsaiId === todo.bonsaiId ? doneIdOf(todo, date) : null,
       batchId: isShared ? derivedId('records', seriesOf(todo), date) : null,
