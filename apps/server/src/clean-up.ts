@@ -1,6 +1,7 @@
 import { eraseAbandonedRows } from './accounts/erase-rows';
 import { eraseUnusedFiles } from './photos/erase-files';
 import type { Services } from './services';
+import { keepSpareRoom } from './storage/disk-reserve';
 
 /** Removes what has outlived its use. Any number of servers may run it at once. */
 export async function cleanUp(services: Services): Promise<void> {
@@ -16,4 +17,5 @@ export async function cleanUp(services: Services): Promise<void> {
   }
   await eraseAbandonedRows(services.database);
   await eraseUnusedFiles(services);
+  await keepSpareRoom(services);
 }

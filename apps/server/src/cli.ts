@@ -26,6 +26,9 @@ Settings, as environment variables:
   SIGNUP                open or closed (open)
   TRUST_PROXY           The address of the reverse proxy
   ALLOWED_ORIGINS       Other web origins that may call the API
+  ACCOUNT_RECORDS_MB    What one account may hold in trees and records (1000)
+  ACCOUNT_PHOTOS_MB     What it may hold in photos (50000)
+  DISK_RESERVE_MB       Disk kept free for signing in and deleting (256)
   WEB_DIR               Another web build to serve`;
 
 const EXIT_WITHIN_MS = 25_000;

@@ -14,6 +14,9 @@ export interface Config {
   signUpOpen: boolean;
   trustedProxies: string[];
   allowedOrigins: string[];
+  rowQuotaBytes: number;
+  photoQuotaBytes: number;
+  diskReserveBytes: number;
 }
 
 function urlOf(protocols: string[], example: string, accepts = (_: URL) => true) {
@@ -34,6 +37,13 @@ const list = v.pipe(
   v.optional(v.string(), ''),
   v.transform((text) => text.split(/[\s,]+/).filter(Boolean)),
 );
+
+function megabytes(byDefault: number) {
+  const message = 'must be a whole number of megabytes, from 1 to 999999999';
+  const toBytes = (text: string): number => Number(text) * 1e6;
+  const given = v.pipe(v.string(), v.regex(/^[1-9]\d{0,8}$/, message), v.transform(toBytes));
+  return v.optional(given, String(byDefault));
+}
 
 const NOT_A_PORT = 'must be a whole number from 0 to 65535';
 
@@ -56,6 +66,9 @@ const settings = v.object({
     list,
     v.everyItem(isNetwork, 'must list IP addresses or networks, such as 127.0.0.1,10.0.0.0/8'),
   ),
+  ACCOUNT_RECORDS_MB: megabytes(1000),
+  ACCOUNT_PHOTOS_MB: megabytes(50_000),
+  DISK_RESERVE_MB: megabytes(256),
   ALLOWED_ORIGINS: v.pipe(
     list,
     v.everyItem(isOrigin, 'must list origins, such as https://app.example.com'),
@@ -82,6 +95,9 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     signUpOpen: rest.SIGNUP === 'open',
     trustedProxies: rest.TRUST_PROXY,
     allowedOrigins: rest.ALLOWED_ORIGINS.map((text) => new URL(text).origin),
+    rowQuotaBytes: rest.ACCOUNT_RECORDS_MB,
+    photoQuotaBytes: rest.ACCOUNT_PHOTOS_MB,
+    diskReserveBytes: rest.DISK_RESERVE_MB,
   };
 }
 

@@ -3,7 +3,7 @@ import { sql, type Expression } from 'kysely';
 import { compiledOnce } from '../database/compiled-once';
 import type { List } from '../database/database';
 import type { AccountTransaction } from './account-transaction';
-import { rowsAsJson } from './columns';
+import { COLUMNS, rowsAsJson } from './columns';
 
 // A short batch can name thousands of long stories. These bound the memory that it takes.
 const ROWS_AT_A_TIME = 128;
@@ -28,15 +28,34 @@ const BY_ID = perTable((table) => ({
   ),
 }));
 
+// An earlier release let merges grow a story past what a batch may load.
+const treesWithoutStories = compiledOnce((dialect, account: number, ids: List) => {
+  const columns = COLUMNS.bonsai.map((name) => (name === 'story' ? sql`'' as story` : sql.ref(name)));
+  return sql<{ json: Buffer }>`select ${rowsAsJson(dialect).bonsai} json
+    from (select ${sql.join(columns)}, stamp from bonsai
+      where account = ${account} and ${dialect.among('id', ids)}) as trees`;
+});
+
 export async function rowsById<T extends Table>(
   transaction: AccountTransaction,
   table: T,
   ids: string[],
 ): Promise<Row<T>[]> {
+  const isDoomed = (id: string): boolean => table === 'bonsai' && transaction.treesToDelete.has(id);
+  const doomed = await readRows<T>(transaction, treesWithoutStories, ids.filter(isDoomed));
+  const rest = ids.filter((id) => !isDoomed(id));
+  return doomed.concat(await readRows<T>(transaction, BY_ID[table].rows, rest));
+}
+
+async function readRows<T extends Table>(
+  transaction: AccountTransaction,
+  select: typeof treesWithoutStories,
+  ids: string[],
+): Promise<Row<T>[]> {
   const found: Row<T>[] = [];
   for (let start = 0; start < ids.length; start += ROWS_AT_A_TIME) {
     const some = transaction.dialect.list(ids.slice(start, start + ROWS_AT_A_TIME));
-    const json = (await BY_ID[table].rows(transaction, transaction.account, some)).rows[0]
+    const json = (await select(transaction, transaction.account, some)).rows[0]
       ?.json as Buffer;
     transaction.loaded += json.length;
     if (transaction.loaded > MAX_MIB * 2 ** 20) {

@@ -4,6 +4,7 @@ import { uidOfToken } from '../accounts/tokens';
 import { batchRoute, syncRoute } from '../collection/routes';
 import { photoRoutes } from '../photos/routes';
 import type { Services } from '../services';
+import { hasRoomFor, useSpareRoomIfFull } from '../storage/disk-reserve';
 import { MINUTE } from '../time';
 import { limitEachAddress } from './address-rate';
 import { answerErrors, BODY_BYTES } from './errors';
@@ -38,10 +39,12 @@ function signedIn(app: FastifyInstance, services: Services): void {
   mount(app, services, [accountRoute, batchRoute, syncRoute, photoRoutes]);
 }
 
-function healthRoute(app: FastifyInstance, { database }: Services): void {
+function healthRoute(app: FastifyInstance, services: Services): void {
   app.get('/health', async () => {
-    await database.queries.selectFrom('server').select('format').execute();
-    return { status: 'ok' };
+    await services.database.queries.selectFrom('server').select('format').execute();
+    // A full server still serves, so a load balancer must not drop it.
+    const hasRoom = (await hasRoomFor(services, 'rows')) && (await hasRoomFor(services, 'photos'));
+    return { status: hasRoom ? 'ok' : 'full' };
   });
 }
 
@@ -56,7 +59,8 @@ export function buildApp(services: Services): FastifyInstance {
       void reply.status(400).send({ field: null, message: 'The address is malformed' }),
   });
   answerErrors(app, services.log);
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', ({ method }, reply, done) => {
+    if (method !== 'GET') useSpareRoomIfFull(services);
     reply.header('Cache-Control', 'no-store').header('X-Content-Type-Options', 'nosniff');
     done();
   });

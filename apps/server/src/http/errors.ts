@@ -2,6 +2,7 @@ import { Refusal } from '@bonsai/domain';
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { TooManyRequests } from '../accounts/quotas';
 import { withoutMessage, type Log } from '../log';
+import { diskFull } from '../storage/disk-reserve';
 
 /** For the bodies that have no limit of their own. */
 export const BODY_BYTES = 16 * 1024;
@@ -11,9 +12,7 @@ const DISK_FULL = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', '5
 
 function asRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
-  if (DISK_FULL.includes(error.code)) {
-    return new Refusal(507, null, 'The disk of the server is full. Nothing of this was saved.');
-  }
+  if (DISK_FULL.includes(error.code)) return diskFull();
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return new Refusal(413, null, `This body can be at most ${BODY_BYTES / 1024} KiB`);
   }

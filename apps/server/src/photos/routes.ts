@@ -4,7 +4,8 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import { oneHeavyJobAtATime, spooled } from '../http/heavy-work';
 import type { Services } from '../services';
-import { addFile, pathOfPhoto } from './add-file';
+import { makeRoomForPhoto } from '../storage/photo-room';
+import { addFile, findPhoto } from './add-file';
 import { cleanImage } from './clean-image';
 import { mediaTypeOf, thumbKey } from './file-keys';
 import { IS_IN_USE } from './file-rows';
@@ -41,10 +42,11 @@ export async function photoRoutes(app: FastifyInstance, services: Services): Pro
   });
 
   app.post('/photos/:id/file', async (request) => {
-    const storagePath = await pathOfPhoto(services, request.uid, idIn(request));
+    const { storagePath, uploadState } = await findPhoto(services, request.uid, idIn(request));
     const file = await fileIn(request);
     const upload = { body: file, maxBytes: LIMITS.photoBytes, tooLarge };
     await spooled(request, upload, async (path) => {
+      if (uploadState !== 'uploaded') await makeRoomForPhoto(services, request.uid);
       const image = await oneHeavyJobAtATime(() => cleanImage(path));
       await addFile(services, request.uid, storagePath, image);
     }).catch((error: unknown) => {
