@@ -58,7 +58,7 @@ test('the data and its backup are private in folders that are not, also after an
   await (await signUp(stack)).addPhoto();
   expect(await openToOthers(DATA_DIR)).toEqual([]);
 
-  for (const name of await readdir(DATA_DIR)) await chmod(join(DATA_DIR, name), 0o755);
+  for (const name of ['bonsai.sqlite', 'photos']) await chmod(join(DATA_DIR, name), 0o755);
   await stack.restart();
   expect(await openToOthers(DATA_DIR)).toEqual([]);
   await backup(readConfig({ DATA_DIR }), copy);

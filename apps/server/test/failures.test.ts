@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { create, remove } from '@bonsai/domain';
-import { sql } from 'kysely';
+import { create, remove, update } from '@bonsai/domain';
+import { CompiledQuery, sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { aGarden, aPicture, aRecord, aTree } from '../../../tests/support/rows';
 import { readConfig } from '../src/config';
@@ -80,6 +80,47 @@ test('a short batch that would load more than memory holds is refused', async ()
     status: 413,
     json: { message: expect.stringContaining('100 MiB') },
   });
+});
+
+test('a tree can be deleted with its cover, however long an earlier release let its story grow', async () => {
+  const { keeper, run } = await openedUp();
+  const { photo } = await keeper.addPhoto();
+  const spared = aTree({ story: 'Kept' });
+  await keeper.send([
+    create('bonsai', spared),
+    update('bonsai', keeper.tree, { coverPhotoId: photo.id }),
+  ]);
+  await run("update bonsai set story = hex(zeroblob(53000000)) where story = ''");
+  await keeper.send([
+    remove('bonsai', keeper.tree),
+    update('bonsai', spared, { name: 'Renamed' }),
+    {
+      ...remove('bonsai', spared),
+      when: { table: 'bonsai', id: spared.id, equals: { name: 'No' } },
+    },
+  ]);
+  expect((await keeper.sync()).bonsai).toMatchObject([{ name: 'Renamed', story: 'Kept' }]);
+});
+
+test('each step of deleting an account reads a range of an index, and not all of its rows', async () => {
+  const { keeper, services } = await openedUp();
+  const records = times(5001, () => aRecord({ bonsaiId: keeper.bonsaiId }));
+  await keeper.send(records.map((record) => create('records', record)));
+  await keeper.send([remove('bonsai', keeper.tree)]);
+  const executor = services.database.queries.getExecutor();
+  const compiling = vi.spyOn(Object.getPrototypeOf(executor) as typeof executor, 'compileQuery');
+  expect((await keeper.request('DELETE /account')).status).toBe(204);
+  const steps = compiling.mock.results
+    .map(({ value }) => value as CompiledQuery)
+    .filter((query) => query.sql.startsWith('delete from "deleted"'));
+  compiling.mockRestore();
+  expect(steps).toHaveLength(2);
+  for (const step of steps) {
+    const explained = CompiledQuery.raw(`explain query plan ${step.sql}`, [...step.parameters]);
+    expect((await services.database.queries.executeQuery(explained)).rows).toMatchObject([
+      { detail: expect.stringMatching(/\(account=\? AND \(table,id\)[<>]/) },
+    ]);
+  }
 });
 
 test('passwords, tokens and codes are stored only as hashes', async () => {

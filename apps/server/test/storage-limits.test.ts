@@ -14,7 +14,10 @@ function treeOf(megabytes: number) {
   const tree = aTree();
   const notes = 'x'.repeat(10_000);
   const records = times(megabytes * 100, () => aRecord({ bonsaiId: tree.id, notes }));
-  return { tree, writes: [create('bonsai', tree), ...records.map((row) => create('records', row))] };
+  return {
+    tree,
+    writes: [create('bonsai', tree), ...records.map((row) => create('records', row))],
+  };
 }
 
 describe.each(STACKS)('$name', ({ start }) => {
@@ -86,13 +89,15 @@ test('with less than the reserve free, only reading, signing in and deleting wor
   await expectReadingSigningInAndDeleting(stack, keeper);
 });
 
-test('they work on a disk that an account has filled, and then another program', async ({ skip }) => {
+test('they work on a disk that an account has filled, and then another program', async ({
+  skip,
+}) => {
   const DATA_DIR = (await smallDisk()) ?? skip('This user cannot mount a small file system');
   const stack = await forThisTest(startEmbedded({ DATA_DIR, DISK_RESERVE_MB: '16' }));
   const [greedy, first, second] = [await signUp(stack), await signUp(stack), await signUp(stack)];
   const file = await noise(1000, 1000).png().toBuffer();
   const photos = times(10, () => aPhoto({ bonsaiId: greedy.bonsaiId }));
-  await greedy.send(photos.map((photo) => create("photos", photo)));
+  await greedy.send(photos.map((photo) => create('photos', photo)));
   const statuses = [];
   for (const { id } of photos) statuses.push((await greedy.upload(id, file)).status);
   expect([...new Set(statuses)]).toEqual([200, 507]);

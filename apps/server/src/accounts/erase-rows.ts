@@ -16,16 +16,34 @@ const KEYS = {
   batches: 'id',
 };
 
+/**
+ * Deletes by ranges of the index, each starting where the last ended. With `in (select …)`, SQLite
+ * read all of the account's rows at each step, and PostgreSQL all those that it had deleted.
+ */
+async function eraseTable(
+  database: Database,
+  account: number,
+  table: string,
+  columns: string,
+): Promise<void> {
+  const key = sql.raw(columns);
+  let isAfter = sql`true`;
+  for (;;) {
+    const rest = sql`from ${sql.table(table)} where account = ${account} and ${isAfter}`;
+    const found = await sql<object>`select ${key} ${rest}
+      order by ${key} limit 1 offset ${ROWS_PER_STEP - 1}`.execute(database.queries);
+    const last = found.rows[0] && sql.join(Object.values(found.rows[0]));
+    const step = last ? sql`delete ${rest} and (${key}) <= (${last})` : sql`delete ${rest}`;
+    await database.write((queries) => step.execute(queries));
+    if (!last) return;
+    isAfter = sql`(${key}) > (${last})`;
+  }
+}
+
 /** For an account that is deleted. Its number is never used again, so nothing else meets its rows. */
 export async function eraseRows(database: Database, account: number): Promise<void> {
   for (const [table, columns] of Object.entries(KEYS)) {
-    const rows = sql`from ${sql.table(table)} where account = ${account}`;
-    const key = sql.raw(columns);
-    const step = sql`delete ${rows}
-      and (${key}) in (select ${key} ${rows} order by ${key} limit ${ROWS_PER_STEP})`;
-    for (let erased = ROWS_PER_STEP; erased >= ROWS_PER_STEP;) {
-      erased = Number((await database.write((queries) => step.execute(queries))).numAffectedRows);
-    }
+    await eraseTable(database, account, table, columns);
   }
 }
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DEFAULT_SETTINGS, Refusal, type Credentials, type SignedIn } from '@bonsai/domain';
 import pLimit from 'p-limit';
 import type { Services } from '../services';
+import { refuseWithoutRoom } from '../storage/disk-reserve';
 import { HOUR, isoTime, MINUTE } from '../time';
 import { refund, spend, type Quota } from './quotas';
 import { matches, slowHash } from './secrets';
@@ -31,6 +32,7 @@ export async function signUp(
   if (!services.config.signUpOpen) {
     throw new Refusal(403, null, 'This server takes no new accounts');
   }
+  await refuseWithoutRoom(services, 'rows');
   await spend(services, SIGN_UPS, address);
   const passwordHash = await slowHash(password);
   const now = services.now();

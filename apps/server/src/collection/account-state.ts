@@ -10,6 +10,7 @@ export interface AccountState {
   cursor: number;
   restoredCursor: number | null;
   rowsWritten: number;
+  rowBytes: number;
   editsFrom: number;
   epoch: string;
 }
@@ -17,7 +18,7 @@ export interface AccountState {
 export const notSignedIn = (): Refusal => new Refusal(401, null, 'Sign in again');
 
 const select = (uid: string) => sql`
-  select id, settings, "settingsCursor", cursor, "restoredCursor", "rowsWritten", "editsFrom",
+  select id, settings, "settingsCursor", cursor, "restoredCursor", "rowsWritten", "rowBytes", "editsFrom",
     (select epoch from server) epoch
   from accounts where uid = ${uid}`;
 

@@ -17,9 +17,13 @@ export const STAMPS_PER_MS = 1000;
  */
 const ROWS_PER_ERA = 256;
 
+/** Each stamp goes to a row, or to a note of a deletion, move or edit, which takes about this. */
+const BYTES_PER_STAMP = 140;
+
 const advance = compiledOnce(
-  (_, account: number, cursor: number, rowsWritten: number) =>
-    sql`update accounts set cursor = ${cursor}, "rowsWritten" = ${rowsWritten} where id = ${account}`,
+  (_, account: number, cursor: number, rowsWritten: number, bytes: number) =>
+    sql`update accounts set cursor = ${cursor}, "rowsWritten" = ${rowsWritten},
+      "rowBytes" = "rowBytes" + ${bytes} where id = ${account}`,
 );
 
 const keepCursor = compiledOnce(
@@ -34,6 +38,10 @@ export class AccountTransaction implements Scope {
   readonly account: number;
   /** How many bytes of rows it has read. */
   loaded = 0;
+  /** How many bytes it has added, at most. */
+  stored = 0;
+  /** The trees that it is sure to delete, whose stories are therefore not read. */
+  treesToDelete: ReadonlySet<string> = new Set();
   private stamp: number;
   private rowsWritten: number;
 
@@ -51,6 +59,7 @@ export class AccountTransaction implements Scope {
   }
 
   nextStamp(): number {
+    this.stored += BYTES_PER_STAMP;
     return ++this.stamp;
   }
 
@@ -76,7 +85,7 @@ export class AccountTransaction implements Scope {
   async finish(settings?: Settings): Promise<void> {
     const cursor = Math.ceil(this.nextStamp() / STAMPS_PER_MS);
     await keepCursor(this, this.account, this.state.cursor);
-    await advance(this, this.account, cursor, this.rowsWritten);
+    await advance(this, this.account, cursor, this.rowsWritten, this.stored);
     if (!settings) return;
     await this.queries
       .updateTable('accounts')

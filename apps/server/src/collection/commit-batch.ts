@@ -1,7 +1,17 @@
-import { applyWrites, derivedId, Draft, instantOf, Refusal, type WriteBatch } from '@bonsai/domain';
+import {
+  applyWrites,
+  derivedId,
+  Draft,
+  instantOf,
+  Refusal,
+  type Write,
+  type WriteBatch,
+} from '@bonsai/domain';
 import { sql } from 'kysely';
 import { compiledOnce } from '../database/compiled-once';
 import type { Services } from '../services';
+import { refuseWithoutRoom } from '../storage/disk-reserve';
+import { onlyDeletes, refuseOverRowQuota, withinRowQuota } from '../storage/row-quota';
 import { hasIssued } from './account-history';
 import { inAccountTransaction } from './account-transaction';
 import { applySentBack, isSentBack } from './apply-sent-back';
@@ -15,7 +25,32 @@ const noteBatch = compiledOnce(
     sql`insert into batches (account, id) values (${account}, ${id}) on conflict do nothing`,
 );
 
-export function commitBatch(services: Services, uid: string, batch: WriteBatch): Promise<void> {
+/** The trees that the batch deletes on no condition, and whose stories no condition asks about. */
+function treesSureToGo(writes: readonly Write[]): Set<string> {
+  const ids = new Set<string>();
+  for (const write of writes) {
+    if (write.op === 'delete' && write.table === 'bonsai' && !write.when) ids.add(write.id);
+  }
+  for (const { when } of writes) if (when && 'story' in when.equals) ids.delete(when.id);
+  return ids;
+}
+
+export async function commitBatch(
+  services: Services,
+  uid: string,
+  batch: WriteBatch,
+): Promise<void> {
+  const takesRoom = !onlyDeletes(batch.writes);
+  if (takesRoom) await refuseWithoutRoom(services, 'rows');
+  await withinRowQuota(services, uid, () => store(services, uid, batch, takesRoom));
+}
+
+function store(
+  services: Services,
+  uid: string,
+  batch: WriteBatch,
+  takesRoom: boolean,
+): Promise<void> {
   return inAccountTransaction(services, uid, async (transaction) => {
     const { state } = transaction;
     const isLost = batch.seen && !(await hasIssued(transaction, state, instantOf(batch.seen)));
@@ -24,6 +59,8 @@ export function commitBatch(services: Services, uid: string, batch: WriteBatch):
     }
     const noted = await noteBatch(transaction, transaction.account, batch.id);
     if (!noted.numAffectedRows) return;
+    if (takesRoom) refuseOverRowQuota(services, transaction);
+    transaction.treesToDelete = treesSureToGo(batch.writes);
     const source = await loadSource(transaction, batch.writes);
     const draft = new Draft(source);
     if (batch.writes.some(isSentBack)) await applySentBack(transaction, draft, batch.writes);

@@ -30,7 +30,9 @@ const BY_ID = perTable((table) => ({
 
 // An earlier release let merges grow a story past what a batch may load.
 const treesWithoutStories = compiledOnce((dialect, account: number, ids: List) => {
-  const columns = COLUMNS.bonsai.map((name) => (name === 'story' ? sql`'' as story` : sql.ref(name)));
+  const columns = COLUMNS.bonsai.map((name) =>
+    name === 'story' ? sql`'' as story` : sql.ref(name),
+  );
   return sql<{ json: Buffer }>`select ${rowsAsJson(dialect).bonsai} json
     from (select ${sql.join(columns)}, stamp from bonsai
       where account = ${account} and ${dialect.among('id', ids)}) as trees`;
@@ -55,8 +57,7 @@ async function readRows<T extends Table>(
   const found: Row<T>[] = [];
   for (let start = 0; start < ids.length; start += ROWS_AT_A_TIME) {
     const some = transaction.dialect.list(ids.slice(start, start + ROWS_AT_A_TIME));
-    const json = (await select(transaction, transaction.account, some)).rows[0]
-      ?.json as Buffer;
+    const json = (await select(transaction, transaction.account, some)).rows[0]?.json as Buffer;
     transaction.loaded += json.length;
     if (transaction.loaded > MAX_MIB * 2 ** 20) {
       throw new Refusal(

@@ -47,6 +47,7 @@ export async function storeRows(
 ): Promise<void> {
   const values = rows.map((row) => {
     const list = columnValues(table, row);
+    transaction.stored += list.at(-1) as number;
     list.push(transaction.account, transaction.nextStamp(), transaction.nextEra());
     return list;
   });

@@ -1,4 +1,4 @@
-import type { EditedTable, OwnedTable, Table } from '@bonsai/domain';
+import type { EditedTable, OwnedTable, Photo, Table } from '@bonsai/domain';
 import type { Generated, Kysely } from 'kysely';
 
 /** A row that `/sync` lists. Stamps are explained in collection/account-transaction.ts. */
@@ -12,7 +12,7 @@ interface Stamped {
 
 /** The other columns of these tables are `era` and the domain's `ROW_FIELDS`. */
 type RowTables = Record<Exclude<Table, 'photos'>, Stamped> & {
-  photos: Stamped & { storagePath: string };
+  photos: Stamped & Pick<Photo, 'storagePath' | 'uploadState'>;
 };
 
 export interface Schema extends RowTables {
@@ -29,6 +29,8 @@ export interface Schema extends RowTables {
     cursor: number;
     restoredCursor: number | null;
     rowsWritten: Generated<number>;
+    /** No less than its rows take. See storage/row-quota.ts. */
+    rowBytes: Generated<number>;
     /** The account's cursor when edits began to be timed, and cursors to be kept. */
     editsFrom: Generated<number>;
   };
@@ -60,7 +62,13 @@ export interface Schema extends RowTables {
   /** Finds the rows whose list of ids holds, or once held, `target`. */
   listings: { account: number; target: string; id: string };
   /** A file without an account is being uploaded, or waits to be erased. */
-  files: { key: string; account: number | null; storagePath: string; eraseAt: number | null };
+  files: {
+    key: string;
+    account: number | null;
+    storagePath: string;
+    eraseAt: number | null;
+    bytes: Generated<number>;
+  };
 }
 
 export type Queries = Kysely<Schema>;

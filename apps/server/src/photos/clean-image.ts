@@ -12,9 +12,8 @@ import {
 const THUMB_SHORT_SIDE = 480;
 const THUMB_LONG_SIDE = 4 * THUMB_SHORT_SIDE;
 
-// A decoder holds hundreds of whole rows. The panoramas of phones are under 30,000 pixels long.
-const MAX_SIDE = 30_000;
-const MAX_SIDE_AT_16_BITS = 10_000;
+// libvips holds hundreds of whole rows, and deeper pixels make them longer. Panoramas are JPEGs.
+const MAX_SIDES = { 'a JPEG': 30_000, 'a PNG or WebP': 16_384, 'a 16-bit PNG': 8192 };
 // WebP, interlaced and rotated pictures are held whole, some several times over.
 const MAX_INTERLACED_BYTES = 200_000_000;
 const HALVED_ABOVE_PIXELS = { png: 13_000_000, wholeJpeg: 25_000_000 };
@@ -43,10 +42,10 @@ function refuseTooLarge(found: Metadata): void {
   const refuse = (limit: string): never => {
     throw new Refusal(413, 'file', limit);
   };
-  const [maxSide, kind] =
-    found.depth === 'ushort' ? [MAX_SIDE_AT_16_BITS, '16-bit photo'] : [MAX_SIDE, 'photo'];
-  if (Math.max(found.width, found.height) > maxSide) {
-    refuse(`A side of a ${kind} can be at most ${maxSide.toLocaleString('en')} pixels`);
+  const deepOrNot = found.depth === 'ushort' ? 'a 16-bit PNG' : 'a PNG or WebP';
+  const kind = found.format === 'jpeg' ? 'a JPEG' : deepOrNot;
+  if (Math.max(found.width, found.height) > MAX_SIDES[kind]) {
+    refuse(`A side of ${kind} can be at most ${MAX_SIDES[kind].toLocaleString('en')} pixels`);
   }
   if (found.width * found.height > LIMITS.photoPixels) {
     refuse(`A photo can have at most ${LIMITS.photoPixels / 1e6} megapixels`);

@@ -38,7 +38,10 @@ export async function hasRoomFor(services: Services, kind: 'rows' | 'photos'): P
   return free + (await freePageBytes(services)) >= diskReserveBytes;
 }
 
-export async function refuseWithoutRoom(services: Services, kind: 'rows' | 'photos'): Promise<void> {
+export async function refuseWithoutRoom(
+  services: Services,
+  kind: 'rows' | 'photos',
+): Promise<void> {
   if (!(await hasRoomFor(services, kind))) throw diskFull();
 }
 

@@ -18,7 +18,11 @@ const RECOUNTS: Quota = {
 class RowQuotaReached extends Refusal {
   constructor(bytes: number) {
     const limit = `${(bytes / 1e6).toLocaleString('en')} MB`;
-    super(413, null, `An account can hold ${limit} of trees and records. Delete some to make room.`);
+    super(
+      413,
+      null,
+      `An account can hold ${limit} of trees and records. Delete some to make room.`,
+    );
   }
 }
 
@@ -37,7 +41,8 @@ export function refuseOverRowQuota({ config }: Services, { state }: AccountTrans
 
 async function recount({ queries, account }: AccountTransaction): Promise<void> {
   const sums = LISTS.map(
-    (name) => sql`(select coalesce(sum(bytes), 0) from ${sql.table(name)} where account = ${account})`,
+    (name) =>
+      sql`(select coalesce(sum(bytes), 0) from ${sql.table(name)} where account = ${account})`,
   );
   await sql`update accounts set "rowBytes" = ${sql.join(sums, sql` + `)} + ${sql.lit(BYTES_OF_AN_ID)} * (
       (select count(*) from batches where account = ${account}) +

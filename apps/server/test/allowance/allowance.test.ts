@@ -9,9 +9,11 @@ import { startWatched, type WatchedServer } from './watched-server';
 const IS_FULL_RUN = Boolean(process.env.TEST_FULL_ALLOWANCE);
 
 /** One server takes them all, so that each meets the memory that the others have left in use. */
-const CASES = [...REQUEST_CASES, ...PHOTO_CASES].filter(
-  ({ onlyInFullRun }) => IS_FULL_RUN || !onlyInFullRun,
-);
+const ALL_CASES = [...REQUEST_CASES, ...PHOTO_CASES];
+const CASES = [
+  ...ALL_CASES.filter(({ onlyInFullRun }) => !onlyInFullRun),
+  ...ALL_CASES.filter(({ onlyInFullRun }) => onlyInFullRun && IS_FULL_RUN),
+];
 
 const DATABASES = IS_FULL_RUN && HAS_SERVICES ? ['SQLite', 'PostgreSQL'] : ['SQLite'];
 

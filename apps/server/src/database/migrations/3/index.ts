@@ -2,6 +2,7 @@ import type { Scope } from '../../database';
 import { actionRecords } from './action-records';
 import { editTimes } from './edit-times';
 import { propertyDays } from './property-days';
+import { storageCounts } from './storage-counts';
 import { treePlaces } from './tree-places';
 
 /** In order, each from a file of its own in this folder. A step never reads the domain's schema. */
@@ -10,6 +11,7 @@ const STEPS: ((scope: Scope) => Promise<void>)[] = [
   treePlaces,
   propertyDays,
   actionRecords,
+  storageCounts,
 ];
 
 export async function format3(scope: Scope): Promise<void> {
