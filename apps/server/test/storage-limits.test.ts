@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { create, deletePhoto, remove, update } from '@bonsai/domain';
+import { create, deletePhoto, remove } from '@bonsai/domain';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { aPhoto, aRecord, aTree, batchOf, newCredentials } from '../../../tests/support/rows';
 import { STACKS, startEmbedded } from '../../../tests/support/stacks';
@@ -26,7 +26,8 @@ describe.each(STACKS)('$name', ({ start }) => {
     const [keeper, other] = [await signUp(stack), await signUp(stack)];
     // What is overwritten takes no room.
     for (let count = 0; count < 25; count++) {
-      await keeper.send([update('bonsai', keeper.tree, { story: `${count}`.repeat(50_000) })]);
+      const set = { story: `${count}`.repeat(50_000) };
+      await keeper.send([{ op: 'update', table: 'bonsai', id: keeper.bonsaiId, set }]);
     }
     const { tree, writes } = treeOf(1);
     const filling = { body: batchOf(...writes) };
