@@ -26,7 +26,7 @@ async function keep(file: ChosenFile, files: PhotoFiles, moment: Moment): Promis
     throw new NotPossible(
       (await file.countPixels()) > LIMITS.photoPixels
         ? 'This image is too large for this device to open.'
-        : 'This is not an image that can be read here. JPEG, PNG and WebP always work.',
+        : 'This is not an image that can be read here. Try a JPEG, PNG or WebP.',
     );
   });
   const fileId = moment.newId();
