@@ -1,4 +1,4 @@
-import type { SyncPage } from '@bonsai/domain';
+import { onlyWhile, type SyncPage } from '@bonsai/domain';
 import fc from 'fast-check';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { Cache } from '@/services/cache/cache';
@@ -6,6 +6,7 @@ import type { Entry } from '@/services/outbox/outbox';
 import { Pusher } from '@/services/sync/push';
 import { newId } from '../support/rows';
 import { startEmbedded, type Stack } from '../support/stacks';
+import { ACTIONS } from './actions';
 import { script } from './script';
 import { play } from './world';
 
@@ -29,6 +30,14 @@ function plant<Self extends object, Argument>(
   });
 }
 
+/** Asking the server which batches arrived would heal a fault in sending, so its answer is ignored. */
+function ignoreArrivals() {
+  const { confirm } = Pusher.prototype;
+  vi.spyOn(Pusher.prototype, 'confirm').mockImplementation(function (this: Pusher, askedIds) {
+    return confirm.call(this, askedIds, undefined);
+  });
+}
+
 async function firstBrokenPromise() {
   const property = fc.asyncProperty(script, (drawn) => play(stack, drawn));
   const { errorInstance } = await fc.check(property, { numRuns: 100, seed: 1, endOnFailure: true });
@@ -36,6 +45,7 @@ async function firstBrokenPromise() {
 }
 
 test('it catches a batch that is sent again under a new id', async () => {
+  ignoreArrivals();
   plant(Pusher.prototype, 'send', async (pusher, entry: Entry, send) => {
     await send({ ...entry, id: newId() });
     pusher.acknowledged.add(entry.id);
@@ -54,10 +64,22 @@ test('it catches a cursor that is stored before its rows', async () => {
 });
 
 test('it catches a dropped request that counts as sent', async () => {
+  ignoreArrivals();
   plant(Pusher.prototype, 'send', (pusher, entry: Entry, send) =>
     send(entry).catch(() => pusher.acknowledged.add(entry.id)),
   );
   expect(await firstBrokenPromise()).toMatch(
     /Work is not there|rows are missing|Words are missing|batch is lost/,
   );
+});
+
+test('it catches a record that depends on its to-do', async () => {
+  const { action } = ACTIONS;
+  vi.spyOn(ACTIONS, 'action').mockImplementation((scene) => {
+    const writes = action(scene);
+    const { id, dueOn } = scene.openTodos[0]!;
+    const whileDue = onlyWhile('todos', id, { dueOn });
+    return writes.map((write) => (write.table === 'records' ? { ...write, ...whileDue } : write));
+  });
+  expect(await firstBrokenPromise()).toMatch('Work is not there');
 });

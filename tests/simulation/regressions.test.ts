@@ -1,7 +1,9 @@
 import {
   addTree,
   completeTodos,
+  deleteRecords,
   deleteTodos,
+  editTodos,
   deleteTree,
   planWork,
   recordWork,
@@ -42,8 +44,10 @@ test('an unsent Action whose record another device has made is counted once', ()
     { app: 1, sync: [{ app: 1, meanwhile: action }] },
   ));
 
-test('an Undo shows nothing on a tree whose delete is unsent', () =>
+test('an Undo reopens no to-do of a tree whose delete is unsent', () =>
   run(
+    { app: 0, deed: (s) => editTodos(s.todos, { ...s.plan(), repeatDays: null }) },
+    { app: 0, sync: [] },
     { app: 2, sync: [] },
     { app: 2, deed: action },
     { app: 2, sync: [] },
@@ -51,17 +55,16 @@ test('an Undo shows nothing on a tree whose delete is unsent', () =>
     { app: 2, deed: undo },
   ));
 
-test.each([1, 2, 3, 4, 5, 6])('a kill at key %d of dropping a tree is no damage', (killAfter) =>
-  run(
-    { app: 0, deed: plant },
-    { app: 0, deed: water },
-    { app: 0, sync: [] },
-    { app: 1, deed: (s) => deleteTodos(s.todos) },
-    { app: 1, deed: removeTree },
-    { app: 1, sync: [], mishap: { killAfter } },
-    { app: 1, deed: undo },
-  ),
-);
+test('a kill at any key of dropping a tree is no damage', async () => {
+  for (let killAfter = 0; killAfter < 16; killAfter++) {
+    await run(
+      { app: 0, deed: (s) => deleteRecords(s.records, []) },
+      { app: 0, deed: removeTree },
+      { app: 0, deed: plant },
+      { app: 0, sync: [], mishap: { killAfter } },
+    );
+  }
+});
 
 test('Actions on other days outlive each other and their to-do', () =>
   run(

@@ -28,6 +28,7 @@ const OPENING: ActionName[] = [
   'recordWithPhoto',
   'record',
   'plan',
+  'tag',
 ];
 
 interface Undo {
@@ -133,6 +134,7 @@ class World {
   private async expectSound(index: number) {
     const app = this.apps[index]!;
     const { partial } = app.replica.cache.state;
+    if (app.disk.apps.size === 1) expect(app.replica.damaged, 'A kill did damage').toBe(false);
     // After a failed write, or while another tab's sync lies broken off, it takes a sync to tell.
     if (partial || app.disk.apps.size > 1) await app.replica.reload();
     const shown = await shownBy(app);

@@ -10,7 +10,7 @@ import { Screen } from '@/components/Screen';
 import { Meta, Problem } from '@/components/Text';
 import { dotted } from '@/core/format';
 import { usePalette } from '@/core/theme';
-import { currentCollection } from '@/stores/collection';
+import { currentCollection, useCollection } from '@/stores/collection';
 import { Gone } from '@/components/Gone';
 import { useCaret } from './use-caret';
 import { useStoryDraft } from './use-story-draft';
@@ -19,6 +19,7 @@ function StoryEditor({ tree }: { tree: Tree }): ReactNode {
   const styles = useInputStyles();
   const caret = useCaret();
   const { text, unsaved, failure, type, discard } = useStoryDraft(tree, caret.follow);
+  const isGone = useCollection((view) => !view.trees.has(tree.id));
   const reading = readBy(ROW_FIELDS.bonsai.story, text);
   const problem = 'problem' in reading ? reading.problem : failure;
   useUnloadGuard(unsaved);
@@ -26,7 +27,12 @@ function StoryEditor({ tree }: { tree: Tree }): ReactNode {
   return (
     <Screen title="Tree story">
       <Column grow padded gap="s">
-        <Meta>{dotted(tree.name, unsaved ? 'Not saved yet' : 'Saved')}</Meta>
+        <Meta>
+          {dotted(
+            tree.name,
+            isGone ? 'Deleted on another device' : unsaved ? 'Not saved yet' : 'Saved',
+          )}
+        </Meta>
         <Problem>{problem}</Problem>
         <TextInput
           aria-label="Story"
