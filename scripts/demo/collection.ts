@@ -21,6 +21,7 @@ import {
 } from '@bonsai/domain';
 import { arrange, happenings, idsNamed } from './arrangements';
 import { Keeper } from './keeper';
+import { writeUpNotebook } from './own-properties';
 import { paintTree, PORTRAIT } from './portrait';
 
 const YEARS = 3;
@@ -56,6 +57,7 @@ class SampleCollection {
       this.tend(day, (yearOf(day) - yearOf(first)) / YEARS);
       happenings(this.keeper, day, today);
     }
+    writeUpNotebook(this.keeper, today);
     this.plan(today);
   }
 

@@ -19,18 +19,41 @@ export const ACTIONS = {
     const values = s.one([
       { name: s.words(), heightCm: 1 + s.roll(90) },
       { species: s.words(), substrateId: s.maybeId(s.substrates) },
+      { gardenId: s.maybeId(s.gardens) },
+      Object.fromEntries(s.properties.map(({ id }) => [id, s.one([s.words(), null])])),
     ]);
-    const backdating = { date: s.day(), entries: s.entries };
-    return domain.changeTrees(
-      [{ treeId: s.one(s.bonsai).id, values }],
-      s.view,
-      s.moment,
-      backdating,
-    );
+    return domain.changeTrees([{ treeId: s.one(s.bonsai).id, values }], s.view, s.moment, {
+      day: s.day(),
+    });
   },
   measure(s) {
     const edits = s.treeIds().map((treeId) => ({ treeId, values: { heightCm: 1 + s.roll(90) } }));
     return domain.changeTrees(edits, s.view, s.moment);
+  },
+  correctEntry(s) {
+    const correction = s.one([
+      { day: s.day() },
+      { values: { heightCm: 1 + s.roll(90) }, reason: s.words() },
+    ]);
+    return domain.correctEntry(s.one(s.entries.filter(domain.isChangeEntry)), correction, s.view);
+  },
+  addOwnProperty: (s) =>
+    domain.addOwnProperty(
+      { name: s.words(), kind: 'choice', unit: '', choices: [s.words()] },
+      s.view,
+      s.moment,
+    ),
+  editOwnProperty(s) {
+    const property = s.one(s.properties);
+    return s.one([
+      domain.editOwnProperty(property, {
+        name: s.words(),
+        unit: '',
+        choices: [...property.choices, s.words()],
+      }),
+      domain.showOwnProperty(property, s.one([true, false]), s.moment),
+      domain.shiftOwnProperty(property.id, s.one([-1, 1]), s.view),
+    ]);
   },
   restoreOldValue: (s) => domain.restoreOldValue(s.one(s.entries), s.view, s.moment),
   move: (s) => domain.moveTrees(s.treeIds(), s.maybeId(s.gardens), s.view, s.moment),
@@ -73,13 +96,7 @@ export const ACTIONS = {
   repot(s) {
     const values = { substrateId: s.maybeId(s.substrates), potLengthCm: 10 + s.roll(20) };
     const work = { ...s.work(), type: 'repot' } as const;
-    return domain.recordWork(
-      s.treeIds(),
-      { ...work, potting: values },
-      s.view,
-      s.moment,
-      s.entries,
-    );
+    return domain.recordWork(s.treeIds(), { ...work, potting: values }, s.view, s.moment);
   },
   async editRecords(s) {
     const whole = s.one([true, false]);

@@ -13,9 +13,9 @@ import {
   undoOf,
   type Collection,
   type Moment,
-  type PropertyValues,
   type Row,
   type Table,
+  type TreeValues,
   type Write,
 } from '../src';
 
@@ -71,7 +71,7 @@ export class World {
     return writes[0].row.id;
   }
 
-  addTree(name: string, values: Partial<PropertyValues> = {}): string {
+  addTree(name: string, values: TreeValues = {}): string {
     const writes = addTree({ name, ...values }, this.moment);
     this.apply(writes);
     return writes[0].row.id;

@@ -15,6 +15,7 @@ import { keepFiles } from '../photos/file-rows';
 import type { AccountTransaction } from './account-transaction';
 import { existingIds, rowsById, tombstonesById } from './find-rows';
 import { loadReferrers } from './load-referrers';
+import { loadTimelines } from './load-timelines';
 
 /** What a batch needs of a row, from least to most. */
 const [LINKED, READ] = [0, 1];
@@ -71,6 +72,7 @@ export async function loadSource(
     if (found.length > 0) tombstones.set(table, new Map(found.map((row) => [row.id, row])));
   }
   await loadReferrers(transaction, writes, rows);
+  await loadTimelines(transaction, writes, rows);
   const uploaded = await keepFiles(transaction, storagePathsIn(writes, rows));
   const source = sourceOver(rows, {
     settings: JSON.parse(transaction.state.settings) as Settings,

@@ -1,115 +1,143 @@
+import { dequal } from 'dequal';
 import { NIL } from 'uuid';
-import { NotPossible, type Collection, type Moment } from '../model/collection';
+import { patchTree, putBack } from '../execute/put-back';
+import type { Collection, Moment } from '../model/collection';
 import type { Day } from '../model/day';
-import { groupBy } from '../model/group-by';
-import { newestFirst } from '../model/row-order';
+import { findProperty } from '../model/properties';
+import { loggedValue } from '../model/property-log';
+import type { PropertyChange, Tree, Units } from '../model/rows';
+import { presentPoint, replacing } from '../model/timeline';
 import {
-  fieldsOf,
-  findProperty,
-  PROPERTIES,
-  type Property,
-  type PropertyValues,
-} from '../model/properties';
-import { loggedText, loggedValues } from '../model/property-log';
-import type { PropertyChange, Tree, TreeRecord } from '../model/rows';
-import { create, update, type Write } from '../wire/writes';
-import { changedValues } from './changed-values';
+  keysIn,
+  treeFields,
+  treeValues,
+  valuesOfKey,
+  type OwnKey,
+  type TreeValues,
+} from '../model/tree-values';
+import { fromCentimetres } from '../model/units';
+import { create, type Write } from '../wire/writes';
 import { batchIdFor, newRecord } from './new-rows';
 
 export interface TreeEdit {
   treeId: string;
-  /** Only what the user changed. Every other field keeps whatever the tree holds by now. */
-  values: Partial<PropertyValues>;
+  /** Only what the keeper entered. Every other property keeps whatever the tree holds by now. */
+  values: TreeValues;
 }
 
-/** The day that an edit took place, with the trees' change entries since then. */
-export interface Backdating {
-  date: Day;
-  entries: readonly TreeRecord[];
+export interface EditOptions {
+  /** The day on which the values were true. It is today unless it is given. */
+  day?: Day;
+  /** Becomes the notes of the entries. */
+  reason?: string;
+  /** Logs this edit even though logging is off. */
+  alwaysLog?: boolean;
 }
 
 export interface PlannedChange {
   change: PropertyChange;
-  /** Empty when the log shows a newer value, which then stands. */
-  set: Partial<PropertyValues>;
+  /** Every field of the property. */
+  values: TreeValues;
+  /**
+   * `present` becomes the tree's value. `past` is older than the tree's value, which stands.
+   * `confirmed` is the tree's own value seen again today, which moves its day and is not logged.
+   */
+  effect: 'present' | 'past' | 'confirmed';
 }
 
-function planProperty(
-  property: Property,
-  tree: Tree,
-  edit: TreeEdit['values'],
-  collection: Collection,
-  superseding: PropertyChange | null | undefined,
-): PlannedChange[] {
-  const typed = fieldsOf(property).filter((field) => edit[field] !== undefined);
-  if (typed.length === 0) return [];
-  const values = Object.fromEntries(typed.map((field) => [field, edit[field]]));
-  const field = property.key;
-  if (superseding) {
-    const { from } = superseding;
-    const then = property.kind === 'length' ? loggedValues(property, from, collection) : {};
-    const to = loggedText(property, { ...tree, ...then, ...values }, collection);
-    return from === to ? [] : [{ change: { field, from, to }, set: {} }];
-  }
-  const set = changedValues(tree, values);
-  if (Object.keys(set).length === 0) return [];
-  const from = loggedText(property, tree, collection);
-  const to = loggedText(property, { ...tree, ...set }, collection);
-  return [{ change: { field, from, to }, set }];
+/** A length that reads the same as the stored one is the stored one, whatever inches round away. */
+function asStored(key: string, values: TreeValues, stored: TreeValues, units: Units): TreeValues {
+  if (findProperty(key)?.kind !== 'length') return values;
+  const shown = (cm: unknown): unknown =>
+    typeof cm === 'number' ? fromCentimetres(cm, units) : null;
+  return Object.fromEntries(
+    Object.entries(values).map(([name, cm]) => {
+      const old = stored[name as OwnKey];
+      return [name, shown(cm) === shown(old) ? old : cm];
+    }),
+  );
 }
 
-/** What an edit would change and log on one tree. */
+/** What putting these values on a day would do to each property of one tree. It reads no history. */
 export function planChanges(
   tree: Tree,
-  values: TreeEdit['values'],
+  entered: TreeValues,
   collection: Collection,
-  backdating?: Backdating,
+  day: Day,
+  today: Day,
 ): PlannedChange[] {
-  const later = (backdating?.entries.filter((entry) => entry.date > backdating.date) ?? [])
-    .sort(newestFirst('records'))
-    .reverse();
-  return PROPERTIES.flatMap((property) => {
-    const next = later.find((entry) => entry.change?.field === property.key);
-    return planProperty(property, tree, values, collection, next?.change);
+  const { builtIn, own } = treeFields(entered);
+  return keysIn(entered).flatMap((key): PlannedChange[] => {
+    const present = presentPoint(tree, key, collection);
+    const isPast = !!present && day < present.day && day < today;
+    const stored = valuesOfKey(treeValues(tree), key);
+    const whole = valuesOfKey({ ...(!isPast && stored), ...builtIn, ...own }, key);
+    const values = asStored(key, whole, stored, collection.settings.units);
+    const { text: to, id } = loggedValue(key, values, collection);
+    const blank = { field: key, from: '', to, ...(id && { toId: id }) };
+    const change = replacing(blank, isPast ? undefined : present);
+    if (isPast) return [{ change, values, effect: 'past' }];
+    if (!dequal(values, stored)) return [{ change, values, effect: 'present' }];
+    // Moving a tree to where it stands says nothing new.
+    if (!present || present.day >= day || (key === 'garden' && day >= today)) return [];
+    return [{ change, values, effect: day < today ? 'present' : 'confirmed' }];
   });
 }
 
-/** Every change to a tree's properties goes through here, so each is logged in the same write. */
+function treeWrites(tree: Tree, planned: PlannedChange[], asOf: Day, moment: Moment): Write[] {
+  const moves = planned.some(
+    ({ values, effect }) =>
+      effect === 'present' && (values.gardenId ?? null) !== tree.gardenId && 'gardenId' in values,
+  );
+  const also = { updatedAt: moment.now, ...(moves && { previousGardenId: tree.gardenId ?? NIL }) };
+  // This device knows its own today, so a later day on the tree is a wrong clock's and gives way.
+  const overrules = ({ change, effect }: PlannedChange): boolean =>
+    effect === 'present' && (tree.propertyDays[change.field] ?? '') > asOf;
+  const known = { day: asOf, savedAt: moment.now };
+  const writes = planned
+    .filter(overrules)
+    .map(({ change, values }) => putBack(tree.id, change.field, values, known, also));
+  const dated = planned.filter((each) => !overrules(each)).map(({ values }) => values);
+  if (dated.length > 0) {
+    const { builtIn, own } = treeFields(Object.assign({}, ...dated) as TreeValues);
+    writes.push(patchTree(tree.id, { ...builtIn, ...also }, { ownValues: own }));
+  }
+  return writes.map((write) => ({ ...write, asOf }));
+}
+
+/**
+ * Puts values on a day. Every change to a tree's properties goes through here, so each is logged in
+ * the same batch. The executor decides which value is the present one, so no caller needs history.
+ */
 export function changeTrees(
   edits: readonly TreeEdit[],
   collection: Collection,
   moment: Moment,
-  backdating?: Backdating,
+  { day = moment.today, reason: notes = '', alwaysLog = false }: EditOptions = {},
 ): Write[] {
-  const date = backdating?.date ?? moment.today;
-  const entriesOf = groupBy(backdating?.entries ?? [], (entry) => entry.bonsaiId);
+  const logs = alwaysLog || collection.settings.logPropertyChanges;
   const batchId = batchIdFor(edits, moment);
-  return edits.flatMap(({ treeId, values }) => {
-    const tree = collection.trees.get(treeId);
+  return edits.flatMap(({ treeId: bonsaiId, values }) => {
+    const tree = collection.trees.get(bonsaiId);
     if (!tree) return [];
-    const entries = entriesOf.get(treeId) ?? [];
-    const planned = planChanges(tree, values, collection, { date, entries });
-    const set = Object.assign({}, ...planned.map((each) => each.set)) as Partial<Tree>;
-    if ('gardenId' in set) set.previousGardenId = tree.gardenId ?? NIL;
-    const writes: Write[] = [];
-    if (Object.keys(set).length > 0) {
-      writes.push({ ...update('bonsai', tree, { ...set, updatedAt: moment.now }), asOf: date });
-    }
-    for (const { change } of collection.settings.logPropertyChanges ? planned : []) {
-      const entry = { bonsaiId: treeId, type: 'propertyChange', date, change, batchId } as const;
-      writes.push(create('records', newRecord(entry, moment)));
-    }
-    return writes;
+    // With logging off a past value is kept nowhere, except that a past garden is a former place.
+    const planned = planChanges(tree, values, collection, day, moment.today).filter(
+      ({ effect, change }) => logs || effect !== 'past' || change.field === 'garden',
+    );
+    const entries = planned
+      .filter(({ effect }) => logs && effect !== 'confirmed')
+      .map(({ change }): Write => {
+        const entry = {
+          bonsaiId,
+          type: 'propertyChange',
+          date: day,
+          notes,
+          change,
+          batchId,
+        } as const;
+        return { ...create('records', newRecord(entry, moment)), onTimeline: true };
+      });
+    // The entries come first, so that each finds on the tree the value that it replaces.
+    return [...entries, ...treeWrites(tree, planned, day, moment)];
   });
-}
-
-export function restoreOldValue(
-  entry: TreeRecord,
-  collection: Collection,
-  moment: Moment,
-): Write[] {
-  const property = findProperty(entry.change?.field ?? '');
-  if (!entry.change || !property) throw new NotPossible('This entry has no value to restore.');
-  const values = loggedValues(property, entry.change.from, collection);
-  return changeTrees([{ treeId: entry.bonsaiId, values }], collection, moment);
 }

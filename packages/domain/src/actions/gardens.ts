@@ -1,16 +1,14 @@
 import type { Collection, Moment } from '../model/collection';
-import { compareText } from '../model/row-order';
+import { bySortIndex } from '../model/row-order';
 import type { Garden, Tree } from '../model/rows';
 import { create, onlyWhile, remove, type Create, type Write } from '../wire/writes';
 import { updateChanged } from './changed-values';
+import { shiftInOrder } from './sort-index';
 
 type Gardens = Collection['gardens'];
 
 export function orderedGardens(gardens: Gardens): Garden[] {
-  return [...gardens.values()].sort(
-    (a, b) =>
-      a.sortIndex - b.sortIndex || compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id),
-  );
+  return [...gardens.values()].sort(bySortIndex);
 }
 
 export function addGarden(name: string, gardens: Gardens, moment: Moment): [Create<'gardens'>] {
@@ -22,13 +20,8 @@ export function renameGarden(garden: Garden, name: string): Write[] {
   return updateChanged('gardens', garden, { name });
 }
 
-/** Numbers the gardens afresh, since two devices may have given two of them one index. */
 export function shiftGarden(garden: Garden, step: -1 | 1, gardens: Gardens): Write[] {
-  const order = orderedGardens(gardens);
-  const from = order.findIndex(({ id }) => id === garden.id);
-  if (from < 0 || !order[from + step]) return [];
-  order.splice(from + step, 0, ...order.splice(from, 1));
-  return order.flatMap((each, sortIndex) => updateChanged('gardens', each, { sortIndex }));
+  return shiftInOrder('gardens', orderedGardens(gardens), garden.id, step);
 }
 
 /**

@@ -52,7 +52,6 @@ export function recordWork(
   work: Work,
   collection: Collection,
   moment: Moment,
-  laterEntries: readonly TreeRecord[] = [],
 ): Write[] {
   const missing = missingDetail(work);
   if (missing) throw new NotPossible(missing.message);
@@ -61,7 +60,7 @@ export function recordWork(
   const { type, date, potting: values } = work;
   if (type !== 'repot' || !values) return records;
   const edits = trees.map(({ id }) => ({ treeId: id, values }));
-  return [...records, ...changeTrees(edits, collection, moment, { date, entries: laterEntries })];
+  return [...records, ...changeTrees(edits, collection, moment, { day: date })];
 }
 
 /** Records that are corrected as one, with the rows that hang on them. */

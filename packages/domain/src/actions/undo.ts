@@ -51,6 +51,12 @@ function revertAction(table: Table, before: Row, after: Row): Write {
   };
 }
 
+/** A change entry that is back may be newer than a value that has arrived meanwhile. */
+function revive(table: Table, row: Row): Write[] {
+  const isEntry = 'change' in row && row.change !== null;
+  return [createOnce(table, row), ...(isEntry ? [update('records', row, { date: row.date })] : [])];
+}
+
 function revertRow(table: Table, before: Row, after: Row, moment: Moment): Write[] {
   const action = actionOf(after);
   if (action && action !== actionOf(before)) return [revertAction(table, before, after)];
@@ -68,7 +74,7 @@ export function undoOf(draft: Draft, moment: Moment): Write[] {
   const [revived, reverted, dropped]: [Write[], Write[], Write[]] = [[], [], []];
   for (const table of TABLES) {
     for (const row of draft.removed.of(table).values()) {
-      revived.push(createOnce(table, draft.source.get(table, row.id) ?? row));
+      revived.push(...revive(table, draft.source.get(table, row.id) ?? row));
     }
     for (const after of draft.written.of(table).values()) {
       const before = draft.source.get(table, after.id);

@@ -9,6 +9,7 @@ import {
   type Table,
   type Todo,
   type Tree,
+  type TreeRecord,
 } from '../model/rows';
 import { Refusal } from '../wire/refusal';
 import type { Condition, Create, Update, Write } from '../wire/writes';
@@ -18,6 +19,8 @@ import { mergeFields } from './merge-fields';
 import { outOfGarden, withMoves } from './moves';
 import { idsIn, REFERENCES, withoutTargets } from './references';
 import { isByAnotherAction, settleAction } from './settle-action';
+import { settleTimelines, withReplacedValue } from './settle-timeline';
+import { TouchedEntries } from './touched-entries';
 
 /** The references that each table's rows must have right. */
 export const CHECKED_REFERENCES = perTable((table) =>
@@ -67,7 +70,8 @@ function store(draft: Draft, table: Table, row: Row): void {
   draft.put(table, { ...photo, uploadState: draft.uploadState(photo) });
 }
 
-function applyCreate(draft: Draft, { table, row, asOf }: Create, path: string): void {
+function applyCreate(draft: Draft, write: Create, path: string): void {
+  const { table, row, asOf, onTimeline } = write;
   const existing = draft.get(table, row.id);
   if (existing) {
     if (isByAnotherAction(existing, row)) draft.put(table, { ...existing, completionId: null });
@@ -76,7 +80,10 @@ function applyCreate(draft: Draft, { table, row, asOf }: Create, path: string): 
   if (!isOwned(table) && draft.absence(table, row.id) === 'deleted') return;
   const values = linked(draft, table, row, `${path}.row`);
   if (!values) return;
-  store(draft, table, table === 'bonsai' && asOf ? addedOn(values as Tree, asOf) : values);
+  if (table === 'bonsai' && asOf) store(draft, table, addedOn(values as Tree, asOf));
+  else if (table === 'records' && onTimeline)
+    store(draft, table, withReplacedValue(draft, values as TreeRecord));
+  else store(draft, table, values);
 }
 
 function applyUpdate(draft: Draft, write: Update, path: string): void {
@@ -118,8 +125,10 @@ function applyDelete(draft: Draft, table: Table, id: string): void {
  * run this one function. It throws a `Refusal` part-way, so the caller then drops the draft.
  */
 export function applyWrites(draft: Draft, writes: readonly Write[]): Draft {
+  const touched = new TouchedEntries();
   writes.forEach((write, index) => {
     const path = `writes.${index}`;
+    touched.note(draft, write);
     if (write.when && !holds(draft, write.when)) draft.skippedWrites++;
     else if (write.table === 'settings') {
       draft.settings = { ...draft.settings, ...mergeFields(draft.settings, write.set, write.base) };
@@ -127,5 +136,6 @@ export function applyWrites(draft: Draft, writes: readonly Write[]): Draft {
     else if (write.op === 'update') applyUpdate(draft, write, path);
     else applyDelete(draft, write.table, write.id);
   });
+  for (const write of settleTimelines(draft, touched)) applyUpdate(draft, write, 'writes');
   return draft;
 }

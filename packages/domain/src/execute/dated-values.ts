@@ -10,7 +10,6 @@ import {
   treeValues,
   valuesOfKey,
   type Known,
-  type TreeValues,
 } from '../model/tree-values';
 import type { Update } from '../wire/writes';
 import { changedKeys } from './merge-fields';
@@ -56,10 +55,11 @@ export function knownBy(tree: Tree, key: string, write: Update<'bonsai'>, now: s
 
 function keysNamedBy(tree: Tree, { set, base }: Update<'bonsai'>): string[] {
   const own = set.ownValues ? changedKeys(base?.ownValues ?? tree.ownValues, set.ownValues) : [];
-  return [...keysIn(set as TreeValues), ...own];
+  return [...keysIn(set), ...own];
 }
 
-function keepValue(from: Tree, into: Tree, key: string): void {
+/** Copies one property's whole value between two versions of a tree. */
+export function keepValue(from: Tree, into: Tree, key: string): void {
   if (!isOwnKey(key)) {
     for (const name of fieldsOfKey(key)) Reflect.set(into, name, Reflect.get(from, name));
     return;

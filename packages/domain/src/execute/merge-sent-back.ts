@@ -7,8 +7,9 @@ import {
   type EditedTable,
   type EditTimes,
 } from '../model/edit-times';
-import { fieldValue } from '../model/rows';
+import { fieldValue, type Tree } from '../model/rows';
 import { changedKeys, mergeFields } from './merge-fields';
+import { mergeValuesByDay } from './merge-values-by-day';
 
 /** One version of a row, with the times of its edits. */
 export interface TimedRow<Values extends object = object> {
@@ -67,5 +68,8 @@ export function mergeSentBack<Values extends object>(
   sent: TimedRow,
 ): Values {
   const fields = EDITED_FIELDS[table].map((field) => [field.name, mergeField(field, stored, sent)]);
-  return { ...stored.row, ...Object.fromEntries(fields) } as Values;
+  const merged = { ...stored.row, ...Object.fromEntries(fields) } as Values;
+  if (table !== 'bonsai') return merged;
+  const versions = [stored, sent] as unknown as [TimedRow<Tree>, TimedRow<Tree>];
+  return mergeValuesByDay(merged as Tree, ...versions) as Values;
 }

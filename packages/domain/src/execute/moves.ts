@@ -1,7 +1,9 @@
 import { dequal } from 'dequal';
+import { NIL } from 'uuid';
 import { instantOf, type Day } from '../model/day';
 import { LIMITS } from '../model/limits';
 import type { Tree } from '../model/rows';
+import type { ChangeEntry } from '../model/timeline';
 import type { Move } from '../model/tree-places';
 import { knownAsOf, type Known } from '../model/tree-values';
 import { update, type Update } from '../wire/writes';
@@ -85,6 +87,41 @@ export function withMoves(before: Tree, after: Tree, write: Update<'bonsai'>, no
         : movedTo(before, after.gardenId, when);
   const { previousGardenId } = later ? before : after;
   return { ...after, previousGardenId, moves: moves.slice(-LIMITS.moves) };
+}
+
+/**
+ * A tree's moves once garden entries were redated, corrected or deleted. `touched` are those entries
+ * as they were, `entries` all that there are now, and `gardenId` the present garden.
+ */
+export function placesAfterEntries(
+  tree: Tree,
+  touched: readonly ChangeEntry[],
+  entries: readonly ChangeEntry[],
+  gardenId: string | null,
+  known: Known | undefined,
+): Pick<Tree, 'moves' | 'previousGardenId'> {
+  let places: Places = tree;
+  for (const { id, createdAt: savedAt } of touched) {
+    const entry = entries.find((each) => each.id === id);
+    const { to = '', toId = null } = entry?.change ?? {};
+    // An entry that has only its garden's name cannot be placed again.
+    if (to !== '' && !toId) continue;
+    places = withoutMovesOf(places, savedAt);
+    if (!entry) continue;
+    const when = { day: entry.date, savedAt };
+    places =
+      known && known.day > when.day
+        ? { ...places, moves: withPastStay(places, toId, when, known.day) }
+        : { gardenId: toId, moves: movedTo(places, toId, when) };
+  }
+  const moves = known
+    ? movedTo(places, gardenId, { day: known.day, savedAt: known.savedAt })
+    : places.moves;
+  const last = moves.at(-1);
+  return {
+    moves: moves.slice(-LIMITS.moves),
+    previousGardenId: last ? (last.gardenId ?? NIL) : null,
+  };
 }
 
 /** A tree whose garden is deleted moves out of it. */

@@ -38,6 +38,7 @@ export interface Range {
 
 export const RANGES = {
   size: { min: 0, max: 1000, aboveMin: true },
+  ownNumber: { min: -1e12, max: 1e12 },
   pot: { min: 0.5, max: 300 },
   parts: { min: 0, max: 100, aboveMin: true },
   repeatDays: { min: 1, max: 3650, whole: true },

@@ -61,14 +61,14 @@ export function fieldsOf(property: Property): [PropertyField, ...PropertyField[]
   return Object.keys(property.fields) as [PropertyField, ...PropertyField[]];
 }
 
+/** Finds a built-in property. `propertyByKey` also finds the keeper's own. */
 export function findProperty(key: string): Property | undefined {
   return PROPERTIES.find((property) => property.key === key);
 }
 
+/** One number that is followed over the years. It gets a chart, and can be part of a round. */
 export function isMeasure(property: Property): boolean {
-  return property.kind === 'length' && fieldsOf(property).length === 1;
-}
-
-export function shownProperties(visibleKeys: readonly string[]): Property[] {
-  return PROPERTIES.filter(({ key, alwaysShown }) => alwaysShown ?? visibleKeys.includes(key));
+  return (
+    property.kind === 'number' || (property.kind === 'length' && fieldsOf(property).length === 1)
+  );
 }

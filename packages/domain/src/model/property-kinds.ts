@@ -28,7 +28,18 @@ export interface PlainKind extends Described {
   kind: 'day' | 'year' | 'garden' | 'substrate';
 }
 
-export type PropertyKind = TextKind | LengthKind | PlainKind;
+/** The keeper's own number, which is never converted. */
+interface NumberKind extends Described {
+  kind: 'number';
+  unit: string;
+}
+
+export interface ChoiceKind extends Described {
+  kind: 'choice';
+  choices: readonly string[];
+}
+
+export type PropertyKind = TextKind | LengthKind | PlainKind | NumberKind | ChoiceKind;
 
 /** The columns that a property adds to a tree. */
 interface Stored<Name extends string, Value> {

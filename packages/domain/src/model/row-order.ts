@@ -14,3 +14,16 @@ export function newestFirst(table: OwnedTable): (a: OwnedRow, b: OwnedRow) => nu
     isEntry(a) - isEntry(b) ||
     compareText(b.id, a.id);
 }
+
+interface Sorted {
+  id: string;
+  sortIndex: number;
+  createdAt: string;
+}
+
+/** The keeper's order. Two devices may have given two rows one index. */
+export function bySortIndex(a: Sorted, b: Sorted): number {
+  return (
+    a.sortIndex - b.sortIndex || compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id)
+  );
+}

@@ -7,7 +7,7 @@ import type { Tree } from './rows';
 export type OwnKey = `${string}-${string}`;
 
 /** Values of built-in fields and of own properties, side by side. */
-export type TreeValues = Partial<PropertyValues> & Partial<Record<OwnKey, string | null>>;
+export type TreeValues = Partial<PropertyValues> & Partial<Record<OwnKey, string | number | null>>;
 
 /** When a value was true, and when that was saved, which orders the values of one day. */
 export interface Known {
@@ -25,7 +25,7 @@ export function fieldsOfKey(key: string): string[] {
 }
 
 export function treeValues(tree: Tree): TreeValues {
-  return { ...tree, ...tree.ownValues } as TreeValues;
+  return { ...tree, ...tree.ownValues };
 }
 
 /** Every field of one property. */
@@ -60,6 +60,10 @@ export function treeFields(values: TreeValues): {
   const named = Object.entries(values).filter(([, value]) => value !== undefined);
   return {
     builtIn: Object.fromEntries(named.filter(([name]) => !isOwnKey(name))),
-    own: Object.fromEntries(named.filter(([name]) => isOwnKey(name))) as Record<string, string>,
+    own: Object.fromEntries(
+      named
+        .filter(([name]) => isOwnKey(name))
+        .map(([name, value]) => [name, value === null ? null : String(value)]),
+    ),
   };
 }

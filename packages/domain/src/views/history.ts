@@ -1,5 +1,7 @@
+import type { Collection } from '../model/collection';
 import { groupBy, type Some } from '../model/group-by';
-import { findProperty, PROPERTIES } from '../model/properties';
+import { propertyByKey } from '../model/own-properties';
+import { PROPERTIES } from '../model/properties';
 import type { TreeRecord } from '../model/rows';
 import { labelsOf } from '../model/work-types';
 
@@ -18,8 +20,11 @@ const isPlain = ({ type, notes, photoIds }: TreeRecord): boolean =>
 export const sameSave = (a: TreeRecord, b: TreeRecord): boolean =>
   a.bonsaiId === b.bonsaiId && a.createdAt === b.createdAt && a.date === b.date;
 
-const propertyRank = ({ change }: TreeRecord): number =>
-  PROPERTIES.findIndex(({ key }) => key === change?.field);
+/** The keeper's own properties follow the built-in ones. */
+function propertyRank({ change }: TreeRecord): number {
+  const rank = PROPERTIES.findIndex(({ key }) => key === change?.field);
+  return rank < 0 ? PROPERTIES.length : rank;
+}
 
 function neighbours(records: readonly TreeRecord[]): Some<TreeRecord>[] {
   const saveOf = (record: TreeRecord): string =>
@@ -72,9 +77,9 @@ export function treeIdsOf(rows: readonly { bonsaiId: string }[]): string[] {
 }
 
 /** "Fertilised", or for change entries "Garden changed". */
-export function batchTitle(records: Some<TreeRecord>): string {
+export function batchTitle(records: Some<TreeRecord>, own?: Collection['properties']): string {
   const [{ type, change }] = records;
-  const property = findProperty(change?.field ?? '');
+  const property = propertyByKey(change?.field ?? '', own);
   const onlyOne = property && records.every((record) => record.change?.field === property.key);
   return onlyOne ? `${property.label} changed` : labelsOf(type).done;
 }

@@ -15,7 +15,9 @@ export function searchTrees(trees: Tree[], query: string): Tree[] {
 
 /** What the keeper has typed into this field on any tree. */
 export function typedBefore(trees: Iterable<Tree>, field: PropertyField): string[] {
-  return [...trees].map((tree) => String(tree[field] ?? '')).filter((text) => text !== '');
+  return [...trees]
+    .map((tree) => String(tree.ownValues[field] ?? tree[field] ?? ''))
+    .filter((text) => text !== '');
 }
 
 export function suggestionsFor(typed: string, candidates: readonly string[]): string[] {

@@ -82,12 +82,13 @@ const baseFields = Object.entries(MERGED_FIELDS).flatMap(([name, shape]) =>
 const base = maybe(v.object(Object.fromEntries(baseFields), objectMessage));
 
 const asOf = maybe(dayField('Day'));
+const onTimeline = maybe(v.boolean('This must be true or false'));
 const done = maybe(
   v.object({ on: dayField('Day done'), wasDueOn: dayField('Due date') }, objectMessage),
 );
 
 const op = v.any();
-const create = byTable((table) => ({ op, when, asOf, row: whole(ROW_FIELDS[table]) }));
+const create = byTable((table) => ({ op, when, asOf, onTimeline, row: whole(ROW_FIELDS[table]) }));
 const sentBack = byTable((table) => ({
   op,
   row: whole(sentBackFields(table)),
@@ -102,6 +103,7 @@ const write = chosenBy(
         op,
         when,
         asOf,
+        onTimeline,
         id: idField,
         set: some(ROW_FIELDS[table]),
         base,
@@ -111,7 +113,7 @@ const write = chosenBy(
         settings: { op, when, set: some(SETTINGS_FIELDS), base, editTimes: maybe(editTimesField) },
       },
     ),
-    delete: byTable(() => ({ op, when, id: idField })),
+    delete: byTable(() => ({ op, when, onTimeline, id: idField })),
   },
   'The op must be create, update or delete',
 );

@@ -2,7 +2,7 @@ import type { Day } from '../model/day';
 import type { EditTimes } from '../model/edit-times';
 import { baseFor } from '../model/merged-fields';
 import { isOwned } from '../model/owned';
-import type { Row, Settings, Table } from '../model/rows';
+import type { Row, Settings, Table, TreeRecord } from '../model/rows';
 import { splitPhotoLists } from './split-photo-lists';
 
 /** A write is skipped unless this row exists and these fields match. A map matches by the keys named. */
@@ -16,14 +16,22 @@ interface Guarded {
   when?: Condition;
 }
 
-interface Aimed<T extends Table> extends Guarded {
+interface OnTimeline {
+  /**
+   * For a change entry. A new one keeps the value that it replaces, and after an update or a delete
+   * its tree is made to agree with the log.
+   */
+  onTimeline?: boolean;
+}
+
+interface Aimed<T extends Table> extends Guarded, OnTimeline {
   table: T;
   id: string;
   /** The row as the user saw it, so that a device need not search its history. Never sent. */
   seen?: Row<T>;
 }
 
-export interface Create<T extends Table = Table> extends Guarded {
+export interface Create<T extends Table = Table> extends Guarded, OnTimeline {
   op: 'create';
   table: T;
   row: Row<T>;
@@ -89,12 +97,26 @@ export function createOnce<T extends Table>(table: T, row: Row<T>): Create<T> {
   return { ...create(table, row), mayExist: true };
 }
 
+/** Whether the row is a change entry, and this takes away or moves its point on the timeline. */
+function movesPoint(row: Row, set?: Partial<TreeRecord>): OnTimeline {
+  if (!('change' in row) || !row.change) return {};
+  const { to, toId } = set?.change ?? row.change;
+  const stays = set && set.date === undefined && to === row.change.to && toId === row.change.toId;
+  return stays ? {} : { onTimeline: true };
+}
+
 export function update<T extends Table>(table: T, row: Row<T>, set: Partial<Row<T>>): Update<T> {
-  return { op: 'update', ...aim(table, row), set, ...baseFor(row, set) };
+  return {
+    op: 'update',
+    ...aim(table, row),
+    set,
+    ...baseFor(row, set),
+    ...movesPoint(row, set as Partial<TreeRecord>),
+  };
 }
 
 export function remove<T extends Table>(table: T, row: Row<T>): Delete<T> {
-  return { op: 'delete', ...aim(table, row) };
+  return { op: 'delete', ...aim(table, row), ...movesPoint(row) };
 }
 
 export function onlyWhile<T extends Table>(

@@ -1,8 +1,8 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { use, useEffect, useEffectEvent } from 'react';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SchemeContext, TYPE, usePalette } from '@/core/theme';
+import { RADIUS, SchemeContext, SIZE, TYPE, usePalette } from '@/core/theme';
 import { shieldFromSecondTap } from '../tap-shield';
 import { useOverlays, type Menu } from './overlays';
 import { attempt } from './toast';
@@ -12,7 +12,8 @@ export function MenuView({ menu }: { menu: Menu }): null {
   const { showActionSheetWithOptions } = useActionSheet();
   const palette = usePalette();
   const userInterfaceStyle = use(SchemeContext);
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
 
   const show = useEffectEvent(({ title, items }: Menu) => {
     const options = {
@@ -25,6 +26,8 @@ export function MenuView({ menu }: { menu: Menu }): null {
       textStyle: { ...TYPE.body, color: palette.text },
       titleTextStyle: { ...TYPE.name, color: palette.text, maxWidth: '100%' as const },
       containerStyle: {
+        // A long menu scrolls, and leaves room above it to tap it away.
+        maxHeight: height - top - SIZE.button,
         paddingBottom: bottom,
         borderTopLeftRadius: RADIUS.sheet,
         borderTopRightRadius: RADIUS.sheet,

@@ -19,6 +19,7 @@ import { Meta } from '@/components/Text';
 import { capitalise, count, dotted, nearDay } from '@/core/format';
 import { currentCollection, useCollection } from '@/stores/collection';
 import { useFormats } from '@/stores/formats';
+import { useOldValues } from '@/stores/old-values';
 import { openBatch, openTree } from '../navigation/destinations';
 import { useWho } from '../tree-names/name-trees';
 
@@ -34,7 +35,7 @@ export function BatchHistoryRow({ records, today, isWhole }: BatchProps): ReactN
   const treeIds = treeIdsOf(records);
   const who = useWho(treeIds);
   const [record] = records;
-  const { change, notes, photoIds } = record;
+  const { change, notes, photoIds } = useOldValues(records.length === 1 ? records : [])(record);
   const detail = dotted(
     records.length === 1 && change && showChange(change, formats),
     notes,
@@ -43,7 +44,7 @@ export function BatchHistoryRow({ records, today, isWhole }: BatchProps): ReactN
   return (
     <EntryRow
       icon={record.type}
-      title={dotted(batchTitle(records), who)}
+      title={dotted(batchTitle(records, formats.properties), who)}
       hint="forward"
       onPress={() => openBatch(record, isWhole ? undefined : treeIds)}
     >

@@ -1,4 +1,4 @@
-import { showChange, labelsOf, type Day, type HistoryRow, type Photo } from '@bonsai/domain';
+import { labelsOf, type Day, type HistoryRow, type Photo } from '@bonsai/domain';
 import type { ReactNode } from 'react';
 import { attempt } from '@/components/overlay/toast';
 import { Meta, Text } from '@/components/Text';
@@ -6,6 +6,7 @@ import { capitalise, count, nearDay, shortDay } from '@/core/format';
 import { EntryRow } from '@/components/EntryRow';
 import { useFormats } from '@/stores/formats';
 import { PhotoStrip } from '../photos/PhotoTile';
+import { ChangeLine } from '../properties/ChangeLine';
 import { openEntryMenu } from '../properties/entry-menu';
 import { openRecordMenu } from '../records/record-menu';
 
@@ -39,11 +40,12 @@ export function TreeHistoryRow({
         hint="more"
         onPress={() => openEntryMenu(records, formats)}
       >
-        {records.map(
-          ({ id, change }) =>
-            change && (
-              <Text key={id} kind="meta">
-                {showChange(change, formats)}
+        {records.map(({ id, change }) => change && <ChangeLine key={id} change={change} />)}
+        {[...new Set(records.map((entry) => entry.notes))].map(
+          (reason) =>
+            reason !== '' && (
+              <Text key={reason} kind="meta">
+                {reason}
               </Text>
             ),
         )}

@@ -6,6 +6,7 @@ import { openRecordForm } from '../navigation/destinations';
 import { HistoryEmpty } from '@/components/HistoryEmpty';
 import { toggled } from '@/core/toggled';
 import { useHistoryRows } from '@/stores/history-rows';
+import { useOldValues } from '@/stores/old-values';
 import { TreeHistoryRow } from './TreeHistoryRow';
 import { useTypeFilter } from './use-type-filter';
 
@@ -20,11 +21,9 @@ export function TreeHistoryTab({ tree, header }: { tree: Tree; header: ReactElem
   const log = useHistoryRows('records', treeIds, { kind, pageSize: 200 });
   const photoRows = useHistoryRows('photos', treeIds).rows;
   const photos = useMemo(() => new Map(photoRows?.map((photo) => [photo.id, photo])), [photoRows]);
+  const withOldValue = useOldValues(log.rows ?? []);
   // With one type chosen, every record would fold into a single row.
-  const rows = useMemo(
-    () => treeHistory(log.rows ?? [], kind ? 'flat' : unfolded),
-    [log.rows, kind, unfolded],
-  );
+  const rows = treeHistory((log.rows ?? []).map(withOldValue), kind ? 'flat' : unfolded);
   useEffect(() => {
     if (rows.length < ROWS_TO_FILL_SCREEN) log.loadMore();
   });

@@ -1,39 +1,73 @@
 import {
+  isDay,
+  loggedValue,
   planChanges,
+  propertyByKey,
   showChange,
-  type FormSchema,
-  type PropertyTexts,
-  type PropertyValues,
-  type Tree,
+  showValue,
+  treeValues,
+  type Day,
+  type TreeEdit,
 } from '@bonsai/domain';
-import { useCallback, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
-import * as v from 'valibot';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { ChoiceRow } from '@/components/ChoiceRow';
 import { Meta } from '@/components/Text';
+import { count } from '@/core/format';
+import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
-import { useHistory } from '@/stores/history';
 import { useFormats } from '@/stores/formats';
-import { entriesAfter } from './later-entries';
 
 interface Props {
-  tree: Tree;
-  schema: FormSchema<PropertyTexts, Partial<PropertyValues>>;
+  edits: readonly TreeEdit[];
+  day: Day;
 }
 
-/** Says what saving the edit form will log. */
-export function LogPreview({ tree, schema }: Props): ReactNode {
+/**
+ * Says beforehand what a save will log, and whether the present value will change. With logging off
+ * it offers to log values that would be kept nowhere, in the form's field `alwaysLog`.
+ */
+export function LogPreview({ edits, day }: Props): ReactNode {
+  const today = useToday();
   const formats = useFormats();
   const view = useCollection((all) => all);
-  const [texts, date] = useWatch<{ values: PropertyTexts; date: string }, ['values', 'date']>({
-    name: ['values', 'date'],
+  const { field: alwaysLog } = useController<{ alwaysLog: boolean }>({ name: 'alwaysLog' });
+  const planned = (isDay(day) ? edits : []).flatMap(({ treeId, values }) => {
+    const tree = view.trees.get(treeId);
+    if (!tree) return [];
+    return planChanges(tree, values, view, day, today)
+      .filter(({ effect }) => effect !== 'confirmed')
+      .map(({ change, effect }) => {
+        const { text } = loggedValue(change.field, treeValues(tree), view);
+        const now = showValue(propertyByKey(change.field, view.properties), text, formats);
+        return { change, isPast: effect === 'past', now };
+      });
   });
-  const { value: entries = [] } = useHistory(
-    useCallback(() => entriesAfter([tree.id], date), [tree.id, date]),
+  const past = planned.filter(({ isPast }) => isPast);
+  const isLogging = view.settings.logPropertyChanges;
+
+  const lines = planned.map(({ change, isPast, now }) => {
+    const effect = isPast ? ` (the present value stays ${now})` : ' (becomes the present value)';
+    return showChange(change, formats) + (day < today ? effect : '');
+  });
+  const tally = `${count(planned.length, 'value')}, of which ${planned.length - past.length} will be the present one`;
+  const summary = edits.length === 1 ? lines.join('; ') : day < today ? tally : '';
+  const lost = past.length === 1 ? 'This past value' : `${past.length} past values`;
+  return (
+    <>
+      {(isLogging || (alwaysLog.value && past.length > 0)) &&
+        planned.length > 0 &&
+        summary !== '' && <Meta numberOfLines={4}>{`Will log: ${summary}`}</Meta>}
+      {!isLogging && past.length > 0 && !alwaysLog.value && (
+        <Meta>{`${lost} would be kept nowhere, because logging is off and a newer value stands.`}</Meta>
+      )}
+      {!isLogging && past.length > 0 && (
+        <ChoiceRow
+          label="Log it this time"
+          ticked={alwaysLog.value}
+          onPress={() => alwaysLog.onChange(!alwaysLog.value)}
+        />
+      )}
+    </>
   );
-  const edit = v.safeParse(schema, texts);
-  const changes = (edit.success ? planChanges(tree, edit.output, view, { date, entries }) : []).map(
-    ({ change, set }) =>
-      showChange(change, formats) + (Object.keys(set).length > 0 ? '' : ' (a newer value stands)'),
-  );
-  return changes.length > 0 && <Meta numberOfLines={4}>{`Will log: ${changes.join('; ')}`}</Meta>;
 }

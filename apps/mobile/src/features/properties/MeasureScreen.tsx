@@ -1,153 +1,57 @@
-import {
-  changeTrees,
-  fieldsOf,
-  isMeasure,
-  loggedText,
-  pastDayField,
-  PROPERTIES,
-  propertyFormSchema,
-  propertyTexts,
-  showValue,
-  type Day,
-  type Property,
-  type PropertyValues,
-  type Tree,
-} from '@bonsai/domain';
-import { valibotResolver } from '@hookform/resolvers/valibot';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import * as v from 'valibot';
-import { Card } from '@/components/Card';
-import { FormScreen } from '@/components/form/FormScreen';
-import { TextField } from '@/components/form/TextField';
-import { Column, Row } from '@/components/Layout';
-import { List } from '@/components/List';
-import { Meta, Text } from '@/components/Text';
-import { dotted } from '@/core/format';
-import { useToday } from '@/core/use-today';
-import { currentCollection, useCollection, useNames } from '@/stores/collection';
-import { commit, onTrees } from '../saving/commit';
+import { coveredTrees, inWalkOrder, isMeasure, shownProperties } from '@bonsai/domain';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { Meta } from '@/components/Text';
+import { currentCollection } from '@/stores/collection';
 import { chosenTreesRoute } from '../navigation/chosen-trees-route';
 import type { Chosen } from '../navigation/destinations';
-import { PastDayField } from '../fields/PastDayField';
-import { useFormats } from '@/stores/formats';
-import { whoOf } from '../tree-names/name-trees';
-import { entriesAfter } from './later-entries';
+import { onTrees } from '../saving/commit';
+import { Round } from './Round';
+import { saveValues } from './save-values';
 
-const MEASURES = PROPERTIES.filter(isMeasure);
-
-const nameOf = (tree: Tree, property: Property): `trees.${string}` =>
-  `trees.${tree.id}.${fieldsOf(property)[0]}`;
-
-async function saveRound(
-  measured: Record<string, Partial<PropertyValues>>,
-  date: Day,
-): Promise<void> {
-  const edits = Object.entries(measured)
-    .filter(([, values]) => Object.keys(values).length > 0)
-    .map(([treeId, values]) => ({ treeId, values }));
-  const treeIds = edits.map(({ treeId }) => treeId);
-  const entries = await entriesAfter(treeIds, date);
-  await commit(
-    onTrees('Measured'),
-    (view, moment) => changeTrees(edits, view, moment, { date, entries }),
-    { unchanged: 'Nothing changed.' },
-  );
-}
-
-function MeasureRow({ tree, onNext }: { tree: Tree; onNext: (name: string) => void }): ReactNode {
-  const formats = useFormats();
-  const names = useNames();
-  return (
-    <Card>
-      <Column padded gap="xs">
-        <Text kind="name">{tree.name}</Text>
-        <Row gap="m" style={{ alignItems: 'flex-start' }}>
-          {MEASURES.map((property) => {
-            const name = nameOf(tree, property);
-            const label = `${property.label} (${formats.units})`;
-            return (
-              <Column key={name} grow>
-                <TextField
-                  name={name}
-                  label={label}
-                  aria-label={`${label} of ${tree.name}`}
-                  inputMode="decimal"
-                  enterKeyHint="next"
-                  submitBehavior="submit"
-                  blurOnSubmit={false}
-                  onSubmitEditing={() => onNext(name)}
-                >
-                  <Meta>{`Last: ${showValue(property, loggedText(property, tree, names), formats)}`}</Meta>
-                </TextField>
-              </Column>
-            );
-          })}
-        </Row>
-      </Column>
-    </Card>
-  );
-}
+const TITLE = 'Measuring round';
 
 function MeasuringRound({ treeIds, onSaved }: Chosen): ReactNode {
-  const today = useToday();
-  const formats = useFormats();
-  const list = useRef<FlashListRef<Tree>>(null);
-  const logging = useCollection((view) => view.settings.logPropertyChanges);
-  const [trees] = useState(() => treeIds.flatMap((id) => currentCollection().trees.get(id) ?? []));
-  const perTree = propertyFormSchema(MEASURES, {}, { units: formats.units, today });
-  const form = useForm({
-    resolver: valibotResolver(
-      v.object({ date: pastDayField(today), trees: v.record(v.string(), perTree) }),
-    ),
-    defaultValues: {
-      date: today,
-      trees: Object.fromEntries(trees.map(({ id }) => [id, propertyTexts(MEASURES, {}, formats)])),
-    },
+  // Fixed when the form opens, so that nothing arriving from another device shifts under it.
+  const [{ trees, measures }] = useState(() => {
+    const view = currentCollection();
+    return {
+      trees: inWalkOrder(
+        treeIds.flatMap((id) => view.trees.get(id) ?? []),
+        view.gardens,
+      ),
+      measures: shownProperties(view).filter(isMeasure),
+    };
   });
-
-  const focusAfter = (name: string): void => {
-    const names = trees.flatMap((tree) => MEASURES.map((property) => nameOf(tree, property)));
-    const at = names.findIndex((each) => each === name) + 1;
-    const next = names[at];
-    if (!next) return;
-    form.setFocus(next);
-    void list.current?.scrollToIndex({
-      index: Math.floor(at / MEASURES.length),
-      viewPosition: 0.3,
-      animated: true,
-    });
-  };
-  // A field that is out of sight is not drawn, so the form cannot focus it by itself.
-  const showFirstProblem = (): void => {
-    const index = trees.findIndex(({ id }) => form.getFieldState(`trees.${id}`).invalid);
-    if (index >= 0) void list.current?.scrollToIndex({ index });
-  };
+  if (measures.length === 0) {
+    return (
+      <Screen title={TITLE}>
+        <EmptyState
+          heading="Nothing to measure"
+          line="Height and trunk width are hidden. Show one of them in Settings."
+          action={{ label: 'Open Settings', onPress: () => router.dismissTo('/settings') }}
+        />
+      </Screen>
+    );
+  }
   return (
-    <FormScreen
-      title="Measuring round"
-      form={form}
+    <Round
+      title={TITLE}
       button="Save measurements"
-      onInvalid={showFirstProblem}
-      save={async (values) => {
-        await saveRound(values.trees, values.date);
+      trees={trees}
+      properties={measures}
+      save={async (edits, options) => {
+        const ids = edits.map(({ treeId }) => treeId);
+        const covered = ids.length > 0 ? coveredTrees(ids, currentCollection(), options.day) : [];
+        const kept = edits.filter(({ treeId }) => covered.some(({ id }) => id === treeId));
+        await saveValues(onTrees('Measured'), kept, options);
         onSaved?.();
       }}
     >
-      <List
-        ref={list}
-        data={trees}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <MeasureRow tree={item} onNext={focusAfter} />}
-        ListHeaderComponent={
-          <Column padded gap="s">
-            <Meta>Fill in what you measure. Empty fields stay as they are.</Meta>
-            {logging && <PastDayField />}
-          </Column>
-        }
-      />
-    </FormScreen>
+      <Meta>Fill in what you measure. Empty fields stay as they are.</Meta>
+    </Round>
   );
 }
 

@@ -1,14 +1,16 @@
 import {
   fieldsOf,
   typedBefore,
+  type ChoiceKind,
   type LengthKind,
   type Property,
   type TextKind,
   type Units,
 } from '@bonsai/domain';
-import { useMemo, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { type ReactNode } from 'react';
+import { get, useController } from 'react-hook-form';
 import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
 import { DayInput } from '@/components/form/DayInput';
 import { Field } from '@/components/form/Field';
 import { PickerBox } from '@/components/form/PickerBox';
@@ -33,11 +35,9 @@ function TextProperty({
 }: FieldProps<TextKind> & { autoFocus: boolean }): ReactNode {
   const trees = useCollection((view) => view.trees);
   const { suggestions, label, example } = property;
-  const candidates = useMemo(
-    () =>
-      suggestions ? [...typedBefore(trees.values(), fieldsOf(property)[0]), ...suggestions] : [],
-    [trees, property, suggestions],
-  );
+  const candidates = suggestions
+    ? [...typedBefore(trees.values(), fieldsOf(property)[0]), ...suggestions]
+    : [];
   return (
     <TextField name={name} label={label} placeholder={example} autoFocus={autoFocus}>
       <Suggestions name={name} candidates={candidates} />
@@ -49,7 +49,8 @@ function LengthProperty({
   property,
   name: path,
   units,
-}: FieldProps<LengthKind> & { units: Units }): ReactNode {
+  autoFocus,
+}: FieldProps<LengthKind> & { units: Units; autoFocus: boolean }): ReactNode {
   const sides = Object.entries(property.sides).map(([field, label]) => ({
     name: `${path}.${field}`,
     label,
@@ -58,11 +59,36 @@ function LengthProperty({
   return (
     <Field label={`${property.label} (${units})`} problem={problems}>
       <Row gap="s" style={{ alignItems: 'flex-start' }}>
-        {sides.map(({ name, label }) => (
+        {sides.map(({ name, label }, index) => (
           <Column key={name} grow gap="xs">
-            <FormInput name={name} label={`${label} (${units})`} inputMode="decimal" />
+            <FormInput
+              name={name}
+              label={`${label} (${units})`}
+              inputMode="decimal"
+              autoFocus={autoFocus && index === 0}
+            />
             {sides.length > 1 && <Meta aria-hidden>{label}</Meta>}
           </Column>
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+function ChoiceProperty({ property: { label, choices }, name }: FieldProps<ChoiceKind>): ReactNode {
+  const { field, fieldState, formState } = useController<Record<string, string>>({ name });
+  // A tree keeps a choice that has left the list.
+  const opened = get<unknown, string>(formState.defaultValues, name, '');
+  return (
+    <Field label={label} problem={fieldState.error?.message}>
+      <Row gap="s" wrap role="radiogroup" aria-label={label} style={{ rowGap: 0 }}>
+        {[...new Set([...choices, opened, ''])].map((choice) => (
+          <Chip
+            key={choice}
+            label={choice || 'None'}
+            chosen={field.value === choice}
+            onPress={() => field.onChange(choice)}
+          />
         ))}
       </Row>
     </Field>
@@ -122,7 +148,7 @@ interface Props {
   units: Units;
   /** What no substrate is called. */
   unset?: string;
-  focusName?: boolean;
+  focusFirst?: boolean;
 }
 
 /** A field for each property, of its kind. */
@@ -131,33 +157,41 @@ export function PropertyFields({
   path,
   units,
   unset = 'None',
-  focusName = false,
+  focusFirst = false,
 }: Props): ReactNode {
-  return properties.map((property) => {
-    const { key } = property;
+  return properties.map((property, index) => {
+    const { key, label } = property;
+    const autoFocus = focusFirst && index === 0;
     const name = `${path}.${fieldsOf(property)[0]}`;
     switch (property.kind) {
       case 'name':
       case 'text':
+        return <TextProperty key={key} property={property} name={name} autoFocus={autoFocus} />;
+      case 'length':
         return (
-          <TextProperty
+          <LengthProperty
             key={key}
             property={property}
-            name={name}
-            autoFocus={focusName && property.kind === 'name'}
+            name={path}
+            units={units}
+            autoFocus={autoFocus}
           />
         );
-      case 'length':
-        return <LengthProperty key={key} property={property} name={path} units={units} />;
-      case 'year':
+      case 'number':
         return (
           <TextField
             key={key}
             name={name}
-            label={property.label}
-            placeholder="1998"
-            inputMode="numeric"
+            label={property.unit ? `${label} (${property.unit})` : label}
+            inputMode="decimal"
+            autoFocus={autoFocus}
           />
+        );
+      case 'choice':
+        return <ChoiceProperty key={key} property={property} name={name} />;
+      case 'year':
+        return (
+          <TextField key={key} name={name} label={label} placeholder="1998" inputMode="numeric" />
         );
       default:
         return <PickedProperty key={key} property={property} name={name} unset={unset} />;

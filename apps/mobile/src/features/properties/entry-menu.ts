@@ -1,5 +1,6 @@
 import {
   deleteRecords,
+  fieldsOfKey,
   restoreOldValue,
   showChange,
   type Formats,
@@ -7,6 +8,7 @@ import {
   type TreeRecord,
 } from '@bonsai/domain';
 import { openMenu } from '@/components/overlay/overlays';
+import { openValueForm } from '../navigation/property-destinations';
 import { commit, onTrees } from '../saving/commit';
 
 async function restore(entry: TreeRecord): Promise<void> {
@@ -17,7 +19,7 @@ async function restore(entry: TreeRecord): Promise<void> {
   );
 }
 
-/** For the entries of one save, it first asks which. */
+/** For the entries of one save, it first asks which. Pass them with their old values as shown. */
 export function openEntryMenu(entries: Some<TreeRecord>, formats: Formats): void {
   const textOf = ({ change }: TreeRecord): string =>
     change ? showChange(change, formats) : 'Change';
@@ -29,8 +31,14 @@ export function openEntryMenu(entries: Some<TreeRecord>, formats: Formats): void
     }));
     return openMenu('Which change?', items);
   }
+  const { field = '', from = '' } = entry.change ?? {};
+  const isKnown = fieldsOfKey(field).length > 0;
   openMenu(textOf(entry), [
-    { label: 'Restore old value', onPress: () => restore(entry) },
+    isKnown && {
+      label: 'Edit entry',
+      onPress: () => openValueForm(entry.bonsaiId, field, entry.id),
+    },
+    isKnown && from !== '' && { label: 'Restore old value', onPress: () => restore(entry) },
     {
       label: 'Delete entry',
       destructive: true,

@@ -10,7 +10,7 @@ import {
   type WorkType,
 } from '@bonsai/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Button, type Action } from '@/components/Button';
 import { Group, GroupRow } from '@/components/Group';
 import { Column, Row } from '@/components/Layout';
@@ -33,6 +33,7 @@ import { useListedIds } from '../navigation/listed-ids';
 import { Gone } from '@/components/Gone';
 import { partOfBatch, readBatch, readGroup } from '@/stores/record-groups';
 import { useFormats } from '@/stores/formats';
+import { useOldValues } from '@/stores/old-values';
 import { PhotoStrip } from '../photos/PhotoTile';
 import { BatchTreesEditor } from './BatchTreesEditor';
 import { commitWork, deleteGroup } from './record-work';
@@ -50,13 +51,10 @@ function BatchView({ group, whole, onEditTrees }: Props): ReactNode {
   const { records } = group;
   const [{ type, date, notes }] = records;
   const treeIds = treeIdsOf(records);
-  const rows = useMemo(
-    () =>
-      records
-        .map((record) => ({ ...record, name: trees.get(record.bonsaiId)?.name ?? '' }))
-        .sort(byName),
-    [records, trees],
-  );
+  const withOldValue = useOldValues(records);
+  const rows = records
+    .map((record) => ({ ...withOldValue(record), name: trees.get(record.bonsaiId)?.name ?? '' }))
+    .sort(byName);
 
   const andLeave = (work: () => Promise<void>) => () =>
     attempt(() => {
@@ -74,7 +72,7 @@ function BatchView({ group, whole, onEditTrees }: Props): ReactNode {
   const pictures = picturesOf(group);
   return (
     <Screen
-      title={batchTitle(records)}
+      title={batchTitle(records, formats.properties)}
       footer={isWork && <Button label="Repeat today" onPress={() => attempt(() => repeat(type))} />}
     >
       <List

@@ -19,17 +19,9 @@ import { useCollection } from '@/stores/collection';
 import { chosenTreesRoute } from '../navigation/chosen-trees-route';
 import type { Chosen } from '../navigation/destinations';
 import { useFormats } from '@/stores/formats';
-import { entriesAfter } from '../properties/later-entries';
 import { PropertyFields } from '../properties/PropertyFields';
 import { commitWork } from './record-work';
 import { WorkFields } from './WorkFields';
-
-async function record(treeIds: readonly string[], work: Work): Promise<void> {
-  const laterEntries = await entriesAfter(treeIds, work.date);
-  await commitWork(work.type, (view, moment) =>
-    recordWork(treeIds, work, view, moment, laterEntries),
-  );
-}
 
 function NewRecord({ treeIds, onSaved }: Chosen): ReactNode {
   const { type } = useLocalSearchParams<{ type?: WorkType }>();
@@ -55,7 +47,7 @@ function NewRecord({ treeIds, onSaved }: Chosen): ReactNode {
       form={form}
       button={`Record on ${count(treeIds.length, 'tree')}`}
       save={async (values) => {
-        await record(treeIds, values);
+        await commitWork(values.type, (view, moment) => recordWork(treeIds, values, view, moment));
         onSaved?.();
       }}
     >

@@ -15,6 +15,7 @@ import { useSession } from '@/stores/session';
 import { useWaitingPhotos } from '@/stores/waiting-photos';
 import { save, type MakeWrites } from '../saving/commit';
 import { confirmDeleteAccount, confirmSignOut } from './leave-account';
+import { OwnProperties } from './OwnProperties';
 
 // The shown properties are one list, so each toggle has to start from the last one's result.
 const inTurn = new Mutex();
@@ -66,6 +67,7 @@ export function SettingsScreen(): ReactNode {
             />
           ))}
         </Group>
+        <OwnProperties />
         <Group heading="Account">
           <GroupRow label="E-mail" value={email} />
           <GroupRow

@@ -21,6 +21,7 @@ import { SPACE } from '@/core/theme';
 import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
 import { openSubstrateEditor, openTreeEditor } from '../navigation/destinations';
+import { openThenAndNow } from '../navigation/property-destinations';
 import { useFormats } from '@/stores/formats';
 
 const FOLLOWED_WORK: readonly WorkType[] = ['water', 'fertilise', 'prune', 'wire', 'repot'];
@@ -74,10 +75,16 @@ export function DetailsTab({ tree, header }: { tree: Tree; header: ReactElement 
             onPress={() => router.navigate(`/tree/story?id=${tree.id}`)}
           />
         </Column>
+        <Column style={{ flexGrow: 1 }}>
+          <Button
+            look="outline"
+            icon="calendar"
+            label="Then and now"
+            onPress={() => openThenAndNow(tree.id)}
+          />
+        </Column>
       </Row>
-      <Group heading="Properties">
-        {shownProperties(view.settings.visibleProperties).map(rowsFor)}
-      </Group>
+      <Group heading="Properties">{shownProperties(view).map(rowsFor)}</Group>
       <Group heading="Last done">
         {FOLLOWED_WORK.map((type) => {
           const day = lastDone(view.summaries.get(tree.id), type);

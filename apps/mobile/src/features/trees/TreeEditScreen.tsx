@@ -1,35 +1,35 @@
 import {
   addTree,
-  changeTrees,
-  existingTrees,
+  fieldsOf,
   pastDayField,
   propertyFormSchema,
   propertyTexts,
   shownProperties,
+  treeValues,
   type Day,
-  type PropertyValues,
+  type FormSchema,
+  type PropertyTexts,
   type Tree,
+  type TreeValues,
 } from '@bonsai/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormScroll } from '@/components/form/FormScroll';
 import { useToday } from '@/core/use-today';
-import { currentCollection, useCollection } from '@/stores/collection';
+import { currentCollection } from '@/stores/collection';
 import { commit } from '../saving/commit';
 import { Gone } from '@/components/Gone';
 import { PastDayField } from '../fields/PastDayField';
 import { useFormats } from '@/stores/formats';
-import { entriesAfter } from '../properties/later-entries';
 import { LogPreview } from '../properties/LogPreview';
 import { PropertyFields } from '../properties/PropertyFields';
+import { saveValues } from '../properties/save-values';
 
-type Values = Partial<PropertyValues>;
-
-async function saveNew(values: Values): Promise<string> {
+async function saveNew(values: TreeValues): Promise<string> {
   const label = `Added ${values.name}`;
   const { writes } = await commit(label, (_, moment) => addTree(values, moment), {
     undoable: false,
@@ -37,13 +37,22 @@ async function saveNew(values: Values): Promise<string> {
   return writes[0].row.id;
 }
 
-async function saveEdit({ id, name }: Tree, values: Values, date: Day): Promise<string> {
-  const entries = await entriesAfter([id], date);
-  await commit(`Saved ${values.name ?? name}`, (view, moment) => {
-    const edits = existingTrees([id], view).map((tree) => ({ treeId: tree.id, values }));
-    return changeTrees(edits, view, moment, { date, entries });
-  });
-  return id;
+interface Texts {
+  values: PropertyTexts;
+  date: string;
+  alwaysLog: boolean;
+}
+
+function EditPreview({
+  treeId,
+  schemaOn,
+}: {
+  treeId: string;
+  schemaOn: (day: Day) => FormSchema<PropertyTexts, TreeValues>;
+}): ReactNode {
+  const [texts, day] = useWatch<Texts, ['values', 'date']>({ name: ['values', 'date'] });
+  const read = v.safeParse(schemaOn(day), texts);
+  return <LogPreview edits={read.success ? [{ treeId, values: read.output }] : []} day={day} />;
 }
 
 function TreeForm({
@@ -55,36 +64,67 @@ function TreeForm({
 }): ReactNode {
   const today = useToday();
   const formats = useFormats();
-  const logging = useCollection((view) => view.settings.logPropertyChanges);
-  const current = useCollection((view) => view.trees.get(tree?.id ?? ''));
   // Fixed when the form opens, so that nothing arriving from another device shifts under it.
   const [{ properties, texts, units }] = useState(() => {
-    const shown = shownProperties(currentCollection().settings.visibleProperties);
+    const shown = shownProperties(currentCollection());
     return {
       properties: shown,
-      texts: propertyTexts(shown, tree ?? { gardenId }, formats),
+      texts: propertyTexts(shown, tree ? treeValues(tree) : { gardenId }, formats),
       units: formats.units,
     };
   });
-  const schema = propertyFormSchema(properties, tree ? texts : {}, { units, today });
-  const form = useForm({
-    resolver: valibotResolver(v.object({ values: schema, date: pastDayField(today) })),
-    defaultValues: { values: texts, date: today },
+  const [typedIn, setTypedIn] = useState<ReadonlySet<string>>(new Set());
+  // On a past day, a value that was typed says something new even if it is the same as today's.
+  const schemaOn = (day: Day): FormSchema<PropertyTexts, TreeValues> =>
+    propertyFormSchema(
+      properties,
+      tree ? texts : {},
+      { units, today },
+      day < today ? typedIn : undefined,
+    );
+  const form = useForm<Texts, unknown, Omit<Texts, 'values'> & { values: TreeValues }>({
+    resolver: (typed, ...rest) =>
+      valibotResolver(
+        v.object({
+          values: schemaOn(typed.date),
+          date: pastDayField(today),
+          alwaysLog: v.boolean(),
+        }),
+      )(typed, ...rest),
+    defaultValues: { values: texts, date: today, alwaysLog: false },
   });
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ name }) => {
+          const key = properties.find((each) =>
+            fieldsOf(each).some((field) => name === `values.${field}`),
+          )?.key;
+          if (key) setTypedIn((keys) => (keys.has(key) ? keys : new Set([...keys, key])));
+        },
+      }),
+    [form, properties],
+  );
   return (
     <FormScreen
       title={tree ? 'Edit bonsai' : 'Add bonsai'}
       form={form}
       button="Save"
-      note={logging && current && <LogPreview tree={current} schema={schema} />}
-      save={async ({ values, date }) => {
-        const id = await (tree ? saveEdit(tree, values, date) : saveNew(values));
+      note={tree && <EditPreview treeId={tree.id} schemaOn={schemaOn} />}
+      save={async ({ values, date: day, alwaysLog }) => {
+        const id = tree?.id ?? (await saveNew(values));
+        if (tree)
+          await saveValues(`Saved ${values.name ?? tree.name}`, [{ treeId: id, values }], {
+            day,
+            alwaysLog,
+          });
         return () => router.dismissTo(`/tree/${id}`);
       }}
     >
       <FormScroll>
-        <PropertyFields properties={properties} path="values" units={units} focusName={!tree} />
-        {logging && tree && <PastDayField label="Date of the change" />}
+        <PropertyFields properties={properties} path="values" units={units} focusFirst={!tree} />
+        {tree && <PastDayField label="Date of the change" />}
       </FormScroll>
     </FormScreen>
   );

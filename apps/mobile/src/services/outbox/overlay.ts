@@ -4,6 +4,7 @@ import {
   isOwned,
   placeOf,
   RowSet,
+  treeIdsOf,
   type OwnedRow,
   type OwnedTable,
   type Place,
@@ -25,7 +26,10 @@ export class Overlay {
   /** The stored rows of history that those batches name. */
   private readonly seen = new RowSet();
 
-  constructor(private readonly cache: Cache) {
+  constructor(
+    private readonly cache: Cache,
+    now: () => string,
+  ) {
     const { seen } = this;
     const { rows } = cache.current;
     this.draft = new Draft({
@@ -35,7 +39,7 @@ export class Overlay {
         ...rows.referrers(reference, id),
         ...seen.referrers(reference, id),
       ],
-      now: () => new Date().toISOString(),
+      now,
       absence: () => 'unknown',
       uploadState: (photo) => photo.uploadState,
     });
@@ -62,6 +66,22 @@ export class Overlay {
       // A sync that broke off may have stored a batch's new rows without counting them yet.
       if (partial) this.draft.put(table, row);
     }
+    await this.readTimelines(writes);
+  }
+
+  /** When an entry is changed or deleted, the executor looks at its tree's other entries. */
+  private async readTimelines(writes: readonly Write[]): Promise<void> {
+    const entries = writes.flatMap((write) =>
+      write.table === 'records' && write.op !== 'create' && write.onTimeline
+        ? (write.seen ?? [])
+        : [],
+    );
+    const treeIds = treeIdsOf(entries as Row<'records'>[]).filter((id) =>
+      this.draft.get('bonsai', id),
+    );
+    if (treeIds.length === 0) return;
+    const { rows } = await this.cache.read({ table: 'records', treeIds, kind: 'propertyChange' });
+    for (const row of rows) this.seen.put('records', row);
   }
 
   /** What these writes would change, with the overlay left as it is. */

@@ -90,7 +90,7 @@ export class Replica {
     this.store = new JsonStore({ ...storage, set }, `${scope}/`, newId);
     this.cache = new Cache(this.store.within('cache'), newId);
     this.outbox = new Outbox(this.store.within('outbox'));
-    this.overlay = new Overlay(this.cache);
+    this.overlay = this.newOverlay();
     this.view = createStore<CollectionState>(() => this.compose());
   }
 
@@ -166,7 +166,7 @@ export class Replica {
   private rebuild(change: () => Promise<void>): Promise<void> {
     return this.lock.runExclusive(() =>
       change().finally(async () => {
-        const overlay = new Overlay(this.cache);
+        const overlay = this.newOverlay();
         for (const { writes } of this.unsent()) {
           await surviveDamage(overlay.prepare(writes));
           overlay.add(writes);
@@ -186,6 +186,10 @@ export class Replica {
   private unsent(): Entry[] {
     const held = new Set(this.cache.state.holds);
     return this.outbox.entries.filter(({ id }) => !held.has(id));
+  }
+
+  private newOverlay(): Overlay {
+    return new Overlay(this.cache, () => this.device.moment().now);
   }
 
   private compose(): CollectionState {

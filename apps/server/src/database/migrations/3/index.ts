@@ -1,6 +1,7 @@
 import type { Scope } from '../../database';
 import { actionRecords } from './action-records';
 import { editTimes } from './edit-times';
+import { entryLinks } from './entry-links';
 import { propertyDays } from './property-days';
 import { storageCounts } from './storage-counts';
 import { treePlaces } from './tree-places';
@@ -10,6 +11,7 @@ const STEPS: ((scope: Scope) => Promise<void>)[] = [
   editTimes,
   treePlaces,
   propertyDays,
+  entryLinks,
   actionRecords,
   storageCounts,
 ];

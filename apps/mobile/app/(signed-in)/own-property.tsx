@@ -1,0 +1,1 @@
+export { OwnPropertyScreen as default } from '@/features/settings/OwnPropertyScreen';

@@ -1,0 +1,1 @@
+export { ThenAndNowScreen as default } from '@/features/properties/ThenAndNowScreen';

@@ -1,0 +1,1 @@
+export { ValueScreen as default } from '@/features/properties/ValueScreen';

@@ -1,0 +1,155 @@
+import {
+  fieldsOf,
+  keysIn,
+  pastDayField,
+  propertyFormSchema,
+  propertyTexts,
+  type EditOptions,
+  type FormSchema,
+  type Property,
+  type PropertyTexts,
+  type Tree,
+  type TreeEdit,
+  type TreeValues,
+} from '@bonsai/domain';
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+import { FormScreen } from '@/components/form/FormScreen';
+import { Column } from '@/components/Layout';
+import { List } from '@/components/List';
+import { useToday } from '@/core/use-today';
+import { useFormats } from '@/stores/formats';
+import { PastDayField } from '../fields/PastDayField';
+import { LogPreview } from './LogPreview';
+import { PropertyFields } from './PropertyFields';
+import { roundFieldName, RoundRow } from './RoundRow';
+
+interface Props {
+  title: string;
+  button: string;
+  trees: readonly Tree[];
+  /** Typed for each tree. */
+  properties: readonly Property[];
+  /** Entered once, for every tree. */
+  shared?: readonly Property[];
+  /** Stands above the date. */
+  children?: ReactNode;
+  /** `edits` leaves out the trees that nothing was entered for. */
+  save: (edits: TreeEdit[], options: EditOptions & { day: string }) => Promise<unknown>;
+}
+
+type Texts = Record<string, PropertyTexts>;
+
+function editsOf(byTree: Record<string, TreeValues>, shared: TreeValues): TreeEdit[] {
+  return Object.entries(byTree)
+    .map(([treeId, values]) => ({ treeId, values: { ...shared, ...values } }))
+    .filter(({ values }) => keysIn(values).length > 0);
+}
+
+/** Only a past day needs a word beforehand, so typing in today's round reads no other row. */
+function PastPreview({
+  day,
+  schema,
+}: {
+  day: string;
+  schema: FormSchema<Texts, Record<string, TreeValues>>;
+}): ReactNode {
+  const read = v.safeParse(schema, useWatch<{ trees: Texts }, 'trees'>({ name: 'trees' }));
+  return <LogPreview edits={read.success ? editsOf(read.output, {}) : []} day={day} />;
+}
+
+/** A row of fields for each tree, one day and one save. */
+export function Round({
+  title,
+  button,
+  trees,
+  properties,
+  shared = [],
+  children,
+  save,
+}: Props): ReactNode {
+  const [today, formats] = [useToday(), useFormats()];
+  const list = useRef<FlashListRef<Tree>>(null);
+  const reader = { units: formats.units, today };
+  const byTree = v.record(v.string(), propertyFormSchema(properties, {}, reader));
+  const form = useForm({
+    resolver: valibotResolver(
+      v.object({
+        date: pastDayField(today),
+        trees: byTree,
+        shared: propertyFormSchema(shared, {}, reader),
+        alwaysLog: v.boolean(),
+      }),
+    ),
+    defaultValues: {
+      date: today,
+      trees: Object.fromEntries(
+        trees.map(({ id }) => [id, propertyTexts(properties, {}, formats)]),
+      ),
+      shared: propertyTexts(shared, {}, formats),
+      alwaysLog: false,
+    },
+    shouldFocusError: false,
+  });
+  const day = useWatch({ control: form.control, name: 'date' });
+
+  const fields = trees.flatMap(({ id }, index) =>
+    properties.flatMap(fieldsOf).map((field) => ({ index, name: roundFieldName(id, field) })),
+  );
+  // A field that is out of sight is not drawn, so it can take the focus only once it is scrolled to.
+  const reveal = async ({ index, name }: (typeof fields)[number]): Promise<void> => {
+    await list.current?.scrollToIndex({ index, viewPosition: 0.3 });
+    form.setFocus(name);
+  };
+  const focusAfter = (name: string): void => {
+    const next = fields[fields.findIndex((each) => each.name === name) + 1];
+    if (!next) return;
+    form.setFocus(next.name);
+    void list.current?.scrollToIndex({ index: next.index, viewPosition: 0.3, animated: true });
+  };
+  const showFirstProblem = (): void => {
+    const isInHeader = form.getFieldState('date').invalid || form.getFieldState('shared').invalid;
+    const first = fields.find(({ name }) => form.getFieldState(name).invalid);
+    if (isInHeader || !first) list.current?.scrollToOffset({ offset: 0 });
+    else void reveal(first);
+  };
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      button={button}
+      note={day < today && <PastPreview day={day} schema={byTree} />}
+      onInvalid={showFirstProblem}
+      save={async (values) => {
+        await save(editsOf(values.trees, values.shared), {
+          day: values.date,
+          alwaysLog: values.alwaysLog,
+        });
+      }}
+    >
+      <List
+        ref={list}
+        data={trees}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <RoundRow tree={item} properties={properties} onNext={focusAfter} />
+        )}
+        ListHeaderComponent={
+          <Column padded gap="s">
+            {children}
+            <PastDayField />
+            <PropertyFields
+              properties={shared}
+              path="shared"
+              units={formats.units}
+              unset="Unchanged"
+            />
+          </Column>
+        }
+      />
+    </FormScreen>
+  );
+}

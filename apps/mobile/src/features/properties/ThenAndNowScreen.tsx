@@ -1,0 +1,157 @@
+import {
+  isDay,
+  knownSpan,
+  nearestPhoto,
+  shownProperties,
+  showValue,
+  timelineOf,
+  valueOn,
+  type Day,
+  type Photo,
+  type Tree,
+} from '@bonsai/domain';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { DayInput } from '@/components/form/DayInput';
+import { Field } from '@/components/form/Field';
+import { Column, Row } from '@/components/Layout';
+import { Reading } from '@/components/Reading';
+import { Screen } from '@/components/Screen';
+import { Meta, Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { formatDay } from '@/core/format';
+import { RADIUS, SPACE, themedStyles } from '@/core/theme';
+import { useToday } from '@/core/use-today';
+import { useCollection, useNames } from '@/stores/collection';
+import { useFormats } from '@/stores/formats';
+import { useHistoryRows } from '@/stores/history-rows';
+import { openPhoto } from '../navigation/destinations';
+import { openTimeline } from '../navigation/property-destinations';
+import { treeRoute } from '../navigation/tree-route';
+import { PhotoImage } from '../photos/PhotoImage';
+
+const TITLE = 'Then and now';
+
+interface SideProps {
+  label: string;
+  day: string;
+  photo: Photo | undefined;
+  onChange: (day: string) => void;
+}
+
+function Side({ label, day, photo, onChange }: SideProps): ReactNode {
+  const styles = useStyles();
+  const today = useToday();
+  return (
+    <Column grow gap="s">
+      <Field label={label}>
+        <DayInput label={label} day={day} latest={today} onChange={onChange} />
+      </Field>
+      {photo && (
+        <Touchable
+          aria-label={`${label}: photo of ${formatDay(photo.takenOn)}`}
+          onPress={() => openPhoto(photo)}
+        >
+          <PhotoImage photo={photo} whole style={styles.photo} />
+          <Meta centred>{formatDay(photo.takenOn)}</Meta>
+        </Touchable>
+      )}
+    </Column>
+  );
+}
+
+function ThenAndNow({ tree }: { tree: Tree }): ReactNode {
+  const styles = useStyles();
+  const [today, formats, names] = [useToday(), useFormats(), useNames()];
+  const settings = useCollection((view) => view.settings);
+  const properties = useCollection((view) => view.properties);
+  const log = useHistoryRows('records', [tree.id], { kind: 'propertyChange' });
+  const album = useHistoryRows('photos', [tree.id]);
+  const [chosen, choose] = useState<{ then?: string; now?: string }>({});
+  const [entries, photos] = [log.rows, album.rows];
+  if (!entries || !photos) return <Reading title={TITLE} problem={log.problem ?? album.problem} />;
+
+  const timelines = shownProperties({ settings, properties }).map((property) => ({
+    property,
+    points: timelineOf(tree, property.key, entries, names),
+  }));
+  const [first, latest] = knownSpan(timelines, photos, today);
+  // A date that is being typed is no day yet.
+  const dayOr = (typed: string | undefined, usual: Day): Day =>
+    typed && isDay(typed) ? typed : usual;
+  const [then, now] = [dayOr(chosen.then, first), dayOr(chosen.now, latest)];
+  const rows = timelines
+    .map(({ property, points }) => ({
+      property,
+      was: valueOn(points, then),
+      is: valueOn(points, now),
+    }))
+    .filter(({ was, is }) => was !== '' || is !== '');
+  return (
+    <Screen title={TITLE}>
+      <ScrollView contentContainerStyle={{ paddingBottom: SPACE.xl }}>
+        <Column padded gap="m">
+          <Text kind="name">{tree.name}</Text>
+          <Row gap="m" style={styles.sides}>
+            <Side
+              label="Then"
+              day={chosen.then ?? first}
+              photo={nearestPhoto(photos, then, 'oldest')}
+              onChange={(day) => choose({ ...chosen, then: day })}
+            />
+            <Side
+              label="Now"
+              day={chosen.now ?? latest}
+              photo={nearestPhoto(photos, now, 'newest')}
+              onChange={(day) => choose({ ...chosen, now: day })}
+            />
+          </Row>
+          {photos.length === 0 && <Meta>Add photos to this tree to see them side by side.</Meta>}
+        </Column>
+        <View style={styles.table}>
+          {rows.map(({ property, was, is }) => {
+            const [old, value] = [was, is].map((text) => showValue(property, text, formats));
+            return (
+              <Touchable
+                key={property.key}
+                style={styles.row}
+                aria-label={`${property.label}: then ${old}, now ${value}`}
+                onPress={() => openTimeline(tree.id, property.key)}
+              >
+                <Meta>{property.label}</Meta>
+                <Row gap="m" style={styles.sides}>
+                  <Text colour="secondary" style={styles.half}>
+                    {old}
+                  </Text>
+                  <Text
+                    kind={was === is ? 'body' : 'strong'}
+                    colour={was === is ? 'secondary' : 'text'}
+                    style={styles.half}
+                  >
+                    {value}
+                  </Text>
+                </Row>
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+export const ThenAndNowScreen = treeRoute(ThenAndNow);
+
+const useStyles = themedStyles((palette) => ({
+  sides: { alignItems: 'flex-start' },
+  half: { flex: 1 },
+  photo: { width: '100%', aspectRatio: 3 / 4, borderRadius: RADIUS.input, marginBottom: SPACE.xs },
+  table: { borderTopWidth: 1, borderColor: palette.border },
+  row: {
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
+    borderBottomWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+}));

@@ -1,0 +1,57 @@
+import { instantOf } from '../model/day';
+import { timeOf } from '../model/edit-times';
+import type { Tree } from '../model/rows';
+import { fieldsOfKey, isOwnKey, knownAsOf, type Known } from '../model/tree-values';
+import { isFutureDay, keepValue } from './dated-values';
+import type { TimedRow } from './merge-sent-back';
+
+/** A device can send any number as an edit's time. */
+const LAST_INSTANT = instantOf('9999-01-01T00:00:00Z');
+
+interface Version extends Known {
+  tree: Tree;
+  /** When the server took the property's last edit. */
+  editedAt: number;
+}
+
+function versionOf({ row: tree, times }: TimedRow<Tree>, key: string): Version | undefined {
+  const known = knownAsOf(tree, key);
+  const values = isOwnKey(key) ? [`ownValues.${key}`] : fieldsOfKey(key);
+  const parts = [...values, `propertyDays.${key}`, `propertyTimes.${key}`];
+  return (
+    known && { ...known, tree, editedAt: Math.max(...parts.map((part) => timeOf(times, part))) }
+  );
+}
+
+/**
+ * The later edit stands, since it may have put an older value back on purpose. But a value that was
+ * newly entered for an earlier day only took the present because the restored server lacked the other.
+ */
+function standing(earlier: Version, later: Version): Version {
+  const isBackdated =
+    later.day < earlier.day &&
+    instantOf(later.savedAt) > instantOf(earlier.savedAt) &&
+    !isFutureDay(earlier.day, new Date(Math.min(later.editedAt, LAST_INSTANT)).toISOString());
+  return isBackdated ? earlier : later;
+}
+
+/** Gives each property of `merged` the whole value and the day of one of the two versions. */
+export function mergeValuesByDay(merged: Tree, stored: TimedRow<Tree>, sent: TimedRow<Tree>): Tree {
+  const tree = { ...merged };
+  for (const key of Object.keys({ ...stored.row.propertyDays, ...sent.row.propertyDays })) {
+    const [theirs, mine] = [versionOf(stored, key), versionOf(sent, key)];
+    if (!theirs || !mine) continue;
+    const [earlier, later] = mine.editedAt > theirs.editedAt ? [theirs, mine] : [mine, theirs];
+    const winner = standing(earlier, later).tree;
+    keepValue(winner, tree, key);
+    for (const map of ['propertyDays', 'propertyTimes'] as const) {
+      const { [key]: _, ...others } = tree[map];
+      const kept = winner[map][key];
+      tree[map] = kept === undefined ? others : { ...others, [key]: kept };
+    }
+    if (key === 'garden' && winner !== later.tree) {
+      Object.assign(tree, { moves: winner.moves, previousGardenId: winner.previousGardenId });
+    }
+  }
+  return tree;
+}

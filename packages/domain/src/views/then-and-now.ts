@@ -1,0 +1,40 @@
+import { daysBetween, type Day } from '../model/day';
+import type { Property } from '../model/properties';
+import type { Photo } from '../model/rows';
+import type { Point } from '../model/timeline';
+
+export interface PropertyTimeline {
+  property: Property;
+  points: readonly Point[];
+}
+
+/** The first and the latest day up to today on which anything about the tree is known. */
+export function knownSpan(
+  timelines: readonly PropertyTimeline[],
+  photos: readonly Photo[],
+  today: Day,
+): [first: Day, latest: Day] {
+  const days = [
+    ...timelines.flatMap(({ points }) => points.map(({ day }) => day)),
+    ...photos.map(({ takenOn }) => takenOn),
+  ]
+    .filter((day) => day <= today)
+    .sort();
+  return [days[0] ?? today, days.at(-1) ?? today];
+}
+
+/** The value at the end of a day, as `loggedText` words it. It is empty before the first one known. */
+export function valueOn(points: readonly Point[], day: Day): string {
+  return points.filter((point) => point.day <= day).at(-1)?.text ?? '';
+}
+
+/** `photos` are newest first. Of equally near ones, "then" takes the oldest and "now" the newest. */
+export function nearestPhoto(
+  photos: readonly Photo[],
+  day: Day,
+  prefer: 'oldest' | 'newest',
+): Photo | undefined {
+  const distance = ({ takenOn }: Photo): number => Math.abs(daysBetween(takenOn, day));
+  const ordered = prefer === 'newest' ? [...photos] : [...photos].reverse();
+  return ordered.sort((a, b) => distance(a) - distance(b))[0];
+}
