@@ -1,1 +1,1 @@
-export { Gone as default } from '@/components/Gone';
+export { NotFoundScreen as default } from '@/features/shell/NotFoundScreen';

@@ -10,7 +10,8 @@ export function useWaitingPhotos(): Photo[] | undefined {
   useEffect(() => {
     let latest = 0;
     const check = (): void => {
-      const turn = ++latest;
+      latest += 1;
+      const turn = latest;
       void account?.uploader.waitingPhotos().then((photos) => {
         if (turn === latest) setWaiting((shown) => (shallow(shown, photos) ? shown : photos));
       });
