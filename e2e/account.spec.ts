@@ -33,11 +33,14 @@ test('a reset signs other devices out, and their unsent edits wait for that acco
   await other.setOffline(true);
   await other.tap('Record on Bench');
   await other.tap('Water');
+  await other.longPress(other.row('Bench'));
 
   await phone.page.goto('/');
   await phone.tap('Forgot your password?');
   await phone.fill({ 'E-mail': account.email });
+  await phone.see('at most 5 codes in 24 hours');
   await phone.tap('Send a code');
+  await phone.see('unless it has had its 5 codes');
   const logged = () =>
     server
       .output()
@@ -56,6 +59,7 @@ test('a reset signs other devices out, and their unsent edits wait for that acco
 
   await other.setOffline(false);
   await other.see('Your sign-in has expired', 'Your unsent changes are kept');
+  await other.miss('Bench');
   const stranger = await newAccount(server.url);
   await other.signIn(stranger);
   await expect(other.row('Bench')).toHaveCount(0);
@@ -94,4 +98,31 @@ test('deleting the account is confirmed, and ends it', async ({ phone, account }
   await phone.see('Forgot your password?');
   await expect(account.stored()).rejects.toThrow('401');
   expect(await phone.storedText()).not.toContain('Secret bench');
+});
+
+test('an account that was deleted elsewhere stays shut, until it is erased with a warning', async ({
+  phone,
+  account,
+  secondPhone,
+}) => {
+  await account.plant({ 'Secret bench': ['Ash'] });
+  const other = await secondPhone();
+  await phone.signIn(account);
+  await phone.tab('Settings');
+  await phone.open('Delete account');
+  await phone.tap('Delete everything');
+  await phone.see('Forgot your password?');
+  await other.sync();
+  await other.see('is kept on this device');
+  await other.page.route(/\/(sync|auth)\b/, (route) => route.abort());
+  await other.page.reload();
+  await other.see('Your sign-in has expired');
+  await other.miss('Secret bench');
+  expect(await other.storedText()).toContain('Secret bench');
+  await other.page.screenshot({ path: '/tmp/sync-locked.png' }); // SHOT
+  await other.tap(/^Erase it from this device/);
+  await other.see('may be the last copy');
+  await other.tap('Erase');
+  await other.miss('is kept on this device');
+  expect(await other.storedText()).not.toMatch(/Secret bench|@/);
 });

@@ -162,3 +162,35 @@ test.each([1_000_000, 100_000])(
     expect(Math.max(...proxy.batchSizes)).toBeLessThan(1_000_000);
   },
 );
+
+test('a cache of the first release, which has no edit times, counts as recent as its cursor', async () => {
+  const { phone, stack, tree, another, agreed } = await newKeeper();
+  const tablet = await another();
+  const january = await backUp(stack);
+  await edit(phone, tree.id, { heightCm: 31, species: 'Juniperus' });
+  await syncAll(phone, tablet);
+  const { seen: _, editChunks: __, editsFrom: ___, ...untimed } = tablet.replica.cache.state;
+  await tablet.replica.store.set([['cache/state', untimed]]);
+  await edit(phone, tree.id, { heightCm: 35 });
+  await syncAll(phone);
+  const june = await backUp(stack);
+  await january();
+  const updated = await tablet.restart();
+  expect((await agreed(updated)).bonsai).toMatchObject([{ heightCm: 31, species: 'Juniperus' }]);
+  await june();
+  expect((await agreed(updated)).bonsai).toMatchObject([{ heightCm: 35, species: 'Juniperus' }]);
+});
+
+test('an edit that comes in between a recovery and its sending is not replaced', async () => {
+  const { phone, stack, tree, another, agreed } = await newKeeper();
+  const tablet = await another();
+  const goBack = await backUp(stack);
+  await edit(phone, tree.id, { heightCm: 31, species: 'Juniperus' });
+  await syncAll(phone);
+  await goBack();
+  vi.spyOn(phone.api, 'sendBatch').mockRejectedValueOnce(new Unreachable());
+  await phone.sync();
+  await edit(tablet, tree.id, { heightCm: 35 });
+  await syncAll(tablet);
+  expect((await agreed(phone)).bonsai).toMatchObject([{ heightCm: 35, species: 'Juniperus' }]);
+});

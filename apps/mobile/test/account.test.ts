@@ -1,5 +1,8 @@
-import { expect, test } from '@jest/globals';
+import { randomUUID } from 'node:crypto';
+import { afterEach, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { MemoryServer } from '@/services/api/memory-api';
+import { NO_TOKENS } from '@/services/api/tokens';
 import {
   after,
   fill,
@@ -10,9 +13,15 @@ import {
   signIn,
   startWith,
   tap,
+  tapText,
 } from './support/app';
 import { phone } from './support/phone';
-import { ADDRESS, anAccount, newEmail, PASSWORD, server } from './support/server';
+import { ADDRESS, anAccount, network, newEmail, PASSWORD, server } from './support/server';
+
+afterEach(() => {
+  network.clear();
+  network.set(ADDRESS, server);
+});
 
 async function waterAll() {
   await tap('Record on All My Bonsai');
@@ -76,4 +85,71 @@ test('a phone that is locked before it has signal again still sends its record',
   phone.locked = true;
   await setNetwork(true);
   expect((await account.onServer()).records).toHaveLength(1);
+});
+
+test('an ended sign-in stays shut with no network, and its data is erased only when asked', async () => {
+  const keeper = await startWith({ name: 'Juniper 1' });
+  const holdsTree = () => [...phone.storage.values()].join().includes('Juniper 1');
+  server.endSessions(keeper.email);
+  await after(() => {}, 30_000);
+  await quit();
+  server.offline = true;
+  await launch();
+  expect(shown(/^Your sign-in has expired/)).toHaveLength(1);
+  expect(shown('All My Bonsai')).toHaveLength(0);
+  expect(holdsTree()).toBe(true);
+
+  await tap(/^Erase it from this device/);
+  expect(shown(/may be the last copy/)).toHaveLength(1);
+  await tap('Erase');
+  expect(holdsTree()).toBe(false);
+  expect(shown(/is kept on this device/)).toHaveLength(0);
+});
+
+test('unsent work follows its server to a new address, and goes to no other server', async () => {
+  const keeper = await startWith({ name: 'Juniper 1' });
+  const stranger = new MemoryServer(randomUUID);
+  await stranger.connect(NO_TOKENS).signUp({ email: keeper.email, password: PASSWORD });
+  stranger.failing.set('signIn', new Error('It was given the password'));
+  network.clear();
+  network.set('192.168.1.30:8080', stranger).set('192.168.1.40:8080', server);
+  await quit();
+  await launch();
+  await waterAll();
+  await tap('Settings', 'tab');
+  await tapText('Server');
+
+  await fill({ Server: '192.168.1.30:8080', Password: PASSWORD });
+  await tap('Use this address');
+  expect(shown(/^This is another server/)).toHaveLength(1);
+  await fill({ Server: '192.168.1.40:8080', Password: 'not the one' });
+  await tap('Use this address');
+  expect((await keeper.onServer()).records).toEqual([]);
+
+  await fill({ Password: PASSWORD });
+  await tap('Use this address');
+  expect(shown('http://192.168.1.40:8080')).toHaveLength(1);
+  expect((await keeper.onServer()).records).toMatchObject([{ type: 'water' }]);
+  await quit();
+  server.offline = true;
+  await launch();
+  expect(shown(/watered today/)).not.toHaveLength(0);
+});
+
+test('what the first release stored under an address is found from Sign in at another', async () => {
+  const keeper = await startWith({ name: 'Juniper 1' });
+  await setNetwork(false);
+  await waterAll();
+  await quit();
+  for (const key of [...phone.storage.keys()]) {
+    if (key.startsWith('accounts/')) phone.storage.delete(key);
+  }
+  server.endSessions(keeper.email);
+  await launch();
+  await setNetwork(true);
+  network.clear();
+  network.set('shed.local', server);
+  await fill({ Server: 'shed.local', Password: PASSWORD });
+  await tap('Sign in');
+  expect((await keeper.onServer()).records).toMatchObject([{ type: 'water' }]);
 });

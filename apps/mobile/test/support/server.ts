@@ -10,8 +10,11 @@ export const PASSWORD = 'moss and stone';
 export const server = new MemoryServer(randomUUID);
 const nobody = Object.assign(new MemoryServer(randomUUID), { offline: true });
 
+/** Who answers where. A test that moves the server puts it back. */
+export const network = new Map([[ADDRESS, server]]);
+
 export function connect(address: string, tokens: TokenKeeper): Api {
-  return (address === `http://${ADDRESS}` ? server : nobody).connect(tokens);
+  return (network.get(address.replace('http://', '')) ?? nobody).connect(tokens);
 }
 
 export const newEmail = () => `${randomUUID()}@example.com`;
