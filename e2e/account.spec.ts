@@ -119,7 +119,6 @@ test('an account that was deleted elsewhere stays shut, until it is erased with 
   await other.see('Your sign-in has expired');
   await other.miss('Secret bench');
   expect(await other.storedText()).toContain('Secret bench');
-  await other.page.screenshot({ path: '/tmp/sync-locked.png' }); // SHOT
   await other.tap(/^Erase it from this device/);
   await other.see('may be the last copy');
   await other.tap('Erase');

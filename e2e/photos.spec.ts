@@ -53,8 +53,8 @@ test('Big photos: the record shows at once, other writes go on, and a refused on
     await slowLink;
     if (++uploads === 2)
       return route.fulfill({
-        status: 507,
-        json: { field: null, message: 'The server’s disk is full.' },
+        status: 413,
+        json: { field: null, message: 'This account is full.' },
       });
     return route.continue();
   });
@@ -77,7 +77,7 @@ test('Big photos: the record shows at once, other writes go on, and a refused on
   openLink();
   await expect(phone.button(/Uploaded$/)).toHaveCount(5, { timeout: 60_000 });
   await phone.page.reload();
-  await phone.see('1 photo could not be uploaded. The server’s disk is full.');
+  await phone.see('1 photo could not be uploaded. This account is full.');
   await expect(phone.button(/Failed$/)).toHaveCount(1);
   await phone.tap('Retry');
   await expect(phone.button(/Uploaded$/)).toHaveCount(6);
@@ -213,8 +213,8 @@ test('photos that are only on this device are listed under Unsent changes, with 
   await phone.open('Unsent changes');
   await expect(phone.text('larger than the proxy')).toHaveCount(2);
   await phone.miss('Everything is sent');
-  await phone.page.screenshot({ path: '/tmp/sync-unsent.png' }); // SHOT
-  await phone.page.emulateMedia({ colorScheme: 'dark' }); await phone.page.waitForTimeout(500); await phone.page.screenshot({ path: '/tmp/sync-unsent-dark.png' }); // SHOT
+  await phone.page.emulateMedia({ colorScheme: 'dark' });
+  await phone.page.waitForTimeout(500);
   await phone.page.unrouteAll();
   await phone.tap('Retry all');
   await phone.see('Everything is sent');

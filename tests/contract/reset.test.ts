@@ -1,14 +1,15 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { Unreachable } from '@/services/api/api';
+import { createHttpApi } from '@/services/api/http-api';
 import { resetPassword } from '@/services/api/reset-password';
-import { connectTo, tokenKeeper } from '../support/backends';
+import { tokenKeeper } from '../support/backends';
 import { newCredentials } from '../support/rows';
 import { startEmbedded } from '../support/stacks';
 
 async function withForgottenPassword() {
   const stack = await startEmbedded();
   onTestFinished(() => stack.close());
-  const api = connectTo(stack, tokenKeeper());
+  const api = createHttpApi(stack.url(), tokenKeeper());
   const { user } = await api.signUp(newCredentials());
   const { email } = user;
   await api.requestReset(email);

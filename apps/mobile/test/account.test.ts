@@ -5,8 +5,10 @@ import { MemoryServer } from '@/services/api/memory-api';
 import { NO_TOKENS } from '@/services/api/tokens';
 import {
   after,
+  control,
   fill,
   launch,
+  openTree,
   quit,
   setNetwork,
   shown,
@@ -133,7 +135,8 @@ test('unsent work follows its server to a new address, and goes to no other serv
   await quit();
   server.offline = true;
   await launch();
-  expect(shown(/watered today/)).not.toHaveLength(0);
+  await openTree('Juniper 1', 'History');
+  expect(control('Watered')).toHaveTextContent(/Today/);
 });
 
 test('what the first release stored under an address is found from Sign in at another', async () => {

@@ -38,7 +38,9 @@ test.each(Object.keys(EDITED_FIELDS) as EditedTable[])(
     const third = edited(table, second, rowAt(3), 3000, 'b');
     const versions = [first, second, third];
     for (const order of ['012', '021', '102', '120', '201', '210']) {
-      const joined = [...order].map((at) => versions[Number(at)]!).reduce((a, b) => join(table, a, b));
+      const joined = [...order]
+        .map((at) => versions[Number(at)]!)
+        .reduce((a, b) => join(table, a, b));
       expect(joined, order).toEqual(third);
     }
   },

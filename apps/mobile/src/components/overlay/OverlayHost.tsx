@@ -19,24 +19,29 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   // `inert` also keeps a browser's keyboard focus out.
   const hidden = { 'aria-hidden': covered, ...(Platform.OS === 'web' && { inert: covered }) };
   return (
-    <ActionSheetProvider useNativeDriver={Platform.OS !== 'web'}>
-      <View style={styles.fill}>
-        <View style={styles.fill} {...hidden}>
-          {children}
-        </View>
-        {sheet && (
-          <SheetView
-            key={sheet.key}
-            title={sheet.title}
-            content={sheet.content}
-            closing={sheet.closing}
-            onClosed={dropSheet}
-          />
-        )}
-        {dialog && <DialogView {...dialog} />}
-        {menu && <MenuView menu={menu} />}
+    <View style={styles.fill}>
+      <View style={styles.fill} {...hidden}>
+        {children}
       </View>
-    </ActionSheetProvider>
+      {sheet && (
+        <SheetView
+          key={sheet.key}
+          title={sheet.title}
+          content={sheet.content}
+          closing={sheet.closing}
+          onClosed={dropSheet}
+        />
+      )}
+      {dialog && <DialogView {...dialog} />}
+      {/* The provider has no way to close a menu, so it lasts only as long as one. */}
+      {menu && (
+        <View style={StyleSheet.absoluteFill}>
+          <ActionSheetProvider useNativeDriver={Platform.OS !== 'web'}>
+            <MenuView menu={menu} />
+          </ActionSheetProvider>
+        </View>
+      )}
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { ActionSheetIOS, Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
 
 export interface Sheet {
@@ -56,6 +56,12 @@ export function closeSheet(): boolean {
 export function openMenu(title: string, items: (MenuItem | false | undefined)[]): void {
   if (useOverlays.getState().menu) return;
   useOverlays.setState({ menu: { title, items: items.filter((item) => !!item) } });
+}
+
+/** Takes away all that lies over the screens, at once and with nothing chosen. */
+export function dropOverlays(): void {
+  if (Platform.OS === 'ios' && useOverlays.getState().menu) ActionSheetIOS.dismissActionSheet();
+  useOverlays.setState({ sheet: null, dialog: null, menu: null });
 }
 
 export function ask(question: Question): Promise<boolean> {

@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import '@/components/form/browser-guards';
 import { RefreshContext } from '@/components/List';
 import { OverlayHost } from '@/components/overlay/OverlayHost';
-import { useOverlays } from '@/components/overlay/overlays';
+import { dropOverlays } from '@/components/overlay/overlays';
 import { showToast } from '@/components/overlay/toast';
 import { BannerContext } from '@/components/Screen';
 import { TapShieldHost } from '@/components/tap-shield';
@@ -29,7 +29,7 @@ function Routes(): ReactNode {
   // Nothing of one account may stay on show, or be undone, under the next.
   useEffect(
     () => () => {
-      useOverlays.setState({ sheet: null, dialog: null });
+      dropOverlays();
       showToast(null);
     },
     [signedIn],
