@@ -71,7 +71,7 @@ test('a reset signs other devices out, and their unsent edits wait for that acco
   await other.signIn({ email: account.email, password });
   await other.allSent();
   await phone.sync();
-  await expect(phone.gardenCard('Bench')).toContainText('watered today');
+  await expect(phone.gardenCard('Bench')).toContainText('Watered today');
 });
 
 test('signing out warns of unsent changes, and clears the device', async ({ phone, account }) => {
