@@ -53,5 +53,5 @@ test('unwiring and wiring on one day count in their order, unsent, synced and af
   await record('unwire', 4);
   await syncAll(phone);
   const restarted = summary(await phone.restart());
-  expect([wiredSince(restarted), lastWork(restarted)?.type]).toEqual([undefined, 'unwire']);
+  expect([wiredSince(restarted), lastWork(restarted)?.kind]).toEqual([undefined, 'unwire']);
 });

@@ -3,6 +3,7 @@ import {
   EMPTY_SUMMARY,
   perTable,
   TABLES,
+  tallyKeyOf,
   type OwnedTable,
   type RowLists,
   type Settings,
@@ -22,9 +23,11 @@ function naiveSummary(tree: Tree, { records, photos }: RowLists): Summary {
   const oldestFirst = [...records].sort((a, b) =>
     compareText(a.date + a.createdAt, b.date + b.createdAt),
   );
-  for (const { bonsaiId, type, date, createdAt } of oldestFirst) {
+  for (const record of oldestFirst) {
+    const { bonsaiId, date, createdAt } = record;
+    const key = tallyKeyOf(record);
     if (bonsaiId !== tree.id) continue;
-    summary.records[type] = [(summary.records[type]?.[0] ?? 0) + 1, date, Date.parse(createdAt)];
+    summary.records[key] = [(summary.records[key]?.[0] ?? 0) + 1, date, Date.parse(createdAt)];
   }
   const age = (photo: RowLists['photos'][0]) => photo.takenOn + photo.createdAt + photo.id;
   const own = photos.filter(({ bonsaiId }) => bonsaiId === tree.id);

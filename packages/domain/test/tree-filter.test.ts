@@ -115,7 +115,7 @@ test('home counts the trees that the last watering reached, and the filter gives
     'Ash',
   ]);
   expect(shown({ lastDone: { kind: 'prune' } })).toEqual(['Ash', 'Fir', 'Oak', 'Elm']);
-  expect(lastWork(summaries.get(idsOf('Elm')[0]!))).toEqual({ type: 'prune', day: '2026-06-20' });
+  expect(lastWork(summaries.get(idsOf('Elm')[0]!))).toEqual({ kind: 'prune', day: '2026-06-20' });
 });
 
 test('the walk goes garden by garden, and trees without a place in it come last', () => {

@@ -90,7 +90,7 @@ test('percentages have one decimal, and skip rows that are not filled in', () =>
 test('a to-do’s title defaults to its type', () => {
   expect(
     v.parse(todoSchema, { type: 'wire', title: ' ', dueOn: '2028-02-29', repeatDays: '' }),
-  ).toEqual({ type: 'wire', title: 'Wire', dueOn: '2028-02-29', repeatDays: null });
+  ).toEqual({ type: 'wire', kindId: null, title: 'Wire', dueOn: '2028-02-29', repeatDays: null });
   expect(() =>
     v.parse(todoSchema, { type: 'wire', title: '', dueOn: '2027-02-29', repeatDays: '' }),
   ).toThrow('Due date');

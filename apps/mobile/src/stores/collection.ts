@@ -21,6 +21,11 @@ export function useCollection<Part>(select: (view: CollectionState) => Part): Pa
   return useStore(useSession(({ account }) => account?.replica.view) ?? SIGNED_OUT, select);
 }
 
+/** The keeper's kinds of work, for `allKinds`, `kindOfWork` and `kindByKey`. */
+export function useKinds(): CollectionState['kinds'] {
+  return useCollection((view) => view.kinds);
+}
+
 /** What a tree's garden and substrate are named from. */
 export function useNames(): Pick<CollectionState, 'gardens' | 'substrates'> {
   return useCollection(useShallow(({ gardens, substrates }) => ({ gardens, substrates })));

@@ -74,7 +74,7 @@ export function setBatchTrees(
   ofTheDay: readonly TreeRecord[] = [],
 ): Write[] {
   const [first] = group.records;
-  const { type, date, notes } = first;
+  const { type, kindId, date, notes, details } = first;
   if (type === 'propertyChange') throw new NotPossible('Changes are logged by editing the trees.');
   const had = new Set(group.records.map((record) => record.bonsaiId));
   const wanted = new Set(treeIds);
@@ -90,7 +90,7 @@ export function setBatchTrees(
   const batchId = first.batchId ?? (hasLeftIt ? moment.newId() : grown);
   const key = batchKey({ ...first, batchId });
   const outsiders = ofTheDay.filter((record) => batchKey(record) !== key);
-  const work = { type, date, notes, pictures: picturesOf(group) };
+  const work = { type, kindId, date, notes, details, pictures: picturesOf(group) };
   return [
     ...group.records.flatMap((record) => updateChanged('records', record, { batchId })),
     ...added.flatMap((tree) => addToBatch(tree, work, batchId, outsiders, moment)),

@@ -2,6 +2,7 @@ import type { Collection, Moment } from '../model/collection';
 import { coveredTrees } from '../model/covered-trees';
 import type { Day } from '../model/day';
 import { datedId, derivedId } from '../model/derived-id';
+import { kindKeyOf } from '../model/kind-keys';
 import { nextDueOn } from '../model/next-due';
 import type { Todo, TreeRecord } from '../model/rows';
 import { labelsOf } from '../model/work-types';
@@ -18,7 +19,7 @@ export interface CompletionOptions {
 }
 
 /** To-dos that were planned together are one series, for as long as they are the same work. */
-const seriesOf = ({ batchId, id, type }: Todo): string => `${batchId ?? id}/${type}`;
+const seriesOf = (todo: Todo): string => `${todo.batchId ?? todo.id}/${kindKeyOf(todo)}`;
 
 /** The row that shows one Action among the done to-dos. */
 function doneIdOf(todo: Todo, day: Day): string {
@@ -59,10 +60,10 @@ export function completeTodos(
   const others = [...covered].filter((treeId) => !owners.has(treeId));
 
   function recordOf(todo: Todo, bonsaiId: string): TreeRecord {
-    const { type, title } = todo;
+    const { type, kindId, title } = todo;
     // A record that was corrected to another day or type no longer stands for today's work.
     const isTaken = (earlier?: TreeRecord): boolean =>
-      !!earlier && (earlier.date !== date || earlier.type !== type);
+      !!earlier && (earlier.date !== date || kindKeyOf(earlier) !== kindKeyOf(todo));
     let id = datedId(date, seriesOf(todo), bonsaiId);
     while (isTaken(existing.get(id))) id = datedId(date, id);
     const isShared = todo.batchId !== null || others.length > 0;
@@ -72,7 +73,7 @@ export function completeTodos(
       fromTodoId: bonsaiId === todo.bonsaiId ? doneIdOf(todo, date) : null,
       batchId: isShared ? derivedId('records', seriesOf(todo), date) : null,
     };
-    return newRecord({ ...values, bonsaiId, type, date, completionId }, moment);
+    return newRecord({ ...values, bonsaiId, type, kindId, date, completionId }, moment);
   }
 
   return todos.flatMap((todo, index): Write[] => {

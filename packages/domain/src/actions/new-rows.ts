@@ -8,7 +8,10 @@ export function newRecord(
 ): TreeRecord {
   return {
     id: values.id ?? moment.newId(),
+    kindId: null,
     notes: '',
+    details: {},
+    potting: [],
     photoIds: [],
     change: null,
     fromTodoId: null,

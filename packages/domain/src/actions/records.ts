@@ -13,21 +13,25 @@ import { attachPictures, type Picture } from './photos';
 
 export interface Work {
   type: WorkType;
+  kindId?: string | null;
   date: Day;
+  details?: TreeRecord['details'];
   notes?: string;
   pictures?: readonly Picture[];
   /** The pot and mix that a repot puts the trees into. */
   potting?: TreeEdit['values'];
 }
 
-/** A Note says nothing without its text, nor a Photo record without its picture. */
+/** A Note says nothing without its text, nor a Photo record without its picture. An own kind has its name. */
 export function missingDetail({
   type,
+  kindId,
   notes = '',
   pictures = [],
-}: Pick<Work, 'type' | 'notes' | 'pictures'>):
+}: Pick<Work, 'type' | 'kindId' | 'notes' | 'pictures'>):
   { field: 'notes' | 'pictures'; message: string } | undefined {
-  if (type === 'note' && notes === '') return { field: 'notes', message: 'A note needs some text' };
+  if (type === 'note' && !kindId && notes === '')
+    return { field: 'notes', message: 'A note needs some text' };
   if (type !== 'photo' || pictures.length > 0) return undefined;
   return { field: 'pictures', message: 'A photo record needs a photo' };
 }
@@ -38,10 +42,13 @@ export function recordOn(
   batchId: string | null,
   moment: Moment,
 ): Write[] {
-  const { type, date, notes = '', pictures = [] } = work;
+  const { type, kindId = null, date, notes = '', details = {}, pictures = [] } = work;
   return trees.flatMap((tree) => {
     const { photoIds, writes } = attachPictures(tree, pictures, date, moment);
-    const record = newRecord({ bonsaiId: tree.id, type, date, notes, photoIds, batchId }, moment);
+    const record = newRecord(
+      { bonsaiId: tree.id, type, kindId, date, notes, details, photoIds, batchId },
+      moment,
+    );
     return [...writes, create('records', record)];
   });
 }
@@ -87,7 +94,7 @@ export function picturesOf({ records: [first], photos }: RecordGroup): Photo[] {
  */
 export function editRecords(
   group: RecordGroup,
-  { type, date, notes, pictures = [] }: Work,
+  { type, kindId = null, date, notes, pictures = [] }: Work,
   leaveBatch: boolean,
   { trees }: Collection,
   moment: Moment,
@@ -95,6 +102,7 @@ export function editRecords(
   if (!group.records.some(({ bonsaiId }) => trees.has(bonsaiId))) throw new SubjectGone('bonsai');
   const values = changedValues(group.records[0], {
     type,
+    kindId,
     date,
     ...(notes !== undefined && { notes }),
   });
@@ -137,8 +145,13 @@ export function deleteRecords(records: readonly TreeRecord[], photos: readonly P
 
 /** The same work on the same trees, today. Its photos showed another day and stay behind. */
 export function repeatToday(group: RecordGroup, collection: Collection, moment: Moment): Write[] {
-  const [{ type, notes }] = group.records;
+  const [{ type, kindId, notes, details }] = group.records;
   if (type === 'propertyChange') throw new NotPossible('A change cannot be repeated.');
   const treeIds = group.records.map((record) => record.bonsaiId);
-  return recordWork(treeIds, { type, date: moment.today, notes }, collection, moment);
+  return recordWork(
+    treeIds,
+    { type, kindId, date: moment.today, notes, details },
+    collection,
+    moment,
+  );
 }

@@ -5,10 +5,12 @@ import { create, remove, type Write } from '../wire/writes';
 import { updateChanged } from './changed-values';
 import { batchIdFor } from './new-rows';
 
-export type Plan = Pick<Todo, 'type' | 'title' | 'dueOn' | 'repeatDays'>;
+export type Plan = Pick<Todo, 'type' | 'title' | 'dueOn' | 'repeatDays'> &
+  Partial<Pick<Todo, 'kindId'>>;
 
 function newTodo(values: Plan & Pick<Todo, 'id' | 'bonsaiId' | 'batchId'>, moment: Moment): Todo {
   return {
+    kindId: null,
     ...values,
     status: 'open',
     doneRecordId: null,

@@ -3,6 +3,7 @@ import type { Mix } from '../actions/substrates';
 import type { Plan } from '../actions/todos';
 import type { Day } from '../model/day';
 import { dayField } from '../model/fields';
+import { kindFieldsOf, kindKeyOf, type KindKey } from '../model/kind-keys';
 import { LIMITS, RANGES } from '../model/limits';
 import { COMPONENT_COUNT_MESSAGE, COMPONENT_FIELDS, ROW_FIELDS } from '../model/rows';
 import { labelsOf, type WorkType } from '../model/work-types';
@@ -14,10 +15,18 @@ export type NameSchema = FormSchema<{ name: string }, { name: string }>;
 export const treeNameSchema: NameSchema = v.object({ name: trimmedField(ROW_FIELDS.bonsai.name) });
 
 /** Any type passes, so that editing a row keeps a type that only a newer server knows. */
-export const workTypeField: FormSchema<string, WorkType> = v.pipe(
+export const kindKeyField: FormSchema<string, KindKey> = v.pipe(
   v.string(),
-  v.custom<WorkType>((type) => type !== '', 'Choose a type of work'),
+  v.nonEmpty('Choose a type of work'),
 );
+
+/** A form's `type` holds the key of a kind, which a row keeps in two fields. */
+export function withKindFields<Values extends { type: KindKey }>(
+  values: Values,
+): Omit<Values, 'type'> & { type: WorkType; kindId: string | null } {
+  const { type, kindId } = kindFieldsOf(values.type);
+  return { ...values, type: type as WorkType, kindId };
+}
 
 export const notesField = trimmedField(ROW_FIELDS.records.notes);
 
@@ -25,11 +34,11 @@ export function pastDayField(today: Day): FormSchema<string, Day> {
   return typedField((typed) => readPastDay(typed, 'Date', today));
 }
 
-export type TodoTexts = Record<keyof Plan, string>;
+export type TodoTexts = Record<Exclude<keyof Plan, 'kindId'>, string>;
 
 export const todoSchema: FormSchema<TodoTexts, Plan> = v.pipe(
   v.object({
-    type: workTypeField,
+    type: kindKeyField,
     title: trimmedField(ROW_FIELDS.todos.title),
     dueOn: trimmedField(dayField('Due date')),
     repeatDays: typedField((typed): Reading<number | null> =>
@@ -38,7 +47,8 @@ export const todoSchema: FormSchema<TodoTexts, Plan> = v.pipe(
         : readNumber(typed, 'Repeat', RANGES.repeatDays, 'days'),
     ),
   }),
-  v.transform((plan) => ({ ...plan, title: plan.title || labelsOf(plan.type).action })),
+  v.transform((plan) => withKindFields(plan)),
+  v.transform((plan): Plan => ({ ...plan, title: plan.title || labelsOf(plan.type).action })),
 );
 
 /** A title that only repeats the type opens empty, so that it follows a change of type. */
@@ -46,7 +56,7 @@ export function todoTexts(todo: Plan | undefined, today: Day): TodoTexts {
   if (!todo) return { type: '', title: '', dueOn: today, repeatDays: '' };
   const { type, title, dueOn, repeatDays } = todo;
   const ownTitle = title === labelsOf(type).action ? '' : title;
-  return { type, title: ownTitle, dueOn, repeatDays: `${repeatDays ?? ''}` };
+  return { type: kindKeyOf(todo), title: ownTitle, dueOn, repeatDays: `${repeatDays ?? ''}` };
 }
 
 export interface MixTexts {

@@ -4,7 +4,7 @@ import { missingDetail, type Work } from '../actions/records';
 import type { Day } from '../model/day';
 import type { Property } from '../model/properties';
 import type { Units } from '../model/rows';
-import { notesField, pastDayField, workTypeField } from './forms';
+import { kindKeyField, notesField, pastDayField, withKindFields } from './forms';
 import { propertyFormSchema, type PropertyTexts } from './property-form';
 import type { FormSchema } from './typed-field';
 
@@ -25,14 +25,15 @@ export function workSchema(latest: Day, opened?: Work): FormSchema<WorkTexts, Wo
   const excused = opened && missingDetail(opened)?.field;
   return v.pipe(
     v.object({
-      type: workTypeField,
+      type: kindKeyField,
       date: pastDayField(latest),
       notes: notesField,
       pictures: v.custom<Picture[]>(Array.isArray),
     }),
+    v.transform((work): Work => withKindFields(work)),
     v.rawCheck(({ dataset, addIssue }) => {
       if (!dataset.typed) return;
-      const input = dataset.value;
+      const input = { ...dataset.value };
       const missing = missingDetail(input);
       if (!missing || missing.field === excused) return;
       const { field: key, message } = missing;

@@ -12,6 +12,10 @@ export const LIMITS = {
   /** Two stories of full length fit, so two devices can never pass it by themselves. */
   mergedStory: 250_000,
   recordPhotos: 6,
+  recordDetails: 12,
+  pottingValues: 12,
+  kindName: 40,
+  ownKinds: 100,
   components: 12,
   ownProperties: 100,
   /** Above `ownProperties`, since two devices can each add the last one. */

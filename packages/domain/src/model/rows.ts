@@ -48,32 +48,41 @@ const bonsai = {
   updatedAt: timeField,
 };
 
-const change = v.strictObject(
-  {
-    field: textField('Field'),
-    from: textField('Old value', LIMITS.notes),
-    to: textField('New value', LIMITS.notes),
-    /** The garden or mix that `from` or `to` names. */
-    fromId: v.exactOptional(idField),
-    toId: v.exactOptional(idField),
-    /** When `from` was known, or null if the entry replaced nothing. The first release left it out. */
-    fromKnown: v.exactOptional(
-      v.nullable(v.strictObject({ day: dayField('Day'), savedAt: timeField }, objectMessage)),
-    ),
-  },
+const changeFields = {
+  field: textField('Field'),
+  from: textField('Old value', LIMITS.notes),
+  to: textField('New value', LIMITS.notes),
+  /** The garden or mix that `from` or `to` names. */
+  fromId: v.exactOptional(idField),
+  toId: v.exactOptional(idField),
+  /** When `from` was known, or null if the entry replaced nothing. The first release left it out. */
+  fromKnown: v.exactOptional(
+    v.nullable(v.strictObject({ day: dayField('Day'), savedAt: timeField }, objectMessage)),
+  ),
+};
+
+/** One property that a repot set. With logging on, it names its change entry. */
+const pottingChange = v.strictObject(
+  { ...changeFields, entryId: v.exactOptional(idField) },
   objectMessage,
 );
 
 const TOO_MANY_PHOTOS = `A record takes at most ${LIMITS.recordPhotos} photos`;
+const TOO_MUCH_POTTING = `A repot sets at most ${LIMITS.pottingValues} properties`;
 
 const record = {
   id: idField,
   bonsaiId: idField,
   type: choiceField('Type', RECORD_TYPES),
+  /** One of the keeper's own kinds of work, which counts as `type`. */
+  kindId: orNull(idField),
   date: dayField('Date'),
   notes: orEmpty(textField('Notes', LIMITS.notes)),
   photoIds: v.nullish(listField(idField, LIMITS.recordPhotos, TOO_MANY_PHOTOS), () => []),
-  change: orNull(change),
+  details: mapField(textField('Detail'), textField('Detail'), LIMITS.recordDetails),
+  /** The pot and mix that a repot put the tree into. */
+  potting: v.nullish(listField(pottingChange, LIMITS.pottingValues, TOO_MUCH_POTTING), () => []),
+  change: orNull(v.strictObject(changeFields, objectMessage)),
   fromTodoId: orNull(idField),
   batchId: orNull(idField),
   /** With a derived id: names the save that made it, for as long as that save alone may undo it. */
@@ -85,6 +94,7 @@ const todo = {
   id: idField,
   bonsaiId: idField,
   type: choiceField('Type', WORK_TYPES),
+  kindId: orNull(idField),
   title: orEmpty(textField('Title')),
   dueOn: dayField('Due date'),
   repeatDays: orNull(numberField('Repeat', RANGES.repeatDays, 'days')),
@@ -150,6 +160,17 @@ const ownProperty = {
   createdAt: timeField,
 };
 
+/** A kind of work of the keeper's own, or their changes to a built-in one. Empty text keeps the type's. */
+const kind = {
+  id: idField,
+  type: choiceField('Type', WORK_TYPES),
+  name: orEmpty(textField('Name', LIMITS.kindName)),
+  icon: orEmpty(textField('Icon', LIMITS.kindName)),
+  sortIndex: garden.sortIndex,
+  hiddenAt: orNull(timeField),
+  createdAt: timeField,
+};
+
 export const SETTINGS_FIELDS = {
   visibleProperties: listField(textField('Property'), 100, 'At most 100 properties are listed'),
   logPropertyChanges: v.boolean('This must be true or false'),
@@ -163,6 +184,7 @@ export const ROW_FIELDS = {
   substrates: substrate,
   tags: tag,
   properties: ownProperty,
+  kinds: kind,
   bonsai,
   photos: photo,
   todos: todo,
@@ -181,11 +203,13 @@ export type Garden = Rows['gardens'];
 export type Substrate = Rows['substrates'];
 export type Tag = Rows['tags'];
 export type OwnProperty = Rows['properties'];
+export type KindRow = Rows['kinds'];
 export type Tree = Rows['bonsai'];
 export type Photo = Rows['photos'];
 export type Todo = Rows['todos'];
 export type TreeRecord = Rows['records'];
 export type PropertyChange = NonNullable<TreeRecord['change']>;
+export type PottingChange = TreeRecord['potting'][number];
 export type Settings = Values<typeof SETTINGS_FIELDS>;
 export type Units = Settings['units'];
 

@@ -1,9 +1,10 @@
 import type { Collection } from '../model/collection';
 import { groupBy, type Some } from '../model/group-by';
+import { hasDetails, kindKeyOf } from '../model/kind-keys';
 import { propertyByKey } from '../model/own-properties';
 import { PROPERTIES } from '../model/properties';
 import type { TreeRecord } from '../model/rows';
-import { labelsOf } from '../model/work-types';
+import { kindOfWork } from '../model/work-kinds';
 
 export interface HistoryRow {
   key: string;
@@ -14,8 +15,11 @@ export interface HistoryRow {
 
 const SHORTEST_RUN = 3;
 
-const isPlain = ({ type, notes, photoIds }: TreeRecord): boolean =>
-  type !== 'propertyChange' && notes === '' && photoIds.length === 0;
+function isPlain(record: TreeRecord): boolean {
+  const { type, notes, photoIds, potting } = record;
+  const saysMore = notes !== '' || photoIds.length > 0 || potting.length > 0 || hasDetails(record);
+  return type !== 'propertyChange' && !saysMore;
+}
 
 export const sameSave = (a: TreeRecord, b: TreeRecord): boolean =>
   a.bonsaiId === b.bonsaiId && a.createdAt === b.createdAt && a.date === b.date;
@@ -33,7 +37,8 @@ function neighbours(records: readonly TreeRecord[]): Some<TreeRecord>[] {
   for (const save of groupBy(records, saveOf).values()) {
     const [record] = save;
     const run = groups.at(-1);
-    if (run?.[0].type === record.type && isPlain(run[0]) && isPlain(record)) run.push(record);
+    const isAlike = run && kindKeyOf(run[0]) === kindKeyOf(record);
+    if (isAlike && isPlain(run[0]) && isPlain(record)) run.push(record);
     else groups.push(save);
   }
   return groups;
@@ -77,9 +82,12 @@ export function treeIdsOf(rows: readonly { bonsaiId: string }[]): string[] {
 }
 
 /** "Fertilised", or for change entries "Garden changed". */
-export function batchTitle(records: Some<TreeRecord>, own?: Collection['properties']): string {
-  const [{ type, change }] = records;
-  const property = propertyByKey(change?.field ?? '', own);
+export function batchTitle(
+  records: Some<TreeRecord>,
+  { properties, kinds }: Pick<Collection, 'kinds'> & Partial<Pick<Collection, 'properties'>>,
+): string {
+  const [{ change }] = records;
+  const property = propertyByKey(change?.field ?? '', properties);
   const onlyOne = property && records.every((record) => record.change?.field === property.key);
-  return onlyOne ? `${property.label} changed` : labelsOf(type).done;
+  return onlyOne ? `${property.label} changed` : kindOfWork(records[0], kinds).done;
 }

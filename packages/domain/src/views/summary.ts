@@ -1,14 +1,15 @@
 import type { Day } from '../model/day';
+import { countsAs, kindKeyIn, type KindKey } from '../model/kind-keys';
 import type { Photo } from '../model/rows';
-import { WORK_TYPES, type RecordType, type WorkType } from '../model/work-types';
 
 /** How many rows of one kind there are, the day of the newest, and when in that day it was saved. */
 export type Tally = [count: number, last: Day, savedAtMs?: number];
-export type Tallies<Kind extends string = string> = Partial<Record<Kind, Tally>>;
+export type Tallies = Partial<Record<string, Tally>>;
 
 /** What the lists need of a tree's history, so that they never read it. */
 export interface Summary {
-  records: Tallies<RecordType>;
+  /** By `tallyKeyOf`. Read it through `tallyOf`. */
+  records: Tallies;
   cover: Photo | null;
 }
 
@@ -16,7 +17,10 @@ export type Summaries = ReadonlyMap<string, Summary>;
 
 export const EMPTY_SUMMARY: Summary = { records: {}, cover: null };
 
-function isLater([, day, savedAt = 0]: Tally, [, otherDay, otherSavedAt = 0]: Tally): boolean {
+export function isLater(
+  [, day, savedAt = 0]: Tally,
+  [, otherDay, otherSavedAt = 0]: Tally,
+): boolean {
   return day === otherDay ? savedAt > otherSavedAt : day > otherDay;
 }
 
@@ -36,24 +40,30 @@ export function countOf(tallies: Tallies): number {
   return Object.values(tallies).reduce((sum, tally) => sum + (tally?.[0] ?? 0), 0);
 }
 
-export function lastDone(summary: Summary | undefined, type: RecordType): Day | undefined {
-  return summary?.records[type]?.[1];
+/** The rows of one kind, with those of the kinds that count as it. */
+export function tallyOf(tallies: Tallies | undefined, kind: KindKey): Tally | undefined {
+  const counted = Object.entries(tallies ?? {}).filter(([key]) => countsAs(key, kind));
+  return sumTallies(counted.map(([, tally]) => ({ all: tally }))).all;
+}
+
+export function lastDone(summary: Summary | undefined, kind: KindKey): Day | undefined {
+  return tallyOf(summary?.records, kind)?.[1];
 }
 
 /** The day of the last wiring, if the tree was not unwired after it. */
 export function wiredSince(summary: Summary | undefined): Day | undefined {
-  const { wire, unwire } = summary?.records ?? {};
+  const [wire, unwire] = [tallyOf(summary?.records, 'wire'), tallyOf(summary?.records, 'unwire')];
   return wire && !(unwire && isLater(unwire, wire)) ? wire[1] : undefined;
 }
 
 /** The newest piece of work on a tree. */
-export function lastWork(summary: Summary | undefined): { type: WorkType; day: Day } | undefined {
-  let newest: [WorkType, Tally] | undefined;
-  for (const type of WORK_TYPES) {
-    const tally = summary?.records[type];
-    if (tally && (!newest || isLater(tally, newest[1]))) newest = [type, tally];
+export function lastWork(summary: Summary | undefined): { kind: KindKey; day: Day } | undefined {
+  let newest: [string, Tally] | undefined;
+  for (const [key, tally] of Object.entries(summary?.records ?? {})) {
+    if (key === 'propertyChange') continue;
+    if (tally && (!newest || isLater(tally, newest[1]))) newest = [key, tally];
   }
-  return newest && { type: newest[0], day: newest[1][1] };
+  return newest && { kind: kindKeyIn(newest[0]), day: newest[1][1] };
 }
 
 /** The chosen cover, or else the oldest photo. `photos` are newest first. */

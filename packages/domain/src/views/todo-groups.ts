@@ -1,14 +1,20 @@
 import { groupBy, type Some } from '../model/group-by';
+import { kindKeyOf, type KindFields } from '../model/kind-keys';
 import { compareText } from '../model/row-order';
 import type { Todo, TreeRecord } from '../model/rows';
+import { kindOfWork, type Kinds } from '../model/work-kinds';
 import { labelsOf } from '../model/work-types';
 
-export const titleOf = (todo: Todo): string => todo.title || labelsOf(todo.type).action;
+/** A title that only repeats the type stands for the name of the to-do's kind. */
+export function titleOf(todo: KindFields & Pick<Todo, 'title'>, kinds: Kinds): string {
+  const isOwnTitle = todo.title !== '' && todo.title !== labelsOf(todo.type).action;
+  return isOwnTitle ? todo.title : kindOfWork(todo, kinds).name;
+}
 
 /** To-dos that were made together are one row, for as long as they say the same. Soonest first. */
 export function todoGroups(todos: Iterable<Todo>): Some<Todo>[] {
-  const groups = groupBy(todos, ({ id, batchId, type, dueOn, repeatDays, title }) =>
-    [batchId ?? id, type, dueOn, repeatDays, title].join('/'),
+  const groups = groupBy(todos, ({ id, batchId, type, kindId, dueOn, repeatDays, title }) =>
+    [batchId ?? id, type, kindId, dueOn, repeatDays, title].join('/'),
   );
   return [...groups.values()].sort(
     ([a], [b]) => compareText(a.dueOn, b.dueOn) || compareText(a.createdAt, b.createdAt),
@@ -17,7 +23,7 @@ export function todoGroups(todos: Iterable<Todo>): Some<Todo>[] {
 
 /** The open to-dos that these new records have seen to. */
 export function todosMetBy(records: readonly TreeRecord[], openTodos: Iterable<Todo>): Todo[] {
-  const workOf = (row: Todo | TreeRecord): string => `${row.bonsaiId}/${row.type}`;
+  const workOf = (row: Todo | TreeRecord): string => `${row.bonsaiId}/${kindKeyOf(row)}`;
   const doneOn = new Map(records.map((record) => [workOf(record), record.date]));
   return [...openTodos].filter((todo) => todo.dueOn <= (doneOn.get(workOf(todo)) ?? ''));
 }

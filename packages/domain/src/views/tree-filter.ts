@@ -1,7 +1,7 @@
 import type { Collection } from '../model/collection';
 import type { Day } from '../model/day';
+import type { KindKey } from '../model/kind-keys';
 import type { Tag, Tree } from '../model/rows';
-import type { RecordType } from '../model/work-types';
 import { searchTrees } from './search';
 import { lastDone, wiredSince, type Summaries } from './summary';
 import { byName, earliestFirst } from './tree-order';
@@ -11,7 +11,7 @@ export interface TreeFilter {
   text: string;
   tagIds: readonly string[];
   /** Puts first the trees that have gone longest without this work. `before` leaves out those done since. */
-  lastDone: { kind: RecordType; before?: Day } | null;
+  lastDone: { kind: KindKey; before?: Day } | null;
   /** Trees that were wired and not unwired since, longest first. */
   wireOn: boolean;
 }

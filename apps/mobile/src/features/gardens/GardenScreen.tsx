@@ -17,7 +17,7 @@ import { Screen } from '@/components/Screen';
 import { TabStrip } from '@/components/TabStrip';
 import { count } from '@/core/format';
 import { useToday } from '@/core/use-today';
-import { useCollection } from '@/stores/collection';
+import { useCollection, useKinds } from '@/stores/collection';
 import { GardenHistoryTab } from '../history/GardenHistoryTab';
 import { openNewTree, openRecordForm } from '../navigation/destinations';
 import { useTab } from '../navigation/use-tab';
@@ -65,6 +65,7 @@ export function GardenScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const today = useToday();
   const name = useCollection((view) => gardenName(id, view.gardens));
+  const kinds = useKinds();
   const tags = useCollection((view) => view.tags);
   const isFormer = id === FORMER_TREES;
   const labels = (isFormer ? FORMER_TABS : TABS) as typeof TABS;
@@ -79,7 +80,7 @@ export function GardenScreen(): ReactNode {
   if (name === undefined) return <Gone what="garden" />;
 
   const { all, shown } = list;
-  const narrowing = shown.length < all.length ? narrowingWords(filter, tags, today) : '';
+  const narrowing = shown.length < all.length ? narrowingWords(filter, { tags, kinds }, today) : '';
   const canRecord = !isFormer && !ids && shown.length > 0;
   const record = (): void => recordOnGarden(shown, narrowing);
   const menu = (): void =>

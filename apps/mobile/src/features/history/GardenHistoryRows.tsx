@@ -3,6 +3,7 @@ import {
   byName,
   DEPARTURE_LABELS,
   gardenName,
+  kindOfWork,
   showChange,
   treeIdsOf,
   type Collection,
@@ -17,9 +18,11 @@ import { EntryRow } from '@/components/EntryRow';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
 import { Meta } from '@/components/Text';
 import { capitalise, count, dotted, nearDay } from '@/core/format';
-import { currentCollection, useCollection } from '@/stores/collection';
+import { currentCollection, useCollection, useKinds } from '@/stores/collection';
 import { useFormats } from '@/stores/formats';
 import { useOldValues } from '@/stores/old-values';
+import { iconOf } from '../kinds/kind-icons';
+import { WorkChips } from '../kinds/WorkChips';
 import { openBatch, openTree } from '../navigation/destinations';
 import { useWho } from '../tree-names/name-trees';
 
@@ -32,6 +35,7 @@ interface BatchProps {
 
 export function BatchHistoryRow({ records, today, isWhole }: BatchProps): ReactNode {
   const formats = useFormats();
+  const kinds = useKinds();
   const treeIds = treeIdsOf(records);
   const who = useWho(treeIds);
   const [record] = records;
@@ -43,12 +47,13 @@ export function BatchHistoryRow({ records, today, isWhole }: BatchProps): ReactN
   );
   return (
     <EntryRow
-      icon={record.type}
-      title={dotted(batchTitle(records, formats.properties), who)}
+      icon={iconOf(kindOfWork(record, kinds))}
+      title={dotted(batchTitle(records, { ...formats, kinds }), who)}
       hint="forward"
       onPress={() => openBatch(record, isWhole ? undefined : treeIds)}
     >
       <Meta numberOfLines={4}>{dotted(capitalise(nearDay(record.date, today)), detail)}</Meta>
+      <WorkChips records={records} />
     </EntryRow>
   );
 }

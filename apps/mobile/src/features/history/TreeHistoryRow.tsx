@@ -1,10 +1,13 @@
-import { labelsOf, type Day, type HistoryRow, type Photo } from '@bonsai/domain';
+import { kindOfWork, type Day, type HistoryRow, type Photo } from '@bonsai/domain';
 import type { ReactNode } from 'react';
 import { attempt } from '@/components/overlay/toast';
 import { Meta, Text } from '@/components/Text';
 import { capitalise, count, nearDay, shortDay } from '@/core/format';
 import { EntryRow } from '@/components/EntryRow';
+import { useKinds } from '@/stores/collection';
 import { useFormats } from '@/stores/formats';
+import { iconOf } from '../kinds/kind-icons';
+import { WorkChips } from '../kinds/WorkChips';
 import { PhotoStrip } from '../photos/PhotoTile';
 import { ChangeLine } from '../properties/ChangeLine';
 import { openEntryMenu } from '../properties/entry-menu';
@@ -27,14 +30,15 @@ export function TreeHistoryRow({
 }: Props): ReactNode {
   const formats = useFormats();
   const [record] = records;
-  const { type, date, notes } = record;
-  const title = labelsOf(type).done;
+  const { date, notes } = record;
+  const work = kindOfWork(record, useKinds());
+  const [title, icon] = [work.done, iconOf(work)];
   const when = capitalise(nearDay(date, today));
 
   if (kind === 'changes') {
     return (
       <EntryRow
-        icon={type}
+        icon={icon}
         title={title}
         when={when}
         hint="more"
@@ -57,7 +61,7 @@ export function TreeHistoryRow({
     const span = first === date ? when : `${shortDay(first, today)} – ${shortDay(date, today)}`;
     return (
       <EntryRow
-        icon={type}
+        icon={icon}
         title={title}
         when={span}
         hint={unfolded ? 'up' : 'down'}
@@ -70,13 +74,14 @@ export function TreeHistoryRow({
   const own = record.photoIds.flatMap((id) => photos.get(id) ?? []);
   return (
     <EntryRow
-      icon={kind === 'inRun' ? undefined : type}
+      icon={kind === 'inRun' ? undefined : icon}
       title={title}
       when={when}
       hint="more"
       onPress={() => attempt(() => openRecordMenu(record))}
       below={own.length > 0 && <PhotoStrip photos={own} />}
     >
+      <WorkChips records={records} />
       {notes !== '' && <Text kind="meta">{notes}</Text>}
     </EntryRow>
   );

@@ -1,15 +1,17 @@
-import { RECORD_TYPES, labelsOf, type RecordType } from '@bonsai/domain';
+import { allKinds, kindByKey, tallyOf, type KindKey } from '@bonsai/domain';
 import { useState, type ReactNode } from 'react';
 import { useShallow } from 'zustand/shallow';
 import { Chip, ChipRow } from '@/components/Chip';
-import { useCollection } from '@/stores/collection';
+import { useCollection, useKinds } from '@/stores/collection';
 
 /** Gives the chosen type, and the chips that choose among those that the trees have records of. */
-export function useTypeFilter(treeIds: readonly string[]): [RecordType | undefined, ReactNode] {
-  const [wanted, choose] = useState<RecordType>();
+export function useTypeFilter(treeIds: readonly string[]): [KindKey | undefined, ReactNode] {
+  const [wanted, choose] = useState<KindKey>();
+  const kinds = useKinds();
+  const keys = [...allKinds(kinds).map(({ key }) => key), 'propertyChange'];
   const present = useCollection(
     useShallow(({ summaries }) =>
-      RECORD_TYPES.filter((type) => treeIds.some((id) => summaries.get(id)?.records[type])),
+      keys.filter((key) => treeIds.some((id) => tallyOf(summaries.get(id)?.records, key))),
     ),
   );
   const chosen = present.find((type) => type === wanted);
@@ -19,7 +21,7 @@ export function useTypeFilter(treeIds: readonly string[]): [RecordType | undefin
       {present.map((type) => (
         <Chip
           key={type}
-          label={labelsOf(type).action}
+          label={kindByKey(type, kinds).name}
           chosen={type === chosen}
           onPress={() => choose(type)}
         />

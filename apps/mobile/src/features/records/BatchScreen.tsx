@@ -20,7 +20,7 @@ import { attempt } from '@/components/overlay/toast';
 import { goBack, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { count, formatDay } from '@/core/format';
-import { useCollection } from '@/stores/collection';
+import { useCollection, useKinds } from '@/stores/collection';
 import { useHistory } from '@/stores/history';
 import {
   batchAddressOf,
@@ -47,6 +47,7 @@ interface Props {
 
 function BatchView({ group, whole, onEditTrees }: Props): ReactNode {
   const trees = useCollection((view) => view.trees);
+  const kinds = useKinds();
   const formats = useFormats();
   const { records } = group;
   const [{ type, date, notes }] = records;
@@ -72,7 +73,7 @@ function BatchView({ group, whole, onEditTrees }: Props): ReactNode {
   const pictures = picturesOf(group);
   return (
     <Screen
-      title={batchTitle(records, formats.properties)}
+      title={batchTitle(records, { ...formats, kinds })}
       footer={isWork && <Button label="Repeat today" onPress={() => attempt(() => repeat(type))} />}
     >
       <List

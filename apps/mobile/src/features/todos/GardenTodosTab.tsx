@@ -6,7 +6,7 @@ import { List } from '@/components/List';
 import { attempt } from '@/components/overlay/toast';
 import { count } from '@/core/format';
 import { useToday } from '@/core/use-today';
-import { useCollection } from '@/stores/collection';
+import { useCollection, useKinds } from '@/stores/collection';
 import { openTodoForm } from '../navigation/destinations';
 import { actionTodos } from './action-todos';
 import { TodoRow } from './TodoRow';
@@ -19,6 +19,7 @@ interface Props {
 }
 
 export function GardenTodosTab({ treeIds, onEveryTree, addTree }: Props): ReactNode {
+  const kinds = useKinds();
   const today = useToday();
   const openTodos = useCollection((view) => view.openTodos);
   const groups = useMemo(() => {
@@ -32,7 +33,7 @@ export function GardenTodosTab({ treeIds, onEveryTree, addTree }: Props): ReactN
     const label =
       reach > 1 ? `Action on ${onEveryTree ? 'all ' : ''}${count(reach, 'tree')}` : 'Action';
     const only = owners === 1 ? 'Only its tree' : `Only its ${count(owners, 'tree')}`;
-    const title = titleOf(todos[0]);
+    const title = titleOf(todos[0], kinds);
     return (
       <>
         <Button

@@ -1,9 +1,19 @@
-import { deleteTodos, titleOf, treeIdsOf, type Day, type Some, type Todo } from '@bonsai/domain';
+import {
+  deleteTodos,
+  kindOfWork,
+  titleOf,
+  treeIdsOf,
+  type Day,
+  type Some,
+  type Todo,
+} from '@bonsai/domain';
 import type { ReactNode } from 'react';
 import { Row } from '@/components/Layout';
 import { openMenu } from '@/components/overlay/overlays';
 import { Meta } from '@/components/Text';
 import { capitalise, count, dotted, shortDay } from '@/core/format';
+import { currentCollection, useKinds } from '@/stores/collection';
+import { iconOf } from '../kinds/kind-icons';
 import { commit, onTrees } from '../saving/commit';
 import { openTodoEditor } from '../navigation/destinations';
 import { EntryRow } from '@/components/EntryRow';
@@ -13,7 +23,7 @@ import { dueText } from './due-text';
 function openTodoMenu(todos: Some<Todo>): void {
   const treeIds = treeIdsOf(todos);
   const label = onTrees('To-do deleted');
-  openMenu(dotted(titleOf(todos[0]), whoOf(treeIds)), [
+  openMenu(dotted(titleOf(todos[0], currentCollection().kinds), whoOf(treeIds)), [
     todos[0].status === 'open' && {
       label: 'Edit',
       onPress: () => openTodoEditor(todos),
@@ -34,6 +44,7 @@ interface Props {
 
 export function TodoRow({ todos, today, withTrees, children }: Props): ReactNode {
   const who = useWho(treeIdsOf(todos));
+  const kinds = useKinds();
   const [todo] = todos;
   const { repeatDays, dueOn } = todo;
   const done = todo.status === 'done';
@@ -42,8 +53,8 @@ export function TodoRow({ todos, today, withTrees, children }: Props): ReactNode
     repeatDays !== null && `every ${repeatDays === 1 ? 'day' : count(repeatDays, 'day')}`;
   return (
     <EntryRow
-      icon={done ? 'check' : todo.type}
-      title={dotted(titleOf(todo), withTrees && who)}
+      icon={done ? 'check' : iconOf(kindOfWork(todo, kinds))}
+      title={dotted(titleOf(todo, kinds), withTrees && who)}
       hint="more"
       wide={withTrees}
       onPress={() => openTodoMenu(todos)}

@@ -5,9 +5,9 @@ import {
   todoSchema,
   todoTexts,
   treeIdsOf,
-  labelsOf,
+  kindByKey,
+  titleOf,
   type Todo,
-  type WorkType,
 } from '@bonsai/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactNode } from 'react';
@@ -19,7 +19,7 @@ import { TextField } from '@/components/form/TextField';
 import { Gone } from '@/components/Gone';
 import { count } from '@/core/format';
 import { useToday } from '@/core/use-today';
-import { currentCollection } from '@/stores/collection';
+import { currentCollection, useKinds } from '@/stores/collection';
 import { commit, onTrees } from '../saving/commit';
 import { chosenTreesRoute } from '../navigation/chosen-trees-route';
 import type { Chosen } from '../navigation/destinations';
@@ -33,15 +33,18 @@ function TodoForm({ treeIds, todos, onSaved }: Chosen & { todos?: readonly Todo[
     resolver: valibotResolver(todoSchema),
     defaultValues: todoTexts(todos?.[0], today),
   });
-  const type = useWatch({ control: form.control, name: 'type' }) as WorkType | '';
+  const type = useWatch({ control: form.control, name: 'type' });
+  const kinds = useKinds();
   return (
     <FormScreen
       title={todos ? 'Edit to-do' : 'Add to-do'}
       form={form}
       button={`${todos ? 'Save' : 'Plan'} for ${count(treeIds.length, 'tree')}`}
       save={async (plan) => {
-        await commit(onTrees(`${todos ? 'Changed' : 'Planned'}: ${plan.title}`), (view, moment) =>
-          todos ? editTodos(todos, plan) : planWork(treeIds, plan, view, moment),
+        await commit(
+          onTrees(`${todos ? 'Changed' : 'Planned'}: ${titleOf(plan, kinds)}`),
+          (view, moment) =>
+            todos ? editTodos(todos, plan) : planWork(treeIds, plan, view, moment),
         );
         onSaved?.();
       }}
@@ -52,7 +55,7 @@ function TodoForm({ treeIds, todos, onSaved }: Chosen & { todos?: readonly Todo[
         <TextField
           name="title"
           label="Title"
-          placeholder={type ? labelsOf(type).action : 'Check the wire'}
+          placeholder={type ? kindByKey(type, kinds).name : 'Check the wire'}
         />
         <DayField
           name="dueOn"

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { List } from '@/components/List';
 import { attempt } from '@/components/overlay/toast';
 import { useToday } from '@/core/use-today';
-import { useCollection } from '@/stores/collection';
+import { useCollection, useKinds } from '@/stores/collection';
 import { openTodoForm } from '../navigation/destinations';
 import { HistoryEmpty } from '@/components/HistoryEmpty';
 import { useHistoryRows } from '@/stores/history-rows';
@@ -12,6 +12,7 @@ import { actionTodos } from './action-todos';
 import { TodoRow } from './TodoRow';
 
 export function TreeTodosTab({ tree, header }: { tree: Tree; header: ReactElement }): ReactNode {
+  const kinds = useKinds();
   const today = useToday();
   const openTodos = useCollection((view) => view.openTodos);
   const done = useHistoryRows('todos', [tree.id], { kind: 'done', pageSize: 50 });
@@ -35,7 +36,7 @@ export function TreeTodosTab({ tree, header }: { tree: Tree; header: ReactElemen
               look="tinted"
               icon="check"
               label="Action"
-              spoken={`Action: ${titleOf(item)}`}
+              spoken={`Action: ${titleOf(item, kinds)}`}
               onPress={() => attempt(() => actionTodos([item]))}
             />
           )}

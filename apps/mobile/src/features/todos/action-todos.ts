@@ -15,9 +15,9 @@ export async function actionTodos(
   chosen: readonly Todo[],
   options: Omit<CompletionOptions, 'madeToday'> = {},
 ): Promise<void> {
-  const { openTodos } = currentCollection();
+  const { openTodos, kinds } = currentCollection();
   const todos = chosen.flatMap(({ id }) => openTodos.get(id) ?? []);
-  const title = titleOf(stillThere('todos', todos[0]));
+  const title = titleOf(stillThere('todos', todos[0]), kinds);
   const now = moment();
   const treeIds = new Set([...treeIdsOf(todos), ...(options.alsoOn ?? [])]);
   const madeToday = await readDay(now.today, [...treeIds]);

@@ -1,10 +1,10 @@
-import { tagsOn, labelsOf, WORK_TYPES, type Tree, type TreeFilter } from '@bonsai/domain';
+import { shownKinds, tagsOn, type Tree, type TreeFilter } from '@bonsai/domain';
 import type { ReactNode } from 'react';
 import { ChipRow, ToggleChip } from '@/components/Chip';
 import { openMenu } from '@/components/overlay/overlays';
 import { toggled } from '@/core/toggled';
 import { useToday } from '@/core/use-today';
-import { useCollection } from '@/stores/collection';
+import { useCollection, useKinds } from '@/stores/collection';
 import { lastDoneWords } from './filter-words';
 
 interface Props {
@@ -27,14 +27,15 @@ export function TreeFilterChips({
   withText,
 }: Props): ReactNode {
   const today = useToday();
+  const kinds = useKinds();
   const allTags = useCollection((view) => view.tags);
   const { text, tagIds, lastDone, wireOn } = filter;
   const change = (part: Partial<TreeFilter>): void => onChange({ ...filter, ...part });
   const askKind = (): void =>
     openMenu(
       'Longest since',
-      WORK_TYPES.map((kind) => ({
-        label: labelsOf(kind).done,
+      shownKinds(kinds).map(({ key: kind, done }) => ({
+        label: done,
         onPress: () => change({ lastDone: { kind } }),
       })),
     );
@@ -46,7 +47,7 @@ export function TreeFilterChips({
     (withQuestions || !!lastDone?.before) && (
       <ToggleChip
         key="lastDone"
-        label={lastDone ? lastDoneWords(lastDone, today) : 'Longest since…'}
+        label={lastDone ? lastDoneWords(lastDone, kinds, today) : 'Longest since…'}
         on={lastDone !== null}
         onPress={lastDone ? () => change({ lastDone: null }) : askKind}
       />

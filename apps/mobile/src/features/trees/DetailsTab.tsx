@@ -1,11 +1,11 @@
 import {
   ageOf,
+  allKinds,
   lastDone,
   loggedText,
   NO_VALUE,
   shownProperties,
   showValue,
-  labelsOf,
   type Property,
   type Tree,
   type WorkType,
@@ -86,12 +86,13 @@ export function DetailsTab({ tree, header }: { tree: Tree; header: ReactElement 
       </Row>
       <Group heading="Properties">{shownProperties(view).map(rowsFor)}</Group>
       <Group heading="Last done">
-        {FOLLOWED_WORK.map((type) => {
-          const day = lastDone(view.summaries.get(tree.id), type);
+        {allKinds(view.kinds).map(({ key, type, kindId, done, hidden }) => {
+          const day = lastDone(view.summaries.get(tree.id), key);
+          if (kindId ? !day : hidden || !FOLLOWED_WORK.includes(type)) return null;
           return (
             <GroupRow
-              key={type}
-              label={labelsOf(type).done}
+              key={key}
+              label={done}
               value={day ? capitalise(relativeDay(day, today)) : NO_VALUE}
             />
           );

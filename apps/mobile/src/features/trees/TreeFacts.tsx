@@ -11,10 +11,11 @@ import {
   showValue,
   textSearch,
   titleOf,
-  labelsOf,
+  kindByKey,
   wiredSince,
   type Day,
-  type RecordType,
+  type KindKey,
+  type Kinds,
   type Summary,
   type Todo,
   type Tree,
@@ -24,7 +25,7 @@ import { Column } from '@/components/Layout';
 import { MarkedText } from '@/components/MarkedText';
 import { Meta, Text } from '@/components/Text';
 import { count, dotted, relativeDay } from '@/core/format';
-import { useCollection, useNames } from '@/stores/collection';
+import { useCollection, useKinds, useNames } from '@/stores/collection';
 import { useFormats } from '@/stores/formats';
 import { departureWords } from '../former-trees/departure-words';
 import { dueText } from '../todos/due-text';
@@ -37,7 +38,7 @@ export interface Facts {
   /** The search that the row answers. Its matches are marked. */
   query: string;
   /** The work that the list is ordered by, which then shows in place of the last work. */
-  askedKind: RecordType | undefined;
+  askedKind: KindKey | undefined;
   withWire: boolean;
 }
 
@@ -47,9 +48,14 @@ function wireWords(since: Day, today: Day): string {
   return `Wire on ${days < 14 ? count(days, 'day') : count(Math.floor(days / 7), 'week')}`;
 }
 
-function workWords({ askedKind, withWire, today }: Facts, summary: Summary | undefined): string {
-  const done = (type: RecordType, day: Day | undefined): string => {
-    const label = labelsOf(type).done;
+function workWords(
+  { askedKind, withWire, today }: Facts,
+  summary: Summary | undefined,
+  kinds: Kinds,
+): string {
+  const done = (kind: KindKey, day: Day | undefined): string => {
+    const { name, done: label } = kindByKey(kind, kinds);
+    if (label === name) return `${name}: ${day ? relativeDay(day, today) : 'never'}`;
     return day ? `${label} ${relativeDay(day, today)}` : `Never ${label.toLowerCase()}`;
   };
   const wired = withWire && wiredSince(summary);
@@ -58,13 +64,14 @@ function workWords({ askedKind, withWire, today }: Facts, summary: Summary | und
     wired && wireWords(wired, today),
     askedKind && done(askedKind, lastDone(summary, askedKind)),
   );
-  return answers || (last ? done(last.type, last.day) : '');
+  return answers || (last ? done(last.kind, last.day) : '');
 }
 
 /** The lines of text on a tree's row or card. */
 export function TreeFacts(facts: Facts): ReactNode {
   const { tree, nextTodo, today, withGarden, query } = facts;
   const formats = useFormats();
+  const kinds = useKinds();
   const names = useNames();
   const summary = useCollection((view) => view.summaries.get(tree.id));
   const visible = useCollection((view) => view.settings.visibleProperties);
@@ -86,7 +93,7 @@ export function TreeFacts(facts: Facts): ReactNode {
   );
   const work = tree.departure
     ? dotted(departureWords(tree.departure), tree.departure.note)
-    : workWords(facts, summary);
+    : workWords(facts, summary, kinds);
   return (
     <Column grow>
       <Text kind="name" numberOfLines={3}>
@@ -105,7 +112,7 @@ export function TreeFacts(facts: Facts): ReactNode {
       )}
       {nextTodo && !tree.departure && (
         <Meta colour={nextTodo.dueOn <= today ? 'danger' : 'bark'} numberOfLines={4}>
-          {`${titleOf(nextTodo)}, ${dueText(nextTodo, today)}`}
+          {`${titleOf(nextTodo, kinds)}, ${dueText(nextTodo, today)}`}
         </Meta>
       )}
     </Column>

@@ -4,6 +4,7 @@ import {
   groupBy,
   instantOf,
   newestFirst,
+  tallyKeyOf,
   type Day,
   type OwnedRow,
   type OwnedTable,
@@ -32,10 +33,10 @@ export function redatedFrom(table: OwnedTable, rows: OwnedRow[]): Pick<Chunk, 'r
   return days.length > 0 ? { redatedFrom: [...new Set(days)] } : {};
 }
 
-/** What rows are counted and filtered by: a record's type, or a to-do's status. */
+/** What rows are counted and filtered by: a record's kind, or a to-do's status. */
 export function kindOf(table: OwnedTable, row: OwnedRow): string {
   if (table === 'todos') return (row as Todo).status;
-  return table === 'records' ? (row as TreeRecord).type : 'photo';
+  return table === 'records' ? tallyKeyOf(row as TreeRecord) : 'photo';
 }
 
 export function tally(table: OwnedTable, rows: Iterable<OwnedRow>): Tallies {

@@ -1,10 +1,12 @@
 import {
   compareText,
+  countsAs,
   dayInId,
   dayOf,
   FIRST_DAY,
   LAST_DAY,
   newestFirst,
+  tallyOf,
   type Day,
   type Draft,
   type OwnedRow,
@@ -19,7 +21,7 @@ import type { TreeLogs } from './tree-logs';
 export interface LogQuery<T extends OwnedTable = OwnedTable> {
   table: T;
   treeIds: readonly string[];
-  /** A record type, or a to-do status. */
+  /** The key of a kind of work, or a to-do status. */
   kind?: string | undefined;
   from?: Day;
   until?: Day;
@@ -38,7 +40,7 @@ export interface LogPage<T extends OwnedTable = OwnedTable> {
 }
 
 function newestDay({ tallies }: Chunk, kind: string | undefined): Day {
-  const counted = kind === undefined ? Object.values(tallies) : [tallies[kind]];
+  const counted = kind === undefined ? Object.values(tallies) : [tallyOf(tallies, kind)];
   return counted.reduce((newest, tally) => (tally && tally[1] > newest ? tally[1] : newest), '');
 }
 
@@ -71,7 +73,7 @@ export async function readLog<T extends OwnedTable>(
   const take = (row: OwnedRow): void => {
     const day = dayOf(table, row);
     if (!isInRange(day) && !(withRedated && isInRange(dayInId(row.id)))) return;
-    if (kind !== undefined && kindOf(table, row) !== kind) return;
+    if (kind !== undefined && !countsAs(kindOf(table, row), kind)) return;
     if (scope && !scope.holds(row as TreeRecord)) return;
     rows.push(row);
     counts.set(day, (counts.get(day) ?? 0) + 1);

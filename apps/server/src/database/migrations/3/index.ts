@@ -5,6 +5,7 @@ import { entryLinks } from './entry-links';
 import { propertyDays } from './property-days';
 import { storageCounts } from './storage-counts';
 import { treePlaces } from './tree-places';
+import { workKinds } from './work-kinds';
 
 /** In order, each from a file of its own in this folder. A step never reads the domain's schema. */
 const STEPS: ((scope: Scope) => Promise<void>)[] = [
@@ -13,6 +14,7 @@ const STEPS: ((scope: Scope) => Promise<void>)[] = [
   propertyDays,
   entryLinks,
   actionRecords,
+  workKinds,
   storageCounts,
 ];
 

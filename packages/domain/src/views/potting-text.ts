@@ -1,0 +1,26 @@
+import { isSameValue, type LoggedValue } from '../model/property-log';
+import { findProperty } from '../model/properties';
+import type { PottingChange, TreeRecord } from '../model/rows';
+import { showValue, type Formats } from './property-text';
+
+export const pottedValue = ({ to, toId }: PottingChange): LoggedValue => ({ text: to, id: toId });
+
+/** What all of these repots put their trees into. A round shares its mix, but not its pots. */
+export function sharedPotting([first, ...others]: readonly TreeRecord[]): PottingChange[] {
+  return (first?.potting ?? []).filter((change) =>
+    others.every(({ potting }) =>
+      potting.some(
+        (own) => own.field === change.field && isSameValue(pottedValue(own), pottedValue(change)),
+      ),
+    ),
+  );
+}
+
+/** "20 × 15 × 5 cm", "Unglazed oval" and the mix. */
+export function pottingTexts(records: readonly TreeRecord[], formats: Formats): string[] {
+  return sharedPotting(records).flatMap(({ field, to }) => {
+    const property = findProperty(field);
+    if (to === '') return [];
+    return property ? showValue(property, to, formats) : to;
+  });
+}
