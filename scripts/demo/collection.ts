@@ -165,7 +165,7 @@ class SampleCollection {
 
   private photograph(day: Day, growth: number): void {
     this.trees().forEach((tree, index) => {
-      const foliage = KINDS[Math.floor(index / TREES_PER_KIND)]?.[4] ?? 'green';
+      const foliage = KINDS[Math.floor(index / TREES_PER_KIND)]?.[4] ?? '#7c9a55';
       this.keeper.act(day, (_, moment) => {
         const storagePath = storagePathOf(moment.newId());
         this.paintings.set(storagePath, paintTree(index + 1, foliage, growth));

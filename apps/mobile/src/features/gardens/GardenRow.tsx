@@ -24,7 +24,17 @@ function Watering({ overview: { id, name, trees, watered }, today }: Props): Rea
   const when = watered && `watered ${relativeDay(watered.day, today)}`;
   if (!watered || watered.trees === trees.length) {
     const all = when && (trees.length > 1 ? `All ${when}` : capitalise(when));
-    return <Meta style={styles.watering}>{all ?? 'No watering yet'}</Meta>;
+    return (
+      <Touchable
+        accessible={false}
+        role="none"
+        tabIndex={-1}
+        onPress={() => openGarden(id)}
+        style={styles.watering}
+      >
+        <Meta>{all ?? 'No watering yet'}</Meta>
+      </Touchable>
+    );
   }
   const share = `${formatNumber(watered.trees)} of ${formatNumber(trees.length)} ${when}`;
   return (
@@ -71,7 +81,7 @@ export function GardenRow({ overview, today }: Props): ReactNode {
       <Touchable accessible={false} aria-hidden tabIndex={-1} onPress={open} onLongPress={menu}>
         <PhotoImage photo={cover} drawing={44} style={styles.cover} />
       </Touchable>
-      <Column grow>
+      <Column grow style={styles.text}>
         <Row>
           <Touchable onPress={open} onLongPress={menu} style={styles.main}>
             <Text kind="name" style={styles.name}>
@@ -106,9 +116,12 @@ export function GardenRow({ overview, today }: Props): ReactNode {
   );
 }
 
+const COVER_WIDTH = 64;
+
 const useStyles = themedStyles((palette) => ({
-  card: { flexDirection: 'row', marginTop: SPACE.s },
-  cover: { flex: 1, width: 64 },
+  card: { flexDirection: 'row', minHeight: COVER_WIDTH, marginTop: SPACE.s },
+  cover: { flex: 1, width: COVER_WIDTH },
+  text: { justifyContent: 'center' },
   main: { flex: 1, paddingLeft: SPACE.m, paddingTop: SPACE.xs },
   name: { lineHeight: 24 },
   todos: { alignItems: 'flex-end', paddingLeft: SPACE.s, paddingTop: SPACE.xs, maxWidth: '35%' },

@@ -149,7 +149,7 @@ export function TreesTab(props: Props): ReactNode {
         )}
         ListEmptyComponent={<NoTrees {...props} />}
         fab={
-          ids || isFormer
+          ids || isFormer || shown.length < all.length
             ? undefined
             : { icon: 'plus', label: 'Add bonsai', onPress: addTree.onPress }
         }
