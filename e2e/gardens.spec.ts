@@ -1,6 +1,7 @@
 import { addDays, addTree, changeSettings, planWork, type SyncPage } from '@bonsai/domain';
 import { numbered, utcToday } from './support/account';
 import { expect, test } from './support/fixtures';
+import { jpeg } from './support/pictures';
 
 function treesByGarden({ gardens, bonsai }: SyncPage) {
   const counts: Record<string, number> = {};
@@ -180,6 +181,34 @@ test('a tree is added by name in three taps', async ({ phone, account, stored })
   await phone.tap('Save');
   await stored(treesByGarden).toEqual({ Bench: 1 });
   expect(phone.taps).toBe(3);
+});
+
+test('trees are added one after another with their garden and species, and one takes a photo', async ({
+  phone,
+  account,
+  stored,
+}) => {
+  await account.plant({ Bench: [] });
+  await phone.signIn(account);
+  await phone.open('Bench');
+  await phone.tap('Add bonsai');
+  await phone.fill({ Name: 'Larch 1', Species: 'Larix', Source: 'A friend' });
+  await phone.addFromGallery(await jpeg());
+  await phone.tap('Save and add another');
+  await phone.see('Added Larch 1', 'Photos (0 of 6)');
+  await expect(phone.field('Name')).toBeFocused();
+  await phone.page.keyboard.type('Larch 2');
+  await phone.tap('Save');
+  await stored(({ bonsai }) =>
+    bonsai.map((tree) => [tree.name, tree.species, tree.source, !!tree.coverPhotoId]).sort(),
+  ).toEqual([
+    ['Larch 1', 'Larix', 'A friend', true],
+    ['Larch 2', 'Larix', null, false],
+  ]);
+  await stored((page) => [treesByGarden(page), page.photos[0]?.uploadState]).toEqual([
+    { Bench: 2 },
+    'uploaded',
+  ]);
 });
 
 test('deleting a tree says what goes with it', async ({ phone, account, stored }) => {

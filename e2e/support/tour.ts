@@ -50,6 +50,9 @@ export async function tour(phone: Phone, server: string, atStop: (name: string) 
   await stop('arrivals', 'Arrived · 6 trees');
   await phone.home();
   await phone.open('Conifer bench');
+  await phone.tap('Add bonsai');
+  await stop('new-tree', 'Save and add another');
+  await phone.back();
   await phone.tap('Sort and view');
   await stop('sort', 'Photo cards');
   await phone.pick('Photo cards');

@@ -56,7 +56,9 @@ test.each([
 test('by itself it takes a record on its last day, and later work and plans are refused', () => {
   const { world, elm, recorded } = scene();
   const note = (date: string) => () =>
-    world.act((all, moment) => recordWork([elm], { type: 'note', date }, all, moment));
+    world.act((all, moment) =>
+      recordWork([elm], { type: 'note', date, notes: 'Last look' }, all, moment),
+    );
   note('2026-06-10')();
   expect(note('2026-06-11')).toThrow('Elm is no longer kept');
   expect(() => world.act((all, moment) => planWork([elm], PLAN, all, moment))).toThrow(

@@ -1,4 +1,3 @@
-import type { TextRange } from '@bonsai/domain';
 import { Fragment, type ReactNode } from 'react';
 import { Text as PlainText } from 'react-native';
 import { themedStyles } from '@/core/theme';
@@ -9,7 +8,7 @@ export function MarkedText({
   ranges,
 }: {
   text: string;
-  ranges: readonly TextRange[];
+  ranges: readonly { start: number; end: number }[];
 }): ReactNode {
   const styles = useStyles();
   return (

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Button } from '../Button';
 import { showToast } from '../overlay/toast';
@@ -13,8 +13,10 @@ interface Props<Texts extends FieldValues, Values> {
   title: string;
   form: UseFormReturn<Texts, unknown, Values>;
   button: string;
+  /** A second way to save. `save` is told when it was the one that was tapped. */
+  otherButton?: string;
   /** May give where to go afterwards. Otherwise the keeper is back where they started. */
-  save: (values: Values) => Promise<(() => void) | void>;
+  save: (values: Values, byOtherButton: boolean) => Promise<(() => void) | void>;
   onInvalid?: () => void;
   /** Stands above the button. */
   note?: ReactNode;
@@ -35,6 +37,7 @@ export function FormScreen<Texts extends FieldValues, Values>({
   title,
   form,
   button,
+  otherButton,
   save,
   onInvalid,
   note,
@@ -50,13 +53,18 @@ export function FormScreen<Texts extends FieldValues, Values>({
   const { restored, forget } = useKeptForm(form);
   const { preparing, waitFor, allDone } = usePreparations();
   const liftGuard = useLeaveGuard(isDirty || preparing, forget);
+  const byOtherButton = useRef(false);
   const saveAndLeave = async (values: Values): Promise<void> => {
-    const leave = (await save(values)) ?? goBack;
+    const leave = (await save(values, byOtherButton.current)) ?? goBack;
     forget();
     liftGuard();
     leave();
   };
   const { submit, problem } = useSubmit(form, saveAndLeave, allDone);
+  const submitBy = (other: boolean): void => {
+    byOtherButton.current = other;
+    submit();
+  };
   const marked = invalid ? 'Not saved yet. See what is marked above.' : undefined;
   const footer = (
     <>
@@ -65,7 +73,8 @@ export function FormScreen<Texts extends FieldValues, Values>({
       )}
       {note}
       <Problem>{problem ?? marked}</Problem>
-      <Button label={button} onPress={submit} />
+      <Button label={button} onPress={() => submitBy(false)} />
+      {otherButton && <Button look="plain" label={otherButton} onPress={() => submitBy(true)} />}
     </>
   );
   return (

@@ -49,7 +49,7 @@ export function openTreeEditor(id: string): void {
 }
 
 export function openNewTree(garden: string): void {
-  router.navigate({ pathname: '/tree/edit', params: { garden } });
+  router.navigate({ pathname: '/tree/new', params: { garden } });
 }
 
 export function openRecordForm({ treeIds, onSaved, type }: Chosen & { type?: WorkType }): void {

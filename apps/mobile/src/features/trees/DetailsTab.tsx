@@ -22,6 +22,7 @@ import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
 import { openSubstrateEditor, openTreeEditor } from '../navigation/destinations';
 import { openThenAndNow } from '../navigation/property-destinations';
+import { TagsRow } from '../tags/TagsRow';
 import { useFormats } from '@/stores/formats';
 
 const FOLLOWED_WORK: readonly WorkType[] = ['water', 'fertilise', 'prune', 'wire', 'repot'];
@@ -84,7 +85,10 @@ export function DetailsTab({ tree, header }: { tree: Tree; header: ReactElement 
           />
         </Column>
       </Row>
-      <Group heading="Properties">{shownProperties(view).map(rowsFor)}</Group>
+      <Group heading="Properties">
+        {shownProperties(view).map(rowsFor)}
+        <TagsRow tree={tree} />
+      </Group>
       <Group heading="Last done">
         {allKinds(view.kinds).map(({ key, type, kindId, done, hidden }) => {
           const day = lastDone(view.summaries.get(tree.id), key);

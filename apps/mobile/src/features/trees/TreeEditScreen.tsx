@@ -1,5 +1,4 @@
 import {
-  addTree,
   fieldsOf,
   pastDayField,
   propertyFormSchema,
@@ -21,21 +20,12 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { FormScroll } from '@/components/form/FormScroll';
 import { useToday } from '@/core/use-today';
 import { currentCollection } from '@/stores/collection';
-import { commit } from '../saving/commit';
 import { Gone } from '@/components/Gone';
 import { PastDayField } from '../fields/PastDayField';
 import { useFormats } from '@/stores/formats';
 import { LogPreview } from '../properties/LogPreview';
 import { PropertyFields } from '../properties/PropertyFields';
 import { saveValues } from '../properties/save-values';
-
-async function saveNew(values: TreeValues): Promise<string> {
-  const label = `Added ${values.name}`;
-  const { writes } = await commit(label, (_, moment) => addTree(values, moment), {
-    undoable: false,
-  });
-  return writes[0].row.id;
-}
 
 interface Texts {
   values: PropertyTexts;
@@ -55,13 +45,7 @@ function EditPreview({
   return <LogPreview edits={read.success ? [{ treeId, values: read.output }] : []} day={day} />;
 }
 
-function TreeForm({
-  tree,
-  gardenId,
-}: {
-  tree: Tree | undefined;
-  gardenId: string | null;
-}): ReactNode {
+function TreeForm({ tree }: { tree: Tree }): ReactNode {
   const today = useToday();
   const formats = useFormats();
   // Fixed when the form opens, so that nothing arriving from another device shifts under it.
@@ -69,19 +53,14 @@ function TreeForm({
     const shown = shownProperties(currentCollection());
     return {
       properties: shown,
-      texts: propertyTexts(shown, tree ? treeValues(tree) : { gardenId }, formats),
+      texts: propertyTexts(shown, treeValues(tree), formats),
       units: formats.units,
     };
   });
   const [typedIn, setTypedIn] = useState<ReadonlySet<string>>(new Set());
   // On a past day, a value that was typed says something new even if it is the same as today's.
   const schemaOn = (day: Day): FormSchema<PropertyTexts, TreeValues> =>
-    propertyFormSchema(
-      properties,
-      tree ? texts : {},
-      { units, today },
-      day < today ? typedIn : undefined,
-    );
+    propertyFormSchema(properties, texts, { units, today }, day < today ? typedIn : undefined);
   const form = useForm<Texts, unknown, Omit<Texts, 'values'> & { values: TreeValues }>({
     resolver: (typed, ...rest) =>
       valibotResolver(
@@ -108,32 +87,30 @@ function TreeForm({
   );
   return (
     <FormScreen
-      title={tree ? 'Edit bonsai' : 'Add bonsai'}
+      title="Edit bonsai"
       form={form}
       button="Save"
-      note={tree && <EditPreview treeId={tree.id} schemaOn={schemaOn} />}
+      note={<EditPreview treeId={tree.id} schemaOn={schemaOn} />}
       save={async ({ values, date: day, alwaysLog }) => {
-        const id = tree?.id ?? (await saveNew(values));
-        if (tree)
-          await saveValues(`Saved ${values.name ?? tree.name}`, [{ treeId: id, values }], {
-            day,
-            alwaysLog,
-          });
+        const { id } = tree;
+        await saveValues(`Saved ${values.name ?? tree.name}`, [{ treeId: id, values }], {
+          day,
+          alwaysLog,
+        });
         return () => router.dismissTo(`/tree/${id}`);
       }}
     >
       <FormScroll>
-        <PropertyFields properties={properties} path="values" units={units} focusFirst={!tree} />
-        {tree && <PastDayField label="Date of the change" />}
+        <PropertyFields properties={properties} path="values" units={units} />
+        <PastDayField label="Date of the change" />
       </FormScroll>
     </FormScreen>
   );
 }
 
 export function TreeEditScreen(): ReactNode {
-  const { id, garden = '' } = useLocalSearchParams<{ id?: string; garden?: string }>();
-  const [{ trees, gardens }] = useState(currentCollection);
-  const tree = trees.get(id ?? '');
-  if (id && !tree) return <Gone what="tree" />;
-  return <TreeForm tree={tree} gardenId={gardens.has(garden) ? garden : null} />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [{ trees }] = useState(currentCollection);
+  const tree = trees.get(id);
+  return tree ? <TreeForm tree={tree} /> : <Gone what="tree" />;
 }

@@ -1,0 +1,1 @@
+export { NewTreeScreen as default } from '@/features/trees/NewTreeScreen';
