@@ -102,7 +102,7 @@ test('a tree can be deleted with its cover, however long an earlier release let 
   expect((await keeper.sync()).bonsai).toMatchObject([{ name: 'Renamed', story: 'Kept' }]);
 });
 
-test('each step of deleting an account reads a range of an index, and not all of its rows', async () => {
+test('each step of deleting an account reads a range of an index', async () => {
   const { keeper, services } = await openedUp();
   const records = times(5001, () => aRecord({ bonsaiId: keeper.bonsaiId }));
   await keeper.send(records.map((record) => create('records', record)));

@@ -17,8 +17,8 @@ const KEYS = {
 };
 
 /**
- * Deletes by ranges of the index, each starting where the last ended. With `in (select …)`, SQLite
- * read all of the account's rows at each step, and PostgreSQL all those that it had deleted.
+ * Deletes by ranges of the index, each starting where the last ended. With `in (select …)`,
+ * PostgreSQL would read the whole table at each step.
  */
 async function eraseTable(
   database: Database,
