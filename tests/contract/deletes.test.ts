@@ -82,15 +82,16 @@ onEveryBackend((newKeeper) => {
     const { send, changesOf } = await newKeeper();
     const [garden, mix] = [aGarden(), aMix()];
     const tree = aTree({ gardenId: garden.id, substrateId: mix.id, story: 'Kept' });
+    const moves = [expect.objectContaining({ gardenId: garden.id })];
     await send(create('gardens', garden), create('substrates', mix), create('bonsai', tree));
     expect(
       await changesOf(remove('gardens', garden), create('records', aRecord({ bonsaiId: tree.id }))),
     ).toMatchObject({
-      bonsai: [{ ...tree, gardenId: null }],
+      bonsai: [{ ...tree, gardenId: null, moves }],
       deleted: [{ table: 'gardens', id: garden.id }],
     });
     expect((await changesOf(remove('substrates', mix))).bonsai).toEqual([
-      { ...tree, gardenId: null, substrateId: null },
+      { ...tree, gardenId: null, substrateId: null, moves },
     ]);
     const late = aTree({ gardenId: garden.id, substrateId: mix.id });
     expect((await changesOf(create('bonsai', late))).bonsai).toEqual([
