@@ -18,9 +18,8 @@ import {
   type Table,
   type Write,
 } from '@bonsai/domain';
-import { isAmong } from '../database/database';
 import { STAMPS_PER_MS, type AccountTransaction } from './account-transaction';
-import { loadEditTimes, storeEditTimes } from './store-edit-times';
+import { loadEditTimes, namesOneOf, storeEditTimes, type RowName } from './store-edit-times';
 import { refuseTooLong, refuseTooMany, storyIn } from './story-limits';
 
 type SentBack = Write & { editTimes: RowEdits['times'] };
@@ -28,27 +27,19 @@ type SentBack = Write & { editTimes: RowEdits['times'] };
 export const isSentBack = (write: Write): write is SentBack =>
   'editTimes' in write && write.editTimes !== undefined;
 
-const nameOf = (write: Write): Omit<RowEdits, 'times'> => ({
+const nameOf = (write: Write): RowName => ({
   table: write.table,
   id: write.table === SETTINGS_ROW ? SETTINGS_ROW : targetId(write),
 });
 
 async function deletionTimes(
   transaction: AccountTransaction,
-  rows: Omit<RowEdits, 'times'>[],
+  rows: RowName[],
 ): Promise<Map<string, number>> {
   const found = await transaction.queries
     .selectFrom('deleted')
     .select(['table', 'id', 'stamp'])
-    .where('account', '=', transaction.account)
-    .where(isAmong(transaction, 'table', [...new Set(rows.map(({ table }) => table))]))
-    .where(
-      isAmong(
-        transaction,
-        'id',
-        rows.map(({ id }) => id),
-      ),
-    )
+    .where(namesOneOf(transaction, rows))
     .execute();
   // A row with no stamp went with its tree, which never comes back.
   return new Map(found.map((row) => [editsKey(row), (row.stamp ?? Infinity) / STAMPS_PER_MS]));

@@ -10,11 +10,12 @@ import {
   type EditTimes,
   type RowEdits,
 } from '@bonsai/domain';
+import { sql, type RawBuilder } from 'kysely';
 import { isAmong } from '../database/database';
 import { inserter } from '../database/insert-rows';
 import type { AccountTransaction } from './account-transaction';
 
-type RowName = Omit<RowEdits, 'times'>;
+export type RowName = Omit<RowEdits, 'times'>;
 
 const ENTRY_BYTES = 80;
 const insertEdits = inserter(
@@ -23,6 +24,16 @@ const insertEdits = inserter(
   ['account', 'table', 'id'],
 );
 
+/** For the tables that are keyed by a row's table and id. */
+export function namesOneOf(
+  transaction: AccountTransaction,
+  rows: readonly RowName[],
+): RawBuilder<boolean> {
+  const [tables, ids] = [[...new Set(rows.map(({ table }) => table))], rows.map(({ id }) => id)];
+  return sql`account = ${transaction.account}
+    and ${isAmong(transaction, 'table', tables)} and ${isAmong(transaction, 'id', ids)}`;
+}
+
 export async function loadEditTimes(
   transaction: AccountTransaction,
   rows: readonly RowName[],
@@ -30,15 +41,7 @@ export async function loadEditTimes(
   const found = await transaction.queries
     .selectFrom('edits')
     .select(['table', 'id', 'times'])
-    .where('account', '=', transaction.account)
-    .where(isAmong(transaction, 'table', [...new Set(rows.map(({ table }) => table))]))
-    .where(
-      isAmong(
-        transaction,
-        'id',
-        rows.map(({ id }) => id),
-      ),
-    )
+    .where(namesOneOf(transaction, rows))
     .execute();
   const known = new KnownEdits(transaction.state.editsFrom);
   known.add(found.map((row) => ({ ...row, times: JSON.parse(row.times) as EditTimes })));
