@@ -7,15 +7,21 @@ import { shownBy } from './snapshot';
 
 const newKeeper = withServer();
 
-const editYesterday = (app: App, treeId: string, values: TreeValues) =>
+/** The devices' clocks stand still in these tests, so the time of saving is given. */
+const editYesterday = (app: App, treeId: string, values: TreeValues, at: string) =>
   app.save((view, moment) =>
-    changeTrees([{ treeId, values }], view, moment, { day: addDays(moment.today, -1) }),
+    changeTrees(
+      [{ treeId, values }],
+      view,
+      { ...moment, now: `${moment.today}T${at}:00.000Z` },
+      { day: addDays(moment.today, -1) },
+    ),
   );
 
 async function beforeALoss() {
   const keeper = await newKeeper();
   const { phone, tree, stack } = keeper;
-  await editYesterday(phone, tree.id, { heightCm: 30, potLengthCm: 20, potWidthCm: 15 });
+  await editYesterday(phone, tree.id, { heightCm: 30, potLengthCm: 20, potWidthCm: 15 }, '07:00');
   await syncAll(phone);
   return { ...keeper, tablet: await keeper.another(), goBack: await backUp(stack) };
 }
@@ -37,7 +43,7 @@ test('a lost value stands against an older one entered after the restore, and a 
   await edit(phone, tree.id, { heightCm: 35, potLengthCm: 45 });
   await syncAll(phone);
   await goBack();
-  await editYesterday(tablet, tree.id, { heightCm: 31 });
+  await editYesterday(tablet, tree.id, { heightCm: 31 }, '09:00');
   await edit(tablet, tree.id, { potWidthCm: 25 });
   await syncAll(tablet);
   expect((await agreed(phone, tablet)).bonsai).toMatchObject([
