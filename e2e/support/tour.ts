@@ -123,6 +123,12 @@ export async function tour(phone: Phone, server: string, atStop: (name: string) 
   await phone.tab('Details');
   await phone.open('Height');
   await stop('growth', 'Juniper 1, now');
+  await phone.tap('Add a value');
+  await stop('add-value', 'Reason (optional)');
+  await phone.back();
+  await phone.back();
+  await phone.tap('Then and now');
+  await stop('then-and-now', 'Raw stock');
   await phone.back();
   await phone.tap('Tree story');
   await stop('story', 'Saved');
@@ -147,6 +153,10 @@ export async function tour(phone: Phone, server: string, atStop: (name: string) 
   await phone.back();
   await phone.tab('Settings');
   await stop('settings', 'Units');
+  await phone.open('Stage');
+  await phone.choose('Edit');
+  await stop('own-property', 'Choices, one on each line');
+  await phone.back();
   await phone.open('Unsent changes');
   await stop('unsent', 'Everything is sent');
 }

@@ -71,7 +71,13 @@ export const ACTIONS = {
     const departure = { reason: s.one(domain.DEPARTURE_REASONS), day: s.day(), note: s.words() };
     return domain.setDeparture([s.one(s.bonsai).id], departure, s.view, s.moment);
   },
-  bringBack: (s) => domain.setDeparture(s.treeIds(), null, s.view, s.moment),
+  bringBack: (s) =>
+    domain.setDeparture(
+      [s.one(s.bonsai.filter(({ departure }) => departure)).id],
+      null,
+      s.view,
+      s.moment,
+    ),
   walkOrder: (s) => domain.setWalkOrder(s.treeIds().reverse(), s.view, s.moment),
   deleteTree: (s) => domain.deleteTree(s.one(s.bonsai)),
   clone(s) {

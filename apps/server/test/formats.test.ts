@@ -91,3 +91,25 @@ test('a newer format is refused untouched, at a start and at a restore', async (
   );
   expect((await readFile(databaseIn(newer))).equals(before)).toBe(true);
 });
+
+test('a released value is dated by its newest entry if they agree, and else by the tree’s last change', async () => {
+  const DATA_DIR = await copyOf('first-release');
+  new Sqlite(databaseIn(DATA_DIR))
+    .exec(`update bonsai set "potDepthCm" = 99, "updatedAt" = '2026-12-24T08:00:00.000Z'`)
+    .close();
+  const { keeper } = await signIn(DATA_DIR);
+  const { bonsai, records, gardens, substrates } = await keeper.sync({});
+  const juniper = bonsai.find(({ name }) => name.startsWith('Juniper'));
+  expect(juniper?.propertyDays).toMatchObject({
+    heightCm: expect.stringMatching(/-09-01$/),
+    substrate: expect.stringMatching(/-03-15$/),
+    potSize: '2026-12-24',
+    name: '2026-12-24',
+  });
+  const names = new Map([...gardens, ...substrates].map(({ id, name }) => [id, name]));
+  const links = records.flatMap(({ change }) =>
+    change && /^(garden|substrate)$/.test(change.field) ? change : [],
+  );
+  expect(links.length).toBeGreaterThan(2);
+  for (const { to, toId = '' } of links) expect(to).toContain(names.get(toId));
+});

@@ -44,6 +44,8 @@ export function LogPreview({ edits, day }: Props): ReactNode {
       });
   });
   const past = planned.filter(({ isPast }) => isPast);
+  // A past garden is kept among the tree's former places, with or without the log.
+  const unkept = past.filter(({ change }) => change.field !== 'garden').length;
   const isLogging = view.settings.logPropertyChanges;
 
   const lines = planned.map(({ change, isPast, now }) => {
@@ -52,13 +54,13 @@ export function LogPreview({ edits, day }: Props): ReactNode {
   });
   const tally = `${count(planned.length, 'value')}, of which ${planned.length - past.length} will be the present one`;
   const summary = edits.length === 1 ? lines.join('; ') : day < today ? tally : '';
-  const lost = past.length === 1 ? 'This past value' : `${past.length} past values`;
+  const lost = unkept === 1 ? 'This past value' : `${unkept} past values`;
   return (
     <>
       {(isLogging || (alwaysLog.value && past.length > 0)) &&
         planned.length > 0 &&
         summary !== '' && <Meta numberOfLines={4}>{`Will log: ${summary}`}</Meta>}
-      {!isLogging && past.length > 0 && !alwaysLog.value && (
+      {!isLogging && unkept > 0 && !alwaysLog.value && (
         <Meta>{`${lost} would be kept nowhere, because logging is off and a newer value stands.`}</Meta>
       )}
       {!isLogging && past.length > 0 && (

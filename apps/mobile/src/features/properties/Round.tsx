@@ -99,22 +99,18 @@ export function Round({
   const fields = trees.flatMap(({ id }, index) =>
     properties.flatMap(fieldsOf).map((field) => ({ index, name: roundFieldName(id, field) })),
   );
-  // A field that is out of sight is not drawn, so it can take the focus only once it is scrolled to.
-  const reveal = async ({ index, name }: (typeof fields)[number]): Promise<void> => {
-    await list.current?.scrollToIndex({ index, viewPosition: 0.3 });
-    form.setFocus(name);
-  };
   const focusAfter = (name: string): void => {
     const next = fields[fields.findIndex((each) => each.name === name) + 1];
     if (!next) return;
     form.setFocus(next.name);
     void list.current?.scrollToIndex({ index: next.index, viewPosition: 0.3, animated: true });
   };
+  // A field that is out of sight is not drawn, so the form cannot focus it by itself.
   const showFirstProblem = (): void => {
     const isInHeader = form.getFieldState('date').invalid || form.getFieldState('shared').invalid;
     const first = fields.find(({ name }) => form.getFieldState(name).invalid);
     if (isInHeader || !first) list.current?.scrollToOffset({ offset: 0 });
-    else void reveal(first);
+    else void list.current?.scrollToIndex({ index: first.index, viewPosition: 0.3 });
   };
   return (
     <FormScreen
