@@ -68,6 +68,8 @@ export * from './model/tree-values';
 export * from './model/units';
 export * from './model/work-kinds';
 export * from './model/work-types';
+export * from './sheets/columns';
+export * from './sheets/formula-guard';
 export * from './views/exif-day';
 export * from './views/fold-text';
 export * from './views/garden-history';
