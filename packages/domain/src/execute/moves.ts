@@ -25,7 +25,7 @@ function movedTo({ moves, gardenId }: Places, target: string | null, when: Known
  * Puts in a stay that is over. It lasts until the next move, or with none until `knownOn`, the day as
  * of which the present garden is known.
  */
-export function withPastStay(
+function withPastStay(
   { moves, gardenId }: Places,
   stay: string | null,
   from: Known,
@@ -39,7 +39,7 @@ export function withPastStay(
 }
 
 /** Takes out the moves of one save. The stay before them then lasts until the next move. */
-export function withoutMovesOf({ moves, gardenId }: Places, savedAt: string): Places {
+function withoutMovesOf({ moves, gardenId }: Places, savedAt: string): Places {
   const kept: Move[] = [];
   let dropped: Move | undefined;
   for (const move of moves) {

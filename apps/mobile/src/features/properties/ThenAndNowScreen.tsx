@@ -36,10 +36,11 @@ interface SideProps {
   label: string;
   day: string;
   photo: Photo | undefined;
+  aspectRatio: number;
   onChange: (day: string) => void;
 }
 
-function Side({ label, day, photo, onChange }: SideProps): ReactNode {
+function Side({ label, day, photo, aspectRatio, onChange }: SideProps): ReactNode {
   const styles = useStyles();
   const today = useToday();
   return (
@@ -52,7 +53,7 @@ function Side({ label, day, photo, onChange }: SideProps): ReactNode {
           aria-label={`${label}: photo of ${formatDay(photo.takenOn)}`}
           onPress={() => openPhoto(photo)}
         >
-          <PhotoImage photo={photo} whole style={styles.photo} />
+          <PhotoImage photo={photo} whole style={[styles.photo, { aspectRatio }]} />
           <Meta centred>{formatDay(photo.takenOn)}</Meta>
         </Touchable>
       )}
@@ -86,7 +87,15 @@ function ThenAndNow({ tree }: { tree: Tree }): ReactNode {
       was: valueOn(points, then),
       is: valueOn(points, now),
     }))
-    .filter(({ was, is }) => was !== '' || is !== '');
+    .filter(({ was, is }) => was !== '' || is !== '')
+    .map((row) => ({ ...row, hasChanged: row.was !== '' && row.was !== row.is }))
+    .sort((a, b) => Number(b.hasChanged) - Number(a.hasChanged));
+  const pair = [nearestPhoto(photos, then, 'oldest'), nearestPhoto(photos, now, 'newest')];
+  // Both frames take the shape of the more upright photo, so that their dates line up.
+  const aspectRatio = Math.max(
+    0.6,
+    Math.min(...pair.map((photo) => (photo ? photo.width / photo.height : 1))),
+  );
   return (
     <Screen title={TITLE}>
       <ScrollView contentContainerStyle={{ paddingBottom: SPACE.xl }}>
@@ -96,20 +105,22 @@ function ThenAndNow({ tree }: { tree: Tree }): ReactNode {
             <Side
               label="Then"
               day={chosen.then ?? first}
-              photo={nearestPhoto(photos, then, 'oldest')}
+              photo={pair[0]}
+              aspectRatio={aspectRatio}
               onChange={(day) => choose({ ...chosen, then: day })}
             />
             <Side
               label="Now"
               day={chosen.now ?? latest}
-              photo={nearestPhoto(photos, now, 'newest')}
+              photo={pair[1]}
+              aspectRatio={aspectRatio}
               onChange={(day) => choose({ ...chosen, now: day })}
             />
           </Row>
           {photos.length === 0 && <Meta>Add photos to this tree to see them side by side.</Meta>}
         </Column>
         <View style={styles.table}>
-          {rows.map(({ property, was, is }) => {
+          {rows.map(({ property, was, is, hasChanged }) => {
             const [old, value] = [was, is].map((text) => showValue(property, text, formats));
             return (
               <Touchable
@@ -124,8 +135,8 @@ function ThenAndNow({ tree }: { tree: Tree }): ReactNode {
                     {old}
                   </Text>
                   <Text
-                    kind={was === is ? 'body' : 'strong'}
-                    colour={was === is ? 'secondary' : 'text'}
+                    kind={hasChanged ? 'strong' : 'body'}
+                    colour={hasChanged ? 'text' : 'secondary'}
                     style={styles.half}
                   >
                     {value}
@@ -145,7 +156,7 @@ export const ThenAndNowScreen = treeRoute(ThenAndNow);
 const useStyles = themedStyles((palette) => ({
   sides: { alignItems: 'flex-start' },
   half: { flex: 1 },
-  photo: { width: '100%', aspectRatio: 3 / 4, borderRadius: RADIUS.input, marginBottom: SPACE.xs },
+  photo: { width: '100%', borderRadius: RADIUS.input, marginBottom: SPACE.xs },
   table: { borderTopWidth: 1, borderColor: palette.border },
   row: {
     paddingHorizontal: SPACE.l,

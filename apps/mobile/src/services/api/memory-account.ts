@@ -20,6 +20,7 @@ import {
   type SyncQuery,
   type Table,
 } from '@bonsai/domain';
+import { currentTime } from '../../core/clock';
 import type { UploadPart } from './api';
 
 // Above zero, so that a sync since 1970 holds the settings too.
@@ -105,7 +106,7 @@ export class MemoryAccount {
     return new Draft(
       sourceOver(this.rows, {
         settings: this.settings,
-        now: () => new Date().toISOString(),
+        now: currentTime,
         absence: (table, id) => (this.deleted.get(table, id) ? 'deleted' : 'never'),
         uploadState: (photo) => (this.files.has(photo.storagePath) ? 'uploaded' : 'pending'),
       }),
