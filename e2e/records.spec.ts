@@ -182,6 +182,8 @@ test('a wrong batch is put right days later: its trees, its type and date, then 
   await phone.miss('Watered');
 
   await phone.open('Fertilised · 2 trees');
+  await phone.tap('Open the whole batch of 3 trees');
+  await expect(phone.row('Ficus')).toBeVisible();
   await phone.tap('Delete');
   await phone.see('No records yet');
   await batch().toEqual([]);

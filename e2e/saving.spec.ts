@@ -27,7 +27,11 @@ test('the bar counts what changed, and Undo takes back the last save and can be 
   await state().toEqual(['Shelf', 2]);
 
   const { gardens } = await account.stored();
-  await account.act(() => gardens.map((garden) => update('gardens', garden, { sortIndex: garden.sortIndex + 5, name: `${garden.name} A` })));
+  await account.act(() =>
+    gardens.map((garden) =>
+      update('gardens', garden, { sortIndex: garden.sortIndex + 5, name: `${garden.name} A` }),
+    ),
+  );
   await phone.sync();
   await phone.see('Shelf A');
   await phone.tap('Undo');
