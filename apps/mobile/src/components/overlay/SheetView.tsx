@@ -3,7 +3,7 @@ import BottomSheet, {
   useBottomSheetTimingConfigs,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_MS, RADIUS, SPACE, themedStyles } from '@/core/theme';
@@ -36,6 +36,12 @@ export function SheetView({ title, content, closing, onClosed }: Props): ReactNo
   const sheet = useRef<BottomSheet>(null);
   const timing = useBottomSheetTimingConfigs({ duration: MOTION_MS });
   useDismissKey(closeSheet);
+  // A touch that begins on a rising tile would end on the one below it.
+  const [risen, setRisen] = useState(false);
+  useEffect(() => {
+    const atTheLatest = setTimeout(() => setRisen(true), 3 * MOTION_MS);
+    return () => clearTimeout(atTheLatest);
+  }, []);
   useEffect(() => {
     if (!closing) return;
     sheet.current?.close();
@@ -58,6 +64,7 @@ export function SheetView({ title, content, closing, onClosed }: Props): ReactNo
       <BottomSheet
         ref={sheet}
         enablePanDownToClose
+        onChange={() => setRisen(true)}
         onClose={closeSheet}
         animationConfigs={timing}
         topInset={insets.top + SPACE.xl}
@@ -78,7 +85,9 @@ export function SheetView({ title, content, closing, onClosed }: Props): ReactNo
             </Text>
             <IconButton icon="close" label="Close" onPress={closeSheet} />
           </Row>
-          <InputContext value={SheetInput}>{content}</InputContext>
+          <View style={{ pointerEvents: risen ? 'auto' : 'none' }}>
+            <InputContext value={SheetInput}>{content}</InputContext>
+          </View>
         </BottomSheetScrollView>
       </BottomSheet>
     </View>
