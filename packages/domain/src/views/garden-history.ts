@@ -22,7 +22,7 @@ export interface Passage extends Dated {
   note: string;
 }
 
-export interface BatchRow extends Dated {
+interface BatchRow extends Dated {
   kind: 'batch';
   records: Some<TreeRecord>;
 }

@@ -23,7 +23,7 @@ export function placesOf({ moves, gardenId }: Tree): string[] {
 }
 
 /** Where a tree stood when this work was done. */
-export function gardenOfRecord(record: Saved, tree: Tree): string {
+function gardenOfRecord(record: Saved, tree: Tree): string {
   const next = tree.moves.find((move) => isBefore(record, move));
   return (next ?? tree).gardenId ?? UNASSIGNED;
 }

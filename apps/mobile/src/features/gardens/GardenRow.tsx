@@ -82,22 +82,24 @@ export function GardenRow({ overview, today }: Props): ReactNode {
         <PhotoImage photo={cover} drawing={44} style={styles.cover} />
       </Touchable>
       <Column grow style={styles.text}>
-        <Row>
+        <Row wrap style={styles.line}>
           <Touchable onPress={open} onLongPress={menu} style={styles.main}>
             <Text kind="name" style={styles.name}>
               {name}
             </Text>
             <Meta>{count(trees.length, 'tree')}</Meta>
           </Touchable>
-          {isKept && <TodoCount {...overview} />}
-          {menu ? (
-            <IconButton icon="more" label={`Menu for ${name}`} onPress={menu} />
-          ) : (
-            <Column style={styles.noMenu} />
-          )}
+          <Row>
+            {isKept && <TodoCount {...overview} />}
+            {menu ? (
+              <IconButton icon="more" label={`Menu for ${name}`} onPress={menu} />
+            ) : (
+              <Column style={styles.noMenu} />
+            )}
+          </Row>
         </Row>
         {isKept && trees.length > 0 && (
-          <Row wrap style={styles.bottom}>
+          <Row wrap style={styles.line}>
             <Watering overview={overview} today={today} />
             <Touchable
               aria-label={`Record on ${name}`}
@@ -122,12 +124,13 @@ const useStyles = themedStyles((palette) => ({
   card: { flexDirection: 'row', minHeight: COVER_WIDTH, marginTop: SPACE.s },
   cover: { flex: 1, width: COVER_WIDTH },
   text: { justifyContent: 'center' },
-  main: { flex: 1, paddingLeft: SPACE.m, paddingTop: SPACE.xs },
+  main: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACE.m, paddingTop: SPACE.xs },
   name: { lineHeight: 24 },
-  todos: { alignItems: 'flex-end', paddingLeft: SPACE.s, paddingTop: SPACE.xs, maxWidth: '35%' },
+  todos: { alignItems: 'flex-end', paddingLeft: SPACE.s, paddingTop: SPACE.xs },
   noMenu: { width: SPACE.m },
-  bottom: { justifyContent: 'flex-end' },
-  watering: { flexGrow: 1, flexBasis: 120, paddingLeft: SPACE.m, paddingRight: SPACE.xs },
+  // With a long name or large text, the controls drop below the words in place of squeezing them.
+  line: { justifyContent: 'flex-end' },
+  watering: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACE.m, paddingRight: SPACE.xs },
   link: { textDecorationLine: 'underline' },
   record: {
     flexDirection: 'row',

@@ -89,9 +89,6 @@ function WalkOrder({ gardenId, name }: { gardenId: string; name: string }): Reac
   return (
     <Screen
       title="My own order"
-      actions={
-        order.length > 0 && <Button look="plain" label="Start again" onPress={() => setOrder([])} />
-      }
       footer={
         <Button label="Save order" disabled={order.length === 0} onPress={() => attempt(save)} />
       }
@@ -108,8 +105,14 @@ function WalkOrder({ gardenId, name }: { gardenId: string; name: string }): Reac
           />
         )}
         ListHeaderComponent={
-          <Column padded>
+          <Column padded gap="s">
             <Meta>{`Tap the trees in the order that you walk past them in ${name}. Any that you leave out come last.`}</Meta>
+            <Button
+              look="outline"
+              label="Start again"
+              disabled={order.length === 0}
+              onPress={() => setOrder([])}
+            />
           </Column>
         }
       />
