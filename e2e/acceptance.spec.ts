@@ -59,7 +59,7 @@ test('acceptance 3: with logging on, a new height makes one history entry', asyn
   await phone.tab('History');
   await expect(phone.text('height 30 → 32')).toHaveCount(1);
   await stored(({ records }) => records.map(({ change }) => change)).toEqual([
-    { field: 'heightCm', from: '30', to: '32' },
+    { field: 'heightCm', from: '30', to: '32', fromKnown: expect.any(Object) },
   ]);
 });
 

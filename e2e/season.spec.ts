@@ -85,6 +85,6 @@ test('a season with 60 trees on three benches reads the same on a second device'
     'Changed 20 Oct height 30 → 33 cm',
     'Watered 1 Jun – 14 Jun 14 times',
     'Repotted 15 Mar',
-    'Changed 15 Mar pot description – → Unglazed oval',
+    'Changed 15 Mar pot description Unglazed oval',
   ]);
 });

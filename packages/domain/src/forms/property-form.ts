@@ -42,7 +42,7 @@ interface Reader {
 }
 
 /** What a text means for one field of a property. */
-export function readProperty(
+function readProperty(
   property: Property,
   field: PropertyField,
   typed: string,
