@@ -26,6 +26,13 @@ export async function tour(phone: Phone, server: string, atStop: (name: string) 
   await stop('gardens', 'Conifer bench');
   await phone.tap('Record on Conifer bench');
   await stop('record-sheet', 'Add details');
+  await phone.tap('Edit tiles');
+  await stop('kinds', 'Counts as Prune');
+  await phone.tap('Add your own kind');
+  await stop('kind', 'Counts as');
+  await phone.back();
+  await phone.back();
+  await phone.tap('Record on Conifer bench');
   await phone.tap('Water');
   await stop('undo', 'Watered · 6 trees');
   await phone.tap('New garden');
@@ -85,6 +92,10 @@ export async function tour(phone: Phone, server: string, atStop: (name: string) 
   await close();
   await phone.tap('Measure');
   await stop('measure', 'Measuring round');
+  await phone.back();
+  await phone.tap('More');
+  await phone.choose('Repotting round');
+  await stop('repotting-round', 'Repot 2 trees');
   await phone.back();
   await phone.tap('To-do');
   await stop('todo-form', 'Add to-do');

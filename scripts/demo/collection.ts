@@ -23,6 +23,7 @@ import { arrange, happenings, idsNamed } from './arrangements';
 import { Keeper } from './keeper';
 import { writeUpNotebook } from './own-properties';
 import { paintTree, PORTRAIT } from './portrait';
+import { addOwnKinds, doSeasonalWork, repotSome } from './work';
 
 const YEARS = 3;
 const TREES_PER_KIND = 3;
@@ -36,6 +37,11 @@ const KINDS = [
   ['Olive', 'Olea europaea', 'Wild olive', 'Patio', '#6d8064'],
   ['Elm', 'Ulmus parvifolia', 'Chinese elm', 'Patio', '#5d8a3e'],
 ] as const;
+
+const FEEDS = {
+  spring: { product: 'Fish emulsion', amount: '10 ml per litre' },
+  autumn: { product: 'Biogold', amount: '6 pellets' },
+};
 
 const part = (type: string, parts: number) => ({ type, parts });
 const MIXES = [
@@ -103,15 +109,16 @@ class SampleCollection {
       }
     });
     arrange(keeper, day, gardenIds);
+    addOwnKinds(keeper, day);
     const story = 'Bought as garden stock, leaning in a plastic pot.\nThe lean became the design.';
     keeper.act(day, (_, moment) =>
       this.trees('Juniper 1').flatMap((tree) => writeStory(tree, story, '', moment)),
     );
   }
 
-  private record(date: Day, type: WorkType, named = '', notes = ''): void {
+  private record(date: Day, type: WorkType, named = '', notes = '', details = {}): void {
     this.keeper.act(date, (collection, moment) =>
-      recordWork(this.ids(named), { type, date, notes }, collection, moment),
+      recordWork(this.ids(named), { type, date, notes, details }, collection, moment),
     );
   }
 
@@ -119,9 +126,10 @@ class SampleCollection {
     const [month, date] = [Number(day.slice(5, 7)), Number(day.slice(8))];
     const growing = month >= 4 && month <= 9;
     if (growing || date % 4 === 1) this.record(day, 'water');
-    if (growing && date % 14 === 3) this.record(day, 'fertilise');
+    if (growing && date % 14 === 3)
+      this.record(day, 'fertilise', '', '', month < 8 ? FEEDS.spring : FEEDS.autumn);
     const yearly: Record<string, () => void> = {
-      '03-14': () => this.repot(day),
+      '03-14': () => repotSome(this.keeper, day, TREES_PER_KIND),
       '04-12': () =>
         this.keeper.act(day, (all, moment) =>
           moveEach(wayBack(this.trees('Olive|Elm|Azalea'), all.gardens).edits, all, moment),
@@ -131,7 +139,11 @@ class SampleCollection {
       '07-04': () => this.record(day, 'unwire', 'Juniper|pine'),
       '09-27': () => this.photograph(day, growth),
       '10-18': () => this.measure(day),
-      '11-08': () => this.record(day, 'wire', 'Juniper|pine', 'Lowered the first branch'),
+      '11-08': () =>
+        this.record(day, 'wire', 'Juniper|pine', 'Lowered the first branch', {
+          gauge: '2.5 mm',
+          part: 'Branches',
+        }),
       '11-15': () =>
         this.keeper.act(day, (all, moment) =>
           moveTrees(
@@ -143,13 +155,7 @@ class SampleCollection {
         ),
     };
     yearly[day.slice(5)]?.();
-  }
-
-  private repot(date: Day): void {
-    const treeIds = this.ids(` ${(yearOf(date) % TREES_PER_KIND) + 1}$`);
-    const potting = { potDepthCm: 6, potDescription: 'Unglazed oval' };
-    const work = { type: 'repot', date, notes: 'Took a third of the roots', potting } as const;
-    this.keeper.act(date, (collection, moment) => recordWork(treeIds, work, collection, moment));
+    doSeasonalWork(this.keeper, day);
   }
 
   private measure(day: Day): void {

@@ -12,6 +12,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
   aGarden,
+  aKind,
   aMix,
   anOwnProperty,
   aPhoto,
@@ -35,6 +36,7 @@ function fullRows() {
     choices: ['1e3'],
     hiddenAt: '2026-05-02T08:00:00.000Z',
   });
+  const kinds = aKind({ icon: 'flower', hiddenAt: '2026-05-02T08:00:00.000Z' });
   const bonsai = aTree({
     name: '["a"]',
     gardenId: gardens.id,
@@ -67,6 +69,7 @@ function fullRows() {
   const photos = aPhoto({ bonsaiId });
   const todos = aTodo({
     bonsaiId,
+    kindId: kinds.id,
     title: TEXT,
     repeatDays: 7,
     status: 'done',
@@ -77,6 +80,9 @@ function fullRows() {
   const records = aRecord({
     bonsaiId,
     type: 'propertyChange',
+    kindId: kinds.id,
+    details: { product: TEXT, amount: '6' },
+    potting: [{ field: 'substrate', from: '', to: TEXT, toId: newId(), entryId: newId() }],
     notes: TEXT,
     completionId: newId(),
     photoIds: [newId(), photos.id],
@@ -91,7 +97,7 @@ function fullRows() {
     fromTodoId: todos.id,
     batchId: newId(),
   });
-  return { gardens, substrates, tags, properties, bonsai, photos, todos, records };
+  return { gardens, substrates, tags, properties, kinds, bonsai, photos, todos, records };
 }
 
 onEveryBackend((newKeeper) => {

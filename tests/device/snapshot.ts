@@ -59,6 +59,7 @@ export async function shownBy({ view, replica }: App): Promise<Snapshot> {
     substrates: byId(view.substrates.values()),
     tags: byId(view.tags.values()),
     properties: byId(view.properties.values()),
+    kinds: byId(view.kinds.values()),
     bonsai,
     photos: await history('photos'),
     todos: await history('todos'),

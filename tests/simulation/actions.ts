@@ -101,9 +101,30 @@ export const ACTIONS = {
   },
   repot(s) {
     const values = { substrateId: s.maybeId(s.substrates), potLengthCm: 10 + s.roll(20) };
-    const work = { ...s.work(), type: 'repot' } as const;
+    const work = { ...s.work(), type: 'repot', kindId: null } as const;
     return domain.recordWork(s.treeIds(), { ...work, potting: values }, s.view, s.moment);
   },
+  correctRepot(s) {
+    const repot = s.one(s.records.filter(({ type }) => type === 'repot'));
+    const potting = s.one([
+      {},
+      { substrateId: s.maybeId(s.substrates) },
+      { potLengthCm: 10 + s.roll(20) },
+    ]);
+    const group = domain.recordGroup([repot], s.photos, s.entries);
+    const work = {
+      type: 'repot',
+      date: s.day(),
+      potting,
+      pictures: domain.picturesOf(group),
+    } as const;
+    return domain.editRecords(group, work, true, s.view, s.moment);
+  },
+  addKind: (s) =>
+    domain.addKind({ ...s.one(domain.SUGGESTED_KINDS), name: s.words() }, s.view, s.moment),
+  editKind: (s) => domain.editKind(s.kind(), { name: s.words(), icon: 'sun' }, s.view),
+  showKind: (s) => domain.showKind(s.kind(), s.one([true, false]), s.view, s.moment),
+  shiftKind: (s) => domain.shiftKind(s.kind(), s.one([-1, 1]), s.view),
   async editRecords(s) {
     const whole = s.one([true, false]);
     const group = s.group(whole);
@@ -113,7 +134,7 @@ export const ACTIONS = {
     };
     return domain.editRecords(group, work, !whole, s.view, s.moment);
   },
-  deleteRecords: (s) => domain.deleteRecords(s.group(s.one([true, false])).records, s.photos),
+  deleteRecords: (s) => domain.deleteWork(s.group(s.one([true, false])), s.view, s.moment),
   deleteEntry: (s) => domain.deleteRecords([s.one(s.entries)], []),
   regroup: (s) => domain.setBatchTrees(s.group(true), s.treeIds(), s.view, s.moment, s.records),
   repeat: (s) => domain.repeatToday(s.group(true), s.view, s.moment),

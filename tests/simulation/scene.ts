@@ -26,14 +26,24 @@ export async function sceneOf(app: App, roll: Roll) {
   const ownedBy = <Row extends { bonsaiId: string }>(rows: Row[], { id }: domain.Tree) =>
     rows.filter(({ bonsaiId }) => bonsaiId === id);
   const entries = shown.records.filter(({ type }) => type === 'propertyChange');
+  const kind = () => {
+    const { type, kindId } = one(domain.allKinds(app.view.kinds));
+    return { type, kindId };
+  };
   const maybeId = (rows: { id: string }[]) => one([null, ...rows.map(({ id }) => id)]);
   return {
     ...{ ...shown, view: app.view, moment, roll, one, some, day, words, pictures, ownedBy },
     ...{ entries, maybeId },
     treeIds: () => some(shown.bonsai).map(({ id }) => id),
-    work: () => ({ type: one(domain.WORK_TYPES), date: day(), notes: one(['', words(), words()]) }),
+    kind,
+    work: () => ({
+      ...kind(),
+      date: day(),
+      notes: one(['', words(), words()]),
+      details: one<Record<string, string>>([{}, {}, { product: words() }, { part: words() }]),
+    }),
     plan: () => ({
-      type: one(domain.WORK_TYPES),
+      ...kind(),
       title: words(),
       dueOn: day(),
       repeatDays: one([null, 1, 7]),

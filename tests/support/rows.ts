@@ -29,6 +29,7 @@ export const anOwnProperty = maker('properties', () => ({
   kind: 'number',
   sortIndex: 0,
 }));
+export const aKind = maker('kinds', () => ({ type: 'prune', name: 'Defoliate', sortIndex: 10 }));
 export const aTree = maker('bonsai', () => ({
   name: 'Juniper 1',
   story: '',

@@ -70,6 +70,23 @@ test.each([
   expect(olive.moves.slice(0, 2).map(({ day }) => day)).toEqual(['2026-04-10', '2026-05-15']);
 });
 
+test('a released repot names its entries and says what the tree went into', async () => {
+  const { keeper, sync } = await signIn(await copyOf('first-release'));
+  const { records } = await keeper.sync({});
+  const repot = (await keeper.sync({ since: sync.cursor })).records.find(
+    ({ type }) => type === 'repot',
+  )!;
+  expect(repot.potting.map(({ field }) => field)).toEqual([
+    'potSize',
+    'potDescription',
+    'substrate',
+  ]);
+  for (const { entryId, ...change } of repot.potting) {
+    expect(records.find(({ id }) => id === entryId)).toMatchObject({ date: repot.date, change });
+  }
+  expect(repot.potting[2]?.toId).toBe(sync.substrates[0].id);
+});
+
 test('an older format is migrated at the start, with its rows', async () => {
   const DATA_DIR = await copyOf('format-2');
   new Sqlite(databaseIn(DATA_DIR))

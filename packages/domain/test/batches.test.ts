@@ -131,7 +131,7 @@ test('a Note needs its text and a Photo record its photo, also when repeated', (
   expect(() => repeatToday(batchOf(0), world.collection, world.moment)).toThrow('needs a photo');
 
   const faultIn = (type: string, opened?: Work) => {
-    const texts = { type, date: world.today, notes: ' ', pictures: [] };
+    const texts = { type, date: world.today, notes: ' ', pictures: [], details: {}, potting: {} };
     const { issues } = v.safeParse(workSchema(world.today, opened), texts);
     return issues && v.getDotPath(issues[0]);
   };

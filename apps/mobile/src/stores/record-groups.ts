@@ -42,3 +42,21 @@ export async function readGroup(records: Some<TreeRecord>): Promise<RecordGroup>
   const ofTheDay = await readDay(records[0].date, treeIdsOf(records));
   return recordGroup(records, photos.rows, ofTheDay);
 }
+
+export interface Correction {
+  group: RecordGroup;
+  leaveBatch: boolean;
+}
+
+/** What an edit is for: the record that `only` names, these trees' part of the batch, or all of it. */
+export async function readCorrection(
+  { only, ...address }: { batch: string; day: Day; only?: string },
+  treeIds: readonly string[],
+): Promise<Correction | null> {
+  const batch = await readBatch(address);
+  const [first, ...rest] = only
+    ? batch.filter(({ id }) => id === only)
+    : partOfBatch(batch, treeIds);
+  if (!first) return null;
+  return { group: await readGroup([first, ...rest]), leaveBatch: batch.length > 1 + rest.length };
+}

@@ -1,12 +1,14 @@
 import { NotPossible, type Collection, type Moment } from '../model/collection';
 import { coveredTrees } from '../model/covered-trees';
 import { datedId, derivedId } from '../model/derived-id';
-import { groupBy, type Some } from '../model/group-by';
+import type { Some } from '../model/group-by';
 import type { Photo, Tree, TreeRecord } from '../model/rows';
-import { batchKey, sameSave } from '../views/history';
+import { batchKey } from '../views/history';
+import { entryIdsOf, sharedPotting } from '../views/potting-text';
 import { createOnce, type Write } from '../wire/writes';
 import { updateChanged } from './changed-values';
-import { deleteRecords, picturesOf, recordOn, type RecordGroup, type Work } from './records';
+import { deleteWork, picturesOf, recordOn, type RecordGroup, type Work } from './records';
+import { pottingValues } from './repots';
 
 const keyAlone = (record: TreeRecord): string => batchKey({ ...record, batchId: null });
 const grownBatchId = (keyOfRecord: string): string => derivedId('batch', keyOfRecord);
@@ -27,12 +29,8 @@ export function recordGroup(
   photos: readonly Photo[],
   ofTheDay: readonly TreeRecord[],
 ): RecordGroup {
-  const recordsOf = groupBy(records, (record) => record.bonsaiId);
-  const entries = ofTheDay.filter(
-    (entry) =>
-      entry.type === 'propertyChange' &&
-      recordsOf.get(entry.bonsaiId)?.some((each) => each.type === 'repot' && sameSave(each, entry)),
-  );
+  const entryIds = entryIdsOf(records);
+  const entries = ofTheDay.filter(({ id }) => entryIds.has(id));
   return { records, photos, entries };
 }
 
@@ -42,23 +40,22 @@ function addToBatch(
   work: Work,
   batchId: string,
   outsiders: readonly TreeRecord[],
+  collection: Collection,
   moment: Moment,
 ): Write[] {
   let count = 0;
   const newId = (): string => datedId(work.date, batchId, tree.id, String(count++));
-  const derived = recordOn([tree], work, batchId, { ...moment, newId });
+  const derived = recordOn([tree], work, batchId, collection, { ...moment, newId });
   const taken = new Set(outsiders.map(({ id }) => id));
   // The tree was added once before, and that record has since left the batch.
   if (derived.some((write) => write.op === 'create' && taken.has(write.row.id))) {
-    return recordOn([tree], work, batchId, moment);
+    return recordOn([tree], work, batchId, collection, moment);
   }
   const completionId = moment.newId();
   return derived.map((write) => {
     if (write.op !== 'create') return write;
-    return createOnce(write.table, {
-      ...write.row,
-      ...(write.table === 'records' && { completionId }),
-    });
+    const row = { ...write.row, ...(write.table === 'records' && { completionId }) };
+    return { ...write, ...createOnce(write.table, row) };
   });
 }
 
@@ -80,7 +77,7 @@ export function setBatchTrees(
   const wanted = new Set(treeIds);
   const added = coveredTrees(treeIds, collection, date).filter((tree) => !had.has(tree.id));
   const dropped = group.records.filter((record) => !wanted.has(record.bonsaiId));
-  const dropping = deleteRecords(dropped, group.photos);
+  const dropping = deleteWork({ ...group, records: dropped }, collection, moment);
   if (added.length === 0) return dropping;
 
   const grown = grownBatchId(keyAlone(first));
@@ -90,10 +87,11 @@ export function setBatchTrees(
   const batchId = first.batchId ?? (hasLeftIt ? moment.newId() : grown);
   const key = batchKey({ ...first, batchId });
   const outsiders = ofTheDay.filter((record) => batchKey(record) !== key);
-  const work = { type, kindId, date, notes, details, pictures: picturesOf(group) };
+  const potting = pottingValues(sharedPotting(group.records), collection);
+  const work = { type, kindId, date, notes, details, potting, pictures: picturesOf(group) };
   return [
     ...group.records.flatMap((record) => updateChanged('records', record, { batchId })),
-    ...added.flatMap((tree) => addToBatch(tree, work, batchId, outsiders, moment)),
+    ...added.flatMap((tree) => addToBatch(tree, work, batchId, outsiders, collection, moment)),
     ...dropping,
   ];
 }

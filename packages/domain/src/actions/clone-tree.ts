@@ -52,6 +52,10 @@ export function cloneTree(
       create('records', {
         ...copy(record),
         photoIds: record.photoIds.flatMap((id) => copyOf(id) ?? []),
+        potting: record.potting.map(({ entryId, ...change }) => {
+          const copied = copyOf(entryId ?? null);
+          return copied ? { ...change, entryId: copied } : change;
+        }),
         fromTodoId: copyOf(record.fromTodoId),
         batchId: null,
         completionId: null,

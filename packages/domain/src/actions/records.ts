@@ -4,12 +4,13 @@ import { coveredTrees } from '../model/covered-trees';
 import type { Day } from '../model/day';
 import type { Some } from '../model/group-by';
 import type { Photo, Tree, TreeRecord } from '../model/rows';
+import type { TreeValues } from '../model/tree-values';
 import type { WorkType } from '../model/work-types';
 import { create, onlyWhile, remove, type Write } from '../wire/writes';
-import { changeTrees, type TreeEdit } from './change-trees';
 import { changedValues, updateChanged } from './changed-values';
 import { batchIdFor, newRecord } from './new-rows';
 import { attachPictures, type Picture } from './photos';
+import { potTree, reviseRepot } from './repots';
 
 export interface Work {
   type: WorkType;
@@ -19,7 +20,9 @@ export interface Work {
   notes?: string;
   pictures?: readonly Picture[];
   /** The pot and mix that a repot puts the trees into. */
-  potting?: TreeEdit['values'];
+  potting?: TreeValues;
+  /** By tree, what each goes into by itself, as in a repotting round. */
+  pots?: Readonly<Record<string, TreeValues>>;
 }
 
 /** A Note says nothing without its text, nor a Photo record without its picture. An own kind has its name. */
@@ -36,24 +39,30 @@ export function missingDetail({
   return { field: 'pictures', message: 'A photo record needs a photo' };
 }
 
+/** What a repot puts one tree into. Other work puts it into nothing. */
+function pottingFor(treeId: string, { type, potting, pots }: Work): TreeValues {
+  return type === 'repot' ? { ...potting, ...pots?.[treeId] } : {};
+}
+
+/** A repot also gives the trees their new pot and mix, as of the record's date. */
 export function recordOn(
   trees: Tree[],
   work: Work,
   batchId: string | null,
+  collection: Collection,
   moment: Moment,
 ): Write[] {
   const { type, kindId = null, date, notes = '', details = {}, pictures = [] } = work;
   return trees.flatMap((tree) => {
     const { photoIds, writes } = attachPictures(tree, pictures, date, moment);
-    const record = newRecord(
-      { bonsaiId: tree.id, type, kindId, date, notes, details, photoIds, batchId },
-      moment,
-    );
-    return [...writes, create('records', record)];
+    const values = { type, kindId, date, notes, details, photoIds, batchId };
+    const record = newRecord({ ...values, bonsaiId: tree.id }, moment);
+    if (type !== 'repot') return [...writes, create('records', record)];
+    const potted = potTree(tree, pottingFor(tree.id, work), date, collection, moment);
+    return [...writes, create('records', { ...record, potting: potted.potting }), ...potted.writes];
   });
 }
 
-/** Records the work. A repot also gives the trees their new pot and mix, as of the record's date. */
 export function recordWork(
   treeIds: readonly string[],
   work: Work,
@@ -63,18 +72,14 @@ export function recordWork(
   const missing = missingDetail(work);
   if (missing) throw new NotPossible(missing.message);
   const trees = coveredTrees(treeIds, collection, work.date);
-  const records = recordOn(trees, work, batchIdFor(trees, moment), moment);
-  const { type, date, potting: values } = work;
-  if (type !== 'repot' || !values) return records;
-  const edits = trees.map(({ id }) => ({ treeId: id, values }));
-  return [...records, ...changeTrees(edits, collection, moment, { day: date })];
+  return recordOn(trees, work, batchIdFor(trees, moment), collection, moment);
 }
 
 /** Records that are corrected as one, with the rows that hang on them. */
 export interface RecordGroup {
   records: Some<TreeRecord>;
   photos: readonly Photo[];
-  /** The change entries that were saved together with the records, as by a repot. */
+  /** The change entries that the records name, as a repot does. */
   entries: readonly TreeRecord[];
 }
 
@@ -94,17 +99,20 @@ export function picturesOf({ records: [first], photos }: RecordGroup): Photo[] {
  */
 export function editRecords(
   group: RecordGroup,
-  { type, kindId = null, date, notes, pictures = [] }: Work,
+  work: Work,
   leaveBatch: boolean,
-  { trees }: Collection,
+  collection: Collection,
   moment: Moment,
 ): Write[] {
+  const { trees } = collection;
+  const { type, kindId = null, date, notes, details, pictures = [] } = work;
   if (!group.records.some(({ bonsaiId }) => trees.has(bonsaiId))) throw new SubjectGone('bonsai');
   const values = changedValues(group.records[0], {
     type,
     kindId,
     date,
     ...(notes !== undefined && { notes }),
+    ...(details && { details }),
   });
   const pathOf = new Map(group.photos.map((photo) => [photo.id, photo.storagePath]));
   const opened = new Set(picturesOf(group).map((photo) => photo.storagePath));
@@ -119,17 +127,20 @@ export function editRecords(
     if (!tree) return [];
     const attached = attachPictures(tree, added, date, moment);
     const photoIds = record.photoIds.filter((id) => !isDropped(pathOf.get(id)));
-    const set = { ...values, photoIds: [...photoIds, ...attached.photoIds] };
+    const revision = type === 'repot' ? { day: date, values: pottingFor(tree.id, work) } : null;
+    const { potting, writes } = reviseRepot(record, revision, group.entries, collection, moment);
+    const set = { ...values, potting, photoIds: [...photoIds, ...attached.photoIds] };
     if (updateChanged('records', record, set).length === 0) return [];
     const batchId = leaveBatch ? ownBatchId : record.batchId;
     const newPhotos = attached.writes
       .filter(({ table }) => table === 'photos')
       .map((write) => ({ ...write, ...onlyWhile('records', record.id, {}) }));
-    return [...newPhotos, ...updateChanged('records', record, { ...set, batchId })];
+    // A pot is not given to a tree whose repot another device has deleted.
+    const repotted = writes.map((write) => ({ ...onlyWhile('records', record.id, {}), ...write }));
+    return [...newPhotos, ...updateChanged('records', record, { ...set, batchId }), ...repotted];
   });
   return [
     ...edited,
-    ...group.entries.flatMap((entry) => updateChanged('records', entry, { date })),
     ...photosOf(group.records, group.photos)
       .filter((photo) => isDropped(photo.storagePath))
       .map((photo) => remove('photos', photo)),
@@ -140,6 +151,18 @@ export function deleteRecords(records: readonly TreeRecord[], photos: readonly P
   return [
     ...records.map((record) => remove('records', record)),
     ...photosOf(records, photos).map((photo) => remove('photos', photo)),
+  ];
+}
+
+/** Deletes work with its photos. A repot takes back the pot and mix that it gave. */
+export function deleteWork(
+  { records, photos, entries }: Omit<RecordGroup, 'records'> & { records: readonly TreeRecord[] },
+  collection: Collection,
+  moment: Moment,
+): Write[] {
+  return [
+    ...deleteRecords(records, photos),
+    ...records.flatMap((record) => reviseRepot(record, null, entries, collection, moment).writes),
   ];
 }
 

@@ -3,7 +3,7 @@ import type { Write } from '../wire/writes';
 import { updateChanged } from './changed-values';
 
 /** Moves one row a step, and numbers them all afresh, since two devices may have given two one index. */
-export function shiftInOrder<T extends 'gardens' | 'properties'>(
+export function shiftInOrder<T extends 'gardens' | 'properties' | 'kinds'>(
   table: T,
   ordered: readonly Row<T>[],
   id: string,

@@ -5,6 +5,7 @@ import { propertyByKey } from '../model/own-properties';
 import { PROPERTIES } from '../model/properties';
 import type { TreeRecord } from '../model/rows';
 import { kindOfWork } from '../model/work-kinds';
+import { withoutRepotEntries } from './potting-text';
 
 export interface HistoryRow {
   key: string;
@@ -20,9 +21,6 @@ function isPlain(record: TreeRecord): boolean {
   const saysMore = notes !== '' || photoIds.length > 0 || potting.length > 0 || hasDetails(record);
   return type !== 'propertyChange' && !saysMore;
 }
-
-export const sameSave = (a: TreeRecord, b: TreeRecord): boolean =>
-  a.bonsaiId === b.bonsaiId && a.createdAt === b.createdAt && a.date === b.date;
 
 /** The keeper's own properties follow the built-in ones. */
 function propertyRank({ change }: TreeRecord): number {
@@ -52,7 +50,7 @@ export function treeHistory(
   records: readonly TreeRecord[],
   unfolded: ReadonlySet<string> | 'flat',
 ): HistoryRow[] {
-  return neighbours(records).flatMap((group): HistoryRow[] => {
+  return neighbours(withoutRepotEntries(records)).flatMap((group): HistoryRow[] => {
     const [{ id, type }] = group;
     const each = (kind: HistoryRow['kind']): HistoryRow[] =>
       group.map((record) => ({ key: record.id, kind, records: [record] }));
@@ -74,7 +72,7 @@ export function batchKey({ id, batchId, bonsaiId, createdAt, type, date }: TreeR
 
 /** A garden's history, from its trees' records newest first. */
 export function batchesOf(records: readonly TreeRecord[]): Some<TreeRecord>[] {
-  return [...groupBy(records, batchKey).values()];
+  return [...groupBy(withoutRepotEntries(records), batchKey).values()];
 }
 
 export function treeIdsOf(rows: readonly { bonsaiId: string }[]): string[] {

@@ -28,6 +28,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
           key={sheet.key}
           title={sheet.title}
           content={sheet.content}
+          footer={sheet.footer}
           closing={sheet.closing}
           onClosed={dropSheet}
         />

@@ -14,7 +14,11 @@ import { shieldFromSecondTap } from '../tap-shield';
 import { Text } from '../Text';
 import { closeSheet, type Sheet } from './overlays';
 import { SheetInput } from './sheet-input';
+import { SheetWithFooter } from './SheetWithFooter';
 import { useDismissKey } from './use-dismiss-key';
+
+const GRIP_HEIGHT = 4;
+const HANDLE_HEIGHT = GRIP_HEIGHT + 2 * SPACE.s;
 
 // The library's own background and handle announce themselves as sliders.
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
@@ -30,7 +34,7 @@ interface Props extends Sheet {
   onClosed: () => void;
 }
 
-export function SheetView({ title, content, closing, onClosed }: Props): ReactNode {
+export function SheetView({ title, content, footer, closing, onClosed }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
@@ -50,6 +54,15 @@ export function SheetView({ title, content, closing, onClosed }: Props): ReactNo
     return () => clearTimeout(timer);
   }, [closing, onClosed]);
 
+  const topInset = insets.top + SPACE.xl;
+  const header = (
+    <Row style={styles.header}>
+      <Text kind="title" level={1} numberOfLines={3} style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon="close" label="Close" onPress={closeSheet} />
+    </Row>
+  );
   return (
     <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
       <Pressable
@@ -64,10 +77,14 @@ export function SheetView({ title, content, closing, onClosed }: Props): ReactNo
       <BottomSheet
         ref={sheet}
         enablePanDownToClose
+        // Room to drag further up would let a browser scroll the title out of sight.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         onChange={() => setRisen(true)}
         onClose={closeSheet}
         animationConfigs={timing}
-        topInset={insets.top + SPACE.xl}
+        topInset={topInset}
+        enableContentPanningGesture={!footer}
         keyboardBlurBehavior="restore"
         backgroundComponent={Background}
         handleComponent={Handle}
@@ -75,20 +92,19 @@ export function SheetView({ title, content, closing, onClosed }: Props): ReactNo
         accessibilityRole={null}
         accessibilityLabel={null}
       >
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.l }}
-        >
-          <Row style={styles.header}>
-            <Text kind="title" level={1} numberOfLines={3} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={closeSheet} />
-          </Row>
-          <View style={{ pointerEvents: risen ? 'auto' : 'none' }}>
-            <InputContext value={SheetInput}>{content}</InputContext>
-          </View>
-        </BottomSheetScrollView>
+        {footer ? (
+          <SheetWithFooter {...{ header, content, footer, risen }} top={topInset + HANDLE_HEIGHT} />
+        ) : (
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.l }}
+          >
+            {header}
+            <View style={{ pointerEvents: risen ? 'auto' : 'none' }}>
+              <InputContext value={SheetInput}>{content}</InputContext>
+            </View>
+          </BottomSheetScrollView>
+        )}
       </BottomSheet>
     </View>
   );
@@ -104,7 +120,7 @@ const useStyles = themedStyles((palette) => ({
   handle: {
     alignSelf: 'center',
     width: 36,
-    height: 4,
+    height: GRIP_HEIGHT,
     marginVertical: SPACE.s,
     borderRadius: RADIUS.round,
     backgroundColor: palette.strongBorder,

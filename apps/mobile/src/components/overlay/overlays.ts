@@ -5,6 +5,8 @@ import { create } from 'zustand';
 export interface Sheet {
   title: string;
   content: ReactNode;
+  /** Stays at the bottom while the content scrolls. */
+  footer?: ReactNode;
 }
 
 export interface Question {

@@ -103,7 +103,7 @@ export function GardenRow({ overview, today }: Props): ReactNode {
             <Watering overview={overview} today={today} />
             <Touchable
               aria-label={`Record on ${name}`}
-              onPress={() => recordOnGarden(trees)}
+              onPress={() => recordOnGarden(name, trees)}
               style={styles.record}
             >
               <Icon name="record" size={20} colour="green" />

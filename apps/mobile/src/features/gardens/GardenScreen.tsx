@@ -82,7 +82,7 @@ export function GardenScreen(): ReactNode {
   const { all, shown } = list;
   const narrowing = shown.length < all.length ? narrowingWords(filter, { tags, kinds }, today) : '';
   const canRecord = !isFormer && !ids && shown.length > 0;
-  const record = (): void => recordOnGarden(shown, narrowing);
+  const record = (): void => recordOnGarden(name, shown, narrowing);
   const menu = (): void =>
     openListMenu({ id, name, shown }, (purpose) => {
       setTab('trees');

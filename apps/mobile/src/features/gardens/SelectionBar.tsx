@@ -17,6 +17,7 @@ import {
   openTodoForm,
   type Chosen,
 } from '../navigation/destinations';
+import { openRepottingRound } from '../navigation/work-destinations';
 import { quickRecord } from '../records/quick-record';
 import { askForTags } from '../tags/tag-sheet';
 import { whoOf } from '../tree-names/name-trees';
@@ -25,6 +26,7 @@ import type { Selection } from './use-selection';
 
 function openMore(chosen: Chosen): void {
   openMenu(whoOf(chosen.treeIds), [
+    { label: 'Repotting round', onPress: () => openRepottingRound(chosen) },
     { label: 'Tags', onPress: () => askForTags(chosen) },
     { label: 'No longer kept', onPress: () => askHowTreesLeft(chosen) },
   ]);
@@ -38,6 +40,8 @@ const ACTIONS: { label: string; icon: IconName; open: (chosen: Chosen) => void }
   { label: 'More', icon: 'more', open: openMore },
 ];
 
+const FORMS = { records: openRecordForm, todos: openTodoForm, repotting: openRepottingRound };
+
 interface Props {
   /** Those that are ticked. */
   trees: readonly Tree[];
@@ -50,7 +54,7 @@ export function SelectionBar({ trees, selection: { purpose, stop }, isFormer }: 
   const none = trees.length === 0;
   const chosen = (): Chosen => ({ treeIds: walkedIds(trees), onSaved: stop });
   if (purpose || isFormer) {
-    const openForm = purpose === 'records' ? openRecordForm : openTodoForm;
+    const openForm = FORMS[purpose ?? 'records'];
     const label = `${isFormer ? 'Bring back' : 'Continue with'} ${counted}`;
     return (
       <Button

@@ -21,6 +21,7 @@ export function openListMenu(
       label: 'Measuring round',
       onPress: () => openMeasuringRound({ treeIds: walkedIds(shown) }),
     },
+    shown.length > 0 && { label: 'Repotting round', onPress: () => select('repotting') },
     isPlace(id) && { label: 'Set my own order', onPress: () => openWalkOrder(id) },
     currentCollection().tags.size > 0 && { label: 'Edit tags', onPress: askWhichTagToEdit },
   ]);

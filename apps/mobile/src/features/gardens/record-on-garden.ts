@@ -2,7 +2,6 @@ import { inWalkOrder, type Tree } from '@bonsai/domain';
 import { dotted } from '@/core/format';
 import { currentCollection } from '@/stores/collection';
 import { quickRecord } from '../records/quick-record';
-import { allOf, whoOf } from '../tree-names/name-trees';
 
 /** Sheets and rounds list their trees as the keeper walks past them, however the list is sorted. */
 export function walkedIds(trees: readonly Tree[]): string[] {
@@ -10,7 +9,6 @@ export function walkedIds(trees: readonly Tree[]): string[] {
 }
 
 /** `narrowing` says what a filter has left of the garden's trees, and is empty for all of them. */
-export function recordOnGarden(trees: readonly Tree[], narrowing = ''): void {
-  const treeIds = walkedIds(trees);
-  quickRecord({ treeIds }, narrowing ? dotted(whoOf(treeIds), narrowing) : allOf(treeIds));
+export function recordOnGarden(name: string, trees: readonly Tree[], narrowing = ''): void {
+  quickRecord({ treeIds: walkedIds(trees) }, dotted(name, narrowing));
 }

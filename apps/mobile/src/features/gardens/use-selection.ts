@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { toggled } from '@/core/toggled';
 
 /** The form that a selection was started for, from the list menu. */
-export type Purpose = 'records' | 'todos';
+export type Purpose = 'records' | 'todos' | 'repotting';
 
 export interface Selection {
   /** Absent while the keeper is not selecting. */

@@ -1,97 +1,40 @@
-import { labelsOf, WORK_TYPES, type WorkType } from '@bonsai/domain';
+import { allKinds, kindByKey, type WorkKind } from '@bonsai/domain';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 import { Field } from '@/components/form/Field';
-import { Icon, type IconName } from '@/components/icons/Icon';
-import { Row } from '@/components/Layout';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { RADIUS, SPACE, themedStyles } from '@/core/theme';
+import { useKinds } from '@/stores/collection';
+import { iconOf } from './kind-icons';
+import { Tile, TileGrid } from './Tile';
 
-// Each cell holds its own share of the gaps, so that the columns are exact at any width.
-const HALF_GAP = 3;
-const GRID = { margin: -HALF_GAP, alignItems: 'stretch' } as const;
-
-interface TileProps {
-  icon: IconName;
-  label: string;
-  onPress: () => void;
-  /** Given in a form, where the tiles are small and one of them stays chosen. */
-  chosen?: boolean;
-  wide?: boolean;
+interface Props {
+  label?: string;
+  /** Narrows the kinds that are offered. Without it, they are those that have a tile. */
+  offers?: (kind: WorkKind) => boolean;
 }
 
-export function Tile({ icon, label, onPress, chosen, wide }: TileProps): ReactNode {
-  const styles = useStyles();
-  const inForm = chosen !== undefined;
-  return (
-    <View style={[styles.cell, inForm ? styles.small : styles.large, wide && styles.wide]}>
-      <Touchable
-        onPress={onPress}
-        style={[styles.tile, wide && styles.tinted, chosen && styles.chosen]}
-        {...(inForm && { role: 'radio', 'aria-checked': chosen })}
-      >
-        <Icon name={icon} size={inForm ? 24 : 32} colour={chosen ? 'onGreen' : 'green'} />
-        <Text kind={inForm ? 'chip' : 'label'} colour={chosen ? 'onGreen' : 'text'} centred>
-          {label}
-        </Text>
-      </Touchable>
-    </View>
+/** Chooses the form's `type`, which holds the key of a kind. */
+export function TypeField({ label = 'Type', offers }: Props): ReactNode {
+  const kinds = useKinds();
+  const { field, fieldState, formState } = useController<{ type: string }>({ name: 'type' });
+  // A record keeps a kind that has been hidden since.
+  const opened = formState.defaultValues?.type;
+  const offered = allKinds(kinds).filter(
+    (kind) => kind.key === opened || (offers ? offers(kind) : !kind.hidden),
   );
-}
-
-export function TypeGrid({
-  onChoose,
-  children,
-}: {
-  onChoose: (type: WorkType) => void;
-  children: ReactNode;
-}): ReactNode {
+  const chosen = field.value && kindByKey(field.value, kinds).key;
   return (
-    <Row wrap style={GRID}>
-      {WORK_TYPES.map((type) => (
-        <Tile key={type} icon={type} label={labelsOf(type).action} onPress={() => onChoose(type)} />
-      ))}
-      {children}
-    </Row>
-  );
-}
-
-export function TypeField(): ReactNode {
-  const { field, fieldState } = useController<{ type: string }>({ name: 'type' });
-  return (
-    <Field label="Type" problem={fieldState.error?.message}>
-      <Row wrap style={GRID} role="radiogroup" aria-label="Type">
-        {WORK_TYPES.map((type) => (
+    <Field label={label} problem={fieldState.error?.message}>
+      <TileGrid role="radiogroup" aria-label={label}>
+        {offered.map((kind) => (
           <Tile
-            key={type}
-            icon={type}
-            label={labelsOf(type).action}
-            chosen={field.value === type}
-            onPress={() => field.onChange(type)}
+            key={kind.key}
+            icon={iconOf(kind)}
+            label={kind.name}
+            chosen={chosen === kind.key}
+            onPress={() => field.onChange(kind.key)}
           />
         ))}
-      </Row>
+      </TileGrid>
     </Field>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  cell: { padding: HALF_GAP },
-  tile: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: SPACE.xs,
-    paddingVertical: SPACE.s,
-    borderRadius: RADIUS.input,
-    borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.card,
-  },
-  small: { minWidth: '20%', minHeight: 76, flexGrow: 1 },
-  large: { minWidth: '33.3%', minHeight: 112 },
-  wide: { flexGrow: 1 },
-  tinted: { backgroundColor: palette.tint },
-  chosen: { borderColor: palette.green, backgroundColor: palette.green },
-}));

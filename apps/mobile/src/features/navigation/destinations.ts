@@ -2,10 +2,10 @@
 import {
   batchKey,
   type Day,
+  type KindKey,
   type Photo,
   type Todo,
   type TreeRecord,
-  type WorkType,
 } from '@bonsai/domain';
 import { router } from 'expo-router';
 import { openForm } from './after-saving';
@@ -52,9 +52,18 @@ export function openNewTree(garden: string): void {
   router.navigate({ pathname: '/tree/new', params: { garden } });
 }
 
-export function openRecordForm({ treeIds, onSaved, type }: Chosen & { type?: WorkType }): void {
+export function openRecordForm({
+  treeIds,
+  onSaved,
+  type,
+  day,
+}: Chosen & { type?: KindKey | undefined; day?: Day | undefined }): void {
+  const query = new URLSearchParams({
+    ...(type && { type }),
+    ...(day && { day }),
+  }).toString();
   const trees = listing(treeIds);
-  openForm(type ? `/record/new?type=${type}${trees}` : `/record/new${trees}`, onSaved);
+  openForm(query ? `/record/new?${query}${trees}` : `/record/new${trees}`, onSaved);
 }
 
 function partAddress(address: RecordEditAddress, treeIds: readonly string[] | undefined): string {

@@ -35,6 +35,8 @@ interface Props {
   properties: readonly Property[];
   /** Entered once, for every tree. */
   shared?: readonly Property[];
+  /** For work whose day is settled. The round then asks for none. */
+  fixedDay?: string;
   /** Stands above the date. */
   children?: ReactNode;
   /** `edits` leaves out the trees that nothing was entered for. */
@@ -68,6 +70,7 @@ export function Round({
   trees,
   properties,
   shared = [],
+  fixedDay,
   children,
   save,
 }: Props): ReactNode {
@@ -78,14 +81,14 @@ export function Round({
   const form = useForm({
     resolver: valibotResolver(
       v.object({
-        date: pastDayField(today),
+        date: fixedDay ? v.string() : pastDayField(today),
         trees: byTree,
         shared: propertyFormSchema(shared, {}, reader),
         alwaysLog: v.boolean(),
       }),
     ),
     defaultValues: {
-      date: today,
+      date: fixedDay ?? today,
       trees: Object.fromEntries(
         trees.map(({ id }) => [id, propertyTexts(properties, {}, formats)]),
       ),
@@ -136,7 +139,7 @@ export function Round({
         ListHeaderComponent={
           <Column padded gap="s">
             {children}
-            <PastDayField />
+            {!fixedDay && <PastDayField />}
             <PropertyFields
               properties={shared}
               path="shared"

@@ -1,12 +1,15 @@
 import {
   batchTitle,
   byName,
+  kindKeyOf,
   missingDetail,
   picturesOf,
+  pottingTexts,
   repeatToday,
   showChange,
   treeIdsOf,
   type RecordGroup,
+  type TreeRecord,
   type WorkType,
 } from '@bonsai/domain';
 import { useLocalSearchParams } from 'expo-router';
@@ -19,7 +22,7 @@ import { Reading } from '@/components/Reading';
 import { attempt } from '@/components/overlay/toast';
 import { goBack, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { count, formatDay } from '@/core/format';
+import { count, dotted, formatDay } from '@/core/format';
 import { useCollection, useKinds } from '@/stores/collection';
 import { useHistory } from '@/stores/history';
 import {
@@ -34,6 +37,8 @@ import { Gone } from '@/components/Gone';
 import { partOfBatch, readBatch, readGroup } from '@/stores/record-groups';
 import { useFormats } from '@/stores/formats';
 import { useOldValues } from '@/stores/old-values';
+import { WorkChips } from '../kinds/WorkChips';
+import { openNewPots } from '../navigation/work-destinations';
 import { PhotoStrip } from '../photos/PhotoTile';
 import { BatchTreesEditor } from './BatchTreesEditor';
 import { commitWork, deleteGroup } from './record-work';
@@ -50,7 +55,7 @@ function BatchView({ group, whole, onEditTrees }: Props): ReactNode {
   const kinds = useKinds();
   const formats = useFormats();
   const { records } = group;
-  const [{ type, date, notes }] = records;
+  const [{ type, kindId, date, notes }] = records;
   const treeIds = treeIdsOf(records);
   const withOldValue = useOldValues(records);
   const rows = records
@@ -63,12 +68,19 @@ function BatchView({ group, whole, onEditTrees }: Props): ReactNode {
       return work();
     });
   const repeat = async (work: WorkType): Promise<void> => {
-    if (missingDetail({ type: work, notes })) return openRecordForm({ treeIds, type: work });
+    if (missingDetail({ type: work, kindId, notes }))
+      return openRecordForm({ treeIds, type: kindKeyOf(records[0]) });
     goBack();
-    await commitWork(work, (view, moment) => repeatToday(group, view, moment));
+    await commitWork((view, moment) => repeatToday(group, view, moment));
   };
   const edit = (): void =>
     openRecordEditor({ ...batchAddressOf(records[0]), from: 'batch' }, whole && treeIds);
+  // What every tree shares stands above the list, and each row has only the rest.
+  const shared = pottingTexts(records, formats);
+  const valueOf = (record: TreeRecord): string =>
+    record.change
+      ? showChange(record.change, formats)
+      : dotted(...pottingTexts([record], formats).filter((text) => !shared.includes(text)));
   const isWork = type !== 'propertyChange';
   const pictures = picturesOf(group);
   return (
@@ -79,21 +91,29 @@ function BatchView({ group, whole, onEditTrees }: Props): ReactNode {
       <List
         data={rows}
         keyExtractor={({ id }) => id}
-        renderItem={({ item: { name, change, bonsaiId } }) => (
+        renderItem={({ item: record }) => (
           <GroupRow
-            label={name}
-            value={change ? showChange(change, formats) : undefined}
-            onPress={() => openTree(bonsaiId)}
+            label={record.name}
+            value={valueOf(record)}
+            onPress={() => openTree(record.bonsaiId)}
           />
         )}
         ListHeaderComponent={
           <>
             <Column padded gap="m">
               <Text kind="strong">{formatDay(date)}</Text>
+              <WorkChips records={records} />
               {notes !== '' && <Text>{notes}</Text>}
               {pictures.length > 0 && <PhotoStrip photos={pictures} />}
               <Row gap="s" wrap>
                 {isWork && <Button look="outline" label="Edit" onPress={edit} />}
+                {type === 'repot' && records.length > 1 && (
+                  <Button
+                    look="outline"
+                    label="A pot for each tree"
+                    onPress={() => openNewPots(records[0], whole && treeIds)}
+                  />
+                )}
                 {isWork && !whole && (
                   <Button look="outline" label="Add or drop trees" onPress={onEditTrees} />
                 )}

@@ -1,9 +1,12 @@
 import {
+  detailFormTexts,
   editRecords,
+  kindKeyOf,
   picturesOf,
   treeIdsOf,
   workSchema,
-  type RecordGroup,
+  type Work,
+  type WorkTexts,
   type WorkType,
 } from '@bonsai/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
@@ -17,38 +20,38 @@ import { closeScreens } from '@/components/Screen';
 import { count } from '@/core/format';
 import { useToday } from '@/core/use-today';
 import { useFirstRead } from '@/stores/history';
-import { partOfBatch, readBatch, readGroup } from '@/stores/record-groups';
+import { readCorrection, type Correction } from '@/stores/record-groups';
 import { commit, onTrees } from '../saving/commit';
 import type { RecordEditAddress } from '../navigation/destinations';
 import { useListedIds } from '../navigation/listed-ids';
+import { usePottingForm } from './use-potting-form';
 import { WorkFields } from './WorkFields';
-
-interface Correction {
-  group: RecordGroup;
-  leaveBatch: boolean;
-}
-
-async function readCorrection(
-  { only, ...address }: RecordEditAddress,
-  treeIds: readonly string[],
-): Promise<Correction | null> {
-  const batch = await readBatch(address);
-  const [first, ...rest] = only
-    ? batch.filter(({ id }) => id === only)
-    : partOfBatch(batch, treeIds);
-  if (!first) return null;
-  return { group: await readGroup([first, ...rest]), leaveBatch: batch.length > 1 + rest.length };
-}
 
 function RecordEdit({ group, leaveBatch, leave }: Correction & { leave: () => void }): ReactNode {
   const today = useToday();
-  const [{ type, date, notes }] = group.records;
+  const [first] = group.records;
+  const { type, kindId, date, notes, details } = first;
+  const potting = usePottingForm(group.records);
   const treeIds = treeIdsOf(group.records);
-  const opened = { type: type as WorkType, date, notes, pictures: picturesOf(group) };
-  const form = useForm({
+  const opened = {
+    type: type as WorkType,
+    kindId,
+    date,
+    notes,
+    details,
+    pictures: picturesOf(group),
+  };
+  const form = useForm<WorkTexts, unknown, Work>({
     // A record made east of here can be dated tomorrow, and may keep that date.
-    resolver: valibotResolver(workSchema(date > today ? date : today, opened)),
-    defaultValues: opened,
+    resolver: valibotResolver(workSchema(date > today ? date : today, opened, potting)),
+    defaultValues: {
+      type: kindKeyOf(first),
+      date,
+      notes,
+      pictures: opened.pictures,
+      details: detailFormTexts(details),
+      potting: potting.opened,
+    },
   });
   return (
     <FormScreen
@@ -62,7 +65,7 @@ function RecordEdit({ group, leaveBatch, leave }: Correction & { leave: () => vo
         return leave;
       }}
     >
-      <WorkFields treeIds={treeIds} />
+      <WorkFields treeIds={treeIds} potting={potting} />
     </FormScreen>
   );
 }

@@ -1,26 +1,45 @@
+import { kindByKey, type PottingForm } from '@bonsai/domain';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { FormScroll } from '@/components/form/FormScroll';
 import { TextField } from '@/components/form/TextField';
+import { Meta } from '@/components/Text';
+import { useKinds } from '@/stores/collection';
 import { PastDayField } from '../fields/PastDayField';
-import { TreeChips } from '../tree-names/TreeChips';
 import { TypeField } from '../kinds/TypeGrid';
 import { PicturesField } from '../photos/PicturesField';
+import { PropertyFields } from '../properties/PropertyFields';
+import { TreeChips } from '../tree-names/TreeChips';
+import { DetailFields } from './DetailFields';
+
+interface Props {
+  treeIds: readonly string[];
+  potting: PottingForm;
+}
 
 /** The Record form: the same for one tree or many, and for a new record or a correction. */
-export function WorkFields({
-  treeIds,
-  children,
-}: {
-  treeIds: readonly string[];
-  children?: ReactNode;
-}): ReactNode {
+export function WorkFields({ treeIds, potting: { properties, units } }: Props): ReactNode {
+  const kinds = useKinds();
+  const key = useWatch<{ type: string }, 'type'>({ name: 'type' });
+  const kind = key === '' ? undefined : kindByKey(key, kinds);
   return (
     <FormScroll>
       <TreeChips treeIds={treeIds} />
       <TypeField />
       <PastDayField />
-      {children}
-      <TextField name="notes" label="Notes" multiline placeholder="Thinned the apex" />
+      {kind?.type === 'repot' && properties.length > 0 && (
+        <>
+          <Meta>The new pot and substrate. What you leave empty stays as it is.</Meta>
+          <PropertyFields
+            properties={properties}
+            path="potting"
+            units={units}
+            unset="Keep as it is"
+          />
+        </>
+      )}
+      {kind && <DetailFields key={kind.type} kind={kind} treeIds={treeIds} />}
+      <TextField name="notes" label="Notes" multiline placeholder={kind?.notesExample} />
       <PicturesField />
     </FormScroll>
   );

@@ -1,6 +1,7 @@
-import { labelsOf, type Some, type TreeRecord } from '@bonsai/domain';
+import { kindOfWork, type Some, type TreeRecord } from '@bonsai/domain';
 import { openMenu } from '@/components/overlay/overlays';
 import { count, dotted, formatDay } from '@/core/format';
+import { currentCollection } from '@/stores/collection';
 import { readBatch } from '@/stores/record-groups';
 import { batchAddressOf, openRecordEditor } from '../navigation/destinations';
 import { deleteGroup } from './record-work';
@@ -14,7 +15,7 @@ export async function openRecordMenu(record: TreeRecord): Promise<void> {
   const batch: Some<TreeRecord> = [record, ...others];
   const all = `all ${count(batch.length, 'tree')}`;
   const inBatch = others.length > 0;
-  openMenu(dotted(labelsOf(record.type).done, formatDay(record.date)), [
+  openMenu(dotted(kindOfWork(record, currentCollection().kinds).done, formatDay(record.date)), [
     {
       label: inBatch ? 'Edit for this tree' : 'Edit',
       onPress: () => openRecordEditor({ ...address, only: record.id }),

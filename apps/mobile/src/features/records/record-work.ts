@@ -1,33 +1,56 @@
 import {
-  deleteRecords,
-  labelsOf,
+  deleteWork,
+  kindOfWork,
   todosMetBy,
   type Changes,
   type Some,
   type TreeRecord,
-  type WorkType,
 } from '@bonsai/domain';
 import type { Action } from '@/components/Button';
 import { attempt } from '@/components/overlay/toast';
-import { count } from '@/core/format';
+import { count, dotted } from '@/core/format';
 import { currentCollection } from '@/stores/collection';
 import { readGroup } from '@/stores/record-groups';
+import { batchAddressOf, openRecordEditor } from '../navigation/destinations';
+import { openNewPots } from '../navigation/work-destinations';
 import { commit, onTrees, type MakeWrites } from '../saving/commit';
 import { actionTodos } from '../todos/action-todos';
+import { whoOf } from '../tree-names/name-trees';
 
-function offerToMarkDone({ created }: Changes): Action[] {
-  const recorded = created.records.filter(({ type }) => type !== 'propertyChange');
-  const met = todosMetBy(recorded, currentCollection().openTodos.values());
-  const onPress = (): void => attempt(() => actionTodos(met, { recorded }));
-  return met.length > 0 ? [{ label: `Mark ${count(met.length, 'to-do')} done`, onPress }] : [];
+const workIn = ({ created }: Changes): TreeRecord[] =>
+  created.records.filter(({ type }) => type !== 'propertyChange');
+
+/** "Watered · 22 trees". */
+function workLabel(changes: Changes): string {
+  const [first] = workIn(changes);
+  const done = first ? kindOfWork(first, currentCollection().kinds).done : 'Recorded';
+  return dotted(done, whoOf(changes.treeIds));
 }
 
-/** Saves new records. Where to-dos of that work are due, the Undo bar also offers to close them. */
-export async function commitWork(type: WorkType, change: MakeWrites): Promise<void> {
-  await commit(onTrees(labelsOf(type).done), change, { offers: offerToMarkDone });
+/** What fits after this work. The bar puts the last of them on its first line, beside Undo. */
+function offersAfter(changes: Changes): Action[] {
+  const recorded = workIn(changes);
+  const [first, another] = recorded;
+  if (!first) return [];
+  const met = todosMetBy(recorded, currentCollection().openTodos.values());
+  const edit = (): void => openRecordEditor(batchAddressOf(first));
+  const lacksPots = first.type === 'repot' && recorded.every(({ potting }) => potting.length === 0);
+  return [
+    met.length > 0 && {
+      label: `Mark ${count(met.length, 'to-do')} done`,
+      onPress: () => attempt(() => actionTodos(met, { recorded })),
+    },
+    lacksPots && { label: another ? 'New pots' : 'New pot', onPress: () => openNewPots(first) },
+    first.notes === '' && first.photoIds.length === 0 && { label: 'Note or photo', onPress: edit },
+  ].filter((offer) => offer !== false);
+}
+
+/** Saves new work and gives its records. The bar offers what may follow from it. */
+export async function commitWork(change: MakeWrites): Promise<TreeRecord[]> {
+  return workIn((await commit(workLabel, change, { offers: offersAfter })).changes);
 }
 
 export async function deleteGroup(records: Some<TreeRecord>): Promise<void> {
-  const { photos } = await readGroup(records);
-  await commit(onTrees('Record deleted'), () => deleteRecords(records, photos));
+  const group = await readGroup(records);
+  await commit(onTrees('Record deleted'), (view, moment) => deleteWork(group, view, moment));
 }

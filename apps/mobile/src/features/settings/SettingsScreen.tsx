@@ -13,6 +13,7 @@ import { CAN_CHOOSE_SERVER } from '@/services/device/server-address';
 import { useCollection } from '@/stores/collection';
 import { useSession } from '@/stores/session';
 import { useWaitingPhotos } from '@/stores/waiting-photos';
+import { openKinds } from '../navigation/work-destinations';
 import { save, type MakeWrites } from '../saving/commit';
 import { confirmDeleteAccount, confirmSignOut } from './leave-account';
 import { OwnProperties } from './OwnProperties';
@@ -56,6 +57,7 @@ export function SettingsScreen(): ReactNode {
               ))}
             </Row>
           </GroupRow>
+          <GroupRow label="Kinds of work" onPress={openKinds} />
         </Group>
         <Group heading="Shown on a bonsai">
           {HIDEABLE_PROPERTIES.map(({ key, label }) => (

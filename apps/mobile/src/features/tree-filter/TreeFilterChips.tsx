@@ -16,6 +16,8 @@ interface Props {
   withQuestions?: boolean;
   /** Shows the filter's text as a chip, for a place that has no search field. */
   withText?: boolean;
+  /** Further chips, which stand first. */
+  children?: ReactNode;
 }
 
 /** The chips of the one tree filter. It draws nothing when there is nothing to choose. */
@@ -25,6 +27,7 @@ export function TreeFilterChips({
   onChange,
   withQuestions = false,
   withText,
+  children,
 }: Props): ReactNode {
   const today = useToday();
   const kinds = useKinds();
@@ -71,5 +74,12 @@ export function TreeFilterChips({
       />
     )),
   ].filter(Boolean);
-  return chips.length > 0 && <ChipRow gutter>{chips}</ChipRow>;
+  return (
+    (chips.length > 0 || !!children) && (
+      <ChipRow gutter>
+        {children}
+        {chips}
+      </ChipRow>
+    )
+  );
 }

@@ -16,8 +16,3 @@ export function whoOf(treeIds: readonly string[]): string {
 export function useWho(treeIds: readonly string[]): string {
   return useCollection((view) => nameTrees(treeIds, view));
 }
-
-/** "Juniper 1", or "All 30 trees". */
-export function allOf(treeIds: readonly string[]): string {
-  return treeIds.length === 1 ? whoOf(treeIds) : `All ${whoOf(treeIds)}`;
-}

@@ -3,6 +3,7 @@ import { actionRecords } from './action-records';
 import { editTimes } from './edit-times';
 import { entryLinks } from './entry-links';
 import { propertyDays } from './property-days';
+import { repotLinks } from './repot-links';
 import { storageCounts } from './storage-counts';
 import { treePlaces } from './tree-places';
 import { workKinds } from './work-kinds';
@@ -15,6 +16,7 @@ const STEPS: ((scope: Scope) => Promise<void>)[] = [
   entryLinks,
   actionRecords,
   workKinds,
+  repotLinks,
   storageCounts,
 ];
 

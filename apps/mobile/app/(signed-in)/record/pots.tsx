@@ -1,0 +1,1 @@
+export { NewPotsScreen as default } from '@/features/records/RepottingRoundScreen';

@@ -1,0 +1,1 @@
+export { RepottingRoundScreen as default } from '@/features/records/RepottingRoundScreen';

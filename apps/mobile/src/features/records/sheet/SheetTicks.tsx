@@ -1,0 +1,119 @@
+import { lastPartOf, NO_FILTER } from '@bonsai/domain';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Chip, ToggleChip } from '@/components/Chip';
+import { Icon } from '@/components/icons/Icon';
+import { Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { RADIUS, SPACE, themedStyles } from '@/core/theme';
+import { toggled } from '@/core/toggled';
+import { currentCollection } from '@/stores/collection';
+import { usePreferences } from '@/stores/preferences';
+import { TreeFilterChips } from '../../tree-filter/TreeFilterChips';
+import { ALL_TICKED, useSheetTrees, type OpenSheet } from './sheet-choice';
+
+/** More than fill the sheet. The rest wait for a tap, so that a large garden's sheet opens as quickly. */
+const FIRST_DRAWN = 40;
+
+interface TickProps {
+  id: string;
+  name: string;
+  ticked: boolean;
+  choice: OpenSheet['choice'];
+}
+
+function TreeTick({ id, name, ticked, choice }: TickProps): ReactNode {
+  const styles = useStyles();
+  const toggle = (): void =>
+    choice.setState(({ unticked }) => ({ unticked: toggled(unticked, id) }));
+  return (
+    <Touchable role="checkbox" aria-checked={ticked} onPress={toggle} style={styles.target}>
+      <View style={[styles.tick, ticked && styles.ticked]}>
+        <View style={styles.mark}>{ticked && <Icon name="check" size={16} colour="green" />}</View>
+        <Text kind="chip" colour={ticked ? 'text' : 'secondary'} style={styles.name}>
+          {name}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** The part of the record sheet that chooses its trees. */
+export function SheetTicks(sheet: OpenSheet): ReactNode {
+  const styles = useStyles();
+  const { treeIds, choice } = sheet;
+  const { all, shown, filter, unticked, tickedIds } = useSheetTrees(sheet);
+  const [lastPart] = useState(() =>
+    lastPartOf(treeIds, currentCollection().summaries, usePreferences.getState().lastPicked),
+  );
+  const [drawn, setDrawn] = useState(FIRST_DRAWN);
+  // The sheet keeps its height while tags narrow the trees, so that the chips stay under the thumb.
+  const [minHeight, setMinHeight] = useState(0);
+
+  const tickOnly = (ids: readonly string[]): void => {
+    const wanted = new Set(ids);
+    choice.setState({
+      filter: NO_FILTER,
+      unticked: new Set(treeIds.filter((id) => !wanted.has(id))),
+    });
+  };
+  const isLastPart =
+    tickedIds.length === lastPart?.length && lastPart.every((id) => tickedIds.includes(id));
+  const allTicked = tickedIds.length === shown.length;
+  return (
+    <>
+      <TreeFilterChips
+        trees={all}
+        filter={filter}
+        onChange={(narrowed) => choice.setState({ filter: narrowed })}
+      >
+        {lastPart && (
+          <ToggleChip
+            label={`Same ${lastPart.length} as last time`}
+            on={isLastPart}
+            onPress={() => (isLastPart ? choice.setState(ALL_TICKED) : tickOnly(lastPart))}
+          />
+        )}
+        <Chip
+          label={allTicked ? 'Untick all' : 'Tick all'}
+          onPress={() => choice.setState({ unticked: new Set(allTicked ? treeIds : []) })}
+        />
+      </TreeFilterChips>
+      <Row
+        wrap
+        role="group"
+        aria-label="Trees"
+        style={[styles.ticks, { minHeight }]}
+        onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
+      >
+        {shown.slice(0, drawn).map(({ id, name }) => (
+          <TreeTick key={id} id={id} name={name} ticked={!unticked.has(id)} choice={choice} />
+        ))}
+        {shown.length > drawn && (
+          <Chip label={`Show ${shown.length - drawn} more`} onPress={() => setDrawn(Infinity)} />
+        )}
+      </Row>
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  ticks: { paddingHorizontal: SPACE.l, columnGap: 6, alignContent: 'flex-start' },
+  target: { maxWidth: '100%', paddingVertical: 3 },
+  tick: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingLeft: SPACE.xs,
+    paddingRight: SPACE.s,
+    paddingVertical: 10,
+    borderRadius: RADIUS.chip,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.strongBorder,
+  },
+  ticked: { borderStyle: 'solid', borderColor: palette.green, backgroundColor: palette.tint },
+  mark: { width: 16 },
+  name: { flexShrink: 1 },
+}));

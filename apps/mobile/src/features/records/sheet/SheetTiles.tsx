@@ -1,0 +1,125 @@
+import {
+  addDays,
+  countDoneOn,
+  instantOf,
+  missingDetail,
+  recordWork,
+  shownKinds,
+  type TreeRecord,
+  type WorkKind,
+} from '@bonsai/domain';
+import { useState, type ReactNode } from 'react';
+import { Chip } from '@/components/Chip';
+import { Column, Row } from '@/components/Layout';
+import { closeSheet } from '@/components/overlay/overlays';
+import { attempt } from '@/components/overlay/toast';
+import { Text } from '@/components/Text';
+import { count } from '@/core/format';
+import { SPACE } from '@/core/theme';
+import { useToday } from '@/core/use-today';
+import { useCollection, useKinds } from '@/stores/collection';
+import { rememberPicked } from '@/stores/preferences';
+import { iconOf } from '../../kinds/kind-icons';
+import { Tile, TileGrid } from '../../kinds/Tile';
+import { openRecordForm } from '../../navigation/destinations';
+import { openKinds } from '../../navigation/work-destinations';
+import { commitWork } from '../record-work';
+import { RecentEntries } from './RecentEntries';
+import { useSheetTrees, type OpenSheet } from './sheet-choice';
+
+const DAYS_AGO = ['Today', 'Yesterday'];
+
+function coverage(ticked: number, all: number): string {
+  if (all === 1) return 'One tap records it';
+  if (ticked === 0) return 'Tick at least one tree';
+  return ticked === all ? `All ${all} trees` : `${ticked} of ${count(all, 'tree')}`;
+}
+
+/** The part of the record sheet that stays under the thumb: the day, recent entries and the tiles. */
+export function SheetTiles(sheet: OpenSheet & { isPicked: boolean }): ReactNode {
+  const today = useToday();
+  const kinds = useKinds();
+  const summaries = useCollection((view) => view.summaries);
+  const { all, tickedIds: treeIds } = useSheetTrees(sheet);
+  const [daysAgo, setDaysAgo] = useState(0);
+  const none = all.length > 0 && treeIds.length === 0;
+
+  const onSaved = (savedAtMs = Date.now()): void => {
+    if (sheet.isPicked || treeIds.length < all.length) rememberPicked({ treeIds, savedAtMs });
+    sheet.onSaved?.();
+  };
+  const openForm = (type?: string): void =>
+    openRecordForm({
+      treeIds,
+      onSaved: () => onSaved(),
+      type,
+      day: daysAgo > 0 ? addDays(today, -daysAgo) : undefined,
+    });
+  const record = async (kind: WorkKind, details: TreeRecord['details'] = {}): Promise<void> => {
+    if (none || !closeSheet()) return;
+    const { type, kindId } = kind;
+    if (missingDetail({ type, kindId })) return openForm(kind.key);
+    const [first] = await commitWork((view, moment) => {
+      const date = addDays(moment.today, -daysAgo);
+      // A tree that was deleted meanwhile is still named, so that the refusal says why.
+      const ids = all.length > 0 ? treeIds : sheet.treeIds;
+      return recordWork(ids, { type, kindId, details, date }, view, moment);
+    });
+    onSaved(first && instantOf(first.createdAt));
+  };
+  const doneNote = ({ key }: WorkKind): string | undefined => {
+    const done = countDoneOn(today, key, treeIds, summaries);
+    if (done === 0) return undefined;
+    return done === treeIds.length ? 'Done today' : `${done} done today`;
+  };
+  return (
+    <Column style={{ paddingHorizontal: SPACE.l }}>
+      <Row wrap style={{ justifyContent: 'space-between' }}>
+        <Text kind="label" role="status">
+          {coverage(treeIds.length, sheet.treeIds.length === 1 ? 1 : all.length)}
+        </Text>
+        <Row gap="s" role="radiogroup" aria-label="Day">
+          {DAYS_AGO.map((label, days) => (
+            <Chip
+              key={label}
+              label={label}
+              chosen={days === daysAgo}
+              onPress={() => setDaysAgo(days)}
+            />
+          ))}
+        </Row>
+      </Row>
+      <RecentEntries
+        treeIds={sheet.treeIds}
+        onChoose={(kind, details) => attempt(() => record(kind, details))}
+      />
+      <Column style={{ paddingTop: SPACE.xs }}>
+        <TileGrid>
+          {shownKinds(kinds).map((kind) => (
+            <Tile
+              key={kind.key}
+              icon={iconOf(kind)}
+              label={kind.name}
+              note={doneNote(kind)}
+              disabled={none}
+              onPress={() => attempt(() => record(kind))}
+            />
+          ))}
+          <Tile
+            tinted
+            icon="pen"
+            label="Add details"
+            disabled={none}
+            onPress={() => closeSheet() && openForm()}
+          />
+          <Tile
+            tinted
+            icon="sliders"
+            label="Edit tiles"
+            onPress={() => closeSheet() && openKinds()}
+          />
+        </TileGrid>
+      </Column>
+    </Column>
+  );
+}

@@ -1,0 +1,36 @@
+import { filterTrees, NO_FILTER, type Tree, type TreeFilter } from '@bonsai/domain';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { useCollection } from '@/stores/collection';
+import type { Chosen } from '../../navigation/destinations';
+
+interface Choice {
+  filter: TreeFilter;
+  unticked: ReadonlySet<string>;
+}
+
+/** One opening of the record sheet. Its ticks scroll and its tiles do not, so they share a store. */
+export interface OpenSheet extends Chosen {
+  choice: StoreApi<Choice>;
+}
+
+export const ALL_TICKED: Choice = { filter: NO_FILTER, unticked: new Set() };
+
+export const newChoice = (): OpenSheet['choice'] => createStore(() => ALL_TICKED);
+
+interface SheetTrees extends Choice {
+  all: Tree[];
+  /** Those that the tags have left. */
+  shown: Tree[];
+  tickedIds: string[];
+}
+
+export function useSheetTrees({ treeIds, choice }: OpenSheet): SheetTrees {
+  const { filter, unticked } = useStore(choice);
+  const trees = useCollection((view) => view.trees);
+  const tags = useCollection((view) => view.tags);
+  const summaries = useCollection((view) => view.summaries);
+  const all = treeIds.flatMap((id) => trees.get(id) ?? []);
+  const shown = filterTrees(all, filter, { tags, summaries });
+  const tickedIds = shown.map(({ id }) => id).filter((id) => !unticked.has(id));
+  return { filter, unticked, all, shown, tickedIds };
+}
