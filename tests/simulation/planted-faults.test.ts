@@ -1,6 +1,6 @@
 import { onlyWhile, type SyncPage } from '@bonsai/domain';
 import fc from 'fast-check';
-import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { Cache } from '@/services/cache/cache';
 import type { Entry } from '@/services/outbox/outbox';
 import { Pusher } from '@/services/sync/push';
@@ -11,8 +11,8 @@ import { script } from './script';
 import { play } from './world';
 
 let stack: Stack;
-beforeAll(async () => void (stack = await startEmbedded()));
-afterAll(() => stack.close());
+beforeEach(async () => void (stack = await startEmbedded()));
+afterEach(() => stack.close());
 afterEach(() => vi.restoreAllMocks());
 
 type Method<Argument> = (argument: Argument) => Promise<unknown>;

@@ -59,7 +59,7 @@ export type Fate =
   | ('arrives' | 'dropped' | 'reply lost' | 'repeated' | 'late' | 'busy')
   | { meanwhile: Deed; app: number };
 
-export interface Mishap {
+interface Mishap {
   /** How many keys the app writes or removes before it is killed. */
   killAfter?: number;
   /** How many more characters its storage takes. */

@@ -15,6 +15,9 @@ vi.mock('../../apps/server/src/accounts/secrets', async (original) => ({
 const numRuns = Number(process.env.SIMULATION_RUNS ?? 200);
 const seed = Number(process.env.SIMULATION_SEED ?? 1);
 
+// A server takes only so many sign-ins a minute from one address, by the real clock.
+const RUNS_PER_SERVER = 40;
+
 const TO_REACH = [
   ...ACTION_NAMES,
   ...['undo', 'redo', 'dropped', 'reply lost', 'repeated', 'late', 'busy'],
@@ -26,11 +29,13 @@ test.each(STACKS)(
   `three devices lose nothing in ${numRuns} runs against $name`,
   { timeout: 0 },
   async ({ start }) => {
-    const stack = await start();
+    let stack = await start();
+    let runs = 0;
     const reached = new Set<string>();
-    const property = fc.asyncProperty(script, (drawn) =>
-      play(stack, drawn, (what) => reached.add(what)),
-    );
+    const property = fc.asyncProperty(script, async (drawn) => {
+      if (++runs % RUNS_PER_SERVER === 0) stack = await stack.close().then(() => start());
+      await play(stack, drawn, (what) => reached.add(what));
+    });
     await fc.assert(property, { numRuns, seed, endOnFailure: true }).finally(() => stack.close());
     expect(TO_REACH.filter((what) => !reached.has(what))).toEqual([]);
   },
