@@ -135,7 +135,7 @@ export const ACTIONS = {
     return domain.editRecords(group, work, !whole, s.view, s.moment);
   },
   deleteRecords: (s) => domain.deleteWork(s.group(s.one([true, false])), s.view, s.moment),
-  deleteEntry: (s) => domain.deleteRecords([s.one(s.entries)], []),
+  deleteEntry: (s) => domain.deleteEntries([s.one(s.entries)], s.records),
   regroup: (s) => domain.setBatchTrees(s.group(true), s.treeIds(), s.view, s.moment, s.records),
   repeat: (s) => domain.repeatToday(s.group(true), s.view, s.moment),
   plan: (s) => domain.planWork(s.treeIds(), s.plan(), s.view, s.moment),

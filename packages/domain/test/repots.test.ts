@@ -5,6 +5,7 @@ import {
   changeSettings,
   changeTrees,
   cloneTree,
+  deleteEntries,
   deleteWork,
   editRecords,
   entryIdsOf,
@@ -132,6 +133,19 @@ describe.each([true, false])('with logging %s', (logPropertyChanges) => {
     edit({ ...MARCH, date: '2026-03-02' });
     expect(pottingTexts(repots(), FORMATS)).toContain('Mix (akadama 1)');
   });
+
+  test.runIf(logPropertyChanges)(
+    'deleting one of its entries takes that value off the repot',
+    () => {
+      const { world, state, entries, repots } = repotted();
+      const mixes = entries().filter(({ change }) => change?.field === 'substrate');
+      world.apply(deleteEntries(mixes, world.history()));
+      expect([state()[0], pottingTexts(repots(), FORMATS)]).toEqual([
+        '20 2026-03-01',
+        ['20 × 20 × 5 cm'],
+      ]);
+    },
+  );
 
   test('a clone’s repot names the clone’s own entries', () => {
     const { world, ids } = repotted();

@@ -9,6 +9,7 @@ import { pottedValue } from '../views/potting-text';
 import { onlyWhile, remove, type Write } from '../wire/writes';
 import { correctEntry } from './change-entries';
 import { changeTrees, planChanges } from './change-trees';
+import { updateChanged } from './changed-values';
 
 /** What a repot's record says that its tree went into, and the writes that give it to the tree. */
 export interface Potted {
@@ -153,4 +154,25 @@ export function reviseRepot(
     .filter((fields) => !isEmpty(fields))
     .map((fields) => potTree(tree, fields, day, collection, moment));
   return joined([...record.potting.map(revise), ...added]);
+}
+
+/** The repot that made a change entry, among the records of its day. */
+export function repotOf(
+  entry: TreeRecord,
+  ofTheDay: readonly TreeRecord[],
+): TreeRecord | undefined {
+  return ofTheDay.find(({ potting }) => potting.some(({ entryId }) => entryId === entry.id));
+}
+
+/** Deletes change entries. A repot that made one no longer says that the tree went into that value. */
+export function deleteEntries(
+  entries: readonly TreeRecord[],
+  ofTheDay: readonly TreeRecord[],
+): Write[] {
+  const ids = new Set(entries.map(({ id }) => id));
+  const repots = ofTheDay.flatMap((record) => {
+    const potting = record.potting.filter(({ entryId = '' }) => !ids.has(entryId));
+    return updateChanged('records', record, { potting });
+  });
+  return [...entries.map((entry) => remove('records', entry)), ...repots];
 }

@@ -37,6 +37,8 @@ interface Props {
   shared?: readonly Property[];
   /** For work whose day is settled. The round then asks for none. */
   fixedDay?: string;
+  /** A record holds the values, so those of a past day are kept whether or not they are logged. */
+  isRecorded?: boolean;
   /** Stands above the date. */
   children?: ReactNode;
   /** `edits` leaves out the trees that nothing was entered for. */
@@ -71,6 +73,7 @@ export function Round({
   properties,
   shared = [],
   fixedDay,
+  isRecorded,
   children,
   save,
 }: Props): ReactNode {
@@ -120,7 +123,7 @@ export function Round({
       title={title}
       form={form}
       button={button}
-      note={day < today && <PastPreview day={day} schema={byTree} />}
+      note={!isRecorded && day < today && <PastPreview day={day} schema={byTree} />}
       onInvalid={showFirstProblem}
       save={async (values) => {
         await save(editsOf(values.trees, values.shared), {

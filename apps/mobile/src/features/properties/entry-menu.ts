@@ -1,6 +1,7 @@
 import {
-  deleteRecords,
+  deleteEntries,
   fieldsOfKey,
+  repotOf,
   restoreOldValue,
   showChange,
   type Formats,
@@ -8,6 +9,8 @@ import {
   type TreeRecord,
 } from '@bonsai/domain';
 import { openMenu } from '@/components/overlay/overlays';
+import { readDay } from '@/stores/record-groups';
+import { batchAddressOf, openRecordEditor } from '../navigation/destinations';
 import { openValueForm } from '../navigation/property-destinations';
 import { commit, onTrees } from '../saving/commit';
 
@@ -17,6 +20,18 @@ async function restore(entry: TreeRecord): Promise<void> {
     (view, moment) => restoreOldValue(entry, view, moment),
     { unchanged: 'The tree already has that value.' },
   );
+}
+
+/** A repot's entry is corrected through the repot, so that the two keep saying the same. */
+async function edit(entry: TreeRecord, field: string): Promise<void> {
+  const repot = repotOf(entry, await readDay(entry.date, [entry.bonsaiId]));
+  if (repot) openRecordEditor({ ...batchAddressOf(repot), only: repot.id });
+  else openValueForm(entry.bonsaiId, field, entry.id);
+}
+
+async function deleteEntry(entry: TreeRecord): Promise<void> {
+  const ofTheDay = await readDay(entry.date, [entry.bonsaiId]);
+  await commit(onTrees('Entry deleted'), () => deleteEntries([entry], ofTheDay));
 }
 
 /** For the entries of one save, it first asks which. Pass them with their old values as shown. */
@@ -36,13 +51,13 @@ export function openEntryMenu(entries: Some<TreeRecord>, formats: Formats): void
   openMenu(textOf(entry), [
     isKnown && {
       label: 'Edit entry',
-      onPress: () => openValueForm(entry.bonsaiId, field, entry.id),
+      onPress: () => edit(entry, field),
     },
     isKnown && from !== '' && { label: 'Restore old value', onPress: () => restore(entry) },
     {
       label: 'Delete entry',
       destructive: true,
-      onPress: () => commit(onTrees('Entry deleted'), () => deleteRecords([entry], [])),
+      onPress: () => deleteEntry(entry),
     },
   ]);
 }

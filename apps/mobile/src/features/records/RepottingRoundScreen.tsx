@@ -49,6 +49,7 @@ function PotsRound({ treeIds, save, ...round }: Props): ReactNode {
   return (
     <Round
       {...round}
+      isRecorded
       trees={trees}
       properties={properties.filter(({ key }) => key !== 'substrate')}
       shared={properties.filter(({ key }) => key === 'substrate')}

@@ -1,7 +1,9 @@
 import {
+  deleteEntries,
   deleteWork,
   kindOfWork,
   todosMetBy,
+  treeIdsOf,
   type Changes,
   type Some,
   type TreeRecord,
@@ -10,7 +12,7 @@ import type { Action } from '@/components/Button';
 import { attempt } from '@/components/overlay/toast';
 import { count, dotted } from '@/core/format';
 import { currentCollection } from '@/stores/collection';
-import { readGroup } from '@/stores/record-groups';
+import { readDay, readGroup } from '@/stores/record-groups';
 import { batchAddressOf, openRecordEditor } from '../navigation/destinations';
 import { openNewPots } from '../navigation/work-destinations';
 import { commit, onTrees, type MakeWrites } from '../saving/commit';
@@ -51,6 +53,12 @@ export async function commitWork(change: MakeWrites): Promise<TreeRecord[]> {
 }
 
 export async function deleteGroup(records: Some<TreeRecord>): Promise<void> {
+  const label = onTrees('Record deleted');
+  if (records[0].type === 'propertyChange') {
+    const ofTheDay = await readDay(records[0].date, treeIdsOf(records));
+    await commit(label, () => deleteEntries(records, ofTheDay));
+    return;
+  }
   const group = await readGroup(records);
-  await commit(onTrees('Record deleted'), (view, moment) => deleteWork(group, view, moment));
+  await commit(label, (view, moment) => deleteWork(group, view, moment));
 }
