@@ -41,9 +41,9 @@ test('a winter in the greenhouse stays in its history, with logging off, and a r
   await phone.open('Back to where they were');
   await phone.tab('History');
   await historyOf(phone).toEqual([
-    'Left · 2 trees Today · To Bench',
+    'Left · 2 trees Today To Bench',
     'Watered · 2 trees 24 Dec',
-    'Arrived · 2 trees 15 Nov · From Bench',
+    'Arrived · 2 trees 15 Nov From Bench',
   ]);
 
   await phone.open('Watered · 2 trees');
@@ -55,9 +55,9 @@ test('a winter in the greenhouse stays in its history, with logging off, and a r
   await phone.open('Bench');
   await phone.tab('History');
   await historyOf(phone).toEqual([
-    'Arrived · 2 trees Today · From Greenhouse',
+    'Arrived · 2 trees Today From Greenhouse',
     'Watered · Pine 24 Dec',
-    'Left · 2 trees 15 Nov · To Greenhouse',
+    'Left · 2 trees 15 Nov To Greenhouse',
     'Fertilised · 3 trees 1 Jul',
   ]);
   await phone.setOffline(false);
@@ -97,7 +97,7 @@ test('a death and a sale: former trees keep their past, get no new work, and can
   await phone.tab('History');
   await historyOf(phone).toEqual([
     'Sold · 2 trees Today',
-    'Died · Elm Yesterday · Root rot',
+    'Died · Elm Yesterday Root rot',
     expect.stringContaining('Pruned · 4 trees'),
   ]);
 

@@ -83,7 +83,7 @@ test('a season with 60 trees on three benches reads the same on a second device'
     'Changed 12 Apr garden Greenhouse → Patio',
     'Changed 15 Nov garden Patio → Greenhouse',
     'Changed 20 Oct height 30 → 33 cm',
-    'Watered 1 Jun – 14 Jun 14 times',
+    'Watered 14 times 1 Jun – 14 Jun',
     'Repotted 15 Mar',
     'Changed 15 Mar pot description Unglazed oval',
   ]);

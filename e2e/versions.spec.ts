@@ -1,10 +1,9 @@
 import { test as withoutServer } from '@playwright/test';
 import { utcToday } from './support/account';
-import { openFirstRelease } from './support/first-release';
+import { API_CALLS, openFirstRelease } from './support/first-release';
 import { expect, test } from './support/fixtures';
 import { Phone } from './support/phone';
 
-const API_CALLS = /\/(batch|sync|health|auth\/\w+|files\/.+|photos\/.+\/file)(\?|$)/;
 const KEEPER = { email: 'keeper@example.com', password: 'moss and stone' };
 
 /** What the keeper saved in the first release, sent or not. */

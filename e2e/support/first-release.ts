@@ -8,6 +8,8 @@ import { tempFolder } from '../../tests/support/stacks';
 const SERVER_FOLDER = new URL('../../apps/server/test/fixtures/first-release', import.meta.url);
 const BROWSER_VALUES = new URL('../fixtures/first-release.json', import.meta.url);
 
+export const API_CALLS = /\/(batch|sync|health|auth\/\w+|files\/.+|photos\/.+\/file)(\?|$)/;
+
 /** What a browser stores is bound to the server's address, so the profile needs this one. */
 const HOST = 'bonsai.localhost';
 /** The server's clock starts just after the folder was stored, so its sign-in never expires. */

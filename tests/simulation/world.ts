@@ -5,6 +5,7 @@ import { CacheDamaged } from '@/services/cache/damage';
 import { StorageFailed } from '@/services/storage/storage';
 import { App, Disk } from '../device/app';
 import { useSizes } from '../device/sizes';
+import { expectIndexed } from '../device/indexed';
 import { freshSync, shownBy, snapshotOf } from '../device/snapshot';
 import { connectTo, tokenKeeper } from '../support/backends';
 import { newCredentials } from '../support/rows';
@@ -124,6 +125,7 @@ class World {
       expect(await shownBy(running), 'A device differs from a fresh sync').toEqual(fresh);
       const app = await running.restart();
       expect(await shownBy(app), 'A device differs from a fresh sync').toEqual(fresh);
+      await expectIndexed(app);
       expect(app.disk.keys('/outbox/').filter((key) => !key.includes('#'))).toEqual([]);
       if (app.disk.keys('#').length > 0) this.reach('a value in pieces');
       if (app.disk.keys('/trees/').some((key) => /\/[4-9]$/.test(key))) this.reach('a chunk split');

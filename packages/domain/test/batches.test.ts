@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import {
-  batchesOf,
   batchKey,
   deleteBatchPhoto,
   deletePhoto,
@@ -18,7 +17,7 @@ import {
   type TreeRecord,
   type Work,
 } from '../src';
-import { World } from './world';
+import { batchesOf, World } from './world';
 
 function bench(work: Partial<Work> = {}, recordedTrees = 1, pictures = 0) {
   const world = new World();

@@ -3,7 +3,7 @@ import {
   changeSettings,
   cloneTree,
   deleteGarden,
-  gardenHistory,
+  historyRows,
   moveTrees,
   passagesOf,
   recordWork,
@@ -14,7 +14,7 @@ import {
   workDoneIn,
   type WorkType,
 } from '../src';
-import { World } from './world';
+import { entriesOf, World } from './world';
 
 /** An olive that is added to a bench on 1 May. */
 function scene() {
@@ -46,8 +46,8 @@ function scene() {
       const scope = workDoneIn(gardenId, trees);
       const records = world.history().filter((record) => scope?.holds(record) ?? true);
       const passages = passagesOf(gardenId, treesEverIn(gardenId, trees));
-      return gardenHistory(gardenId, records, false, passages).map(
-        (row) => `${row.day.slice(5)} ${row.kind === 'batch' ? row.records[0].type : row.kind}`,
+      return historyRows({ entries: entriesOf(records) }, { gardenId, passages }).map(
+        (row) => `${row.day.slice(5)} ${row.kind === 'work' ? row.records[0].type : row.kind}`,
       );
     },
   };

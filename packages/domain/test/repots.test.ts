@@ -1,7 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import {
   addSubstrate,
-  batchesOf,
   changeSettings,
   changeTrees,
   cloneTree,
@@ -18,7 +17,7 @@ import {
   type TreeRecord,
   type Work,
 } from '../src';
-import { World } from './world';
+import { batchesOf, World } from './world';
 
 const pot = (side: number) => ({ potLengthCm: side, potWidthCm: side, potDepthCm: 5 });
 const FORMATS = { units: 'cm', number: String, day: String } as const;

@@ -11,16 +11,26 @@ import {
   sourceOver,
   toWire,
   undoOf,
+  workRows,
   type Collection,
   type Moment,
   type Row,
   type Table,
+  type TreeRecord,
   type TreeValues,
   type Write,
 } from '../src';
 
 let serial = 0;
 const newId = () => `00000000-0000-4000-8000-${String(++serial).padStart(12, '0')}`;
+
+/** Records as a history reads them. */
+export const entriesOf = (records: TreeRecord[]) =>
+  records.map((record) => ({ record, treeIds: [record.bonsaiId] }));
+
+/** The records of each row that a history shows. */
+export const batchesOf = (records: TreeRecord[]) =>
+  workRows(entriesOf(records)).map((row) => row.records);
 
 /** One account in memory. Every write goes through the wire's schema and the real executor. */
 export class World {

@@ -8,7 +8,7 @@ import { RADIUS, SPACE, themedStyles } from '@/core/theme';
 
 interface Props {
   icon: IconName | undefined;
-  title: string;
+  title: ReactNode;
   when?: string;
   /** Says what a tap does: opens a menu or a page, or unfolds. */
   hint: IconName;

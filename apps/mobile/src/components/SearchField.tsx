@@ -5,6 +5,9 @@ import { IconButton } from './Button';
 import { useInputStyles } from './form/input-styles';
 import { Icon } from './icons/Icon';
 
+/** A search waits this long for the next key. */
+export const SEARCH_PAUSE_MS = 80;
+
 interface Props {
   label: string;
   text: string;

@@ -6,7 +6,7 @@ const [language] = new Intl.DateTimeFormat().resolvedOptions().locale.split('-u-
 const GREGORIAN_LOCALE = `${language}-u-ca-gregory`;
 
 /** Makes a format for days. It works in UTC, so that the device's time zone cannot shift them. */
-function dayFormat(options: Intl.DateTimeFormatOptions): (day: Day) => string {
+export function dayFormat(options: Intl.DateTimeFormatOptions): (day: Day) => string {
   const format = new Intl.DateTimeFormat(GREGORIAN_LOCALE, { ...options, timeZone: 'UTC' });
   return (day) => format.format(utcMidnight(day));
 }

@@ -3,17 +3,30 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { messageOf } from '@/core/format';
 import type { LogPage, LogQuery } from '@/services/cache/read-log';
+import type { MonthsPage, MonthsQuery } from '@/services/cache/read-months';
+import type { Replica } from '@/services/sync/replica';
 import { revisionOf } from '@/services/sync/revisions';
 import { useCollection } from './collection';
 import { currentAccount } from './session';
 
-export async function readHistory<T extends OwnedTable>(query: LogQuery<T>): Promise<LogPage<T>> {
+/** Damage that a read finds is repaired by a sync at once. */
+async function fromReplica<Page>(read: (replica: Replica) => Promise<Page>): Promise<Page> {
   const account = currentAccount();
   try {
-    return await account.replica.read(query);
+    return await read(account.replica);
   } finally {
     if (account.replica.damaged) void account.syncNow();
   }
+}
+
+/** The stored rows of some trees. */
+export function readHistory<T extends OwnedTable>(query: LogQuery<T>): Promise<LogPage<T>> {
+  return fromReplica((replica) => replica.read(query));
+}
+
+/** The work of whole months, with a batch as one entry. */
+export function readMonths(query: MonthsQuery): Promise<MonthsPage> {
+  return fromReplica((replica) => replica.readMonths(query));
 }
 
 export interface Loaded<Value> {
@@ -31,26 +44,33 @@ function load<Value>(read: () => Promise<Value>): Promise<Loaded<Value>> {
 
 /**
  * Runs a read of the history, and again when one of these trees changes, or any tree if none is named.
- * A covered screen catches up when it is next shown.
+ * A covered screen catches up when it is next shown. It also runs when `question` changes, which is
+ * the function itself unless something else says what is asked.
  */
 export function useHistory<Value>(
   read: () => Promise<Value>,
   treeIds?: readonly string[],
+  question: unknown = read,
 ): Loaded<Value> {
   const focused = useIsFocused();
   const revision = useCollection((view) => (focused ? revisionOf(view.revisions, treeIds) : null));
-  const [last, setLast] = useState<{ read?: unknown; revision?: number; loaded: Loaded<Value> }>({
+  const [last, setLast] = useState<{
+    question?: unknown;
+    revision?: number;
+    loaded: Loaded<Value>;
+  }>({
     loaded: {},
   });
-  const upToDate = last.read === read && last.revision === revision;
+  const upToDate = last.question === question && last.revision === revision;
+  const start = useEffectEvent(() => load(read));
   useEffect(() => {
     if (revision === null || upToDate) return;
     let wanted = true;
-    void load(read).then((loaded) => wanted && setLast({ read, revision, loaded }));
+    void start().then((loaded) => wanted && setLast({ question, revision, loaded }));
     return () => {
       wanted = false;
     };
-  }, [read, revision, upToDate]);
+  }, [question, revision, upToDate]);
   return last.loaded;
 }
 

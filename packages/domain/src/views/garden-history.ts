@@ -1,13 +1,11 @@
 import type { Day } from '../model/day';
 import { groupBy, type Some } from '../model/group-by';
-import { compareText } from '../model/row-order';
-import type { Tree, TreeRecord } from '../model/rows';
+import type { Tree } from '../model/rows';
 import type { DepartureReason } from '../model/tree-places';
 import { isPlace, placesOf } from './garden-past';
 import { UNASSIGNED } from './gardens';
-import { batchesOf, batchKey } from './history';
 
-interface Dated {
+export interface Dated {
   key: string;
   day: Day;
   /** Orders the rows of one day. */
@@ -21,13 +19,6 @@ export interface Passage extends Dated {
   trees: Some<{ treeId: string; otherGardenId?: string }>;
   note: string;
 }
-
-interface BatchRow extends Dated {
-  kind: 'batch';
-  records: Some<TreeRecord>;
-}
-
-export type GardenHistoryRow = BatchRow | Passage;
 
 // A tree's leaving has no time of its own, and nothing follows it on its day.
 const END_OF_DAY = '9999';
@@ -61,29 +52,4 @@ export function passagesOf(gardenId: string, trees: readonly Tree[]): Passage[] 
     ...same[0],
     trees: same.flatMap((passage) => passage.trees) as Passage['trees'],
   }));
-}
-
-/**
- * A garden's history, newest first. While older records are still to be read, it ends at the day of
- * the oldest one, so that no row is later put between two that are shown.
- */
-export function gardenHistory(
-  gardenId: string,
-  records: readonly TreeRecord[],
-  hasMore: boolean,
-  passages: readonly Passage[],
-): GardenHistoryRow[] {
-  // A move has its own row, whether or not it was logged as well.
-  const work = isPlace(gardenId)
-    ? records.filter(({ change }) => change?.field !== 'garden')
-    : records;
-  const batches = batchesOf(work).map((batch): BatchRow => {
-    const [first] = batch;
-    const { date: day, createdAt: savedAt } = first;
-    return { kind: 'batch', key: batchKey(first), day, savedAt, records: batch };
-  });
-  const oldest = hasMore ? (records.at(-1)?.date ?? '') : '';
-  return [...batches, ...passages.filter(({ day }) => day >= oldest)].sort(
-    (a, b) => compareText(b.day, a.day) || compareText(b.savedAt, a.savedAt),
-  );
 }

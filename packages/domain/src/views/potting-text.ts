@@ -29,9 +29,3 @@ export function pottingTexts(records: readonly TreeRecord[], formats: Formats): 
 export function entryIdsOf(records: readonly TreeRecord[]): Set<string> {
   return new Set(records.flatMap(({ potting }) => potting.flatMap(({ entryId }) => entryId ?? [])));
 }
-
-/** A repot is one row of the history, so the entries that it made are not listed beside it. */
-export function withoutRepotEntries(records: readonly TreeRecord[]): readonly TreeRecord[] {
-  const entryIds = entryIdsOf(records);
-  return entryIds.size === 0 ? records : records.filter(({ id }) => !entryIds.has(id));
-}

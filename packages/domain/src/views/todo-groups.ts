@@ -5,10 +5,12 @@ import type { Todo, TreeRecord } from '../model/rows';
 import { kindOfWork, type Kinds } from '../model/work-kinds';
 import { labelsOf } from '../model/work-types';
 
+export const hasOwnTitle = ({ title, type }: KindFields & Pick<Todo, 'title'>): boolean =>
+  title !== '' && title !== labelsOf(type).action;
+
 /** A title that only repeats the type stands for the name of the to-do's kind. */
 export function titleOf(todo: KindFields & Pick<Todo, 'title'>, kinds: Kinds): string {
-  const isOwnTitle = todo.title !== '' && todo.title !== labelsOf(todo.type).action;
-  return isOwnTitle ? todo.title : kindOfWork(todo, kinds).name;
+  return hasOwnTitle(todo) ? todo.title : kindOfWork(todo, kinds).name;
 }
 
 /** To-dos that were made together are one row, for as long as they say the same. Soonest first. */

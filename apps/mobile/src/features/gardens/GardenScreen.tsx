@@ -14,6 +14,7 @@ import { Button, IconButton, type Action } from '@/components/Button';
 import { Gone } from '@/components/Gone';
 import { useDismissKey } from '@/components/overlay/use-dismiss-key';
 import { Screen } from '@/components/Screen';
+import { SEARCH_PAUSE_MS } from '@/components/SearchField';
 import { TabStrip } from '@/components/TabStrip';
 import { count } from '@/core/format';
 import { useToday } from '@/core/use-today';
@@ -34,7 +35,6 @@ import { useSelection } from './use-selection';
 
 const FORMER_TABS = { trees: 'Trees', history: 'History' };
 const TABS = { ...FORMER_TABS, todos: 'To-dos' };
-const SEARCH_PAUSE_MS = 80;
 
 interface HistoryProps {
   id: string;

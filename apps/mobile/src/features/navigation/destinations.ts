@@ -79,8 +79,9 @@ export function openRecordEditor(address: RecordEditAddress, treeIds?: readonly 
   router.navigate(`/record/edit?${partAddress(address, treeIds)}`);
 }
 
-export function openTodoForm({ treeIds, onSaved }: Chosen): void {
-  openForm(`/todo/new${listing(treeIds)}`, onSaved);
+export function openTodoForm({ treeIds, onSaved, day }: Chosen & { day?: Day }): void {
+  const trees = listing(treeIds);
+  openForm(day ? `/todo/new?day=${day}${trees}` : `/todo/new${trees}`, onSaved);
 }
 
 export function openTodoEditor(todos: readonly Todo[]): void {

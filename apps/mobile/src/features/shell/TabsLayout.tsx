@@ -8,6 +8,7 @@ import { SIZE, SPACE, themedStyles } from '@/core/theme';
 
 const TABS: { name: string; label: string; icon: IconName }[] = [
   { name: 'index', label: 'Gardens', icon: 'tree' },
+  { name: 'journal', label: 'Journal', icon: 'book' },
   { name: 'substrates', label: 'Substrates', icon: 'layers' },
   { name: 'settings', label: 'Settings', icon: 'sliders' },
 ];
@@ -60,7 +61,7 @@ const useStyles = themedStyles((palette) => ({
   },
   tab: {
     flexGrow: 1,
-    minWidth: '30%',
+    minWidth: '24%',
     minHeight: SIZE.button,
     alignItems: 'center',
     paddingVertical: SPACE.xs,

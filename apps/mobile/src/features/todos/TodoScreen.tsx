@@ -1,6 +1,7 @@
 import {
   addDays,
   editTodos,
+  isDay,
   planWork,
   todoSchema,
   todoTexts,
@@ -10,6 +11,7 @@ import {
   type Todo,
 } from '@bonsai/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { DayField } from '@/components/form/DayField';
@@ -29,9 +31,10 @@ import { TypeField } from '../kinds/TypeGrid';
 
 function TodoForm({ treeIds, todos, onSaved }: Chosen & { todos?: readonly Todo[] }): ReactNode {
   const today = useToday();
+  const { day = '' } = useLocalSearchParams<{ day?: string }>();
   const form = useForm({
     resolver: valibotResolver(todoSchema),
-    defaultValues: todoTexts(todos?.[0], today),
+    defaultValues: todoTexts(todos?.[0], isDay(day) ? day : today),
   });
   const type = useWatch({ control: form.control, name: 'type' });
   const kinds = useKinds();

@@ -13,6 +13,8 @@ export const THE_BEGINNING = '1970-01-01T00:00:00.000Z';
 export interface CacheState {
   /** New at each write, so that another browser tab can tell that its memory is behind. */
   revision: string | null;
+  /** The last revision that kept the month index up to date. The first release has no index. */
+  indexed: string | null;
   epoch: string | null;
   cursor: string | null;
   /** The cursor of the last page that was begun, which no row of the cache is newer than. */
@@ -39,6 +41,7 @@ export interface CacheState {
 
 export const UNSYNCED: CacheState = {
   revision: null,
+  indexed: null,
   epoch: null,
   cursor: null,
   seen: null,

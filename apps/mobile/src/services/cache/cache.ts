@@ -17,9 +17,13 @@ import { readState, UNSYNCED, type CacheState } from './cache-state';
 import { CurrentRows } from './current-rows';
 import { CacheDamaged, readIntact } from './damage';
 import { EditLog } from './edit-log';
+import { MonthIndex } from './month-index';
 import { readLog, type LogPage, type LogQuery } from './read-log';
+import { readMonths, type MonthsPage, type MonthsQuery } from './read-months';
 import { summarise, treesAmong } from './summarise';
 import { TreeLogs } from './tree-logs';
+import { unsentEntries } from './unsent-entries';
+import { buildIndex, dropFromIndex, updateIndex } from './update-index';
 
 const STATE = 'state';
 
@@ -36,6 +40,7 @@ export class Cache {
   /** Set when a read finds damage, for the next sync to repair. */
   damaged = false;
   private logs: TreeLogs;
+  private months: MonthIndex;
   private readonly editLog: EditLog;
   private readonly lock = new Mutex();
 
@@ -45,6 +50,7 @@ export class Cache {
   ) {
     this.current = CurrentRows.empty(store);
     this.logs = this.openLogs();
+    this.months = this.openMonths();
     this.editLog = new EditLog(store.within('edits'));
   }
 
@@ -72,6 +78,26 @@ export class Cache {
       // A crash can leave half of a deleted tree's chunks, which is no damage.
       const treeIds = query.treeIds.filter((id) => (unsent ?? this.current.rows).get('bonsai', id));
       return readLog(logs, { ...query, treeIds }, unsent);
+    });
+  }
+
+  readMonths(query: MonthsQuery, unsent: Draft): Promise<MonthsPage> {
+    return this.exclusively(async () => {
+      const changes = await unsentEntries(this.logs, query.table ?? 'records', unsent);
+      return readMonths(this.months, query, changes);
+    });
+  }
+
+  get isIndexed(): boolean {
+    return this.state.indexed === this.state.revision;
+  }
+
+  /** Makes the month index from the chunks. It is noted last, so after a kill it is made again. */
+  buildIndex(): Promise<void> {
+    return this.exclusively(async () => {
+      if (this.isIndexed) return;
+      await buildIndex(this.months, this.logs, [...this.current.rows.of('bonsai').keys()]);
+      await this.storeState({}, true);
     });
   }
 
@@ -126,10 +152,18 @@ export class Cache {
     return new TreeLogs(this.store.within('trees'), (id) => !!this.current.rows.get('bonsai', id));
   }
 
+  private openMonths(): MonthIndex {
+    return new MonthIndex(
+      this.store.within('months'),
+      () => this.current.rows.of('bonsai').size > 0,
+    );
+  }
+
   private adopt(state: CacheState, current: CurrentRows): void {
     this.state = state;
     this.current = current;
     this.logs = this.openLogs();
+    this.months = this.openMonths();
     // What looked like damage may have been another tab's sync.
     this.damaged = false;
   }
@@ -149,7 +183,11 @@ export class Cache {
       ...page.moved,
       ...page.deleted.filter((gone): gone is Place => 'date' in gone),
     ].filter(({ bonsaiId }) => !deletedTreeIds.includes(bonsaiId));
-    await logs.apply(left, page);
+    const changedDays = await logs.apply(left, page);
+    if (this.isIndexed) {
+      await updateIndex(this.months, changedDays);
+      await dropFromIndex(this.months, deletedTreeIds);
+    }
     const summaries = await this.summariesAfter(page, left);
 
     // From here to the flush nothing waits, so a screen never sees half of a page.
@@ -183,8 +221,12 @@ export class Cache {
     );
   }
 
-  private async storeState(changes: Partial<CacheState>): Promise<void> {
-    const state = { ...this.state, ...changes, revision: this.newId() };
+  private async storeState(
+    changes: Partial<CacheState>,
+    isIndexed = this.isIndexed,
+  ): Promise<void> {
+    const revision = this.newId();
+    const state = { ...this.state, ...changes, revision, indexed: isIndexed ? revision : null };
     await this.store.set([[STATE, state]]);
     this.state = state;
   }

@@ -5,7 +5,9 @@ import {
   OWNED_TABLES,
   placeOf,
   withDefaults,
+  type Day,
   type OwnedRow,
+  type OwnedTable,
   type Place,
   type RowLists,
 } from '@bonsai/domain';
@@ -17,6 +19,14 @@ import { readIntact } from './damage';
 export interface TreeChunk {
   treeId: string;
   chunk: Chunk;
+}
+
+/** The days of one tree that a sync has touched, with all the rows that they now hold. */
+export interface ChangedDays {
+  table: OwnedTable;
+  treeId: string;
+  days: ReadonlySet<Day>;
+  rows: OwnedRow[];
 }
 
 interface RowPlacement extends Place {
@@ -75,7 +85,7 @@ export class TreeLogs {
   }
 
   /** Safe to repeat after a crash at any point. */
-  async apply(left: readonly Place[], arrived: RowLists): Promise<void> {
+  async apply(left: readonly Place[], arrived: RowLists): Promise<ChangedDays[]> {
     const changes: RowPlacement[] = [...left];
     for (const table of OWNED_TABLES) {
       for (const row of arrived[table]) changes.push({ ...placeOf(table, row), row });
@@ -99,19 +109,25 @@ export class TreeLogs {
 
     const written: [string, OwnedRow[]][] = [];
     const outdated: string[] = [];
+    const changedDays: ChangedDays[] = [];
     for (const { treeId, chunk, own } of touched) {
       const list = lists.get(treeId) ?? [];
-      const runs = splitByDay(chunk.table, changed(heldBy.get(chunk) ?? [], own, chunk));
+      const { table } = chunk;
+      const all = changed(heldBy.get(chunk) ?? [], own, chunk);
+      const days = new Set(own.map(({ date }) => date));
+      const ofDays = all.filter((row) => days.has(dayOf(table, row)));
+      changedDays.push({ table, treeId, days, rows: ofDays });
+      const runs = splitByDay(table, all);
       // A split goes to new keys, so the old chunk stays whole until the list stops naming it.
       const firstNumber = runs.length === 1 ? chunk.number : nextNumber(list);
       if (runs.length > 1) outdated.push(keyOf({ treeId, chunk }));
       const replacements = runs.map(({ from, rows }, index): Chunk => {
         const replacement = {
-          table: chunk.table,
+          table,
           number: firstNumber + index,
           from: index === 0 ? chunk.from : from,
-          tallies: tally(chunk.table, rows),
-          ...redatedFrom(chunk.table, rows),
+          tallies: tally(table, rows),
+          ...redatedFrom(table, rows),
         };
         written.push([keyOf({ treeId, chunk: replacement }), rows]);
         return replacement;
@@ -127,6 +143,7 @@ export class TreeLogs {
     for (const [key, rows] of written) this.recent.set(key, rows);
     for (const [treeId, list] of lists) this.lists.set(treeId, list);
     await this.store.remove(outdated);
+    return changedDays;
   }
 
   async drop(treeIds: string[]): Promise<void> {

@@ -39,7 +39,7 @@ async function historyRewrites(
   const tables = steps.flatMap(({ cachedRows = {} }) => Object.keys(cachedRows));
   if (!tables.some((table) => isOwned(table as Table))) return [];
   const listKeys = keys.filter((key) => /^cache\/trees\/[^/]+$/.test(key));
-  return (await store.get(listKeys)).flatMap((list, index) =>
+  const chunks = (await store.get(listKeys)).flatMap((list, index) =>
     (Array.isArray(list) ? (list as { table: string; number: number }[]) : [])
       .filter(({ table }) => tables.includes(table))
       .map(({ table, number }): Rewrite => [
@@ -47,6 +47,8 @@ async function historyRewrites(
         (rows: StoredRow[]) => rows.map((row) => rewriteRow(steps, table, row)),
       ]),
   );
+  // The month index repeats what the rows say, so it is made again from the new ones.
+  return [...chunks, ['cache/state', (state: object) => ({ ...state, indexed: null })]];
 }
 
 /** Hands over the values that the steps change, some at a time. Damaged values stay as they are. */

@@ -20,6 +20,7 @@ import { createStore } from 'zustand/vanilla';
 import { Cache } from '../cache/cache';
 import { CacheDamaged } from '../cache/damage';
 import type { LogPage, LogQuery } from '../cache/read-log';
+import type { MonthsPage, MonthsQuery } from '../cache/read-months';
 import type { Device } from '../device/device';
 import { migrate } from '../migrations/migrate';
 import { Outbox, type Entry } from '../outbox/outbox';
@@ -102,6 +103,10 @@ export class Replica {
   async open(): Promise<void> {
     await migrate(this.device, this.scope);
     await this.reload();
+    if (this.cache.isIndexed) return;
+    // No other tab may sync meanwhile, and one may have made the index while this one waited.
+    const index = (): Promise<void> => this.cache.refresh().then(() => this.cache.buildIndex());
+    await this.device.tabs.exclusively(() => this.settle(() => surviveDamage(index())));
   }
 
   /** Takes in whatever is stored by now. */
@@ -140,6 +145,10 @@ export class Replica {
 
   read<T extends OwnedTable>(query: LogQuery<T>): Promise<LogPage<T>> {
     return this.cache.read(query, this.overlay.draft);
+  }
+
+  readMonths(query: MonthsQuery): Promise<MonthsPage> {
+    return this.cache.readMonths(query, this.overlay.draft);
   }
 
   pendingPhotos(): Photo[] {

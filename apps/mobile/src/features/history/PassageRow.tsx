@@ -1,16 +1,10 @@
 import {
-  batchTitle,
   byName,
   DEPARTURE_LABELS,
   gardenName,
-  kindOfWork,
-  showChange,
-  treeIdsOf,
   type Collection,
   type Day,
   type Passage,
-  type Some,
-  type TreeRecord,
 } from '@bonsai/domain';
 import type { ReactNode } from 'react';
 import { ChoiceRow } from '@/components/ChoiceRow';
@@ -18,45 +12,9 @@ import { EntryRow } from '@/components/EntryRow';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
 import { Meta } from '@/components/Text';
 import { capitalise, count, dotted, nearDay } from '@/core/format';
-import { currentCollection, useCollection, useKinds } from '@/stores/collection';
-import { useFormats } from '@/stores/formats';
-import { useOldValues } from '@/stores/old-values';
-import { iconOf } from '../kinds/kind-icons';
-import { WorkChips } from '../kinds/WorkChips';
-import { openBatch, openTree } from '../navigation/destinations';
+import { currentCollection, useCollection } from '@/stores/collection';
+import { openTree } from '../navigation/destinations';
 import { useWho } from '../tree-names/name-trees';
-
-interface BatchProps {
-  records: Some<TreeRecord>;
-  today: Day;
-  /** False where the list may hold only a part of a batch, which is then all that the row opens. */
-  isWhole: boolean;
-}
-
-export function BatchHistoryRow({ records, today, isWhole }: BatchProps): ReactNode {
-  const formats = useFormats();
-  const kinds = useKinds();
-  const treeIds = treeIdsOf(records);
-  const who = useWho(treeIds);
-  const [record] = records;
-  const { change, notes, photoIds } = useOldValues(records.length === 1 ? records : [])(record);
-  const detail = dotted(
-    records.length === 1 && change && showChange(change, formats),
-    notes,
-    photoIds.length > 0 && count(photoIds.length, 'photo'),
-  );
-  return (
-    <EntryRow
-      icon={iconOf(kindOfWork(record, kinds))}
-      title={dotted(batchTitle(records, { ...formats, kinds }), who)}
-      hint="forward"
-      onPress={() => openBatch(record, isWhole ? undefined : treeIds)}
-    >
-      <Meta numberOfLines={4}>{dotted(capitalise(nearDay(record.date, today)), detail)}</Meta>
-      <WorkChips records={records} />
-    </EntryRow>
-  );
-}
 
 const PASSAGE_TITLES = { arrived: 'Arrived', left: 'Left', ...DEPARTURE_LABELS };
 
@@ -93,16 +51,16 @@ export function PassageRow({ passage, today }: { passage: Passage; today: Day })
   const { kind, day, trees, note } = passage;
   const who = useWho(trees.map(({ treeId }) => treeId));
   const title = dotted(PASSAGE_TITLES[kind], who);
+  const detail = dotted(otherEnd(kind, trees, gardens), note);
   return (
     <EntryRow
       icon={kind === 'arrived' || kind === 'left' ? kind : 'fallenLeaf'}
       title={title}
+      when={capitalise(nearDay(day, today))}
       hint="forward"
       onPress={() => (trees.length > 1 ? listTrees(title, passage) : openTree(trees[0].treeId))}
     >
-      <Meta numberOfLines={4}>
-        {dotted(capitalise(nearDay(day, today)), otherEnd(kind, trees, gardens), note)}
-      </Meta>
+      {detail !== '' && <Meta numberOfLines={4}>{detail}</Meta>}
     </EntryRow>
   );
 }

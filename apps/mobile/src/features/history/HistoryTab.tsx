@@ -1,0 +1,72 @@
+import { lastDayOf, withMonthHeadings, type Month, type Tree } from '@bonsai/domain';
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import type { Action } from '@/components/Button';
+import { ChipRow, ToggleChip } from '@/components/Chip';
+import { HistoryEmpty } from '@/components/HistoryEmpty';
+import { formatMonth } from '@/core/calendar-format';
+import { HistoryList } from './HistoryList';
+import { pickMonth } from './pick-month';
+import { useHistoryList } from './use-history-list';
+import { useWorkFilter, WorkFilterChips } from './WorkFilterChips';
+
+interface Props extends Pick<ComponentProps<typeof HistoryList>, 'reach' | 'fab'> {
+  trees: readonly Tree[];
+  gardenId?: string;
+  header?: ReactElement | undefined;
+  /** What it says while there are no records. */
+  empty: { heading: string; line: string; action: Action | undefined };
+}
+
+/** A history with its chips, which can be made to begin at an earlier month. */
+export function HistoryTab({ trees, gardenId, header, empty, ...list }: Props): ReactNode {
+  const [month, setMonth] = useState<Month>();
+  const chips = useWorkFilter(trees.map(({ id }) => id));
+  const { filter } = chips;
+  const history = useHistoryList({ trees, gardenId, filter, until: month && lastDayOf(month) });
+  const isNarrowed = month !== undefined || filter.kind !== undefined || filter.hidesWatering;
+  const controls = (
+    <>
+      <WorkFilterChips {...chips} />
+      {month && (
+        <ChipRow gutter>
+          <ToggleChip
+            icon="calendar"
+            label={`${formatMonth(month)} and before`}
+            on
+            onPress={() => setMonth(undefined)}
+          />
+        </ChipRow>
+      )}
+    </>
+  );
+  return (
+    <>
+      {!header && controls}
+      <HistoryList
+        // A list that begins elsewhere is shown from its top.
+        key={header ? month : [month, filter.kind, filter.hidesWatering].join()}
+        {...list}
+        rows={withMonthHeadings(history.rows ?? [])}
+        history={history}
+        onJump={(shown) => pickMonth({ shown, years: history.years, onPick: setMonth })}
+        ListHeaderComponent={
+          header && (
+            <>
+              {header}
+              {controls}
+            </>
+          )
+        }
+        ListEmptyComponent={
+          <HistoryEmpty
+            log={history}
+            {...empty}
+            {...(isNarrowed && { heading: NO_SUCH_RECORDS })}
+          />
+        }
+      />
+    </>
+  );
+}
+
+export const NO_SUCH_RECORDS = 'No such records here';

@@ -1,0 +1,64 @@
+import { dayFromParts, monthOf, yearOf, type Month } from '@bonsai/domain';
+import { useState, type ReactNode } from 'react';
+import { Chip } from '@/components/Chip';
+import { Column, Row } from '@/components/Layout';
+import { closeSheet, openSheet } from '@/components/overlay/overlays';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { formatMonth, shortMonthName } from '@/core/calendar-format';
+import { RADIUS, SPACE, themedStyles } from '@/core/theme';
+
+interface Props {
+  shown: Month;
+  /** The years to offer. That of `shown` is always among them. */
+  years: readonly (string | number)[];
+  onPick: (month: Month) => void;
+}
+
+function MonthPicker({ shown, years, onPick }: Props): ReactNode {
+  const styles = useStyles();
+  const [year, setYear] = useState(yearOf(shown));
+  const offered = [...new Set([...years.map(Number), yearOf(shown)])].sort((a, b) => b - a);
+  const months = Array.from({ length: 12 }, (_, at) => monthOf(dayFromParts(year, at + 1, 1)));
+  return (
+    <Column gap="m" style={styles.picker}>
+      <Row wrap role="radiogroup" aria-label="Year" style={styles.years}>
+        {offered.map((each) => (
+          <Chip key={each} label={`${each}`} chosen={each === year} onPress={() => setYear(each)} />
+        ))}
+      </Row>
+      <Row wrap gap="s">
+        {months.map((month) => (
+          <Touchable
+            key={month}
+            aria-label={formatMonth(month)}
+            onPress={() => closeSheet() && onPick(month)}
+            style={[styles.month, month === shown && styles.shown]}
+          >
+            <Text kind="strong" centred>
+              {shortMonthName(month)}
+            </Text>
+          </Touchable>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+export function pickMonth(props: Props): void {
+  openSheet({ title: 'Go to a month', content: <MonthPicker {...props} /> });
+}
+
+const useStyles = themedStyles((palette) => ({
+  picker: { paddingHorizontal: SPACE.l },
+  years: { columnGap: SPACE.s },
+  month: {
+    flexGrow: 1,
+    flexBasis: '22%',
+    borderRadius: RADIUS.input,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  shown: { borderColor: palette.green, backgroundColor: palette.tint },
+}));

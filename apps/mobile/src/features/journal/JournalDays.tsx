@@ -1,0 +1,86 @@
+import {
+  ALL_TREES,
+  dayMarks,
+  monthOf,
+  sameDayIn,
+  withMonthHeadings,
+  yearOf,
+  type Day,
+  type HistoryRow,
+  type Month,
+  type Todo,
+  type Tree,
+} from '@bonsai/domain';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Column } from '@/components/Layout';
+import { Problem } from '@/components/Text';
+import { useToday } from '@/core/use-today';
+import { HistoryList } from '../history/HistoryList';
+import { pickMonth } from '../history/pick-month';
+import { useHistoryList } from '../history/use-history-list';
+import type { WorkFilter } from '../history/WorkFilterChips';
+import { Calendar } from './Calendar';
+import { ChosenDay } from './ChosenDay';
+
+interface Props {
+  trees: readonly Tree[];
+  /** Whether the tree filter leaves any out. */
+  narrowed: boolean;
+  filter: WorkFilter;
+  openTodos: readonly Todo[];
+  day: Day;
+  onDay: (day: Day) => void;
+}
+
+/** The calendar, the chosen day's rows, and below them the history before that day. */
+export function JournalDays({ trees, narrowed, filter, openTodos, day, onDay }: Props): ReactNode {
+  const today = useToday();
+  const list = useRef<FlashListRef<HistoryRow>>(null);
+  const history = useHistoryList({ trees, gardenId: ALL_TREES, filter, until: day });
+  const { rows = [], entries, passages, isCurrent } = history;
+  const ofDay = rows.filter((row) => row.day === day);
+  const due = openTodos.filter(({ dueOn }) => dueOn === day);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [day]);
+
+  const jump = (shown: Month): void =>
+    pickMonth({
+      shown,
+      years: [...history.years, yearOf(today), ...openTodos.map(({ dueOn }) => yearOf(dueOn))],
+      onPick: (month) => onDay(sameDayIn(month, day)),
+    });
+  return (
+    <HistoryList
+      ref={list}
+      rows={[...ofDay, ...withMonthHeadings(rows.slice(ofDay.length))]}
+      history={history}
+      reach={narrowed ? 'some' : 'all'}
+      onJump={jump}
+      ListHeaderComponent={
+        <>
+          <Calendar
+            chosen={day}
+            today={today}
+            marks={dayMarks(monthOf(day), entries, passages, openTodos)}
+            onChoose={onDay}
+            onJump={() => jump(monthOf(day))}
+          />
+          <ChosenDay
+            day={day}
+            today={today}
+            trees={trees}
+            todos={due}
+            isEmpty={isCurrent && ofDay.length + due.length === 0}
+          />
+          {history.problem !== undefined && (
+            <Column padded>
+              <Problem>{history.problem}</Problem>
+            </Column>
+          )}
+        </>
+      }
+    />
+  );
+}

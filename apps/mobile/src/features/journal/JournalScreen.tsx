@@ -1,0 +1,105 @@
+import {
+  addMonths,
+  ALL_TREES,
+  countsAs,
+  filterTrees,
+  isDay,
+  isKept,
+  kindKeyOf,
+  NO_FILTER,
+  type Day,
+  type Todo,
+} from '@bonsai/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Row } from '@/components/Layout';
+import { Screen } from '@/components/Screen';
+import { SEARCH_PAUSE_MS, SearchField } from '@/components/SearchField';
+import { SPACE, themedStyles } from '@/core/theme';
+import { useToday } from '@/core/use-today';
+import { useCollection } from '@/stores/collection';
+import { useWorkFilter, WorkFilterChips, type WorkFilter } from '../history/WorkFilterChips';
+import { openNewTree } from '../navigation/destinations';
+import { TreeFilterChips } from '../tree-filter/TreeFilterChips';
+import { JournalDays } from './JournalDays';
+import { SearchResults } from './SearchResults';
+
+function isWanted(todo: Todo, { kind, hidesWatering }: WorkFilter): boolean {
+  const key = kindKeyOf(todo);
+  return kind ? countsAs(key, kind) : !(hidesWatering && key === 'water');
+}
+
+/** The chosen day is part of the address. Without one it is today, also after midnight. */
+function useChosenDay(today: Day): [Day, (day: Day) => void] {
+  const { day = '' } = useLocalSearchParams<{ day?: string }>();
+  const choose = (next: Day): void => router.setParams({ day: next === today ? undefined : next });
+  return [isDay(day) ? day : today, choose];
+}
+
+export function JournalScreen(): ReactNode {
+  const styles = useStyles();
+  const today = useToday();
+  const [day, setDay] = useChosenDay(today);
+  const [typed, setTyped] = useState('');
+  const [query] = useDebounce(typed.trim(), SEARCH_PAUSE_MS);
+  const [treeFilter, setTreeFilter] = useState(NO_FILTER);
+  const tags = useCollection((view) => view.tags);
+  const summaries = useCollection((view) => view.summaries);
+  const all = [...useCollection((view) => view.trees).values()];
+  const todos = useCollection((view) => view.openTodos);
+  const trees = filterTrees(all, treeFilter, { tags, summaries });
+  const chips = useWorkFilter(trees.map(({ id }) => id));
+  const { filter } = chips;
+  const kept = new Set(trees.filter(isKept).map(({ id }) => id));
+  const openTodos = [...todos.values()].filter(
+    (todo) => kept.has(todo.bonsaiId) && isWanted(todo, filter),
+  );
+  if (all.length === 0) {
+    return (
+      <Screen title="Journal" place="tab">
+        <EmptyState
+          heading="Nothing written yet"
+          line="The work on all of your trees is read back here."
+          action={{ label: 'Add a tree', onPress: () => openNewTree(ALL_TREES) }}
+        />
+      </Screen>
+    );
+  }
+  const actions = query === '' && (
+    <Row wrap style={styles.actions}>
+      {day !== today && <Button look="plain" label="Today" onPress={() => setDay(today)} />}
+      <Button
+        look="plain"
+        label={day === today ? 'A year ago' : 'A year before'}
+        onPress={() => setDay(addMonths(day, -12))}
+      />
+    </Row>
+  );
+  const shared = { trees, filter, openTodos };
+  return (
+    <Screen title="Journal" place="tab" actions={actions}>
+      <Row style={styles.search}>
+        <SearchField label="Search the journal" text={typed} onChange={setTyped} />
+      </Row>
+      <View style={styles.chips}>
+        <TreeFilterChips trees={all} filter={treeFilter} onChange={setTreeFilter} />
+        <WorkFilterChips {...chips} />
+      </View>
+      {query === '' ? (
+        <JournalDays {...shared} narrowed={trees.length < all.length} day={day} onDay={setDay} />
+      ) : (
+        <SearchResults {...shared} query={query} />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  actions: { maxWidth: '62%', justifyContent: 'flex-end' },
+  search: { paddingHorizontal: SPACE.l, paddingTop: SPACE.s },
+  chips: { minHeight: SPACE.s, borderBottomWidth: 1, borderColor: palette.border },
+}));

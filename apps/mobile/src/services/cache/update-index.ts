@@ -1,0 +1,113 @@
+import { monthOf, type Day, type Todo, type TreeRecord } from '@bonsai/domain';
+import type { MonthIndex, PartKey } from './month-index';
+import {
+  INDEXED_TABLES,
+  indexedRecords,
+  LineBuilder,
+  partOf,
+  PARTS_OF,
+  type IndexedTable,
+  type Line,
+} from './month-lines';
+import { unpackTrees } from './tree-numbers';
+import type { ChangedDays, TreeLogs } from './tree-logs';
+
+/** Bounds the memory that indexing a long history takes. */
+const CHUNKS_AT_A_TIME = 200;
+
+/** New lines, by the part of the month that they go to. */
+class NewLines {
+  readonly builders = new Map<PartKey, LineBuilder>();
+  readonly numbers: Map<string, number>;
+
+  constructor(treeIds: readonly string[]) {
+    this.numbers = new Map(treeIds.map((id, number) => [id, number]));
+  }
+
+  numberOf(treeId: string): number {
+    const number = this.numbers.get(treeId) ?? this.numbers.size;
+    this.numbers.set(treeId, number);
+    return number;
+  }
+
+  builderOf(key: PartKey): LineBuilder {
+    let builder = this.builders.get(key);
+    if (!builder) this.builders.set(key, (builder = new LineBuilder()));
+    return builder;
+  }
+
+  add(table: IndexedTable, treeId: string, rows: readonly unknown[]): void {
+    const number = this.numberOf(treeId);
+    for (const record of indexedRecords(table, rows as (TreeRecord | Todo)[])) {
+      this.builderOf(`${monthOf(record.date)}/${partOf(table, record)}`).add(record, number);
+    }
+  }
+}
+
+/** Replaces what the index says of each of these trees' days. Repeating it changes nothing. */
+export async function updateIndex(index: MonthIndex, changes: ChangedDays[]): Promise<void> {
+  const added = new NewLines((await index.root()).treeIds);
+  const replaced = { records: new Map<Day, Set<number>>(), todos: new Map<Day, Set<number>>() };
+  for (const { table, treeId, days, rows } of changes) {
+    if (table === 'photos') continue;
+    added.add(table, treeId, rows);
+    const [byDay, number] = [replaced[table], added.numberOf(treeId)];
+    for (const day of days) byDay.set(day, (byDay.get(day) ?? new Set<number>()).add(number));
+  }
+  const touched = INDEXED_TABLES.flatMap((table) =>
+    [...new Set([...replaced[table].keys()].map(monthOf))].flatMap((month) =>
+      PARTS_OF[table].map((part) => ({ key: `${month}/${part}` as const, byDay: replaced[table] })),
+    ),
+  );
+  const before = await index.lines(touched.map(({ key }) => key));
+  const after = touched.map(({ key, byDay }): [PartKey, Line[]] => {
+    const builder = added.builderOf(key);
+    const untouched = (before.get(key) ?? []).filter((line) => {
+      const numbers = byDay.get(line.record.date);
+      if (numbers) builder.keep(line, (number) => numbers.has(number));
+      return !numbers;
+    });
+    return [key, [...untouched, ...builder.finish()]];
+  });
+  await index.write([...added.numbers.keys()], before, new Map(after));
+}
+
+/** Takes deleted trees out of every month that has them. */
+export async function dropFromIndex(index: MonthIndex, treeIds: readonly string[]): Promise<void> {
+  if (treeIds.length === 0) return;
+  const root = await index.root();
+  const numbers = new Set(treeIds.map((id) => root.treeIds.indexOf(id)));
+  const isDropped = (number: number): boolean => numbers.has(number);
+  const keys = Object.entries(await index.outline(root.years))
+    .filter(([, outline]) => outline && unpackTrees(outline.trees).some(isDropped))
+    .map(([key]) => key as PartKey);
+  const before = await index.lines(keys);
+  const after = [...before].map(([key, lines]): [PartKey, Line[]] => {
+    const builder = new LineBuilder();
+    for (const line of lines) builder.keep(line, isDropped);
+    return [key, builder.finish()];
+  });
+  await index.write(root.treeIds, before, new Map(after));
+}
+
+/** Makes the index afresh from these trees' chunks. */
+export async function buildIndex(
+  index: MonthIndex,
+  logs: TreeLogs,
+  treeIds: readonly string[],
+): Promise<void> {
+  const added = new NewLines(treeIds);
+  const unread = [...(await logs.chunkLists(treeIds))].flatMap(([treeId, list]) =>
+    list.flatMap((chunk) =>
+      chunk.table === 'photos' ? [] : { treeId, chunk, table: chunk.table },
+    ),
+  );
+  while (unread.length > 0) {
+    const some = unread.splice(0, CHUNKS_AT_A_TIME);
+    const rows = await logs.rowsOf(some);
+    some.forEach(({ treeId, table }, at) => added.add(table, treeId, rows[at] ?? []));
+  }
+  await index.clear();
+  const lines = [...added.builders].map(([key, builder]) => [key, builder.finish()] as const);
+  await index.write(treeIds, new Map(), new Map(lines));
+}

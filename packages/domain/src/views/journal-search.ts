@@ -1,0 +1,89 @@
+import type { Collection } from '../model/collection';
+import { propertyByKey, shownProperties } from '../model/own-properties';
+import { loggedValue } from '../model/property-log';
+import type { Tree, TreeRecord } from '../model/rows';
+import { DEPARTURE_LABELS } from '../model/tree-places';
+import { treeValues } from '../model/tree-values';
+import { detailTexts } from '../model/work-kinds';
+import { foldText, type TextRange, type TextSearch } from './fold-text';
+import { byName } from './tree-order';
+
+/** A row is never changed in place, so its text is folded once for all searches. */
+const foldedTexts = new WeakMap<object, string>();
+
+function foldedOnce(row: object, textOf: () => string): string {
+  let folded = foldedTexts.get(row);
+  if (folded === undefined) foldedTexts.set(row, (folded = foldText(textOf())));
+  return folded;
+}
+
+/** Looks in a record's note, details, pot and mix, and in a change entry's property and values. */
+export function recordMatches(
+  record: TreeRecord,
+  { matchesFolded }: TextSearch,
+  properties: Collection['properties'],
+): boolean {
+  const { notes, potting, change } = record;
+  const text = foldedOnce(record, () =>
+    [notes, ...detailTexts(record), ...potting.map(({ to }) => to), change?.from, change?.to].join(
+      ' ',
+    ),
+  );
+  const label = change && propertyByKey(change.field, properties)?.label;
+  return matchesFolded(label ? `${foldText(label)} ${text}` : text);
+}
+
+export interface TreeMatch {
+  tree: Tree;
+  /** Its properties that hold a word of the search. */
+  values: { label: string; text: string }[];
+}
+
+/** The trees with every word in their name, their shown properties or the note of their leaving. */
+export function matchingTrees(
+  trees: readonly Tree[],
+  search: TextSearch,
+  collection: Pick<Collection, 'properties' | 'settings' | 'gardens' | 'substrates'>,
+): TreeMatch[] {
+  // A length is stored in centimetres, which may not be what the keeper sees.
+  const properties = shownProperties(collection).filter(
+    ({ key, kind }) => key !== 'name' && kind !== 'length',
+  );
+  return trees
+    .flatMap((tree) => {
+      const [own, { departure }] = [treeValues(tree), tree];
+      const values = properties.map(({ key, label }) => ({
+        label,
+        text: loggedValue(key, own, collection).text,
+      }));
+      if (departure)
+        values.push({ label: DEPARTURE_LABELS[departure.reason], text: departure.note });
+      const isFound = search.matches([tree.name, ...values.map(({ text }) => text)].join(' '));
+      return isFound ? { tree, values: values.filter(({ text }) => search.touches(text)) } : [];
+    })
+    .sort((a, b) => byName(a.tree, b.tree));
+}
+
+export function matchingStories(trees: readonly Tree[], { matchesFolded }: TextSearch): Tree[] {
+  return trees.filter((tree) => matchesFolded(foldedOnce(tree, () => tree.story))).sort(byName);
+}
+
+const BEFORE_MATCH = 40;
+const EXCERPT_LENGTH = 160;
+
+/** The part of a long text around its first match, on one line. */
+export function excerptOf(text: string, search: TextSearch): { text: string; ranges: TextRange[] } {
+  const at = search.ranges(text)[0]?.start ?? 0;
+  const before = [...text.slice(0, at)];
+  const after = [...text.slice(at)];
+  const lead =
+    before.length > BEFORE_MATCH
+      ? `…${before
+          .slice(-BEFORE_MATCH)
+          .join('')
+          .replace(/^\S*\s/, '')}`
+      : before.join('');
+  const rest = after.slice(0, EXCERPT_LENGTH).join('') + (after.length > EXCERPT_LENGTH ? '…' : '');
+  const excerpt = (lead + rest).replace(/\s+/g, ' ');
+  return { text: excerpt, ranges: search.ranges(excerpt) };
+}
