@@ -17,20 +17,21 @@ export type Summaries = ReadonlyMap<string, Summary>;
 
 export const EMPTY_SUMMARY: Summary = { records: {}, cover: null };
 
-export function isLater(
-  [, day, savedAt = 0]: Tally,
-  [, otherDay, otherSavedAt = 0]: Tally,
-): boolean {
+function isLater([, day, savedAt = 0]: Tally, [, otherDay, otherSavedAt = 0]: Tally): boolean {
   return day === otherDay ? savedAt > otherSavedAt : day > otherDay;
+}
+
+function added(before: Tally | undefined, tally: Tally): Tally {
+  if (!before) return tally;
+  const [, ...newest] = isLater(tally, before) ? tally : before;
+  return [before[0] + tally[0], ...newest];
 }
 
 export function sumTallies(all: Iterable<Tallies>): Tallies {
   const sum: Tallies = {};
   for (const tallies of all) {
     for (const [kind, tally] of Object.entries(tallies) as [string, Tally][]) {
-      const before = sum[kind];
-      const [, ...newest] = before && !isLater(tally, before) ? before : tally;
-      sum[kind] = [(before?.[0] ?? 0) + tally[0], ...newest];
+      sum[kind] = added(sum[kind], tally);
     }
   }
   return sum;
@@ -42,8 +43,9 @@ export function countOf(tallies: Tallies): number {
 
 /** The rows of one kind, with those of the kinds that count as it. */
 export function tallyOf(tallies: Tallies | undefined, kind: KindKey): Tally | undefined {
-  const counted = Object.entries(tallies ?? {}).filter(([key]) => countsAs(key, kind));
-  return sumTallies(counted.map(([, tally]) => ({ all: tally }))).all;
+  let sum: Tally | undefined;
+  for (const key in tallies) if (countsAs(key, kind)) sum = added(sum, tallies[key] as Tally);
+  return sum;
 }
 
 export function lastDone(summary: Summary | undefined, kind: KindKey): Day | undefined {

@@ -21,7 +21,7 @@ export interface Chosen {
 export type BatchAddress = { batch: string; day: Day };
 
 /** Without `only`, the edit is for every record of the batch. */
-export type RecordEditAddress = BatchAddress & { only?: string; from?: 'batch' };
+export type RecordEditAddress = BatchAddress & { only?: string; from?: 'batch' | 'bar' };
 
 export function batchAddressOf(record: TreeRecord): BatchAddress {
   return { batch: batchKey(record), day: record.date };

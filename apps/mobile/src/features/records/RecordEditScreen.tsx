@@ -27,7 +27,11 @@ import { useListedIds } from '../navigation/listed-ids';
 import { usePottingForm } from './use-potting-form';
 import { WorkFields } from './WorkFields';
 
-function RecordEdit({ group, leaveBatch, leave }: Correction & { leave: () => void }): ReactNode {
+function RecordEdit({
+  group,
+  leaveBatch,
+  from,
+}: Correction & Pick<RecordEditAddress, 'from'>): ReactNode {
   const today = useToday();
   const [first] = group.records;
   const { type, kindId, date, notes, details } = first;
@@ -62,10 +66,11 @@ function RecordEdit({ group, leaveBatch, leave }: Correction & { leave: () => vo
         await commit(onTrees('Record changed'), (view, moment) =>
           editRecords(group, work, leaveBatch, view, moment),
         );
-        return leave;
+        // The edit may change the batch's address, so the batch's own page closes too.
+        return () => closeScreens(from === 'batch' ? 2 : 1);
       }}
     >
-      <WorkFields treeIds={treeIds} potting={potting} />
+      <WorkFields treeIds={treeIds} potting={potting} notesFirst={from === 'bar'} />
     </FormScreen>
   );
 }
@@ -76,7 +81,5 @@ export function RecordEditScreen(): ReactNode {
   const { value: correction, problem } = useFirstRead(() => readCorrection(address, treeIds));
   if (correction === null) return <Gone what="record" />;
   if (!correction) return <Reading title="Edit record" problem={problem} />;
-  // The edit may change the batch's address, so the batch's own page closes too.
-  const leave = (): void => closeScreens(address.from === 'batch' ? 2 : 1);
-  return <RecordEdit {...correction} leave={leave} />;
+  return <RecordEdit {...correction} {...(address.from && { from: address.from })} />;
 }

@@ -15,16 +15,29 @@ import { DetailFields } from './DetailFields';
 interface Props {
   treeIds: readonly string[];
   potting: PottingForm;
+  /** For a keeper who came to add a note or photo, which then need no scrolling. */
+  notesFirst?: boolean;
 }
 
 /** The Record form: the same for one tree or many, and for a new record or a correction. */
-export function WorkFields({ treeIds, potting: { properties, units } }: Props): ReactNode {
+export function WorkFields({
+  treeIds,
+  potting: { properties, units },
+  notesFirst,
+}: Props): ReactNode {
   const kinds = useKinds();
   const key = useWatch<{ type: string }, 'type'>({ name: 'type' });
   const kind = key === '' ? undefined : kindByKey(key, kinds);
+  const notesAndPhotos = (
+    <>
+      <TextField name="notes" label="Notes" multiline placeholder={kind?.notesExample} />
+      <PicturesField />
+    </>
+  );
   return (
     <FormScroll>
       <TreeChips treeIds={treeIds} />
+      {notesFirst && notesAndPhotos}
       <TypeField />
       <PastDayField />
       {kind?.type === 'repot' && properties.length > 0 && (
@@ -39,8 +52,7 @@ export function WorkFields({ treeIds, potting: { properties, units } }: Props): 
         </>
       )}
       {kind && <DetailFields key={kind.type} kind={kind} treeIds={treeIds} />}
-      <TextField name="notes" label="Notes" multiline placeholder={kind?.notesExample} />
-      <PicturesField />
+      {!notesFirst && notesAndPhotos}
     </FormScroll>
   );
 }

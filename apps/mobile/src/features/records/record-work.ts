@@ -35,7 +35,7 @@ function offersAfter(changes: Changes): Action[] {
   const [first, another] = recorded;
   if (!first) return [];
   const met = todosMetBy(recorded, currentCollection().openTodos.values());
-  const edit = (): void => openRecordEditor(batchAddressOf(first));
+  const edit = (): void => openRecordEditor({ ...batchAddressOf(first), from: 'bar' });
   const lacksPots = first.type === 'repot' && recorded.every(({ potting }) => potting.length === 0);
   return [
     met.length > 0 && {
