@@ -16,6 +16,7 @@ test('a season with 60 trees on three benches reads the same on a second device'
       Greenhouse: [],
     },
     { heightCm: 30 },
+    '2025-01-01',
   );
   await phone.signIn(account);
   async function wakeOn(day: string) {
