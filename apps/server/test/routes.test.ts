@@ -52,6 +52,7 @@ test("every route is open by intent, or needs a token and keeps to that token's 
       { body: formOf(await aPicture().jpeg().toBuffer()) },
     ],
     'GET /files/:id': [`GET ${photo.storagePath}`, 404],
+    'GET /export': ['GET /export', 200],
     'DELETE /account': ['DELETE /account', 204],
   };
   expect((await declaredRoutes()).sort()).toEqual([...OPEN_ROUTES, ...Object.keys(guarded)].sort());

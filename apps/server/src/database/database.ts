@@ -40,6 +40,8 @@ export interface Database {
   dialect: Dialect;
   /** Runs the work on one snapshot. */
   read<Result>(work: Work<Result>): Promise<Result>;
+  /** Like `read`, for work that takes seconds: it has a connection of its own, so that nobody waits. */
+  readLong<Result>(work: Work<Result>): Promise<Result>;
   /** Resolves once the work is on disk. It may be run twice, so it must do nothing but queries. */
   write<Result>(work: Work<Result>): Promise<Result>;
 }

@@ -28,10 +28,13 @@ export function openPostgres(connectionString: string, log: Log): Database {
   pool.on('connect', (client) => client.on('error', () => undefined));
   pool.on('error', (error) => log(`A database connection broke: ${withoutMessage(error)}`));
   const queries = new Kysely<Schema>({ dialect: new PostgresDialect({ pool }) });
+  const read: Database['read'] = (work) =>
+    queries.transaction().setIsolationLevel('repeatable read').execute(work);
   return {
     queries,
     dialect,
-    read: (work) => queries.transaction().setIsolationLevel('repeatable read').execute(work),
+    read,
+    readLong: read,
     write: (work) => queries.transaction().execute(work),
   };
 }

@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, sql, SqliteDialect, type SqliteDatabase } from 'kysely';
 import { makeDatabasePrivate } from '../private-files';
 import type { Database, Dialect } from './database';
-import type { Schema } from './schema';
+import type { Queries, Schema } from './schema';
 import { sharedCommit } from './shared-commit';
 
 const dialect: Dialect = {
@@ -42,6 +42,10 @@ function reusingStatements(file: Sqlite.Database): SqliteDatabase {
   };
 }
 
+function queriesOn(file: Sqlite.Database): Queries {
+  return new Kysely<Schema>({ dialect: new SqliteDialect({ database: reusingStatements(file) }) });
+}
+
 export function openSqlite(path: string): Database {
   makeDatabasePrivate(path);
   const file = new Sqlite(path);
@@ -54,12 +58,18 @@ export function openSqlite(path: string): Database {
   file.pragma('temp_store = MEMORY');
   // In pages. At the default of 1,000, every second large batch would wait for a checkpoint.
   file.pragma('wal_autocheckpoint = 16000');
-  const database = reusingStatements(file);
-  const queries = new Kysely<Schema>({ dialect: new SqliteDialect({ database }) });
+  const queries = queriesOn(file);
   return {
     queries,
     dialect,
     read: (work) => queries.transaction().execute(work),
+    async readLong(work) {
+      const reader = queriesOn(new Sqlite(path, { readonly: true }));
+      return reader
+        .transaction()
+        .execute(work)
+        .finally(() => reader.destroy());
+    },
     write: sharedCommit(queries),
   };
 }

@@ -2,6 +2,7 @@ import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import { accountRoute, authRoutes } from '../accounts/routes';
 import { uidOfToken } from '../accounts/tokens';
 import { batchRoute, syncRoute } from '../collection/routes';
+import { exportRoute } from '../export/routes';
 import { photoRoutes } from '../photos/routes';
 import type { Services } from '../services';
 import { hasRoomFor, useSpareRoomIfFull } from '../storage/disk-reserve';
@@ -36,7 +37,7 @@ function signedIn(app: FastifyInstance, services: Services): void {
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     request.uid = await uidOfToken(services, token ?? '');
   });
-  mount(app, services, [accountRoute, batchRoute, syncRoute, photoRoutes]);
+  mount(app, services, [accountRoute, batchRoute, syncRoute, photoRoutes, exportRoute]);
 }
 
 function healthRoute(app: FastifyInstance, services: Services): void {

@@ -1,4 +1,4 @@
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { makePrivate } from '../private-files';
 import type { FileStore } from './file-store';
@@ -11,6 +11,10 @@ export async function flush(path: string): Promise<void> {
   if (process.platform === 'win32') return;
   const handle = await open(path);
   await handle.sync().finally(() => handle.close());
+}
+
+function unlessMissing(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'ENOENT') throw error;
 }
 
 export async function openFolderStore(root: string): Promise<FileStore> {
@@ -28,14 +32,8 @@ export async function openFolderStore(root: string): Promise<FileStore> {
       }
       await flush(dirname(path));
     },
-    get: (key) =>
-      open(join(root, key)).then(
-        (handle) => handle.createReadStream(),
-        (error: NodeJS.ErrnoException) => {
-          if (error.code !== 'ENOENT') throw error;
-          return undefined;
-        },
-      ),
+    get: (key) => open(join(root, key)).then((handle) => handle.createReadStream(), unlessMissing),
+    size: (key) => stat(join(root, key)).then(({ size }) => size, unlessMissing),
     async remove(key) {
       await rm(join(root, key), { force: true });
       await rm(join(root, key) + PARTIAL, { force: true });

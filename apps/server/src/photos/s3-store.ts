@@ -15,13 +15,13 @@ export async function openS3Store(address: string): Promise<FileStore> {
   });
   const bucket = url.origin + url.pathname.replace(/\/$/, '');
 
-  /** Gives the body of a download. Nothing else has one that matters. */
-  async function call(method: string, key: string, body?: Buffer): Promise<Readable | undefined> {
+  /** Gives nothing for a missing file. Only a download's body is left to be read. */
+  async function call(method: string, key: string, body?: Buffer): Promise<Response | undefined> {
     const signal = AbortSignal.timeout(10 * MINUTE);
     const response = await client.fetch(`${bucket}/${key}`, { method, body: body ?? null, signal });
-    if (method === 'GET' && response.ok && response.body) return Readable.fromWeb(response.body);
-    await response.body?.cancel();
-    if (response.ok || (response.status === 404 && method !== 'PUT')) return undefined;
+    if (method !== 'GET' || !response.ok) await response.body?.cancel();
+    if (response.ok) return response;
+    if (response.status === 404 && method !== 'PUT') return undefined;
     const error = new Error(`the store answered ${response.status} to ${method}`);
     throw Object.assign(error, {
       code: response.status === 507 ? 'ENOSPC' : `S3_${response.status}`,
@@ -30,7 +30,14 @@ export async function openS3Store(address: string): Promise<FileStore> {
 
   const store: FileStore = {
     put: async (key, bytes) => void (await call('PUT', key, bytes)),
-    get: (key) => call('GET', key),
+    async get(key) {
+      const body = (await call('GET', key))?.body;
+      return body ? Readable.fromWeb(body) : undefined;
+    },
+    async size(key) {
+      const response = await call('HEAD', key);
+      return response && Number(response.headers.get('Content-Length'));
+    },
     remove: async (key) => void (await call('DELETE', key)),
   };
   // A wrong key or bucket should stop the start, not the first upload.
