@@ -66,12 +66,17 @@ function fullRows() {
     updatedAt: '2026-05-02T08:00:00+09:00',
   });
   const bonsaiId = bonsai.id;
-  const photos = aPhoto({ bonsaiId });
+  const photos = aPhoto({ bonsaiId, datedBy: 'keeper' });
   const todos = aTodo({
     bonsaiId,
     kindId: kinds.id,
     title: TEXT,
     repeatDays: 7,
+    repeatMonths: [3, 12],
+    repeatYearlyOn: '02-29',
+    checkDays: 42,
+    outcome: 'stillFine',
+    occurrenceOf: newId(),
     status: 'done',
     doneRecordId: newId(),
     batchId: newId(),

@@ -11,6 +11,8 @@ import { newRecord } from './new-rows';
 export interface Picture extends Pick<Photo, 'storagePath' | 'width' | 'height'> {
   /** The day in its EXIF data, if it has one. */
   takenOn: Day | null;
+  /** Set when it is copied from a stored photo. */
+  datedBy?: Photo['datedBy'];
 }
 
 export function attachPictures(
@@ -19,13 +21,14 @@ export function attachPictures(
   date: Day,
   moment: Moment,
 ): { photoIds: string[]; writes: Write[] } {
-  const photos = pictures.map(({ storagePath, width, height, takenOn }): Photo => ({
+  const photos = pictures.map(({ storagePath, width, height, takenOn, datedBy }): Photo => ({
     id: moment.newId(),
     bonsaiId: tree.id,
     storagePath,
     width,
     height,
     takenOn: takenOn ?? date,
+    datedBy: datedBy === undefined && takenOn ? 'camera' : (datedBy ?? null),
     uploadState: 'pending',
     createdAt: moment.now,
   }));

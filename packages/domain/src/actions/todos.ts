@@ -6,13 +6,18 @@ import { updateChanged } from './changed-values';
 import { batchIdFor } from './new-rows';
 
 export type Plan = Pick<Todo, 'type' | 'title' | 'dueOn' | 'repeatDays'> &
-  Partial<Pick<Todo, 'kindId'>>;
+  Partial<Pick<Todo, 'kindId' | 'repeatMonths' | 'repeatYearlyOn' | 'checkDays'>>;
 
 function newTodo(values: Plan & Pick<Todo, 'id' | 'bonsaiId' | 'batchId'>, moment: Moment): Todo {
   return {
     kindId: null,
+    repeatMonths: [],
+    repeatYearlyOn: null,
+    checkDays: null,
     ...values,
     status: 'open',
+    outcome: null,
+    occurrenceOf: null,
     doneRecordId: null,
     completionId: null,
     createdAt: moment.now,

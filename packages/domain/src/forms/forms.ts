@@ -34,7 +34,7 @@ export function pastDayField(today: Day): FormSchema<string, Day> {
   return typedField((typed) => readPastDay(typed, 'Date', today));
 }
 
-export type TodoTexts = Record<Exclude<keyof Plan, 'kindId'>, string>;
+export type TodoTexts = Record<'type' | 'title' | 'dueOn' | 'repeatDays', string>;
 
 export const todoSchema: FormSchema<TodoTexts, Plan> = v.pipe(
   v.object({

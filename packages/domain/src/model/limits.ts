@@ -46,6 +46,7 @@ export const RANGES = {
   pot: { min: 0.5, max: 300 },
   parts: { min: 0, max: 100, aboveMin: true },
   repeatDays: { min: 1, max: 3650, whole: true },
+  month: { min: 1, max: 12, whole: true },
   year: { min: 1, max: 9999, whole: true },
   pixels: { min: 1, max: LIMITS.photoPixels, whole: true },
 } as const satisfies Record<string, Range>;

@@ -15,6 +15,7 @@ import {
 } from './fields';
 import { LIMITS, RANGES } from './limits';
 import { HIDEABLE_PROPERTIES, PROPERTY_FIELDS } from './properties';
+import { TODO_PLAN_FIELDS } from './todo-fields';
 import { TREE_PLACE_FIELDS } from './tree-places';
 import { RECORD_TYPES, WORK_TYPES } from './work-types';
 
@@ -97,7 +98,7 @@ const todo = {
   kindId: orNull(idField),
   title: orEmpty(textField('Title')),
   dueOn: dayField('Due date'),
-  repeatDays: orNull(numberField('Repeat', RANGES.repeatDays, 'days')),
+  ...TODO_PLAN_FIELDS,
   status: choiceField('Status', ['open', 'done']),
   doneRecordId: orNull(idField),
   batchId: orNull(idField),
@@ -122,6 +123,8 @@ const photo = {
   width: numberField('Width', RANGES.pixels),
   height: numberField('Height', RANGES.pixels),
   takenOn: dayField('Photo date'),
+  /** Who gave it a date of its own. Without one, it follows a record that has its date. */
+  datedBy: orNull(choiceField('Dated by', ['camera', 'keeper'])),
   // The server owns this, so whatever is sent passes.
   uploadState: v.fallback(v.picklist(['pending', 'uploaded']), 'pending'),
   createdAt: orNull(timeField),

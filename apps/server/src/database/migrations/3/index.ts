@@ -2,6 +2,7 @@ import type { Scope } from '../../database';
 import { actionRecords } from './action-records';
 import { editTimes } from './edit-times';
 import { entryLinks } from './entry-links';
+import { plansAndPhotoDates } from './plans-and-photo-dates';
 import { propertyDays } from './property-days';
 import { repotLinks } from './repot-links';
 import { storageCounts } from './storage-counts';
@@ -17,6 +18,7 @@ const STEPS: ((scope: Scope) => Promise<void>)[] = [
   actionRecords,
   workKinds,
   repotLinks,
+  plansAndPhotoDates,
   storageCounts,
 ];
 
