@@ -5,6 +5,7 @@ import {
   fromCentimetres,
   mixPercentages,
   mixSchema,
+  newTodoTexts,
   RANGES,
   readLength,
   serverAddressField,
@@ -88,12 +89,13 @@ test('percentages have one decimal, and skip rows that are not filled in', () =>
 });
 
 test('a to-do’s title defaults to its type', () => {
-  expect(
-    v.parse(todoSchema, { type: 'wire', title: ' ', dueOn: '2028-02-29', repeatDays: '' }),
-  ).toEqual({ type: 'wire', kindId: null, title: 'Wire', dueOn: '2028-02-29', repeatDays: null });
-  expect(() =>
-    v.parse(todoSchema, { type: 'wire', title: '', dueOn: '2027-02-29', repeatDays: '' }),
-  ).toThrow('Due date');
+  const schema = todoSchema('2027-01-06');
+  const texts = { ...newTodoTexts('2028-02-29'), type: 'wire', title: ' ' };
+  expect(v.parse(schema, texts)).toEqual({
+    ...{ type: 'wire', kindId: null, title: 'Wire', dueOn: '2028-02-29' },
+    ...{ repeatDays: null, repeatMonths: [], repeatYearlyOn: null },
+  });
+  expect(() => v.parse(schema, { ...texts, dueOn: '2027-02-29' })).toThrow('Due date');
 });
 
 test.each([

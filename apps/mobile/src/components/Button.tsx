@@ -8,6 +8,7 @@ const INK = {
   solid: 'onGreen',
   outline: 'green',
   tinted: 'green',
+  small: 'green',
   plain: 'green',
   danger: 'danger',
 } satisfies Record<string, Colour>;
@@ -42,7 +43,12 @@ export function Button({
       aria-label={spoken}
     >
       {icon && <Icon name={icon} size={20} colour={INK[look]} />}
-      <Text kind="strong" colour={INK[look]} centred style={styles.label}>
+      <Text
+        kind={look === 'small' ? 'label' : 'strong'}
+        colour={INK[look]}
+        centred
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -89,6 +95,7 @@ const useStyles = themedStyles((palette) => ({
   solid: { minHeight: SIZE.button, backgroundColor: palette.green },
   outline: { borderWidth: 1, borderColor: palette.strongBorder },
   tinted: { backgroundColor: palette.tint },
+  small: { paddingHorizontal: SPACE.m, backgroundColor: palette.tint },
   plain: { paddingHorizontal: SPACE.m },
   danger: { borderWidth: 1, borderColor: palette.danger },
   round: { alignItems: 'center', borderRadius: RADIUS.round },

@@ -17,8 +17,8 @@ interface Props {
   children?: ReactNode;
   /** What can be tapped apart from the row. */
   below?: ReactNode;
-  /** Lets that take the row's whole width. */
-  wide?: boolean | undefined;
+  /** A button at the row's end. Where large text leaves it no room, it drops beneath. */
+  beside?: ReactNode;
 }
 
 /** A row of history or of to-dos. */
@@ -30,16 +30,16 @@ export function EntryRow({
   onPress,
   children,
   below,
-  wide,
+  beside,
 }: Props): ReactNode {
   const styles = useStyles();
   const isFold = hint === 'down' || hint === 'up';
   return (
-    <View style={styles.entry}>
+    <View style={[styles.entry, !!beside && styles.withButton]}>
       <Touchable
         onPress={onPress}
         onLongPress={hint === 'more' ? onPress : undefined}
-        style={styles.main}
+        style={[styles.main, !!beside && styles.shortened]}
         {...(isFold && { 'aria-expanded': hint === 'up' })}
       >
         <View style={icon ? styles.badge : styles.indent}>
@@ -62,7 +62,8 @@ export function EntryRow({
           <Icon name={hint} size={20} colour="secondary" />
         </View>
       </Touchable>
-      {below && <View style={[styles.below, !wide && styles.indented]}>{below}</View>}
+      {beside && <View style={styles.beside}>{beside}</View>}
+      {below && <View style={styles.below}>{below}</View>}
     </View>
   );
 }
@@ -97,7 +98,10 @@ const useStyles = themedStyles((palette) => ({
   below: {
     gap: SPACE.s,
     paddingBottom: SPACE.m,
-    paddingHorizontal: SPACE.l,
+    paddingLeft: SPACE.l + BADGE + SPACE.m,
+    paddingRight: SPACE.l,
   },
-  indented: { paddingLeft: SPACE.l + BADGE + SPACE.m },
+  withButton: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  shortened: { flexGrow: 1, flexBasis: 250, paddingRight: SPACE.s },
+  beside: { alignSelf: 'center', paddingRight: SPACE.l, paddingVertical: SPACE.s },
 }));

@@ -1,4 +1,4 @@
-export function toggled(set: ReadonlySet<string>, member: string): Set<string> {
+export function toggled<Member>(set: ReadonlySet<Member>, member: Member): Set<Member> {
   const result = new Set(set);
   if (!result.delete(member)) result.add(member);
   return result;

@@ -65,6 +65,7 @@ export function cloneTree(
       create('todos', {
         ...copy(todo),
         doneRecordId: copyOf(todo.doneRecordId),
+        occurrenceOf: copyOf(todo.occurrenceOf),
         batchId: null,
         completionId: null,
       }),

@@ -3,7 +3,7 @@ import { coveredTrees } from '../model/covered-trees';
 import type { Day } from '../model/day';
 import { datedId, derivedId } from '../model/derived-id';
 import { kindKeyOf } from '../model/kind-keys';
-import { nextDueOn } from '../model/next-due';
+import { nextDueOn, repeatsYearly } from '../model/next-due';
 import type { Todo, TreeRecord } from '../model/rows';
 import { labelsOf } from '../model/work-types';
 import { createOnce, onlyWhile, update, type Write } from '../wire/writes';
@@ -26,18 +26,38 @@ function doneIdOf(todo: Todo, day: Day): string {
   return nextDueOn(todo, day) === null ? todo.id : derivedId('done', todo.id, todo.dueOn, day);
 }
 
-/** The executor settles the to-do itself. A repeating one stays open, so a done copy is left. */
-function markDone(todo: Todo, record: TreeRecord, completionId: string, moment: Moment): Write[] {
-  const dueOn = nextDueOn(todo, record.date);
-  const ids = { doneRecordId: record.id, completionId };
+/** How one occurrence of a to-do ended: with a record, or with an outcome in place of one. */
+type Ending = Pick<Todo, 'completionId'> & Partial<Pick<Todo, 'doneRecordId' | 'outcome'>>;
+
+/** The done row that a to-do leaves behind when it stays open. */
+export function leaveDoneRow(todo: Todo, id: string, ending: Ending, moment: Moment): Write {
+  const row: Todo = {
+    ...todo,
+    ...ending,
+    id,
+    status: 'done',
+    occurrenceOf: todo.id,
+    createdAt: moment.now,
+  };
+  return { ...createOnce('todos', row), ...onlyWhile('todos', todo.id, {}) };
+}
+
+/** The executor settles the to-do itself. A repeating one stays open, so a done row is left. */
+export function endOccurrence(todo: Todo, day: Day, ending: Ending, moment: Moment): Write[] {
+  const dueOn = nextDueOn(todo, day);
   const settle = {
-    ...update('todos', todo, dueOn === null ? { ...ids, status: 'done' } : { ...ids, dueOn }),
-    done: { on: record.date, wasDueOn: todo.dueOn },
+    ...update('todos', todo, dueOn === null ? { ...ending, status: 'done' } : { ...ending, dueOn }),
+    done: { on: day, wasDueOn: todo.dueOn },
   };
   if (dueOn === null) return [settle];
-  const id = doneIdOf(todo, record.date);
-  const copy: Todo = { ...todo, ...ids, id, status: 'done', createdAt: moment.now };
-  return [{ ...createOnce('todos', copy), ...onlyWhile('todos', todo.id, {}) }, settle];
+  const id = ending.outcome ? derivedId(ending.outcome, todo.id, todo.dueOn) : doneIdOf(todo, day);
+  return [leaveDoneRow(todo, id, ending, moment), settle];
+}
+
+/** Whether today's record has moved this to-do on already, so that a second Action changes nothing. */
+function isMovedOnBy({ fromTodoId }: TreeRecord, todo: Todo, today: Day): boolean {
+  if (!repeatsYearly(todo)) return nextDueOn(todo, today) === todo.dueOn;
+  return todo.dueOn > today && fromTodoId !== null && fromTodoId !== doneIdOf(todo, today);
 }
 
 /**
@@ -81,7 +101,9 @@ export function completeTodos(
     const record = told ?? recordOf(todo, todo.bonsaiId);
     const shared = index === 0 ? others.map((treeId) => recordOf(todo, treeId)) : [];
     const records = [...(told ? [] : [record]), ...shared].map((row) => createOnce('records', row));
-    const isDoneAlready = existing.has(record.id) && nextDueOn(todo, date) === todo.dueOn;
-    return [...records, ...(isDoneAlready ? [] : markDone(todo, record, completionId, moment))];
+    const earlier = existing.get(record.id);
+    if (earlier && isMovedOnBy(earlier, todo, date)) return records;
+    const ending = { doneRecordId: record.id, completionId };
+    return [...records, ...endOccurrence(todo, record.date, ending, moment)];
   });
 }

@@ -9,6 +9,7 @@ import type { WorkType } from '../model/work-types';
 import { create, onlyWhile, remove, type Write } from '../wire/writes';
 import { changedValues, updateChanged } from './changed-values';
 import { batchIdFor, newRecord } from './new-rows';
+import { followRecordDate } from './photo-dates';
 import { attachPictures, type Picture } from './photos';
 import { potTree, reviseRepot } from './repots';
 
@@ -137,7 +138,13 @@ export function editRecords(
       .map((write) => ({ ...write, ...onlyWhile('records', record.id, {}) }));
     // A pot is not given to a tree whose repot another device has deleted.
     const repotted = writes.map((write) => ({ ...onlyWhile('records', record.id, {}), ...write }));
-    return [...newPhotos, ...updateChanged('records', record, { ...set, batchId }), ...repotted];
+    const redated = followRecordDate(record, group.photos, values.date ?? record.date);
+    return [
+      ...newPhotos,
+      ...redated,
+      ...updateChanged('records', record, { ...set, batchId }),
+      ...repotted,
+    ];
   });
   return [
     ...edited,

@@ -3,18 +3,29 @@ import { fieldValue, type Row, type Todo } from '../model/rows';
 import type { Done } from '../wire/writes';
 
 /**
- * What an Action makes of a to-do as it is stored by now, with any edit that came first. One that
- * does not repeat is closed. One that repeats stays open and moves on, but never back behind the day
- * that another device has meanwhile moved it to.
+ * What an Action or a Skip makes of a to-do as it is stored by now, with any edit that came first. One
+ * that does not repeat is closed. One that repeats stays open and moves on, but never back behind the
+ * day that another device has meanwhile moved it to.
  */
 export function settleAction(stored: Todo, set: Partial<Todo>, { on, wasDueOn }: Done): Todo {
-  const { completionId = null, doneRecordId = null } = set;
+  const { completionId = null, doneRecordId = null, outcome = null } = set;
   const overtaken = { ...stored, completionId: null };
-  if (stored.status === 'done') return overtaken;
-  const dueOn = nextDueOn(stored, on);
-  if (dueOn === null) return { ...stored, status: 'done', doneRecordId, completionId };
+  if (stored.status === 'done') {
+    // Work that was done outweighs a Skip, whichever arrives first.
+    const isWorkAfterSkip = stored.outcome !== null && outcome === null;
+    return isWorkAfterSkip ? { ...stored, outcome, doneRecordId, completionId } : overtaken;
+  }
+  const dueOn = nextDueOn({ ...stored, dueOn: wasDueOn }, on);
+  if (dueOn === null) return { ...stored, status: 'done', outcome, doneRecordId, completionId };
   if (stored.dueOn !== wasDueOn && stored.dueOn >= dueOn) return overtaken;
   return { ...stored, dueOn, completionId };
+}
+
+/** Postponing only ever moves an open to-do later, so the latest day stands in any order of arrival. */
+export function settlePostponement(stored: Todo, set: Partial<Todo>): Todo {
+  const { dueOn = stored.dueOn, completionId = null } = set;
+  if (stored.status === 'done' || stored.dueOn > dueOn) return stored;
+  return { ...stored, dueOn, completionId: stored.dueOn === dueOn ? null : completionId };
 }
 
 /** Whether a second Action is making a row that exists. Neither Undo may then remove the row. */

@@ -1,12 +1,10 @@
 import * as v from 'valibot';
 import type { Mix } from '../actions/substrates';
-import type { Plan } from '../actions/todos';
 import type { Day } from '../model/day';
-import { dayField } from '../model/fields';
-import { kindFieldsOf, kindKeyOf, type KindKey } from '../model/kind-keys';
+import { kindFieldsOf, type KindKey } from '../model/kind-keys';
 import { LIMITS, RANGES } from '../model/limits';
 import { COMPONENT_COUNT_MESSAGE, COMPONENT_FIELDS, ROW_FIELDS } from '../model/rows';
-import { labelsOf, type WorkType } from '../model/work-types';
+import type { WorkType } from '../model/work-types';
 import { readPastDay, trimmedField, typedField, type FormSchema } from './typed-field';
 import { readNumber, type Reading } from './typed-number';
 
@@ -32,31 +30,6 @@ export const notesField = trimmedField(ROW_FIELDS.records.notes);
 
 export function pastDayField(today: Day): FormSchema<string, Day> {
   return typedField((typed) => readPastDay(typed, 'Date', today));
-}
-
-export type TodoTexts = Record<'type' | 'title' | 'dueOn' | 'repeatDays', string>;
-
-export const todoSchema: FormSchema<TodoTexts, Plan> = v.pipe(
-  v.object({
-    type: kindKeyField,
-    title: trimmedField(ROW_FIELDS.todos.title),
-    dueOn: trimmedField(dayField('Due date')),
-    repeatDays: typedField((typed): Reading<number | null> =>
-      typed.trim() === ''
-        ? { value: null }
-        : readNumber(typed, 'Repeat', RANGES.repeatDays, 'days'),
-    ),
-  }),
-  v.transform((plan) => withKindFields(plan)),
-  v.transform((plan): Plan => ({ ...plan, title: plan.title || labelsOf(plan.type).action })),
-);
-
-/** A title that only repeats the type opens empty, so that it follows a change of type. */
-export function todoTexts(todo: Plan | undefined, today: Day): TodoTexts {
-  if (!todo) return { type: '', title: '', dueOn: today, repeatDays: '' };
-  const { type, title, dueOn, repeatDays } = todo;
-  const ownTitle = title === labelsOf(type).action ? '' : title;
-  return { type: kindKeyOf(todo), title: ownTitle, dueOn, repeatDays: `${repeatDays ?? ''}` };
 }
 
 export interface MixTexts {

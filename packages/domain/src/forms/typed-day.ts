@@ -1,6 +1,7 @@
 import { addDays, dayFromParts, isDay, yearOf, type Day } from '../model/day';
 import { LIMITS, RANGES } from '../model/limits';
 import { monthNamed, WORD } from './calendar-words';
+import { questionYear } from './typed-field';
 import { readNumber, type Reading } from './typed-number';
 import { plainText } from './typed-text';
 
@@ -29,10 +30,11 @@ function otherCalendar(year: number, label: string, today: Day): Reading<never> 
 /** Reads a year that is not in the future. */
 export function readYear(typed: string, label: string, today: Day): Reading<number> {
   const text = plainText(typed).replace(/ ?[年년]$/, '');
-  return (
+  const reading =
     otherCalendar(Number(text), label, today) ??
-    readNumber(text, label, { ...RANGES.year, max: yearOf(today) })
-  );
+    readNumber(text, label, { ...RANGES.year, max: yearOf(today) });
+  const isShortened = 'value' in reading && reading.value < 100;
+  return isShortened ? questionYear(reading.value, label, yearOf(today)) : reading;
 }
 
 function dayOf(today: Day, year = '', month?: string, dayOfMonth?: string): WrittenDay | undefined {

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Day } from '../model/day';
+import { yearOf, type Day } from '../model/day';
 import { dayField, type Field } from '../model/fields';
 import type { Reading } from './typed-number';
 
@@ -30,8 +30,32 @@ export function trimmedField<Value>(field: Field<Value>): FormSchema<string, Val
   return typedField((typed) => readBy(field, typed));
 }
 
-export function readPastDay(typed: string, label: string, today: Day): Reading<Day> {
+/** No keeper's date is earlier, but a date field takes "26" as the year 26. */
+const EARLIEST_LIKELY_YEAR = 1500;
+const LIKELY_YEARS_AHEAD = 100;
+
+/** Asks about a year that is surely a slip, and names the year that two digits would have meant. */
+export function questionYear(year: number, label: string, latest: number): Reading<never> {
+  const meant = latest - ((latest - year) % 100);
+  const question = year < 100 ? `Did you mean ${meant}?` : 'Is a digit wrong or missing?';
+  return { problem: `${label} is in the year ${year}. ${question}` };
+}
+
+function readLikelyDay(typed: string, label: string, latestYear: number): Reading<Day> {
   const reading = readBy(dayField(label), typed);
+  if ('problem' in reading || yearOf(reading.value) >= EARLIEST_LIKELY_YEAR) return reading;
+  return questionYear(yearOf(reading.value), label, latestYear);
+}
+
+export function readPastDay(typed: string, label: string, today: Day): Reading<Day> {
+  const reading = readLikelyDay(typed, label, yearOf(today));
   if ('problem' in reading || reading.value <= today) return reading;
   return { problem: `${label} cannot be in the future` };
+}
+
+export function readDueDay(typed: string, label: string, today: Day): Reading<Day> {
+  const reading = readLikelyDay(typed, label, yearOf(today) + LIKELY_YEARS_AHEAD / 2);
+  if ('problem' in reading) return reading;
+  const year = yearOf(reading.value);
+  return year > yearOf(today) + LIKELY_YEARS_AHEAD ? questionYear(year, label, year) : reading;
 }

@@ -1,6 +1,5 @@
 import type { Day } from '../model/day';
 import { monthOf, type Month } from '../model/month';
-import type { Todo } from '../model/rows';
 import type { Passage } from './garden-history';
 import { isRoutineWatering, type HistoryEntry } from './history-entries';
 
@@ -12,7 +11,7 @@ export function dayMarks(
   month: Month,
   entries: readonly HistoryEntry[],
   passages: readonly Passage[],
-  openTodos: readonly Todo[],
+  dueDays: readonly Day[],
 ): Map<Day, Set<DayMark>> {
   const marks = new Map<Day, Set<DayMark>>();
   const mark = (day: Day, what: DayMark): void => {
@@ -21,6 +20,6 @@ export function dayMarks(
   for (const { record } of entries)
     mark(record.date, isRoutineWatering(record) ? 'watering' : 'work');
   for (const { day } of passages) mark(day, 'work');
-  for (const { dueOn } of openTodos) mark(dueOn, 'due');
+  for (const day of dueDays) mark(day, 'due');
   return marks;
 }

@@ -4,6 +4,7 @@ import type { Collection } from '../model/collection';
 import { isKept } from '../model/covered-trees';
 import type { Day } from '../model/day';
 import { groupBy } from '../model/group-by';
+import { dueDayOf } from '../model/next-due';
 import type { Garden, Photo, Todo, Tree } from '../model/rows';
 import { lastDone, type Summaries } from './summary';
 
@@ -102,7 +103,7 @@ export function gardenOverviews(
       if (day && day === overview.watered?.day) overview.watered.trees++;
       for (const todo of todosOf.get(tree.id) ?? []) {
         overview.openTodos++;
-        if (todo.dueOn <= today) overview.dueTodos++;
+        if (dueDayOf(todo, today) <= today) overview.dueTodos++;
       }
     }
     return overview;

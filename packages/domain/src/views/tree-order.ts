@@ -1,6 +1,7 @@
 import { orderedGardens } from '../actions/gardens';
 import type { Collection } from '../model/collection';
 import { LAST_DAY, type Day } from '../model/day';
+import { dueDayOf } from '../model/next-due';
 import { compareText } from '../model/row-order';
 import type { Todo, Tree } from '../model/rows';
 import { lastDone, type Summaries } from './summary';
@@ -32,11 +33,13 @@ export function inWalkOrder(trees: readonly Tree[], gardens: Collection['gardens
   );
 }
 
-export function nextDueByTree(openTodos: Iterable<Todo>): Map<string, Todo> {
+/** For showing and sorting: each to-do has the day that it is due as seen today. */
+export function nextDueByTree(openTodos: Iterable<Todo>, today: Day): Map<string, Todo> {
   const next = new Map<string, Todo>();
   for (const todo of openTodos) {
-    const earliest = next.get(todo.bonsaiId);
-    if (!earliest || todo.dueOn < earliest.dueOn) next.set(todo.bonsaiId, todo);
+    const [earliest, dueOn] = [next.get(todo.bonsaiId), dueDayOf(todo, today)];
+    if (earliest && earliest.dueOn <= dueOn) continue;
+    next.set(todo.bonsaiId, dueOn === todo.dueOn ? todo : { ...todo, dueOn });
   }
   return next;
 }

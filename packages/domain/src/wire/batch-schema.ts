@@ -82,7 +82,8 @@ const baseFields = Object.entries(MERGED_FIELDS).flatMap(([name, shape]) =>
 const base = maybe(v.object(Object.fromEntries(baseFields), objectMessage));
 
 const asOf = maybe(dayField('Day'));
-const onTimeline = maybe(v.boolean('This must be true or false'));
+const flag = maybe(v.boolean('This must be true or false'));
+const [onTimeline, postponed] = [flag, flag];
 const done = maybe(
   v.object({ on: dayField('Day done'), wasDueOn: dayField('Due date') }, objectMessage),
 );
@@ -107,7 +108,7 @@ const write = chosenBy(
         id: idField,
         set: some(ROW_FIELDS[table]),
         base,
-        ...(table === 'todos' && { done }),
+        ...(table === 'todos' && { done, postponed }),
       }),
       {
         settings: { op, when, set: some(SETTINGS_FIELDS), base, editTimes: maybe(editTimesField) },

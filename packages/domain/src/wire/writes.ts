@@ -56,8 +56,10 @@ export interface Update<T extends Table = Table> extends Aimed<T> {
   base?: Partial<Row<T>>;
   /** For a tree, the day of the values in `set`. For each property, the later day stands. */
   asOf?: Day;
-  /** Makes the update of a to-do an Action. */
+  /** Makes the update of a to-do an Action, or a Skip. */
   done?: Done;
+  /** The to-do takes the `dueOn` in `set` only if it is open and due before then. */
+  postponed?: boolean;
 }
 
 export interface Delete<T extends Table = Table> extends Aimed<T> {

@@ -9,6 +9,7 @@ import {
   type Tree,
   type TreeFilter,
 } from '@bonsai/domain';
+import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
 import { usePreferences } from '@/stores/preferences';
 
@@ -28,9 +29,10 @@ export function useGardenTrees(gardenId: string, filter: TreeFilter): GardenTree
   const openTodos = useCollection((view) => view.openTodos);
   const summaries = useCollection((view) => view.summaries);
   const order = usePreferences((preferences) => preferences.treeOrder);
+  const today = useToday();
   const here = treesIn(gardenId, { trees, gardens });
   const all = order === 'walk' ? inWalkOrder(here, gardens) : [...here].sort(byName);
-  const nextDue = nextDueByTree(openTodos.values());
+  const nextDue = nextDueByTree(openTodos.values(), today);
   const ordered = orderTrees(all, order, nextDue, summaries);
   const filtered = (by: TreeFilter): Tree[] => filterTrees(ordered, by, { tags, summaries });
   return { all, shown: filtered(filter), filtered, nextDue };

@@ -1,6 +1,7 @@
 import {
   ALL_TREES,
   dayMarks,
+  dueDayOf,
   monthOf,
   sameDayIn,
   withMonthHeadings,
@@ -40,7 +41,8 @@ export function JournalDays({ trees, narrowed, filter, openTodos, day, onDay }: 
   const history = useHistoryList({ trees, gardenId: ALL_TREES, filter, until: day });
   const { rows = [], entries, passages, isCurrent } = history;
   const ofDay = rows.filter((row) => row.day === day);
-  const due = openTodos.filter(({ dueOn }) => dueOn === day);
+  const due = openTodos.filter((todo) => dueDayOf(todo, today) === day);
+  const dueDays = openTodos.map((todo) => dueDayOf(todo, today));
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [day]);
@@ -48,7 +50,7 @@ export function JournalDays({ trees, narrowed, filter, openTodos, day, onDay }: 
   const jump = (shown: Month): void =>
     pickMonth({
       shown,
-      years: [...history.years, yearOf(today), ...openTodos.map(({ dueOn }) => yearOf(dueOn))],
+      years: [...history.years, yearOf(today), ...dueDays.map(yearOf)],
       onPick: (month) => onDay(sameDayIn(month, day)),
     });
   return (
@@ -63,7 +65,7 @@ export function JournalDays({ trees, narrowed, filter, openTodos, day, onDay }: 
           <Calendar
             chosen={day}
             today={today}
-            marks={dayMarks(monthOf(day), entries, passages, openTodos)}
+            marks={dayMarks(monthOf(day), entries, passages, dueDays)}
             onChoose={onDay}
             onJump={() => jump(monthOf(day))}
           />

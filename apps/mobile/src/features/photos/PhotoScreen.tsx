@@ -13,6 +13,7 @@ import { commit, onTrees } from '../saving/commit';
 import { Gone } from '@/components/Gone';
 import { useHistoryRows } from '@/stores/history-rows';
 import { askToDeletePhoto } from './delete-photo';
+import { askPhotoDate } from './photo-date-sheet';
 import { PhotoImage } from './PhotoImage';
 import { UploadFailures, useUploadLabel } from './upload-state';
 
@@ -42,6 +43,7 @@ function PhotoView({ tree, photo, newer, older }: Props): ReactNode {
             onPress={() => attempt(makeCover)}
           />
         </Column>
+        <Button look="outline" label="Change date" onPress={() => askPhotoDate(photo)} />
         <Button
           look="danger"
           label="Delete"

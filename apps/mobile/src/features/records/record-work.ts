@@ -17,6 +17,7 @@ import { batchAddressOf, openRecordEditor } from '../navigation/destinations';
 import { openNewPots } from '../navigation/work-destinations';
 import { commit, onTrees, type MakeWrites } from '../saving/commit';
 import { actionTodos } from '../todos/action-todos';
+import { followUpOffers } from '../todos/follow-ups';
 import { whoOf } from '../tree-names/name-trees';
 
 const workIn = ({ created }: Changes): TreeRecord[] =>
@@ -38,6 +39,7 @@ function offersAfter(changes: Changes): Action[] {
   const edit = (): void => openRecordEditor({ ...batchAddressOf(first), from: 'bar' });
   const lacksPots = first.type === 'repot' && recorded.every(({ potting }) => potting.length === 0);
   return [
+    ...followUpOffers([first, ...recorded.slice(1)]),
     met.length > 0 && {
       label: `Mark ${count(met.length, 'to-do')} done`,
       onPress: () => attempt(() => actionTodos(met, { recorded })),

@@ -1,35 +1,36 @@
 import {
-  deleteTodos,
+  byName,
+  dueDayOf,
   kindOfWork,
   titleOf,
   treeIdsOf,
+  type Collection,
   type Day,
   type Some,
   type Todo,
 } from '@bonsai/domain';
 import type { ReactNode } from 'react';
-import { Row } from '@/components/Layout';
-import { openMenu } from '@/components/overlay/overlays';
+import { Button } from '@/components/Button';
+import { EntryRow } from '@/components/EntryRow';
+import { attempt } from '@/components/overlay/toast';
 import { Meta } from '@/components/Text';
 import { capitalise, count, dotted, shortDay } from '@/core/format';
-import { currentCollection, useKinds } from '@/stores/collection';
+import { useCollection, useKinds } from '@/stores/collection';
 import { iconOf } from '../kinds/kind-icons';
-import { commit, onTrees } from '../saving/commit';
-import { openTodoEditor } from '../navigation/destinations';
-import { EntryRow } from '@/components/EntryRow';
-import { useWho, whoOf } from '../tree-names/name-trees';
-import { dueText } from './due-text';
+import { useWho } from '../tree-names/name-trees';
+import { askAndAction } from './action-todos';
+import { dueText, repeatText } from './due-text';
+import { openTodoMenu } from './todo-menu';
 
-function openTodoMenu(todos: Some<Todo>): void {
-  const treeIds = treeIdsOf(todos);
-  const label = onTrees('To-do deleted');
-  openMenu(dotted(titleOf(todos[0], currentCollection().kinds), whoOf(treeIds)), [
-    todos[0].status === 'open' && {
-      label: 'Edit',
-      onPress: () => openTodoEditor(todos),
-    },
-    { label: 'Delete', destructive: true, onPress: () => commit(label, () => deleteTodos(todos)) },
-  ]);
+const OUTCOMES: Partial<Record<string, string>> = { skipped: 'Skipped', stillFine: 'Still fine' };
+const NAMES_SHOWN = 3;
+
+/** "Ash, Beech, Cedar and 9 more". */
+function firstNames(treeIds: readonly string[], { trees }: Collection): string {
+  const sorted = treeIds.flatMap((id) => trees.get(id) ?? []).sort(byName);
+  const names = sorted.slice(0, NAMES_SHOWN).map(({ name }) => name);
+  const more = sorted.length - names.length;
+  return names.join(', ') + (more > 0 ? ` and ${more} more` : '');
 }
 
 interface Props {
@@ -37,39 +38,44 @@ interface Props {
   todos: Some<Todo>;
   today: Day;
   /** Names the trees, for a list that covers several. */
-  withTrees?: boolean;
-  /** Its Action buttons. */
-  children?: ReactNode;
+  withTrees?: boolean | undefined;
+  /** In All My Bonsai, the trees that an Action can make a record on. */
+  everyTree?: readonly string[] | undefined;
 }
 
-export function TodoRow({ todos, today, withTrees, children }: Props): ReactNode {
-  const who = useWho(treeIdsOf(todos));
+export function TodoRow({ todos, today, withTrees, everyTree }: Props): ReactNode {
+  const treeIds = treeIdsOf(todos);
+  const who = useWho(treeIds);
+  const names = useCollection((view) => (treeIds.length > 1 ? firstNames(treeIds, view) : ''));
   const kinds = useKinds();
   const [todo] = todos;
-  const { repeatDays, dueOn } = todo;
-  const done = todo.status === 'done';
-  const overdue = !done && dueOn < today;
-  const repeat =
-    repeatDays !== null && `every ${repeatDays === 1 ? 'day' : count(repeatDays, 'day')}`;
+  const title = titleOf(todo, kinds);
+  const isOpen = todo.status === 'open';
+  const isOverdue = isOpen && dueDayOf(todo, today) < today;
+  const reach = treeIds.length > 1 ? ` on ${count(treeIds.length, 'tree')}` : '';
+  const ended = OUTCOMES[todo.outcome ?? ''] ?? 'Done';
   return (
     <EntryRow
-      icon={done ? 'check' : iconOf(kindOfWork(todo, kinds))}
-      title={dotted(titleOf(todo, kinds), withTrees && who)}
+      icon={isOpen || todo.outcome === 'skipped' ? iconOf(kindOfWork(todo, kinds)) : 'check'}
+      title={dotted(title, withTrees && who)}
       hint="more"
-      wide={withTrees}
       onPress={() => openTodoMenu(todos)}
-      below={
-        children && (
-          <Row gap="s" wrap>
-            {children}
-          </Row>
+      beside={
+        isOpen && (
+          <Button
+            look="small"
+            label="Action"
+            spoken={`Action${reach}: ${title}`}
+            onPress={() => attempt(() => askAndAction(todos, everyTree))}
+          />
         )
       }
     >
-      <Meta {...(overdue && { kind: 'label', colour: 'danger' })}>
-        {done
-          ? dotted('Done', `was due ${shortDay(dueOn, today)}`)
-          : dotted(capitalise(dueText(todo, today)), repeat)}
+      {!!names && <Meta numberOfLines={2}>{names}</Meta>}
+      <Meta {...(isOverdue && { colour: 'danger' })}>
+        {isOpen
+          ? dotted(capitalise(dueText(todo, today)), repeatText(todo))
+          : dotted(ended, `was due ${shortDay(todo.dueOn, today)}`)}
       </Meta>
     </EntryRow>
   );

@@ -2,6 +2,7 @@ import {
   addDays,
   editTodos,
   isDay,
+  newTodoTexts,
   planWork,
   todoSchema,
   todoTexts,
@@ -28,13 +29,15 @@ import type { Chosen } from '../navigation/destinations';
 import { useListedIds } from '../navigation/listed-ids';
 import { TreeChips } from '../tree-names/TreeChips';
 import { TypeField } from '../kinds/TypeGrid';
+import { RepeatFields } from './RepeatFields';
 
 function TodoForm({ treeIds, todos, onSaved }: Chosen & { todos?: readonly Todo[] }): ReactNode {
   const today = useToday();
   const { day = '' } = useLocalSearchParams<{ day?: string }>();
+  const opened = todos?.[0];
   const form = useForm({
-    resolver: valibotResolver(todoSchema),
-    defaultValues: todoTexts(todos?.[0], isDay(day) ? day : today),
+    resolver: valibotResolver(todoSchema(today, opened)),
+    defaultValues: opened ? todoTexts(opened, today) : newTodoTexts(isDay(day) ? day : today),
   });
   const type = useWatch({ control: form.control, name: 'type' });
   const kinds = useKinds();
@@ -65,12 +68,7 @@ function TodoForm({ treeIds, todos, onSaved }: Chosen & { todos?: readonly Todo[
           label="Due date"
           shortcuts={{ Today: today, Tomorrow: addDays(today, 1), 'In a week': addDays(today, 7) }}
         />
-        <TextField
-          name="repeatDays"
-          label="Repeat every (days)"
-          placeholder="No repeat"
-          inputMode="numeric"
-        />
+        <RepeatFields />
       </FormScroll>
     </FormScreen>
   );

@@ -1,0 +1,61 @@
+import { inWalkOrder, titleOf, type Some, type Todo } from '@bonsai/domain';
+import { useState, type ReactNode } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { Button } from '@/components/Button';
+import { ChoiceRow } from '@/components/ChoiceRow';
+import { Column } from '@/components/Layout';
+import { closeSheet, openSheet } from '@/components/overlay/overlays';
+import { attempt } from '@/components/overlay/toast';
+import { count } from '@/core/format';
+import { toggled } from '@/core/toggled';
+import { currentCollection } from '@/stores/collection';
+import { askAndAction } from './action-todos';
+
+interface Props {
+  todos: Some<Todo>;
+  /** The ticked trees. The sheet draws its list and its button apart, so they share a store. */
+  ticks: StoreApi<{ treeIds: ReadonlySet<string> }>;
+}
+
+function TreeTicks({ todos, ticks }: Props): ReactNode {
+  const { treeIds } = useStore(ticks);
+  const [trees] = useState(() => {
+    const view = currentCollection();
+    const owners = todos.flatMap(({ bonsaiId }) => view.trees.get(bonsaiId) ?? []);
+    return inWalkOrder(owners, view.gardens);
+  });
+  return trees.map(({ id, name }) => (
+    <ChoiceRow
+      key={id}
+      label={name}
+      ticked={treeIds.has(id)}
+      onPress={() => ticks.setState((state) => ({ treeIds: toggled(state.treeIds, id) }))}
+    />
+  ));
+}
+
+function DoneButton({ todos, ticks }: Props): ReactNode {
+  const { treeIds } = useStore(ticks);
+  const [first, ...rest] = todos.filter(({ bonsaiId }) => treeIds.has(bonsaiId));
+  return (
+    <Column padded>
+      <Button
+        label={first ? `Done on ${count(treeIds.size, 'tree')}` : 'Tick the trees that are done'}
+        disabled={!first}
+        onPress={() => {
+          if (first && closeSheet()) attempt(() => askAndAction([first, ...rest]));
+        }}
+      />
+    </Column>
+  );
+}
+
+/** The to-do stays open for the trees that are not ticked. */
+export function askWhichTreesAreDone(todos: Some<Todo>): void {
+  const ticks: Props['ticks'] = createStore(() => ({ treeIds: new Set<string>() }));
+  openSheet({
+    title: titleOf(todos[0], currentCollection().kinds),
+    content: <TreeTicks todos={todos} ticks={ticks} />,
+    footer: <DoneButton todos={todos} ticks={ticks} />,
+  });
+}
