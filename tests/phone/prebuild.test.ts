@@ -107,6 +107,16 @@ describe('the iOS project', () => {
     );
   });
 
+  test('has the scene life cycle, without which the iOS 27 SDK ends it at launch', async () => {
+    const { UISceneConfigurations } = (await info()).UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+    const delegate = await read(`${IOS}/AppDelegate.swift`);
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toContain('startReactNative');
+  });
+
   test('asks only for the camera, photos and the home network, in our own words', async () => {
     const asked = Object.entries(await info()).filter(([key]) => key.endsWith('UsageDescription'));
     const ours = expect.stringMatching(/^Bonsai Records /);
