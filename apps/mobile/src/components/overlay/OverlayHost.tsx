@@ -20,7 +20,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const hidden = { 'aria-hidden': covered, ...(Platform.OS === 'web' && { inert: covered }) };
   return (
     <View style={styles.fill}>
-      <View style={styles.fill} {...hidden}>
+      {/* Left collapsable, this view is native only while hidden, which would remount the stack. */}
+      <View collapsable={false} style={styles.fill} {...hidden}>
         {children}
       </View>
       {sheet && (

@@ -43,6 +43,7 @@ export const useOverlays = create<Overlays>(() => ({ sheet: null, dialog: null, 
 let sheetsOpened = 0;
 
 export function openSheet(sheet: Sheet): void {
+  Keyboard.dismiss();
   useOverlays.setState({ sheet: { ...sheet, key: ++sheetsOpened, closing: false } });
 }
 
@@ -57,6 +58,7 @@ export function closeSheet(): boolean {
 
 export function openMenu(title: string, items: (MenuItem | false | undefined)[]): void {
   if (useOverlays.getState().menu) return;
+  Keyboard.dismiss();
   useOverlays.setState({ menu: { title, items: items.filter((item) => !!item) } });
 }
 
