@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text as PlainText, StyleSheet, type TextProps } from 'react-native';
+import { useAnnouncement } from '@/core/announce';
 import { themedStyles, TYPE, type Colour } from '@/core/theme';
 
 interface Props extends TextProps {
@@ -8,6 +9,13 @@ interface Props extends TextProps {
   centred?: boolean;
   /** Makes it a heading of this level. */
   level?: 1 | 2;
+}
+
+/** On a phone the roles of alert and status say nothing by themselves. */
+function AnnouncedText(props: TextProps): ReactNode {
+  const words = Children.toArray(props.children).filter((child) => typeof child !== 'object');
+  useAnnouncement(words.join(''));
+  return <PlainText {...props} />;
 }
 
 export function Text({
@@ -19,8 +27,9 @@ export function Text({
   ...rest
 }: Props): ReactNode {
   const heading = level && { role: 'heading' as const, 'aria-level': level };
+  const Tag = rest.role === 'alert' || rest.role === 'status' ? AnnouncedText : PlainText;
   return (
-    <PlainText
+    <Tag
       style={[
         styles.breakable,
         styles[kind],

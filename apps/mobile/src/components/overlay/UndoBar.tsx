@@ -36,9 +36,11 @@ export function UndoBar(): ReactNode {
   return (
     <View style={[styles.bar, toast.failed && styles.failed]}>
       <Row wrap style={styles.first}>
-        <Text kind="meta" colour="page" role="alert" numberOfLines={4} style={styles.message}>
-          {toast.message}
-        </Text>
+        <View role="alert" style={styles.message}>
+          <Text kind="meta" colour="page" numberOfLines={4}>
+            {toast.message}
+          </Text>
+        </View>
         {actions.slice(-BESIDE_MESSAGE).map(button)}
       </Row>
       {actions.length > BESIDE_MESSAGE && (
@@ -60,7 +62,13 @@ const useStyles = themedStyles((palette) => ({
   failed: { backgroundColor: palette.danger },
   first: { minHeight: SIZE.touch, justifyContent: 'flex-end' },
   second: { borderTopWidth: 1, borderColor: palette.secondary },
-  message: { flexGrow: 1, flexBasis: 130, paddingLeft: SPACE.m, paddingVertical: SPACE.s },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 130,
+    paddingLeft: SPACE.m,
+    paddingVertical: SPACE.s,
+  },
   action: { paddingHorizontal: SPACE.m },
   underlined: { textDecorationLine: 'underline' },
 }));

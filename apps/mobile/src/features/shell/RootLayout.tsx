@@ -16,7 +16,7 @@ import { currentAccount, resumeSession, useSession } from '@/stores/session';
 import { followNewBuilds } from './follow-new-builds';
 import { KeptFormsProvider } from './KeptFormsProvider';
 import { ScreenStack } from './stacks';
-import { SyncBanner } from './SyncBanner';
+import { SyncAnnouncer, SyncBanner } from './SyncBanner';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -36,6 +36,7 @@ function Routes(): ReactNode {
   );
   return (
     <GestureHandlerRootView>
+      {signedIn && <SyncAnnouncer />}
       <TapShieldHost style={styles.window}>
         <View role="main" style={styles.column}>
           <OverlayHost>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useAnnouncement } from '@/core/announce';
 import { count } from '@/core/format';
 import { SPACE, themedStyles } from '@/core/theme';
 import { awaitsServerUpdate } from '@/services/outbox/waiting';
@@ -16,16 +17,31 @@ function statusOf(sync: SyncState, progress: number | null): string | undefined 
   return progress === null ? undefined : `Fetching your records: ${Math.floor(progress * 100)}%`;
 }
 
+function useRefusals(): string | undefined {
+  const refused = useCollection((view) => view.unsent.filter((entry) => entry.refusal).length);
+  const onlyServerIsOld = useCollection(({ unsent }) =>
+    unsent.every((entry) => !entry.refusal || awaitsServerUpdate(entry)),
+  );
+  if (refused === 0) return undefined;
+  return onlyServerIsOld
+    ? `Update the server to send ${count(refused, 'change')}. See unsent changes`
+    : `${count(refused, 'change was', 'changes were')} not accepted. See unsent changes`;
+}
+
+/** Says the banner's news once, where the banner itself is drawn afresh on each screen. */
+export function SyncAnnouncer(): null {
+  useAnnouncement(useSyncState((sync) => statusOf(sync, null)));
+  useAnnouncement(useRefusals());
+  return null;
+}
+
 export function SyncBanner(): ReactNode {
   const styles = useStyles();
   const status = statusOf(
     useSyncState((sync) => sync),
     useCollection((view) => view.progress),
   );
-  const refused = useCollection((view) => view.unsent.filter((entry) => entry.refusal).length);
-  const onlyServerIsOld = useCollection(({ unsent }) =>
-    unsent.every((entry) => !entry.refusal || awaitsServerUpdate(entry)),
-  );
+  const refusals = useRefusals();
   const onList = usePathname() === '/unsent';
   return (
     <>
@@ -36,12 +52,10 @@ export function SyncBanner(): ReactNode {
           </Text>
         </View>
       )}
-      {refused > 0 && !onList && (
+      {refusals && !onList && (
         <Touchable onPress={() => router.navigate('/unsent')} style={styles.banner}>
           <Text kind="label" colour="danger" centred>
-            {onlyServerIsOld
-              ? `Update the server to send ${count(refused, 'change')}. See unsent changes`
-              : `${count(refused, 'change was', 'changes were')} not accepted. See unsent changes`}
+            {refusals}
           </Text>
         </Touchable>
       )}
