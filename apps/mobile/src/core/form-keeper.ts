@@ -6,11 +6,14 @@ export interface FormRoute {
   params?: object | undefined;
 }
 
-/** Keeps what is being typed on the device, so that it outlives its screen. */
+/**
+ * Keeps what is being typed on the device, so that it outlives its screen. A `part` names something
+ * else that the same screen keeps. Calls take effect in the order in which they are made.
+ */
 export interface FormKeeper {
-  read(route: FormRoute): Promise<unknown>;
+  read(route: FormRoute, part?: string): Promise<unknown>;
   /** `undefined` forgets it. */
-  write(route: FormRoute, typed: unknown): Promise<void>;
+  write(route: FormRoute, typed: unknown, part?: string): Promise<void>;
 }
 
 /** The signed-in account's. With nobody signed in there is none, and nothing is kept. */

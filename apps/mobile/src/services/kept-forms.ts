@@ -6,6 +6,7 @@ import type { Replica } from './sync/replica';
 
 interface KeptForm {
   route: FormRoute;
+  part?: string | undefined;
   typed: unknown;
   keptAt: string;
   /** Its screen was opened again. One that could show it has since stored it anew, without this. */
@@ -13,9 +14,9 @@ interface KeptForm {
 }
 
 /** The router adds parameters of its own, and their order differs after a reload. */
-function keyOf({ name, params = {} }: FormRoute): string {
+function keyOf({ name, params = {} }: FormRoute, part = ''): string {
   const own = Object.entries(params).filter(([key]) => !key.startsWith('__'));
-  return derivedId(name, JSON.stringify(own.sort(([a], [b]) => compareText(a, b))));
+  return derivedId(name + part, JSON.stringify(own.sort(([a], [b]) => compareText(a, b))));
 }
 
 const isKeptForm = (value: unknown): value is KeptForm => !!(value as KeptForm | undefined)?.route;
@@ -31,21 +32,22 @@ export class KeptForms implements FormKeeper {
     this.store = replica.store.within('forms');
   }
 
-  read(route: FormRoute): Promise<unknown> {
+  read(route: FormRoute, part?: string): Promise<unknown> {
     return inOrder.runExclusive(async () => {
-      const [kept] = await this.store.get([keyOf(route)]);
+      const [kept] = await this.store.get([keyOf(route, part)]);
       return isKeptForm(kept) ? kept.typed : undefined;
     });
   }
 
-  write({ name, params }: FormRoute, typed: unknown): Promise<void> {
+  write({ name, params }: FormRoute, typed: unknown, part?: string): Promise<void> {
     const route = { name, params };
-    const kept: KeptForm = { route, typed, keptAt: this.replica.device.moment().now };
+    const key = keyOf(route, part);
+    const kept: KeptForm = { route, part, typed, keptAt: this.replica.device.moment().now };
     return inOrder.runExclusive(async () => {
       // Reading tells the store which pieces of a long value to drop.
-      await this.store.get([keyOf(route)]);
-      if (typed === undefined) await this.store.remove([keyOf(route)]);
-      else await this.store.set([[keyOf(route), kept]]);
+      await this.store.get([key]);
+      if (typed === undefined) await this.store.remove([key]);
+      else await this.store.set([[key, kept]]);
     });
   }
 
@@ -62,9 +64,11 @@ export class KeptForms implements FormKeeper {
     const all = await this.all();
     const waiting = all.filter(({ reopened }) => !reopened);
     await this.store.remove(
-      all.filter(({ reopened }) => reopened).map(({ route }) => keyOf(route)),
+      all.filter(({ reopened }) => reopened).map(({ route, part }) => keyOf(route, part)),
     );
-    await this.store.set(waiting.map((kept) => [keyOf(kept.route), { ...kept, reopened: true }]));
-    return waiting.map(({ route }) => route);
+    await this.store.set(
+      waiting.map((kept) => [keyOf(kept.route, kept.part), { ...kept, reopened: true }]),
+    );
+    return [...new Map(waiting.map(({ route }) => [keyOf(route), route])).values()];
   }
 }

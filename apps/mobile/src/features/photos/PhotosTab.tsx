@@ -7,7 +7,7 @@ import { SPACE } from '@/core/theme';
 import { commit } from '../saving/commit';
 import { HistoryEmpty } from '@/components/HistoryEmpty';
 import { useHistoryRows } from '@/stores/history-rows';
-import { choosePictures } from './choose-pictures';
+import { useChoosePictures } from './choose-pictures';
 import { PhotoTile } from './PhotoTile';
 import { UploadFailures } from './upload-state';
 
@@ -15,12 +15,11 @@ const MOST_AT_ONCE = 50;
 
 export function PhotosTab({ tree, header }: { tree: Tree; header: ReactElement }): ReactNode {
   const log = useHistoryRows('photos', [tree.id], { pageSize: 120 });
-  const add = (): void =>
-    choosePictures(MOST_AT_ONCE, (pictures) =>
-      commit(dotted(`Added ${count(pictures.length, 'photo')}`, tree.name), (_, moment) =>
-        addPhotos(tree, pictures, moment),
-      ),
-    );
+  const add = useChoosePictures(MOST_AT_ONCE, (pictures) =>
+    commit(dotted(`Added ${count(pictures.length, 'photo')}`, tree.name), (_, moment) =>
+      addPhotos(tree, pictures, moment),
+    ),
+  );
   return (
     <List
       data={log.rows}

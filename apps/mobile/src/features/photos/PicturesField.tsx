@@ -8,7 +8,7 @@ import { WaitForContext } from '@/components/form/use-preparations';
 import { Row } from '@/components/Layout';
 import { Meta } from '@/components/Text';
 import { RADIUS, themedStyles } from '@/core/theme';
-import { choosePictures } from './choose-pictures';
+import { useChoosePictures } from './choose-pictures';
 import { PhotoImage } from './PhotoImage';
 
 export function PicturesField(): ReactNode {
@@ -23,17 +23,16 @@ export function PicturesField(): ReactNode {
   const [preparing, setPreparing] = useState(false);
 
   // The sheet can be closed meanwhile, so the form is asked what it holds by the time they are ready.
-  const add = (): void =>
-    choosePictures(
-      room,
-      (added) => onChange([...getValues('pictures'), ...added]),
-      (work) => {
-        const end = (): void => setPreparing(false);
-        setPreparing(true);
-        work.then(end, end);
-        waitFor(work);
-      },
-    );
+  const add = useChoosePictures(
+    room,
+    (added) => onChange([...getValues('pictures'), ...added]),
+    (work) => {
+      const end = (): void => setPreparing(false);
+      setPreparing(true);
+      work.then(end, end);
+      waitFor(work);
+    },
+  );
   return (
     <Field
       label={`Photos (${pictures.length} of ${LIMITS.recordPhotos})`}

@@ -13,6 +13,7 @@ import { moment } from '@/services/device/moment';
 import { openSystemSettings } from '@/services/device/system-settings';
 import { AccessDenied, pickPictures, type PictureSource } from '@/services/photos/pick-pictures';
 import { currentAccount } from '@/stores/session';
+import { useInterruptedChoice } from './use-interrupted-choice';
 
 const DENIED = {
   camera:
@@ -20,18 +21,18 @@ const DENIED = {
   gallery: 'Photo access is turned off for Bonsai Records. Allow it in your settings.',
 };
 
+type Take = (pictures: Picture[]) => unknown;
+
 interface Props {
-  room: number;
-  onChosen: (pictures: Picture[]) => unknown;
-  /** Is given the work as it starts, since that goes on when the sheet is closed. */
-  onStarted?: WaitFor | undefined;
+  /** Gets pictures from the source, and calls `onTaken` once they are handed over. */
+  choose: (source: PictureSource, onTaken: () => void) => Promise<void>;
 }
 
 /** Hands over the pictures that could be read, and throws if any could not. */
 async function prepare(
-  source: PictureSource,
+  source: PictureSource | 'interrupted',
   room: number,
-  take: Props['onChosen'],
+  take: Take,
 ): Promise<void> {
   const release = holdReload();
   try {
@@ -44,7 +45,7 @@ async function prepare(
   }
 }
 
-function PictureSources({ room, onChosen, onStarted }: Props): ReactNode {
+function PictureSources({ choose }: Props): ReactNode {
   const [denied, setDenied] = useState<PictureSource>();
   const [problem, setProblem] = useState<string>();
   const [busy, setBusy] = useState(false);
@@ -55,12 +56,7 @@ function PictureSources({ room, onChosen, onStarted }: Props): ReactNode {
     setProblem(undefined);
     const { sheet } = useOverlays.getState();
     const isOpen = (): boolean => useOverlays.getState().sheet === sheet;
-    const work = prepare(source, room, async (pictures) => {
-      await onChosen(pictures);
-      if (isOpen()) closeSheet();
-    });
-    onStarted?.(work);
-    void work
+    void choose(source, () => isOpen() && closeSheet())
       .catch((error: unknown) => {
         if (error instanceof AccessDenied) setDenied(source);
         else if (isOpen()) setProblem(messageOf(error));
@@ -85,13 +81,25 @@ function PictureSources({ room, onChosen, onStarted }: Props): ReactNode {
   );
 }
 
-export function choosePictures(
-  room: number,
-  onChosen: Props['onChosen'],
-  onStarted?: WaitFor,
-): void {
-  openSheet({
-    title: 'Add photos',
-    content: <PictureSources room={room} onChosen={onChosen} onStarted={onStarted} />,
+/**
+ * Gives the function that opens the sheet of sources. `onStarted` is given the work as it starts,
+ * since that goes on when the sheet is closed.
+ */
+export function useChoosePictures(room: number, onChosen: Take, onStarted?: WaitFor): () => void {
+  const whileAway = useInterruptedChoice(() => {
+    const work = prepare('interrupted', room, onChosen);
+    onStarted?.(work);
+    return work;
   });
+  const choose: Props['choose'] = (source, onTaken) => {
+    const work = whileAway(() =>
+      prepare(source, room, async (pictures) => {
+        await onChosen(pictures);
+        onTaken();
+      }),
+    );
+    onStarted?.(work);
+    return work;
+  };
+  return () => openSheet({ title: 'Add photos', content: <PictureSources choose={choose} /> });
 }

@@ -10,7 +10,7 @@ import { count, messageOf } from '@/core/format';
 import type { PhotoFiles } from '../device/device';
 import { StorageFailed } from '../storage/storage';
 import type { ChosenFile, PictureSource } from './chosen-file';
-import { chooseFiles, discardPickedCopies } from './picker';
+import { chooseFiles, discardPickedCopies, interruptedFiles } from './picker';
 
 export { AccessDenied, type PictureSource } from './chosen-file';
 
@@ -68,14 +68,15 @@ let choicesUnderWay = 0;
 
 /** Each picture is in the app's own storage by the time this resolves, and no other copy is left. */
 export async function pickPictures(
-  source: PictureSource,
+  source: PictureSource | 'interrupted',
   room: number,
   files: PhotoFiles,
   moment: Moment,
 ): Promise<Picked> {
   choicesUnderWay++;
   try {
-    return await keepAll(await chooseFiles(source, room), room, files, moment);
+    const chosen = source === 'interrupted' ? interruptedFiles() : chooseFiles(source, room);
+    return await keepAll(await chosen, room, files, moment);
   } finally {
     // A keeper can close the sheet and choose again while the first pictures are still being drawn.
     if (--choicesUnderWay === 0) discardPickedCopies();

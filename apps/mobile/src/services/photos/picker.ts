@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -71,6 +72,13 @@ export async function chooseFiles(source: PictureSource, room: number): Promise<
     if (/permission/i.test(messageOf(error))) throw new AccessDenied();
     throw error;
   }
+}
+
+/** What was chosen while Android had ended the app behind the camera or the gallery. It is given once. */
+export async function interruptedFiles(): Promise<ChosenFile[]> {
+  const result = await getPendingResultAsync();
+  if (result && 'code' in result) throw new Error(result.message);
+  return (result?.assets ?? []).map(toChosenFile);
 }
 
 /**

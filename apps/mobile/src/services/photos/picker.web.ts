@@ -84,3 +84,8 @@ export function discardPickedCopies(): void {
   for (const uri of copies) URL.revokeObjectURL(uri);
   copies.clear();
 }
+
+/** A browser keeps no choice for a page that it has ended. */
+export function interruptedFiles(): Promise<ChosenFile[]> {
+  return Promise.resolve([]);
+}
