@@ -15,13 +15,13 @@ import {
   writeStory,
   yearOf,
   type Day,
-  type Plan,
   type Tree,
   type WorkType,
 } from '@bonsai/domain';
 import { arrange, happenings, idsNamed } from './arrangements';
 import { Keeper } from './keeper';
 import { writeUpNotebook } from './own-properties';
+import { checkWireAndSkipOnce, samplePlans } from './plans';
 import { paintTree, PORTRAIT } from './portrait';
 import { addOwnKinds, doSeasonalWork, repotSome } from './work';
 
@@ -181,19 +181,12 @@ class SampleCollection {
   }
 
   private plan(today: Day): void {
-    const plans: [string, Plan][] = [
-      ['Olive|Azalea', { type: 'pest', title: 'Check for scale', dueOn: today, repeatDays: 14 }],
-      [
-        'Juniper',
-        { type: 'unwire', title: 'Check the wire', dueOn: addDays(today, 9), repeatDays: null },
-      ],
-      ['Maple 2', { type: 'repot', title: 'Repot', dueOn: addDays(today, 60), repeatDays: null }],
-    ];
-    for (const [named, plan] of plans) {
+    for (const [named, plan] of samplePlans(today)) {
       this.keeper.act(today, (collection, moment) =>
         planWork(this.ids(named), plan, collection, moment),
       );
     }
+    checkWireAndSkipOnce(this.keeper, today);
   }
 }
 

@@ -152,6 +152,15 @@ export const ACTIONS = {
       madeToday: s.records,
     });
   },
+  doneOnSome: (s) =>
+    domain.completeTodos(s.some(s.todoGroup()), s.view, s.moment, { madeToday: s.records }),
+  skip: (s) => domain.skipTodos(s.todoGroup(), s.moment),
+  postpone: (s) => domain.postponeTodos(s.some(s.openTodos), s.one([1, 7]), s.moment),
+  stillFine: (s) => domain.markStillFine(s.todoGroup(), s.one([14, 42]), s.moment),
+  reopen: (s) =>
+    domain.reopenTodo(s.one(s.todos.filter(({ status }) => status === 'done')), s.view, s.moment),
+  followUp: (s) => domain.planFollowUp(s.group(true).records, s.one([10, 42]), s.view, s.moment),
+  datePhoto: (s) => domain.correctPhotoDate(s.one(s.photos), s.day(), s),
   async addPhotos(s) {
     const tree = s.one(s.bonsai);
     const taken = (await s.pictures(1 + s.roll(2))).map((each) => ({ ...each, takenOn: s.day() }));

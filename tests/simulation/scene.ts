@@ -47,6 +47,8 @@ export async function sceneOf(app: App, roll: Roll) {
       title: words(),
       dueOn: day(),
       repeatDays: one([null, 1, 7]),
+      repeatMonths: one([[], [], [3, 4, 12]]),
+      repeatYearlyOn: one([null, null, '02-29']),
     }),
     mix: () => ({ name: words(), components: [{ type: words(), parts: 1 + roll(9) }] }),
     todoGroup() {
