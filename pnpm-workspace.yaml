@@ -12,3 +12,6 @@ onlyBuiltDependencies:
 
 ignoredBuiltDependencies:
   - unrs-resolver
+
+patchedDependencies:
+  '@react-native-async-storage/async-storage@2.2.0': patches/async-storage.patch
