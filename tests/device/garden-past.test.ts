@@ -5,7 +5,7 @@ import { dailyWaterings, syncAll, withServer } from './keeper';
 
 const newKeeper = withServer();
 
-test('a garden’s history reads only the chunks of the stays there', async () => {
+test('a garden’s history reads only the months of the stays there', async () => {
   const { phone } = await newKeeper();
   const greenhouse = aGarden();
   const move = (gardenId: string | null, day: string) => ({
@@ -22,10 +22,11 @@ test('a garden’s history reads only the chunks of the stays there', async () =
   await syncAll(phone);
   const { replica, view, traffic } = await phone.restart();
   const scope = workDoneIn(greenhouse.id, view.trees);
-  const page = await replica.read({ table: 'records', treeIds: [tree.id], scope, limit: 60 });
+  const { entries, readFrom } = await replica.readMonths({ treeIds: [tree.id], scope, limit: 60 });
+  const days = entries.map(({ record }) => record.date).sort();
   // The records were saved after the moves, so each day of a move belongs to the new garden.
-  expect([page.rows[0]?.date, page.rows.length, page.hasMore]).toEqual(['2024-01-10', 10, false]);
-  expect(traffic.read.filter((key) => key.includes(`/trees/${tree.id}/`)).length).toBeLessThan(3);
+  expect([days.at(-1), days.length, readFrom]).toEqual(['2024-01-10', 10, undefined]);
+  expect(traffic.read.filter((key) => /\/trees\/|routine/.test(key))).toHaveLength(1);
 });
 
 test('unwiring and wiring on one day count in their order, unsent, synced and after a restart', async () => {

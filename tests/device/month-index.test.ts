@@ -21,11 +21,11 @@ import { useSizes } from './sizes';
 
 const newKeeper = withServer();
 
-const day = fc.nat(14).map((step) => addDays('2026-02-10', -9 * step));
+const day = fc.nat(14).map((step) => addDays('2026-02-10', -4 * step));
 const work = fc.record({
   date: day,
-  type: fc.constantFrom('water', 'water', 'prune'),
-  notes: fc.constantFrom('', '', 'Dry', 'Root rot'),
+  type: fc.constantFrom('water', 'water', 'water', 'water', 'prune'),
+  notes: fc.constantFrom('', '', '', '', '', 'Dry', 'Root rot'),
 });
 const edit = fc.record({ op: fc.constantFrom('add', 'change', 'delete'), at: fc.nat(), work });
 

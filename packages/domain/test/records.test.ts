@@ -2,7 +2,6 @@ import { expect, test } from 'vitest';
 import {
   addDays,
   addPhotos,
-  changeTrees,
   cloneTree,
   completeTodos,
   copyName,

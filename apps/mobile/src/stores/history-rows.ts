@@ -1,6 +1,5 @@
-import { workDoneIn, type OwnedTable, type Row } from '@bonsai/domain';
-import { useCallback, useState } from 'react';
-import { currentCollection } from './collection';
+import type { OwnedTable, Row } from '@bonsai/domain';
+import { useState } from 'react';
 import { readHistory, useHistory } from './history';
 
 export interface HistoryRows<T extends OwnedTable> {
@@ -13,8 +12,6 @@ export interface HistoryRows<T extends OwnedTable> {
 
 interface Options {
   kind?: string | undefined;
-  /** Keeps only the records of work that was done in this garden. */
-  gardenId?: string;
   pageSize?: number;
 }
 
@@ -22,16 +19,13 @@ interface Options {
 export function useHistoryRows<T extends OwnedTable>(
   table: T,
   treeIds: readonly string[],
-  { kind, gardenId, pageSize = Infinity }: Options = {},
+  { kind, pageSize = Infinity }: Options = {},
 ): HistoryRows<T> {
   const [limit, setLimit] = useState(pageSize);
-  const ids = treeIds.join();
   const { value, problem } = useHistory(
-    useCallback(() => {
-      const scope = gardenId ? workDoneIn(gardenId, currentCollection().trees) : undefined;
-      return readHistory({ table, treeIds: ids ? ids.split(',') : [], kind, scope, limit });
-    }, [table, ids, kind, gardenId, limit]),
+    () => readHistory({ table, treeIds, kind, limit }),
     treeIds,
+    [table, kind, limit, treeIds].join(),
   );
   // Doubling keeps the whole cost of a long scroll in step with its length.
   const loadMore = (): void => {

@@ -38,7 +38,7 @@ export interface MonthRow {
 export type DatedRow = WorkRow | RunRow | Passage;
 export type HistoryRow = DatedRow | MonthRow;
 
-const SHORTEST_RUN = 3;
+export const SHORTEST_RUN = 3;
 
 /** The keeper's own properties follow the built-in ones. */
 function propertyRank({ change }: TreeRecord): number {
@@ -86,7 +86,7 @@ function neighbours(rows: readonly DatedRow[]): Some<DatedRow>[] {
   const groups: Some<DatedRow>[] = [];
   let open: KindKey | undefined;
   for (const row of rows) {
-    const work = row.day === rows[0]?.day ? undefined : foldsAs(row);
+    const work = row.kind === 'work' && row.day === rows[0]?.day ? undefined : foldsAs(row);
     if (work !== undefined && work === open) groups.at(-1)?.push(row);
     else groups.push([row]);
     open = work;
@@ -104,7 +104,7 @@ function folded(group: Some<DatedRow>, opened: readonly RunRow[]): DatedRow[] {
   const work = foldsAs(newest);
   const count = group.reduce((sum, row) => sum + (row.kind === 'run' ? row.count : 1), 0);
   const listed = group.filter((row) => row.kind === 'work');
-  if (work === undefined || (count < SHORTEST_RUN && listed.length === group.length)) return group;
+  if (work === undefined || count < SHORTEST_RUN) return group;
   const { day, savedAt } = newest;
   const first = oldest.kind === 'run' ? oldest.first : oldest.day;
   const key = `run/${newest.key}`;

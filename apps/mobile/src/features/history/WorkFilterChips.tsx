@@ -17,7 +17,7 @@ interface Props {
   onChange: (filter: WorkFilter) => void;
 }
 
-export const ALL_WORK: WorkFilter = { kind: undefined, hidesWatering: false };
+const ALL_WORK: WorkFilter = { kind: undefined, hidesWatering: false };
 
 /** Gives the props of `WorkFilterChips`. A choice holds only while its chip is there to undo it. */
 export function useWorkFilter(treeIds: readonly string[]): Props {

@@ -11,9 +11,7 @@ import {
   type Draft,
   type OwnedRow,
   type OwnedTable,
-  type RecordScope,
   type Row,
-  type TreeRecord,
 } from '@bonsai/domain';
 import { kindOf, type Chunk } from './chunks';
 import type { TreeLogs } from './tree-logs';
@@ -27,8 +25,6 @@ export interface LogQuery<T extends OwnedTable = OwnedTable> {
   until?: Day;
   /** Also the records that an Action made on those days, and that were since given another. */
   withRedated?: boolean;
-  /** For records: only a part of each tree's history, such as its stays in one garden. */
-  scope?: RecordScope | undefined;
   /** Stop at the end of the day that brings this many rows. */
   limit?: number;
 }
@@ -59,7 +55,6 @@ export async function readLog<T extends OwnedTable>(
     table,
     treeIds,
     kind,
-    scope,
     from = FIRST_DAY,
     until = LAST_DAY,
     limit = Infinity,
@@ -74,7 +69,6 @@ export async function readLog<T extends OwnedTable>(
     const day = dayOf(table, row);
     if (!isInRange(day) && !(withRedated && isInRange(dayInId(row.id)))) return;
     if (kind !== undefined && !countsAs(kindOf(table, row), kind)) return;
-    if (scope && !scope.holds(row as TreeRecord)) return;
     rows.push(row);
     counts.set(day, (counts.get(day) ?? 0) + 1);
   };
@@ -83,11 +77,7 @@ export async function readLog<T extends OwnedTable>(
     .flatMap(([treeId, list]) =>
       list
         .filter((chunk) => chunk.table === table)
-        .map((chunk) => {
-          const last = newestDay(chunk, kind);
-          const newest = scope ? (scope.lastDayWithin(treeId, chunk.from, last) ?? '') : last;
-          return { treeId, chunk, newest };
-        }),
+        .map((chunk) => ({ treeId, chunk, newest: newestDay(chunk, kind) })),
     )
     .filter(
       ({ chunk, newest }) =>

@@ -7,6 +7,7 @@ import {
   LAST_DAY,
   lastDayOf,
   monthOf,
+  SHORTEST_RUN,
   type CountedWatering,
   type Day,
   type HistoryEntry,
@@ -29,6 +30,7 @@ export interface MonthsQuery {
   kind?: KindKey | undefined;
   /** Whole months are read, from this one backwards. */
   lastMonth?: Month | undefined;
+  /** Only a part of each tree's history, such as its stays in one garden. */
   scope?: RecordScope | undefined;
   /** Gives those of an entry's trees that are wanted. */
   select?: (record: TreeRecord, treeIds: readonly string[]) => readonly string[];
@@ -119,8 +121,8 @@ export async function readMonths(
     const isAsStored = !unsentIn.has(month) && !outdatedMonths.has(month);
     // The newest month is always read, since its newest day is shown unfolded.
     if (routine && isAsStored && entries.length > 0 && mayCount?.(month)) {
-      counted.push(countWatering(routine, (set) => hasTreeIn(month, set)));
-      return;
+      const watering = countWatering(routine, (set) => hasTreeIn(month, set));
+      if (watering.count >= SHORTEST_RUN) return void counted.push(watering);
     }
     for (const [key, lines] of await index.lines(keys)) {
       for (const { record, trees } of lines) {
