@@ -45,7 +45,7 @@ async function search(phone: Phone, words: string) {
 async function goToDay(phone: Phone, year: string, month: string, day: RegExp) {
   await phone.tap(/choose a year and month$/);
   await phone.pick(year);
-  await phone.tap(`${month} ${year}`);
+  await phone.tap(month);
   await phone.pick(day);
 }
 
@@ -64,7 +64,7 @@ test('the four questions are answered within their taps', async ({ phone, accoun
   await phone.see('2 Nov 2022', 'Repeat today');
 
   const whatDidIDo = await tapsFor(phone, async () => {
-    await goToDay(phone, '2023', 'March', /^14 Mar 2023, watered, work done$/);
+    await goToDay(phone, '2023', 'Mar', /^14 Mar 2023, watered, work done$/);
     await expect(phone.row('Wired · 2 trees')).toBeInViewport();
   });
   const whenDidIFeed = await tapsFor(phone, async () => {
@@ -93,7 +93,7 @@ withoutServer('a cache of the first release answers them offline', async () => {
         await expect(phone.row('Repotted · Juniper')).toContainText('Cut a third of the roots');
       }),
       await tapsFor(phone, async () => {
-        await goToDay(phone, '2026', 'March', /^(15 Mar|Mar 15,) 2026, work done$/);
+        await goToDay(phone, '2026', 'Mar', /^(15 Mar|Mar 15,) 2026, work done$/);
         await phone.see('Cut a third of the roots');
       }),
       // That release has no tags, so the trees are named by their species.
@@ -174,7 +174,7 @@ test('a garden’s history folds, hides its watering and jumps to a month', asyn
   await phone.miss('Watered');
   await phone.tap('June 2026: go to another month');
   await phone.pick('2023');
-  await phone.tap('April 2023');
+  await phone.tap('Apr');
   await phone.see('First branch');
   await phone.miss('Biogold');
   await phone.tap(phone.control('checkbox', 'April 2023 and before'));

@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/Layout';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { formatMonth, shortMonthName } from '@/core/calendar-format';
+import { shortMonthName } from '@/core/calendar-format';
 import { RADIUS, SPACE, themedStyles } from '@/core/theme';
 
 interface Props {
@@ -31,7 +31,6 @@ function MonthPicker({ shown, years, onPick }: Props): ReactNode {
         {months.map((month) => (
           <Touchable
             key={month}
-            aria-label={formatMonth(month)}
             onPress={() => closeSheet() && onPick(month)}
             style={[styles.month, month === shown && styles.shown]}
           >
@@ -51,7 +50,7 @@ export function pickMonth(props: Props): void {
 
 const useStyles = themedStyles((palette) => ({
   picker: { paddingHorizontal: SPACE.l },
-  years: { columnGap: SPACE.s },
+  years: { columnGap: SPACE.s, rowGap: 2 },
   month: {
     flexGrow: 1,
     flexBasis: '22%',
