@@ -1,0 +1,151 @@
+import type { DayOrder } from '../forms/typed-day';
+import { nameKey } from '../forms/typed-text';
+import type { Collection } from '../model/collection';
+import type { Day } from '../model/day';
+import { fitsLength } from '../model/fields';
+import { groupBy } from '../model/group-by';
+import { LIMITS } from '../model/limits';
+import { isOwnKey } from '../model/tree-values';
+import { workTypeNamed } from './cell-words';
+import { recordColumns, treeColumns } from './columns';
+import { findTable, sampleOf, textOf, type Cell, type Sheet, type SheetTable } from './find-table';
+import { headerKey } from './header-words';
+import { ColumnReader, isReadable } from './read-cells';
+import { FALLBACK_ROLE, rolesFor, SHARED_ROLES, type Role, type SheetKind } from './roles';
+
+/** How a table is to be read. Each part is guessed, and the keeper can change it. */
+export interface ImportChoices {
+  kind: SheetKind;
+  /** The key of each column's role. */
+  roles: readonly string[];
+  dayOrder?: DayOrder | undefined;
+  /** Whether a log adds the trees that are not here. Left open, it does when none of them is. */
+  addsTrees?: boolean | undefined;
+}
+
+interface Column {
+  key: string;
+  sample: Cell[];
+  reader: ColumnReader;
+}
+
+const SAMPLED_ROWS = 200;
+
+const mostly = ({ sample }: Column, holds: (cell: Cell) => unknown): boolean =>
+  sample.filter(holds).length * 2 >= Math.max(sample.length, 1);
+
+const holdsDays = (column: Column): boolean =>
+  mostly(column, (cell) => !/^\d{1,4}$/.test(textOf(cell))) &&
+  mostly(column, (cell) => isReadable(() => column.reader.day(cell, '')));
+const hasFigures = ({ sample }: Column): boolean =>
+  sample.some((cell) => /\p{Nd}/u.test(`${cell}`));
+const holdsWork = (column: Column): boolean => mostly(column, (cell) => workTypeNamed(`${cell}`));
+const holdsWords = (column: Column): boolean => mostly(column, (cell) => /\p{L}/u.test(`${cell}`));
+
+function roleByHeader(column: Column, roles: readonly Role[]): Role | undefined {
+  const isSides = mostly(column, (cell) => /\d ?[x×*] ?\d/i.test(`${cell}`));
+  const named = roles.filter(({ headers }) => headers.includes(column.key));
+  // An own property that is called "Location" is meant before the garden is.
+  const role = named.find(({ headers }) => headers[0] === column.key) ?? named[0];
+  if (role?.key === 'potDescription' && isSides) return roles.find(({ key }) => key === 'potSize');
+  // A pot size of "small" or a height of "shohin" is the keeper's own scale.
+  const isFigure = ['length', 'year', 'day'].includes(role?.property?.kind ?? '');
+  return isFigure && !hasFigures(column) ? undefined : role;
+}
+
+function guessKind(columns: readonly Column[], collection: Collection): SheetKind {
+  const headed = (kind: SheetKind): (string | undefined)[] => {
+    const roles = rolesFor(kind, collection);
+    return columns.map((column) => roleByHeader(column, roles)?.key);
+  };
+  const [asTrees, asLog] = [headed('trees'), headed('log')];
+  const isDated = columns.some((column, at) =>
+    asLog[at] === 'date' ? hasFigures(column) : !asTrees[at] && holdsDays(column),
+  );
+  if (!isDated) return 'trees';
+  const describesTrees = ['species', 'commonName', 'gardenId', 'acquiredOn', 'source'].some((key) =>
+    asTrees.includes(key),
+  );
+  if (!asLog.includes('date')) return !describesTrees && columns.some(holdsWork) ? 'log' : 'trees';
+  return !describesTrees || columns.some(holdsWork) ? 'log' : 'trees';
+}
+
+function ownChoices({ headers }: SheetTable, collection: Collection): ImportChoices {
+  const [trees, log] = [treeColumns(collection), recordColumns(collection)];
+  const isLog = log.some(({ header, role }) => role === 'id' && headers.includes(header));
+  const columns = (isLog ? log : trees).filter(({ role }) => !isOwnKey(role));
+  const kind = isLog ? 'log' : 'trees';
+  const roles = headers.map(
+    (header) => columns.find((each) => each.header === header)?.role ?? FALLBACK_ROLE[kind],
+  );
+  return { kind, roles };
+}
+
+/** Guesses from the headers, and from the cells for what a sheet cannot do without. */
+export function guessChoices(
+  table: SheetTable,
+  collection: Collection,
+  today: Day,
+  chosenKind?: SheetKind,
+): ImportChoices {
+  if (table.isOwn) return ownChoices(table, collection);
+  const settings = { today, units: collection.settings.units, dayOrder: 'day-first' } as const;
+  const top = { ...table, rows: table.rows.slice(0, SAMPLED_ROWS) };
+  const columns = table.headers.map((header, at) => ({
+    key: headerKey(header),
+    sample: sampleOf(table, at, SAMPLED_ROWS),
+    reader: new ColumnReader(top, at, settings),
+  }));
+  const kind = chosenKind ?? guessKind(columns, collection);
+  const offered = rolesFor(kind, collection);
+
+  const roles: (string | undefined)[] = [];
+  for (const column of columns) {
+    const key = column.sample.length === 0 ? 'skip' : roleByHeader(column, offered)?.key;
+    roles.push(key && (SHARED_ROLES.includes(key) || !roles.includes(key)) ? key : undefined);
+  }
+  const fillIn = (key: string, fits: (column: Column) => boolean, unless = [key]): void => {
+    if (unless.some((each) => roles.includes(each))) return;
+    const at = columns.findIndex((column, index) => !roles[index] && fits(column));
+    if (at >= 0) roles[at] = key;
+  };
+  if (kind === 'trees') fillIn('name', holdsWords, ['name', 'species', 'commonName']);
+  else {
+    const names = new Set([...collection.trees.values()].map(({ name }) => nameKey(name)));
+    fillIn('date', holdsDays);
+    fillIn('kind', holdsWork);
+    fillIn('tree', (column) => mostly(column, (cell) => names.has(nameKey(`${cell}`))));
+    fillIn('tree', (column) => !table.hasHeader || holdsWords(column), ['tree', 'treeNumber']);
+  }
+
+  const fallback = (at: number): string => {
+    const fits = ({ cells }: { cells: readonly Cell[] }): boolean =>
+      fitsLength(textOf(cells[at]), LIMITS.shortText);
+    return kind === 'trees' && !table.rows.every(fits) ? 'story' : FALLBACK_ROLE[kind];
+  };
+  return { kind, roles: roles.map((key, at) => key ?? fallback(at)) };
+}
+
+/** Gives a column another role. The column that had it goes where nothing is dropped. */
+export function withRole(choices: ImportChoices, column: number, role: string): ImportChoices {
+  const displaced = (key: string): string =>
+    key === role && !SHARED_ROLES.includes(role) ? FALLBACK_ROLE[choices.kind] : key;
+  const roles = choices.roles.map((key, at) => (at === column ? role : displaced(key)));
+  return { ...choices, roles };
+}
+
+/** A workbook's tables in the order to import them: trees before their log, and no cover sheet. */
+export function sheetsToImport(
+  sheets: readonly Sheet[],
+  collection: Collection,
+  today: Day,
+): Sheet[] {
+  const kindOf = (sheet: Sheet): SheetKind | false => {
+    const table = findTable({ ...sheet, rows: sheet.rows.slice(0, SAMPLED_ROWS) });
+    const isTable = table.hasHeader && table.headers.length > 1 && table.rows.length > 0;
+    return isTable && guessChoices(table, collection, today).kind;
+  };
+  const byKind = groupBy(sheets, (sheet) => kindOf(sheet) || 'other');
+  const tables = [...(byKind.get('trees') ?? []), ...(byKind.get('log') ?? [])];
+  return tables.length > 0 ? tables : sheets.slice(0, 1);
+}

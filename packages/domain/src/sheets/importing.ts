@@ -1,0 +1,8 @@
+// An entry point of its own, so that the app loads none of this until a sheet is imported.
+export * from './find-table';
+export * from './guess-columns';
+export * from './plan-import';
+export * from './roles';
+export * from './undo-import';
+
+export const IMPORT_LIMITS = { bytes: 100_000_000, rows: 500_000, columns: 500 } as const;

@@ -1,0 +1,69 @@
+import type { OwnPropertyPlan } from '../actions/own-properties';
+import { nameKey } from '../forms/typed-text';
+import { fitsLength } from '../model/fields';
+import { LIMITS } from '../model/limits';
+import { propertyByKey } from '../model/own-properties';
+import { PROPERTIES, type Property } from '../model/properties';
+import { readAppData } from './app-data';
+import { textOf } from './find-table';
+import { namesTreeNumber, splitUnit } from './header-words';
+import { isReadable, type ColumnReader } from './read-cells';
+import type { SheetReader } from './sheet-reader';
+
+/** Leaves room for a number that tells it from another of its name. */
+const shortened = (name: string): string =>
+  [...name]
+    .slice(0, LIMITS.propertyName - 4)
+    .join('')
+    .trim();
+
+/** A column of numbers becomes a number, which gets a chart. A code such as "007" stays text. */
+function planFor(reader: ColumnReader): OwnPropertyPlan {
+  const { name, unit } = splitUnit(reader.header);
+  const asNumber: Property = { key: '', label: name, kind: 'number', unit, fields: {} };
+  const cells = reader.distinctCells();
+  const isNumber =
+    !namesTreeNumber(name) &&
+    fitsLength(unit, LIMITS.unit) &&
+    cells.some((cell) => /\p{Nd}/u.test(textOf(cell))) &&
+    cells.every(
+      (cell) =>
+        !/^0\d/.test(textOf(cell)) && isReadable(() => reader.values(cell, asNumber, 'value')),
+    );
+  return isNumber
+    ? { name: shortened(name), kind: 'number', unit, choices: [] }
+    : { name: shortened(reader.header), kind: 'text', unit: '', choices: [] };
+}
+
+/** The own properties that our own sheet describes, by the headers of their columns. */
+function adoptDescribed({ columns, table, named }: SheetReader): Map<string, string | undefined> {
+  const ids = new Map<string, string | undefined>();
+  const index = columns.find(({ role }) => role === 'appData')?.reader.index;
+  for (const { cells } of index === undefined ? [] : table.rows) {
+    const { linked, headers = {} } = readAppData(textOf(cells[index ?? 0])) ?? {};
+    named.adopt({ properties: linked?.properties ?? [] });
+    for (const [header, id] of Object.entries(headers)) ids.set(header, named.idByOrigin(id));
+  }
+  return ids;
+}
+
+/** Gives each column that is to become an own property its property, found by name or made. */
+export function assignNewProperties(sheet: SheetReader): void {
+  const { columns, named } = sheet;
+  const described = adoptDescribed(sheet);
+  const inUse = columns.flatMap(({ property }) => property ?? []);
+  const taken = new Set([...PROPERTIES, ...inUse].map(({ label }) => nameKey(label)));
+  for (const column of columns) {
+    if (column.role !== 'new' || column.reader.distinctCells().length === 0) continue;
+    let id = described.get(column.reader.header);
+    if (!id) {
+      const plan = planFor(column.reader);
+      let { name } = plan;
+      for (let count = 2; taken.has(nameKey(name)); count++) name = `${plan.name} ${count}`;
+      taken.add(nameKey(name));
+      id = named.property({ ...plan, name });
+    }
+    column.role = id;
+    column.property = propertyByKey(id, named.view.properties);
+  }
+}

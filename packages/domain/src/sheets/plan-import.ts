@@ -1,0 +1,97 @@
+import { readWrittenDay, type DayOrder } from '../forms/typed-day';
+import { withoutDoubt } from '../forms/typed-text';
+import { NotPossible, type Collection, type Moment } from '../model/collection';
+import type { Day } from '../model/day';
+import { perTable, type Row, type Table } from '../model/rows';
+import type { Write } from '../wire/writes';
+import { idsWithin } from './app-data';
+import type { RowProblem, SheetTable } from './find-table';
+import type { ImportChoices } from './guess-columns';
+import { planLog, type ReadRecords } from './plan-log';
+import { planTrees } from './plan-trees';
+import { SheetReader, type Pause } from './sheet-reader';
+
+/** A cell that is one day if days come first, and another if months do. */
+export interface DayQuestion {
+  cell: string;
+  meanings: Record<DayOrder, Day>;
+}
+
+export interface ImportPlan {
+  /** The time that the ids of its rows begin with. */
+  importedAt: string;
+  /** In the order of saving. The writes of one step have to go in one batch. */
+  steps: Write[][];
+  /** The row that each step is about. */
+  made: { [T in Table]: Row<T>[] };
+  /** The collection with the new gardens, kinds and the like, to name them from. */
+  view: Collection;
+  alreadyHere: number;
+  problems: RowProblem[];
+  /** How many dates gave only a year or a month, and became its first day. */
+  roughDays: number;
+  /** Until it is answered, the rows that depend on it are problems. */
+  dayQuestion: DayQuestion | undefined;
+  /** The names in a log that no tree has, and whether trees are made for them. */
+  unknownTrees: { names: string[]; areAdded: boolean };
+}
+
+function dayQuestionOf({ columns, moment }: SheetReader): DayQuestion | undefined {
+  for (const { role, property, reader } of columns) {
+    const holdsDays = role === 'date' || role === 'leftOn' || property?.kind === 'day';
+    if (!holdsDays || reader.dayOrder() !== 'unknown') continue;
+    for (const cell of reader.distinctCells().map(String)) {
+      const read = (order: DayOrder): Day => {
+        const reading = readWrittenDay(withoutDoubt(cell), '', moment.today, order);
+        return 'value' in reading ? reading.value.day : '';
+      };
+      const meanings = { 'day-first': read('day-first'), 'month-first': read('month-first') };
+      if (meanings['day-first'] !== meanings['month-first']) return { cell, meanings };
+    }
+  }
+}
+
+function refuseIncomplete({ kind, roles }: ImportChoices): void {
+  if (kind === 'trees') return;
+  if (!roles.includes('date')) throw new NotPossible('Choose the column that holds the date.');
+  if (roles.includes('tree') || roles.includes('treeNumber')) return;
+  throw new NotPossible('Choose the column that names the tree.');
+}
+
+/** A garden or a kind is not made for a row that is here already, or that could not be read. */
+function neededBy(steps: readonly Write[][], sheet: SheetReader): Write[][] {
+  const unneeded = new Set(sheet.named.writes().map(({ row }) => row.id));
+  for (const step of steps) {
+    if (unneeded.size === 0) break;
+    for (const id of idsWithin(step)) unneeded.delete(id);
+  }
+  return sheet.named.writes().flatMap((write) => (unneeded.has(write.row.id) ? [] : [[write]]));
+}
+
+/** Works out everything that importing a table would do. Nothing is saved. */
+export async function planImport(
+  table: SheetTable,
+  choices: ImportChoices,
+  collection: Collection,
+  moment: Moment,
+  { readRecords, pause }: { readRecords: ReadRecords; pause?: Pause },
+): Promise<ImportPlan> {
+  refuseIncomplete(choices);
+  const sheet = new SheetReader(table, choices, collection, moment, pause);
+  const log = choices.kind === 'log' ? await planLog(sheet, readRecords) : undefined;
+  const { steps: ofRows, alreadyHere } = log ?? (await planTrees(sheet));
+  const steps = [...neededBy(ofRows, sheet), ...ofRows];
+  const made = perTable((): Row[] => []);
+  for (const [first] of steps) if (first?.op === 'create') made[first.table].push(first.row);
+  return {
+    importedAt: moment.now,
+    steps,
+    made: made as ImportPlan['made'],
+    view: sheet.named.view,
+    alreadyHere,
+    problems: sheet.problems.sort((a, b) => a.row - b.row),
+    roughDays: sheet.columns.reduce((sum, { reader }) => sum + reader.roughDays, 0),
+    dayQuestion: dayQuestionOf(sheet),
+    unknownTrees: { names: log?.trees.unknown ?? [], areAdded: log?.trees.addsTrees ?? false },
+  };
+}

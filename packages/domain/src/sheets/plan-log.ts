@@ -1,0 +1,127 @@
+import { changeTrees } from '../actions/change-trees';
+import { potTree } from '../actions/repots';
+import { instantOf } from '../model/day';
+import { derivedId } from '../model/derived-id';
+import { groupBy } from '../model/group-by';
+import { compareText } from '../model/row-order';
+import type { Tree, TreeRecord } from '../model/rows';
+import { create, type Write } from '../wire/writes';
+import { withIdsReplaced } from './app-data';
+import { kindFinder } from './find-kinds';
+import { idPrefixOf, originFrom, originOf, repeatCounter, withoutStored } from './imported-ids';
+import { itemsOf, ownItem, workKey, type LogItem } from './log-items';
+import { logTrees, readLogRow, type LogTrees } from './read-log';
+import type { SheetReader } from './sheet-reader';
+
+/** Every record that these trees have. */
+export type ReadRecords = (treeIds: string[]) => Promise<readonly TreeRecord[]>;
+
+interface Identified extends LogItem {
+  origin: string;
+  /** Shared by the same work on other trees. */
+  batchKey: string;
+}
+
+const contentOf = (record: TreeRecord): string => `${record.bonsaiId}\n${workKey(record)}`;
+
+function identifier(): (item: LogItem) => Identified {
+  const repeat = repeatCounter();
+  return (item) => {
+    const { record, isOwn } = item;
+    const content = isOwn ? record.id : contentOf(record);
+    const count = repeat(content);
+    const origin = isOwn && count === '0' ? originOf(content) : originFrom(content, count);
+    return Object.assign(item, { origin, batchKey: isOwn ? '' : `${count}\n${workKey(record)}` });
+  };
+}
+
+/** Like work on one day on several trees is one batch, as if it had been recorded in the app. */
+function batchIdsOf(items: readonly Identified[]): Map<string, string> {
+  const work = items.filter(({ record, isOwn }) => !isOwn && !record.change);
+  const batches = [...groupBy(work, ({ batchKey }) => batchKey)].filter(([, all]) => all[1]);
+  return new Map(batches.map(([key]) => [key, derivedId('imported batch', key)]));
+}
+
+/** Gives what makes the writes of each item. Values on a day are logged even with logging off. */
+function itemWriter(
+  all: readonly Identified[],
+  stored: readonly TreeRecord[],
+  { named, moment, table }: SheetReader,
+): (item: Identified) => Write[] {
+  const prefix = idPrefixOf(moment.now);
+  const view = { ...named.view, settings: { ...named.view.settings, logPropertyChanges: true } };
+  const batchIds = batchIdsOf(all);
+  const entryIds = new Map([
+    ...all
+      .filter(({ record }) => record.change)
+      .map(({ origin }) => [origin, prefix + origin] as const),
+    ...stored.filter(({ change }) => change).map(({ id }) => [originOf(id), id] as const),
+  ]);
+  const here = (id: string): string => named.idByOrigin(id) ?? entryIds.get(originOf(id)) ?? id;
+  const firstSavedAt = instantOf(moment.now) - (table.rows.at(-1)?.number ?? 0);
+
+  return ({ number, record, values, origin, batchKey, isOwn }) => {
+    const id = prefix + origin;
+    if (isOwn) {
+      const pointsAtRows = record.kindId ?? record.change ?? record.potting[0];
+      return [
+        create('records', { ...(pointsAtRows ? withIdsReplaced(record, here) : record), id }),
+      ];
+    }
+    if (record.change && values) {
+      const edit = { treeId: record.bonsaiId, values };
+      const writes = changeTrees(
+        [edit],
+        view,
+        { ...moment, newId: () => id },
+        { day: record.date },
+      );
+      return writes.some(({ op }) => op === 'create') ? writes : [];
+    }
+    let entries = 0;
+    const newId = (): string => prefix + originFrom(origin, String(entries++));
+    const tree = view.trees.get(record.bonsaiId) as Tree;
+    const { potting = [], writes = [] } = values
+      ? potTree(tree, values, record.date, view, { ...moment, newId })
+      : {};
+    // The work of one day keeps the order of its rows.
+    const createdAt = new Date(firstSavedAt + number).toISOString();
+    const batchId = batchIds.get(batchKey) ?? null;
+    return [create('records', { ...record, id, potting, batchId, createdAt }), ...writes];
+  };
+}
+
+export async function planLog(
+  sheet: SheetReader,
+  readRecords: ReadRecords,
+): Promise<{ steps: Write[][]; alreadyHere: number; trees: LogTrees }> {
+  const rows = await sheet.each(sheet.table.rows, [0, 0.25], (row) => readLogRow(row, sheet));
+  const trees = logTrees(rows, sheet);
+  const [findKind, identify] = [kindFinder(sheet.named), identifier()];
+  const items = await sheet.each(rows, [0.25, 0.75], (row) => {
+    const [ofRow, work] = [trees.of(row), () => findKind(row.work)];
+    const isOwn = row.stored?.id && ofRow[0];
+    return (isOwn ? [ownItem(row, isOwn, work, sheet)] : itemsOf(row, ofRow, work(), sheet)).map(
+      identify,
+    );
+  });
+
+  const byTree = groupBy(items, ({ record }) => record.bonsaiId);
+  const stored = await readRecords(
+    [...byTree.keys()].filter((id) => sheet.collection.trees.has(id)),
+  );
+  // Tree by tree and oldest first, so that each piece that is sent touches few stored chunks. An entry
+  // goes before the repot that names it, in case the import is cut off between them.
+  const isWork = ({ record }: LogItem): number => Number(!record.change);
+  const ordered = [...byTree.values()].flatMap((ofTree) =>
+    ofTree.sort((a, b) => compareText(a.record.date, b.record.date) || isWork(a) - isWork(b)),
+  );
+  const fresh = withoutStored(ordered, stored, [
+    [({ origin }) => origin, ({ id }) => originOf(id)],
+    [({ record, isOwn }) => !isOwn && contentOf(record), contentOf],
+  ]);
+  const write = itemWriter(items, stored, sheet);
+  const written = await sheet.each(fresh, [0.75, 1], (item) => [write(item)]);
+  const steps = (written as Write[][]).filter((writes) => writes.length > 0);
+  return { steps, alreadyHere: items.length - steps.length, trees };
+}

@@ -1,0 +1,157 @@
+import {
+  dayOrderOf,
+  readWrittenDay,
+  readYear,
+  type DayOrder,
+  type WrittenDay,
+} from '../forms/typed-day';
+import { readBy } from '../forms/typed-field';
+import { lengthUnitIn, readLength, readSides } from '../forms/typed-length';
+import {
+  decimalMarkOf,
+  localDecimalMark,
+  readNumber,
+  type DecimalMark,
+  type Reading,
+} from '../forms/typed-number';
+import { withoutDoubt } from '../forms/typed-text';
+import { NotPossible } from '../model/collection';
+import type { Day } from '../model/day';
+import { storable, textField, type Field } from '../model/fields';
+import { RANGES } from '../model/limits';
+import { fieldsOf, type Property } from '../model/properties';
+import type { Units } from '../model/rows';
+import type { TreeValues } from '../model/tree-values';
+import { fieldLabel } from './columns';
+import type { Cell, SheetTable } from './find-table';
+import { unguardText } from './formula-guard';
+
+export interface CellSettings {
+  today: Day;
+  units: Units;
+  /** The keeper's answer, for a column that does not show it. */
+  dayOrder?: DayOrder | undefined;
+}
+
+/** The value, or the reason why its row cannot be read. */
+export function valueOf<Value>(reading: Reading<Value>): Value {
+  if ('problem' in reading) throw new NotPossible(reading.problem);
+  return reading.value;
+}
+
+const EXPONENT = /^-?\d(?:[.,]\d+)?e[+-]?\d+$/i;
+
+/** Turns the cells of one column into values. What a cell leaves open, the whole column settles. */
+export class ColumnReader {
+  readonly header: string;
+  /** How many of its days gave only a year or a month. */
+  roughDays = 0;
+  private mark: DecimalMark | undefined;
+  private order: ReturnType<typeof dayOrderOf> | undefined;
+  // A log names each day many times.
+  private readonly days = new Map<Cell, Reading<WrittenDay> | null>();
+
+  constructor(
+    private readonly table: SheetTable,
+    readonly index: number,
+    private readonly settings: CellSettings,
+  ) {
+    this.header = unguardText(table.headers[index] ?? '');
+  }
+
+  distinctCells(): Cell[] {
+    const cells = new Set(this.table.rows.map(({ cells }) => cells[this.index] ?? ''));
+    return [...cells].filter((cell) => cell !== '');
+  }
+
+  dayOrder(): ReturnType<typeof dayOrderOf> {
+    const texts = (): string[] => this.distinctCells().map((cell) => withoutDoubt(String(cell)));
+    return (this.order ??= dayOrderOf(texts(), this.settings.today));
+  }
+
+  /** Our own sheets come back letter for letter. Others lose stray spaces and control codes. */
+  text(cell: Cell = ''): string {
+    if (cell === '') return '';
+    const text = storable(unguardText(String(cell)));
+    if (this.table.isOwn) return text;
+    return text
+      .replace(/\r\n?/g, '\n')
+      .replace(/(?![\t\n])\p{Cc}(?:\[[\d;]*m)?/gu, '')
+      .normalize('NFC')
+      .trim();
+  }
+
+  /** A name or another short text, on one line. */
+  line(cell?: Cell): string {
+    return this.table.isOwn ? this.text(cell) : this.text(cell).replace(/\s+/g, ' ');
+  }
+
+  day(cell: Cell = '', label: string): Day | null {
+    const { today, dayOrder } = this.settings;
+    let reading = this.days.get(cell);
+    if (reading === undefined) {
+      const text = withoutDoubt(String(cell));
+      const order = this.dayOrder() === 'unknown' ? dayOrder : this.dayOrder();
+      reading = text === '' ? null : readWrittenDay(text, label, today, order);
+      this.days.set(cell, reading);
+    }
+    if (!reading) return null;
+    const { day, precision } = valueOf(reading);
+    // Our own sheet may hold a day from a device whose clock was wrong.
+    if (day > today && !this.table.isOwn) throw new NotPossible(`${label} cannot be in the future`);
+    if (precision !== 'day') this.roughDays++;
+    return day;
+  }
+
+  /** What a cell says of a property. `role` is one of its fields, or its key for all of them. */
+  values(cell: Cell = '', property: Property, role: string): TreeValues {
+    const label = fieldLabel(property, role);
+    const only = (value: string | number | null): TreeValues =>
+      value === null || value === '' ? {} : { [role]: value };
+    if (cell === '') return {};
+    if (property.kind === 'day') return only(this.day(cell, label));
+    if (!['length', 'number', 'year'].includes(property.kind)) {
+      const field = property.kind === 'name' ? property.fields.name : textField(label);
+      const text = this.line(cell);
+      return only(text && valueOf(readBy(field as Field<string>, text)));
+    }
+    const [text, mark] = this.figure(cell);
+    if (text === '') return {};
+    if (property.kind === 'number') {
+      return only(String(valueOf(readNumber(text, label, RANGES.ownNumber, property.unit, mark))));
+    }
+    if (property.kind !== 'length')
+      return only(valueOf(readYear(text, label, this.settings.today)));
+    const [fields, unit] = [fieldsOf(property), lengthUnitIn(this.header) ?? this.settings.units];
+    if (role !== property.key || fields.length === 1) {
+      return only(valueOf(readLength(text, label, property.range, unit, mark)));
+    }
+    const sides = valueOf(readSides(text, label, property.range, unit, mark));
+    if (sides.length > fields.length) throw new NotPossible(`${label} has too many sides`);
+    return Object.fromEntries(fields.slice(0, sides.length).map((name, at) => [name, sides[at]]));
+  }
+
+  private figure(cell: Cell): [text: string, mark: DecimalMark] {
+    const text = withoutDoubt(String(cell));
+    if (EXPONENT.test(text)) {
+      const plain = Number(text.replace(',', '.')).toFixed(12);
+      return [plain.replace(/\.?0+$/, ''), '.'];
+    }
+    if (typeof cell === 'number') return [text, '.'];
+    this.mark ??=
+      decimalMarkOf(this.distinctCells().filter((each) => typeof each === 'string')) ??
+      (this.table.isOwn ? '.' : localDecimalMark());
+    return [text, this.mark];
+  }
+}
+
+/** Whether a read goes through, for guessing what a column holds. */
+export function isReadable(read: () => unknown): boolean {
+  try {
+    read();
+    return true;
+  } catch (error) {
+    if (error instanceof NotPossible) return false;
+    throw error;
+  }
+}

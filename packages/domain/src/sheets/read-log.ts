@@ -1,0 +1,100 @@
+import { readBy } from '../forms/typed-field';
+import { NotPossible } from '../model/collection';
+import { treesOpenToWork } from '../model/covered-trees';
+import type { Day } from '../model/day';
+import type { Tree } from '../model/rows';
+import type { TreeValues } from '../model/tree-values';
+import { ROW_FIELDS } from '../model/rows';
+import type { AppData } from './app-data';
+import type { Cell, SheetRow } from './find-table';
+import { treeFinder } from './find-trees';
+import { valueOf } from './read-cells';
+import { appDataIn, type ReadColumn, type SheetReader } from './sheet-reader';
+
+/** What one row of a log says. Its tree, work and mix are still names. */
+export interface LogRow {
+  number: number;
+  date: Day;
+  tree: string;
+  treeNumber: string;
+  work: string;
+  notes: string[];
+  details?: Record<string, string>;
+  /** Heights, pots and the like on that day. */
+  values?: TreeValues;
+  /** In our own sheet, the record's ids and the time of its saving. */
+  stored?: Record<string, string>;
+  data?: AppData;
+}
+
+function readCell(row: LogRow, { role, property, reader, lead }: ReadColumn, cell: Cell): void {
+  if (role === 'date') row.date = reader.day(cell, 'Date') ?? '';
+  else if (property) row.values = { ...row.values, ...reader.values(cell, property, role) };
+  else if (role === 'appData') row.data = appDataIn(cell);
+  else {
+    const text = role === 'notes' ? reader.text(cell) : reader.line(cell);
+    if (text === '') return;
+    if (role === 'notes') row.notes.push(lead + text);
+    else if (role === 'tree' || role === 'treeNumber') row[role] = text;
+    else if (role === 'kind') row.work = text;
+    else if (role.startsWith('detail:')) (row.details ??= {})[role.replace('detail:', '')] = text;
+    else (row.stored ??= {})[role] = text;
+  }
+}
+
+export function readLogRow(sheetRow: SheetRow, sheet: SheetReader): LogRow {
+  const { number } = sheetRow;
+  const row: LogRow = { number, date: '', tree: '', treeNumber: '', work: '', notes: [] };
+  sheet.eachCell(sheetRow, (column, cell) => readCell(row, column, cell));
+  if (row.date === '') throw new NotPossible('It has no date');
+  if (row.tree + row.treeNumber === '') throw new NotPossible('It names no tree');
+  return row;
+}
+
+export interface LogTrees {
+  /** The names in the log that no tree has. */
+  unknown: string[];
+  /** Whether trees are made for those. */
+  addsTrees: boolean;
+  of: (row: LogRow) => Tree[];
+}
+
+/** Says which trees each row of a log is about. */
+export function logTrees(rows: readonly LogRow[], sheet: SheetReader): LogTrees {
+  const { named, collection, table, choices } = sheet;
+  const findByCells = treeFinder(collection);
+  const find = ({ tree, treeNumber, stored }: LogRow): Tree[][] => {
+    const byId = stored?.bonsaiId && collection.trees.get(named.idByOrigin(stored.bonsaiId) ?? '');
+    return byId ? [[byId]] : findByCells(tree, treeNumber);
+  };
+  const nameIn = ({ tree, treeNumber }: LogRow): string => tree || `Tree ${treeNumber}`;
+  const distinct = [...new Map(rows.map((row) => [nameIn(row), row])).values()];
+  const lost = distinct.filter((row) => find(row).length === 0);
+  // Beside the keeper's own trees, an unknown name is more likely a slip than a new tree.
+  const standsAlone = distinct.every(
+    (row) => find(row).length === 0 || named.idMadeFor('bonsai', nameIn(row)),
+  );
+  const addsTrees = !table.isOwn && (choices.addsTrees ?? standsAlone);
+
+  const oneOf = (candidates: Tree[], row: LogRow): Tree => {
+    const open = row.stored
+      ? candidates
+      : candidates.filter(({ id }) => treesOpenToWork([id], collection, row.date).length > 0);
+    if (open[1]) {
+      throw new NotPossible(
+        `More than one tree is called “${nameIn(row)}”. Give each its own name or number`,
+      );
+    }
+    if (!open[0]) throw new NotPossible(`“${nameIn(row)}” was no longer kept by then`);
+    return open[0];
+  };
+  const of = (row: LogRow): Tree[] => {
+    const found = find(row);
+    if (found.length > 0) return found.map((candidates) => oneOf(candidates, row));
+    const advice = table.isOwn ? '. Import trees.csv first' : '';
+    if (!addsTrees) throw new NotPossible(`No tree is called “${nameIn(row)}”${advice}`);
+    const id = named.tree(valueOf(readBy(ROW_FIELDS.bonsai.name, nameIn(row))));
+    return [named.view.trees.get(id) as Tree];
+  };
+  return { unknown: table.isOwn ? [] : lost.map(nameIn), addsTrees, of };
+}

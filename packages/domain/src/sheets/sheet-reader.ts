@@ -1,0 +1,99 @@
+import { NotPossible, type Collection, type Moment } from '../model/collection';
+import type { Property } from '../model/properties';
+import { readAppData, type AppData } from './app-data';
+import { APP_DATA_HEADER } from './columns';
+import { textOf, type Cell, type RowProblem, type SheetRow, type SheetTable } from './find-table';
+import type { ImportChoices } from './guess-columns';
+import { headerKey } from './header-words';
+import { NamedRows } from './named-rows';
+import { ColumnReader } from './read-cells';
+import { rolesFor } from './roles';
+
+export interface ReadColumn {
+  role: string;
+  property: Property | undefined;
+  reader: ColumnReader;
+  /** What goes before its text in notes or a story, unless its header only says "Notes". */
+  lead: string;
+}
+
+/** Called between runs of rows with the share that is done. It may throw to stop the work. */
+export type Pause = (done: number) => Promise<void>;
+
+const ROWS_BETWEEN_PAUSES = 2000;
+const LONGEST_QUOTE = 40;
+
+/** A table with the choices made for it. It gathers the rows that cannot be read. */
+export class SheetReader {
+  readonly columns: ReadColumn[];
+  readonly named: NamedRows;
+  readonly problems: RowProblem[];
+
+  constructor(
+    readonly table: SheetTable,
+    readonly choices: ImportChoices,
+    readonly collection: Collection,
+    readonly moment: Moment,
+    private readonly pause: Pause = () => Promise.resolve(),
+  ) {
+    const roles = rolesFor(choices.kind, collection);
+    const { dayOrder } = choices;
+    const settings = { today: moment.today, units: collection.settings.units, dayOrder };
+    this.columns = choices.roles.flatMap((role, at) => {
+      if (role === 'skip') return [];
+      const reader = new ColumnReader(table, at, settings);
+      const { property, headers = [] } = roles.find(({ key }) => key === role) ?? {};
+      const isNotes =
+        ['notes', 'story'].includes(role) && headers.includes(headerKey(reader.header));
+      return {
+        role,
+        property,
+        reader,
+        lead: isNotes || !table.hasHeader ? '' : `${reader.header}: `,
+      };
+    });
+    this.named = new NamedRows(collection, moment);
+    this.problems = [...table.leftOut];
+  }
+
+  /** Reads each filled cell of a row. A problem quotes the cell that caused it. */
+  eachCell({ cells }: SheetRow, read: (column: ReadColumn, cell: Cell) => void): void {
+    for (const column of this.columns) {
+      const cell = cells[column.reader.index] ?? '';
+      try {
+        if (cell !== '') read(column, cell);
+      } catch (error) {
+        if (!(error instanceof NotPossible) || column.role === 'appData') throw error;
+        const text = textOf(cell);
+        const quote = text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
+        throw new NotPossible(`${error.message} (the cell says “${quote}”)`);
+      }
+    }
+  }
+
+  /** What `read` makes of each item. One that it refuses becomes a problem of its row. */
+  async each<Item extends { number: number }, Result>(
+    items: readonly Item[],
+    [from, to]: [number, number],
+    read: (item: Item) => Result | Result[],
+  ): Promise<Result[]> {
+    const results: (Result | Result[])[] = [];
+    for (const [at, item] of items.entries()) {
+      if ((at + 1) % ROWS_BETWEEN_PAUSES === 0)
+        await this.pause(from + ((to - from) * at) / items.length);
+      try {
+        results.push(read(item));
+      } catch (error) {
+        if (!(error instanceof NotPossible)) throw error;
+        this.problems.push({ row: item.number, cause: error.message });
+      }
+    }
+    return results.flat() as Result[];
+  }
+}
+
+export function appDataIn(cell: Cell): AppData {
+  const data = readAppData(textOf(cell));
+  if (!data) throw new NotPossible(`Its “${APP_DATA_HEADER}” is damaged. Empty that cell`);
+  return data;
+}

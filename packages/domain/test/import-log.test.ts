@@ -1,0 +1,126 @@
+import { beforeEach, expect, test } from 'vitest';
+import { changeSettings, kindOfWork, recordWork, timelineOf, update } from '../src';
+import { ImportingWorld } from './sheets';
+
+let world: ImportingWorld;
+beforeEach(async () => {
+  world = new ImportingWorld();
+  await world.import(`No|Name|Height|Pot size|Status|Left on
+    1|Juniper|45|30x20x8||
+    2|Maple||||
+    3|Elm||||
+    4|Elm||||
+    5|Larch|||Dead|2021-01-01`);
+});
+
+const lines = () =>
+  world
+    .history()
+    .reverse()
+    .map((record) => {
+      const { date, bonsaiId, change, notes, details } = record;
+      const what = change?.to ?? kindOfWork(record, world.collection.kinds).name;
+      const parts = [date, world.tree(bonsaiId).name, what, notes, ...Object.values(details)];
+      return parts.filter(Boolean).join(' · ');
+    });
+
+const timeline = (name: string, key: string) =>
+  timelineOf(world.named(name), key, world.history(), world.collection).map(
+    ({ day, text }) => `${day} ${text}`,
+  );
+
+test('a log becomes records, by name or number and in any language', async () => {
+  const plan = await world.import(`Datum|Baum|Arbeit|Dünger|Wetter|Bemerkung
+    13.03.2020|juniper|gedüngt|Biogold|Regen|Viel
+    14.03.2020|#3|Wired, pruned|Neem
+    15.03.2020|Juniper, Maple|Moos entfernt
+    16.03.2020|2|defoliated
+    17.03.2020|Maple|Pruned hard after the first flush
+    18.03.2020|Elm|Gießen
+    19.03.2020|Mapel|Gießen
+    20.03.2022|Larch|Gießen
+    |Maple|Gießen
+    21.03.2020|Maple
+    01.01.2030|Maple|Gießen`);
+  expect(lines().sort()).toEqual([
+    '2020-03-13 · Juniper · Fertilise · Wetter: Regen\nViel · Biogold',
+    '2020-03-14 · Elm · Prune · Product: Neem',
+    '2020-03-14 · Elm · Wire · Product: Neem',
+    '2020-03-15 · Juniper · Moos entfernt',
+    '2020-03-15 · Maple · Moos entfernt',
+    '2020-03-16 · Maple · Defoliate',
+    '2020-03-17 · Maple · Prune · Pruned hard after the first flush',
+  ]);
+  expect(world.rows('kinds')).toMatchObject([{ type: 'note' }, { type: 'prune' }]);
+  expect(plan.problems.map(({ row, cause }) => `${row} ${cause}`)).toEqual([
+    '7 More than one tree is called “Elm”. Give each its own name or number',
+    '8 No tree is called “Mapel”',
+    '9 “Larch” was no longer kept by then',
+    '10 It has no date',
+    '11 It says nothing about the tree',
+    '12 Date cannot be in the future (the cell says “01.01.2030”)',
+  ]);
+  expect(plan.unknownTrees).toEqual({ names: ['Mapel'], areAdded: false });
+});
+
+test('a log with no header is told by its cells, and makes its trees when none is here', async () => {
+  await world.import('Oak|2020-05-01|Watered\nOAK|2020-05-02|Note|Buds\nYew|2020-05-03|Fed');
+  expect(lines()).toEqual([
+    '2020-05-01 · Oak · Water',
+    '2020-05-02 · Oak · Note · Buds',
+    '2020-05-03 · Yew · Fertilise',
+  ]);
+});
+
+const MEASURED = `Date|Tree|Work|Height (mm)|Pot|Soil
+  2022-04-01|Juniper||400||
+  2020-04-01|Juniper|Repot|300|20x15x5|Akadama`;
+
+test('dated heights and pots go into the timeline with logging off too, and leave the present alone', async () => {
+  world.act(() => changeSettings({ logPropertyChanges: false }));
+  const before = world.named('Juniper');
+  const { importedAt } = await world.import(MEASURED);
+  expect(timeline('Juniper', 'heightCm')).toEqual([
+    '2020-04-01 30',
+    '2022-04-01 40',
+    '2026-06-20 45',
+  ]);
+  expect(timeline('Juniper', 'potSize')).toEqual(['2020-04-01 20×15×5', '2026-06-20 30×20×8']);
+  expect(world.named('Juniper')).toMatchObject({ heightCm: 45, potLengthCm: 30 });
+  const repot = world.history().find(({ type }) => type === 'repot')!;
+  const entries = repot.potting.map(({ entryId }) =>
+    world.history().find(({ id }) => id === entryId),
+  );
+  expect(entries.map((entry) => entry?.change?.to)).toEqual(['20×15×5', 'Akadama (Akadama 1)']);
+  expect(await world.plan(MEASURED)).toMatchObject({ steps: [], alreadyHere: 3 });
+
+  await world.undoImport(importedAt);
+  expect([world.history(), world.rows('substrates')]).toEqual([[], []]);
+  expect(world.named('Juniper')).toEqual({ ...before, updatedAt: expect.any(String) });
+  expect(await world.undoImport(world.imports[0]!)).toMatchObject({ trees: 5, spared: [] });
+});
+
+test('like rows are separate records, like work on one day is a batch, and none comes twice', async () => {
+  const work = { type: 'water', date: '2020-06-02' } as const;
+  world.act((view, moment) => recordWork([world.named('Maple').id], work, view, moment));
+  const rows = `Date|Tree|Action
+    2020-06-01|Juniper|Water
+    2020-06-01|Maple|Water
+    2020-06-01|Juniper|Water
+    2020-06-02|Maple|Water`;
+  await world.import(rows, {}, 1);
+  expect(await world.import(rows)).toMatchObject({ alreadyHere: 2 });
+  const [, again, maple, juniper] = world.history();
+  expect(world.history()).toHaveLength(4);
+  expect([again!.batchId, maple!.batchId]).toEqual([null, juniper!.batchId]);
+  expect(juniper!.batchId).not.toBeNull();
+
+  world.apply([update('records', maple!, { notes: 'Edited since' })]);
+  expect(await world.plan(rows)).toMatchObject({ steps: [], alreadyHere: 4 });
+});
+
+test('a log that lacks its tree or date column says which to choose', async () => {
+  const rows = 'Date|Tree|Work\n2020-01-01|Maple|Water';
+  await expect(world.plan(rows, { roles: ['date', 'notes', 'kind'] })).rejects.toThrow('the tree');
+  await expect(world.plan(rows, { roles: ['skip', 'tree', 'kind'] })).rejects.toThrow('the date');
+});

@@ -1,0 +1,140 @@
+import { beforeEach, expect, test } from 'vitest';
+import { changeSettings, changeTrees, recordWork, writeStory } from '../src';
+import { sheetsToImport, withRole } from '../src/sheets/importing';
+import { ImportingWorld, sheetOf } from './sheets';
+
+let world: ImportingWorld;
+beforeEach(() => void (world = new ImportingWorld()));
+
+const TREES = `My collection
+
+  No.|Tree name|Species|Location|Bought|Height|Pot|Labels|Price (€)|Notes
+  007|Juniper|Juniperus chinensis|Front bench|17/04/2019|45cm|20 x 15 x 5|shohin, Show|80|From the auction
+  8|Juniper|Juniperus chinensis|front  BENCH|04/03/2020 10:30|32,5?||SHOW|1250,5
+  9||Acer palmatum|Gave away|2015|?
+  10|Pine||Greenhouse||tall
+  Total||||||||1330,5`;
+
+test('a keeper’s sheet becomes trees, and nothing is dropped without a word', async () => {
+  const bench = world.addGarden('FRONT BENCH');
+  const plan = await world.import(TREES);
+  const [number, price] = world.rows('properties');
+  expect([number, price]).toMatchObject([
+    { name: 'No.', kind: 'text' },
+    { name: 'Price', kind: 'number', unit: '€' },
+  ]);
+  const [shohin, show] = world.rows('tags').map(({ id }) => id);
+  expect(world.rows('bonsai')).toMatchObject([
+    {
+      ...{ name: 'Juniper', gardenId: bench, acquiredOn: '2019-04-17', heightCm: 45 },
+      ...{ potLengthCm: 20, potWidthCm: 15, potDepthCm: 5, story: 'From the auction' },
+      tagIds: [shohin, show],
+      ownValues: { [number!.id]: '007', [price!.id]: '80' },
+    },
+    { name: 'Juniper', gardenId: bench, acquiredOn: '2020-03-04', heightCm: 32.5, tagIds: [show] },
+    { name: 'Acer palmatum 9', gardenId: null, heightCm: null, departure: { reason: 'given' } },
+  ]);
+  expect(world.names('gardens')).toEqual(['FRONT BENCH']);
+  expect(plan.roughDays).toBe(1);
+  expect(plan.problems).toEqual([
+    { row: 1, cause: 'It stands above the table' },
+    { row: 7, cause: 'Height must be a number, such as 12 or 12.5 (the cell says “tall”)' },
+    { row: 8, cause: 'It is a total' },
+  ]);
+});
+
+test('a length takes its unit from the cell, then the header, then the setting', async () => {
+  world.act(() => changeSettings({ units: 'in' }));
+  await world.import([
+    ['Name', 'Height', 'Trunk (mm)'],
+    ['A', 10, 25],
+    ['B', '30 cm', '1"'],
+    ['C', '1.25E+01', 1.125],
+  ]);
+  expect(world.rows('bonsai').map((tree) => [tree.heightCm, tree.trunkWidthCm])).toEqual([
+    [25.4, 2.5],
+    [30, 2.54],
+    [31.75, 0.1125],
+  ]);
+});
+
+test.for([
+  ['Nom|Espèce|Hauteur|Emplacement\nA|B|3|C', ['name', 'species', 'heightCm', 'gardenId']],
+  ['名前|樹種|樹高（cm）|備考\nA|B|3|C', ['name', 'species', 'heightCm', 'story']],
+  ['tree_name|potHeight|Pot size|Date\nA|3|small|x', ['name', 'potDepthCm', 'new', 'new']],
+  ['Jméno|Výška\nA|3', ['name', 'new']],
+  ['1|Juniper|30\n2|Pine|40', ['new', 'name', 'new']],
+  [`Name|Diary\nA|${'word '.repeat(50)}`, ['name', 'story']],
+] as const)('the columns of %j are guessed', ([rows, roles]) => {
+  expect(world.guess(rows)).toEqual({ kind: 'trees', roles });
+});
+
+test('a sheet with no header keeps its first row, and a row of units is no tree', async () => {
+  await world.import('Juniper\nPine');
+  await world.import('Name|Height\n|mm\nElm|300');
+  expect(world.names('bonsai')).toEqual(['Juniper', 'Pine', 'Elm']);
+  expect(world.named('Elm').heightCm).toBe(30);
+});
+
+test('a workbook opens at its trees, then its log, and passes over a cover sheet', () => {
+  const [cover, log, trees] = ['Read me', 'Date|Tree\n2020-01-01|A', TREES].map(sheetOf);
+  const order = sheetsToImport([cover!, log!, trees!], world.collection, world.today);
+  expect(order).toEqual([trees, log]);
+});
+
+test('a column that loses its role to another is kept as an own property', async () => {
+  const rows = 'Name|Nickname\nJ-1|Dragon';
+  await world.import(rows, withRole(world.guess(rows), 1, 'name'));
+  expect(world.names('properties')).toEqual(['Name 2']);
+  expect(Object.values(world.named('Dragon').ownValues)).toEqual(['J-1']);
+});
+
+test('where the column cannot tell day from month, it asks', async () => {
+  const rows = 'Name|Acquired\nA|01/01/2020\nB|03/04/2020';
+  expect(await world.plan(rows)).toMatchObject({
+    dayQuestion: { meanings: { 'day-first': '2020-04-03', 'month-first': '2020-03-04' } },
+    problems: [{ row: 3 }],
+  });
+  await world.import(rows, { dayOrder: 'month-first' });
+  expect(world.named('B').acquiredOn).toBe('2020-03-04');
+});
+
+test('the same sheet again adds only its new rows, however the trees or the sheet were edited', async () => {
+  const rows = 'Name|Species|Height|Garden\nElm||30|Bench\nElm||30|Bench\nPine|Pinus|50|';
+  await world.import(rows);
+  const edit = { treeId: world.named('Pine').id, values: { name: 'Old pine' } };
+  world.act((view, moment) => changeTrees([edit], view, moment));
+  expect(await world.plan(rows)).toMatchObject({ steps: [], alreadyHere: 3 });
+
+  await world.import(
+    `${rows.replace('Elm||30', 'elm|Ulmus|35')}\nYew||30|Bench\nOld pine|Larix|9|`,
+  );
+  expect(world.names('bonsai')).toEqual(['Elm', 'Elm', 'Old pine', 'Yew', 'Old pine']);
+});
+
+test('an import that was cut off is finished, undone as a whole, and made again', async () => {
+  const first = await world.import(TREES, {}, 6);
+  expect(world.rows('bonsai')).toHaveLength(1);
+  const second = await world.import(TREES);
+  const ids = world.rows('bonsai').map(({ id }) => id);
+  expect(ids).toHaveLength(3);
+
+  await world.undoImport(first.importedAt, second.importedAt);
+  for (const table of ['bonsai', 'gardens', 'tags', 'properties'] as const) {
+    expect(world.rows(table)).toEqual([]);
+  }
+  await world.import(TREES);
+  expect(world.rows('bonsai').filter(({ id }) => !ids.includes(id))).toHaveLength(3);
+});
+
+test('Undo spares a tree with work or a story added since, and what that tree needs', async () => {
+  const { importedAt } = await world.import('Name|Garden\nA|One\nB|Two\nC|Three');
+  const work = { type: 'water', date: world.today } as const;
+  world.act((view, moment) => recordWork([world.named('A').id], work, view, moment));
+  world.act((_, moment) => writeStory(world.named('B'), 'Mine', '', moment));
+  expect(await world.undoImport(importedAt)).toMatchObject({ trees: 1, spared: { length: 2 } });
+  expect([world.names('bonsai'), world.names('gardens')]).toEqual([
+    ['A', 'B'],
+    ['One', 'Two'],
+  ]);
+});
