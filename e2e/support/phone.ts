@@ -124,6 +124,12 @@ export class Phone {
     await (await chooser).setFiles(files);
   }
 
+  async chooseSheet(name: string, content: string | Uint8Array): Promise<void> {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap('Choose a file');
+    await (await chooser).setFiles({ name, mimeType: '', buffer: Buffer.from(content) });
+  }
+
   countUnsent(): Promise<number> {
     return this.page.evaluate<number>(
       inStorage(`getAllKeys()`, `filter((key) => key.includes('/outbox/')).length`),

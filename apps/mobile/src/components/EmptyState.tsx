@@ -10,9 +10,10 @@ interface Props {
   heading: string;
   line: string;
   action?: Action | undefined;
+  otherAction?: Action;
 }
 
-export function EmptyState({ heading, line, action }: Props): ReactNode {
+export function EmptyState({ heading, line, action, otherAction }: Props): ReactNode {
   return (
     <Column gap="l" style={styles.empty}>
       <Drawing size={112} />
@@ -25,6 +26,7 @@ export function EmptyState({ heading, line, action }: Props): ReactNode {
         </Text>
       </Column>
       {action && <Button {...action} />}
+      {otherAction && <Button look="plain" {...otherAction} />}
     </Column>
   );
 }

@@ -26,6 +26,16 @@ export const imagePicker = {
   launchImageLibraryAsync: handOver,
 };
 
+/** Android's providers may tell no size. Without a copy, its address is not that of a file. */
+export const documentPicker = {
+  async getDocumentAsync({ copyToCacheDirectory }: { copyToCacheDirectory: boolean }) {
+    if (!phone.document) return { canceled: true, assets: null };
+    const uri = copyToCacheDirectory ? cached('DocumentPicker') : 'content://documents/1';
+    if (copyToCacheDirectory) phone.files.set(uri, phone.document.bytes);
+    return { canceled: false, assets: [{ name: phone.document.name, uri }] };
+  },
+};
+
 function manipulate(uri: string) {
   let { width, height } = picked.get(uri)!;
   const context = {

@@ -53,6 +53,13 @@ class File extends Entry {
   get exists() {
     return phone.files.has(this.uri);
   }
+  get size() {
+    return phone.files.get(this.uri)?.length ?? 0;
+  }
+  async bytes() {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    return phone.files.get(this.uri);
+  }
   write(bytes: Uint8Array) {
     if (phone.full) throw new Error('The disk is full');
     phone.files.set(this.uri, bytes);

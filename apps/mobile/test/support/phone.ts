@@ -19,6 +19,8 @@ function newPhone() {
     cameraAllowed: true,
     /** What the camera or the gallery hands over next. */
     shots: [] as Shot[],
+    /** What the document picker hands over next. */
+    document: null as { name: string; bytes: Uint8Array } | null,
     actionSheet: null as { options: ActionSheetIOSOptions; choose(index: number): void } | null,
     dateDialogs: [] as { value: number; maximumDate?: number; answer(result: object): void }[],
   };

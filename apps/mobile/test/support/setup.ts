@@ -37,6 +37,7 @@ jest.mock('expo-crypto', () => ({
 }));
 jest.mock('expo-file-system', () => mockStorage.fileSystem);
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => mockStorage.secureStore);
+jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => mockPickers.documentPicker);
 jest.mock('expo-image-picker', () => mockPickers.imagePicker);
 jest.mock('expo-image-manipulator', () => mockPickers.imageManipulator);
 

@@ -10,6 +10,7 @@ import { useCollection } from '@/stores/collection';
 import { useSyncState } from '@/stores/sync-status';
 import { GardenRow } from './GardenRow';
 import { createGarden } from '../garden-picker/name-garden';
+import { openImport } from '../navigation/sheet-destinations';
 
 function NoGardens(): ReactNode {
   const unheard = useCollection((view) => !view.synced);
@@ -23,6 +24,7 @@ function NoGardens(): ReactNode {
       heading="Create your first garden"
       line="A garden is wherever trees stand together: a bench, a balcony, a greenhouse."
       action={{ label: 'Create a garden', onPress: () => createGarden() }}
+      otherAction={{ label: 'Import a spreadsheet', onPress: openImport }}
     />
   );
 }

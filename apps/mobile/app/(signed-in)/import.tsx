@@ -1,0 +1,1 @@
+export { LazyImportScreen as default } from '@/features/import/LazyImportScreen';

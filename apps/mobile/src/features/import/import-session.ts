@@ -1,0 +1,178 @@
+import {
+  findTable,
+  guessChoices,
+  sheetsToImport,
+  type ImportChoices,
+  type ImportPlan,
+  type Sheet,
+  type SheetKind,
+  type SheetTable,
+} from '@bonsai/domain/importing';
+import { createStore } from 'zustand';
+import { ask } from '@/components/overlay/overlays';
+import { showToast } from '@/components/overlay/toast';
+import { messageOf } from '@/core/format';
+import { holdReload } from '@/core/reload-holds';
+import { feelSaved } from '@/core/touch-feedback';
+import type { Account } from '@/services/account';
+import { moment } from '@/services/device/moment';
+import { Importer, type PastImport } from '@/services/sheets/importer';
+import { pickFile } from '@/services/sheets/pick-file';
+import { readSheets } from '@/services/sheets/read-sheets';
+import { countsOf, sparedText, undoQuestion } from './import-words';
+
+/** The sheet on show, and how it is to be read. */
+export interface OpenSheet {
+  fileName: string;
+  sheets: Sheet[];
+  sheet: Sheet;
+  table: SheetTable;
+  choices: ImportChoices;
+}
+
+interface ImportState {
+  open: OpenSheet | undefined;
+  plan: ImportPlan | undefined;
+  problem: string | undefined;
+  /** What is under way. While it is `saving`, nothing else can be started. */
+  progress: { doing: string; done: number; saving: boolean } | undefined;
+  past: PastImport[];
+}
+
+const CLOSED = { open: undefined, plan: undefined, problem: undefined, progress: undefined };
+const WAITS_FOR_SERVER = 'The rest waits until the server has taken the unsent changes.';
+
+const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
+
+/** The state of the import screen. It outlives the screen, so a long import goes on behind others. */
+export class ImportSession {
+  readonly state = createStore<ImportState>(() => ({ ...CLOSED, past: [] }));
+  private readonly importer: Importer;
+  /** Rises with each choice, so that a preview of an earlier one is dropped. */
+  private turn = 0;
+  private plannedAt: unknown;
+
+  constructor(private readonly account: Account) {
+    this.importer = new Importer(account);
+  }
+
+  async listPast(): Promise<void> {
+    this.state.setState({ past: await this.importer.past() });
+  }
+
+  async chooseFile(): Promise<void> {
+    const file = await pickFile();
+    if (!file) return;
+    this.close();
+    this.state.setState({ progress: { doing: 'Opening the file', done: 0, saving: false } });
+    try {
+      await letScreenDraw();
+      const sheets = await readSheets(file);
+      this.show({ fileName: file.name, sheets, sheet: this.inOrder(sheets)[0] as Sheet });
+    } catch (error) {
+      this.state.setState({ progress: undefined, problem: messageOf(error) });
+    } finally {
+      file.discard();
+    }
+  }
+
+  /** Opens a sheet with fresh guesses, apart from those that the keeper has overruled. */
+  show(
+    { fileName, sheets, sheet }: Pick<OpenSheet, 'fileName' | 'sheets' | 'sheet'>,
+    { hasHeader, kind }: { hasHeader?: boolean; kind?: SheetKind } = {},
+  ): void {
+    const table = findTable(sheet, hasHeader);
+    const choices = guessChoices(table, this.account.replica.view.getState(), moment().today, kind);
+    void this.preview({ fileName, sheets, sheet, table, choices });
+  }
+
+  async preview(open: OpenSheet): Promise<ImportPlan | undefined> {
+    const turn = ++this.turn;
+    const pause = async (done: number): Promise<void> => {
+      if (turn !== this.turn) throw new Error('The choices have changed');
+      this.state.setState({ progress: { doing: 'Reading the rows', done, saving: false } });
+      await letScreenDraw();
+    };
+    this.state.setState({ open, problem: undefined });
+    this.plannedAt = this.collectionVersion();
+    const result = await pause(0)
+      .then(() => this.importer.plan(open.table, open.choices, pause))
+      .then(
+        (plan) => ({ plan }),
+        (error: unknown) => ({ plan: undefined, problem: messageOf(error) }),
+      );
+    if (turn !== this.turn) return undefined;
+    this.state.setState({ ...result, progress: undefined });
+    return result.plan;
+  }
+
+  close(): void {
+    if (this.state.getState().progress?.saving) return;
+    this.turn++;
+    this.state.setState(CLOSED);
+  }
+
+  async importAll(): Promise<void> {
+    const { open, plan: previewed } = this.state.getState();
+    if (!open) return;
+    const isCurrent = this.plannedAt === this.collectionVersion();
+    const plan = isCurrent ? previewed : await this.preview(open);
+    if (!plan || plan.steps.length === 0) return;
+    const { fileName, sheets, sheet } = open;
+    const source = sheets.length > 1 ? `${fileName}, ${sheet.name}` : fileName;
+    const past = await this.saving('Importing', (show) => this.importer.save(source, plan, show));
+    if (past.state === 'cutOff') {
+      await this.preview(open);
+      return this.state.setState({ problem: `A part is imported. ${WAITS_FOR_SERVER}` });
+    }
+    feelSaved();
+    showToast({ message: `Imported ${countsOf(plan)}` });
+    const tables = this.inOrder(sheets);
+    const next = tables.includes(sheet) && tables[tables.indexOf(sheet) + 1];
+    this.close();
+    if (next) this.show({ fileName, sheets, sheet: next });
+  }
+
+  async undo(past: PastImport): Promise<void> {
+    const undo = await this.saving('Finding its rows', () => this.importer.planUndo(past));
+    if (undo.steps.length > 0 && !(await ask(undoQuestion(past, undo)))) return;
+    const isSaved = await this.saving('Undoing', (show) => this.importer.undo(past, undo, show));
+    const outcome = undo.steps.length > 0 ? 'Undone.' : 'There is nothing to undo.';
+    if (isSaved) showToast({ message: `${outcome} ${sparedText(undo)}`.trim() });
+    else this.state.setState({ problem: `A part is undone. ${WAITS_FOR_SERVER}` });
+  }
+
+  private async saving<Result>(
+    doing: string,
+    work: (show: (done: number) => void) => Promise<Result>,
+  ): Promise<Result> {
+    const show = (done: number): void =>
+      this.state.setState({ problem: undefined, progress: { doing, done, saving: true } });
+    show(0);
+    const release = holdReload();
+    try {
+      return await work(show);
+    } finally {
+      release();
+      this.state.setState({ progress: undefined });
+      await this.listPast();
+    }
+  }
+
+  private inOrder(sheets: Sheet[]): Sheet[] {
+    return sheetsToImport(sheets, this.account.replica.view.getState(), moment().today);
+  }
+
+  /** Changes with any tree or history, as when another tab has imported the same file. */
+  private collectionVersion(): unknown {
+    return this.account.replica.view.getState().revisions.latest;
+  }
+}
+
+const sessions = new WeakMap<Account, ImportSession>();
+
+export function importSessionOf(account: Account): ImportSession {
+  const session = sessions.get(account) ?? new ImportSession(account);
+  sessions.set(account, session);
+  return session;
+}

@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openImport(): void {
+  router.navigate('/import');
+}

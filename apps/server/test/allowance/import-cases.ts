@@ -1,0 +1,37 @@
+import { addDays, create, inPieces, remove, withoutDefaults, type Write } from '@bonsai/domain';
+import { expect } from 'vitest';
+import { aRecord, aTree } from '../../../../tests/support/rows';
+import { signUp, times } from '../client';
+import type { Case } from './case';
+
+const TREES = 50;
+
+/** Sends what the app sends for a log: each tree's records, oldest first, in pieces, and then Undo. */
+function importOf(rows: number): Case['run'] {
+  return async (server) => {
+    const { send, sync } = await signUp(server);
+    const trees = times(TREES, (n) => aTree({ name: `Imported ${n}` }));
+    await send(trees.map((tree) => create('bonsai', tree)));
+    for (const { id: bonsaiId } of trees) {
+      const records = times(rows / TREES, (n) => {
+        const record = aRecord({ bonsaiId, date: addDays('1999-01-01', n), notes: `Row ${n}` });
+        return { ...create('records', record), row: withoutDefaults('records', record) } as Write;
+      });
+      for (const piece of inPieces(records)) await send(piece);
+    }
+    const [spared, ...others] = trees;
+    await send(others.map((tree) => remove('bonsai', tree)));
+    const { records } = await sync();
+    expect(records.filter(({ bonsaiId }) => bonsaiId === spared!.id)).toHaveLength(rows / TREES);
+    expect(records).toHaveLength(rows / TREES);
+  };
+}
+
+export const IMPORT_CASES: Case[] = [
+  { name: 'an imported log of 10,000 rows, and its Undo', run: importOf(10_000) },
+  {
+    name: 'an imported log of 500,000 rows, and its Undo',
+    onlyInFullRun: true,
+    run: importOf(500_000),
+  },
+];

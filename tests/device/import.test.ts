@@ -1,0 +1,150 @@
+import {
+  addDays,
+  headerCells,
+  jsonBytes,
+  recordColumns,
+  recordWork,
+  rowCells,
+  treeColumns,
+  type SheetColumn,
+} from '@bonsai/domain';
+import { findTable, guessChoices } from '@bonsai/domain/importing';
+import { unzipSync, zipSync } from 'fflate';
+import { writeCsv } from 'hucre/csv';
+import { writeXlsx } from 'hucre/xlsx';
+import { expect, test, vi } from 'vitest';
+import { Unreachable } from '@/services/api/api';
+import { Importer } from '@/services/sheets/importer';
+import { readSheets } from '@/services/sheets/read-sheets';
+import { makeSample } from '../../scripts/demo/collection';
+import type { App } from './app';
+import { syncAll, withServer } from './keeper';
+import type { Snapshot } from './snapshot';
+
+// The server that runs in this process has shut off the SVG reader that paints the sample's photos.
+vi.mock('../../scripts/demo/portrait', () => ({
+  PORTRAIT: { width: 4, height: 3 },
+  paintTree: async () => Buffer.alloc(0),
+}));
+
+const newKeeper = withServer();
+
+let ticks = 0;
+const ticking = { now: () => new Date(Date.UTC(2026, 5, 20, 8) + ticks++).toISOString() };
+
+function read(content: string | Uint8Array, name = 'log.csv') {
+  const bytes = typeof content === 'string' ? Buffer.from(content) : content;
+  return readSheets({ name, size: bytes.length, bytes: async () => bytes });
+}
+
+const cellsIn = async (content: string | Uint8Array) =>
+  (await read(content))[0]!.rows.map(({ number, cells }) => [number, ...cells]);
+
+const importerOf = (app: App) => new Importer({ replica: app.replica, syncNow: () => app.sync() });
+
+async function importInto(app: App, content: string) {
+  const table = findTable((await read(content))[0]!);
+  const plan = await importerOf(app).plan(table, guessChoices(table, app.view, app.moment().today));
+  expect(plan.problems[0]).toBeUndefined();
+  return importerOf(app).save('log.csv', plan, () => undefined);
+}
+
+function logOf(rows: number) {
+  const line = (n: number) => `${addDays('2000-01-01', n >> 2)},Tree ${n % 4},Watered`;
+  return ['Date,Tree,Work', ...Array.from({ length: rows }, (_, n) => line(n))].join('\n');
+}
+
+test.for([
+  '\ufeffa;b\r\n\r\n"x\r\ny";1,5',
+  'a\tb\r\r"x\r\ny"\t1,5\r',
+  'a, "b"\n,\n"x\r\ny", "1,5"\n',
+])('the cells of %j keep the numbers of their rows', async (text) => {
+  expect(await cellsIn(text)).toEqual([
+    [1, 'a', 'b'],
+    [3, 'x\r\ny', '1,5'],
+  ]);
+});
+
+test('a workbook gives its days and numbers as it shows them', async () => {
+  const rows = [[], [new Date('2020-03-14T23:30Z'), 0.1 + 0.2, '007']];
+  expect(await cellsIn(await writeXlsx({ sheets: [{ name: 'Log', rows }] }))).toEqual([
+    [2, '2020-03-14', 0.3, '007'],
+  ]);
+});
+
+test('a file that is too large, or cannot be read, is refused with the cause', async () => {
+  const unread = () => Promise.reject(new Error('It was read'));
+  await expect(readSheets({ name: '', size: 1e8 + 1, bytes: unread })).rejects.toThrow('100 MB');
+  await expect(read('a\n'.repeat(500_100))).rejects.toThrow('500,000 rows');
+  await expect(read(' \n,,\n')).rejects.toThrow('empty');
+  await expect(read(Buffer.from('Érable', 'latin1'))).rejects.toThrow('CSV UTF-8');
+
+  const parts = unzipSync(await writeXlsx({ sheets: [{ name: 'Log', rows: [['a']] }] }));
+  const packed = zipSync({ ...parts, 'xl/worksheets/sheet1.xml': new Uint8Array(1e8).fill(32) });
+  expect(packed.length).toBeLessThan(200_000);
+  await expect(read(packed)).rejects.toThrow('100 MB');
+});
+
+test('the sample account comes back from our own two files', async () => {
+  const [source, target] = [await newKeeper(0, ticking), await newKeeper(0, ticking)];
+  await source.phone.save((await makeSample('2026-06-19')).keeper.writes);
+  const { view } = source.phone;
+  await source.phone.syncer.sync();
+  const before = await source.onServer();
+  const csv = <Item>(columns: SheetColumn<Item>[], items: Item[]) =>
+    writeCsv([headerCells(columns), ...items.map((item) => rowCells(columns, item))], {
+      bom: true,
+    });
+  await importInto(target.phone, csv(treeColumns(view), before.bonsai));
+  await importInto(target.phone, csv(recordColumns(view), before.records));
+
+  // An import keeps the end of each id. Photos and to-dos are in neither sheet.
+  const comparable = ({ bonsai, records }: Snapshot) =>
+    [
+      ...bonsai.map((tree) => ({ ...tree, coverPhotoId: null })),
+      ...records.map((each) => ({ ...each, photoIds: [], fromTodoId: null, completionId: null })),
+    ]
+      .map((row) => JSON.stringify(row).replace(/[\da-f]{8}-[\da-f]{4}-[\da-f]/g, ''))
+      .map((text) => JSON.parse(text) as { id: string })
+      .sort((a, b) => a.id.localeCompare(b.id));
+  expect(before.records.length).toBeGreaterThan(100);
+  expect(comparable(await target.agreed(target.phone))).toEqual(comparable(before));
+});
+
+test('a long import waits for the server, is finished later, and goes in pieces that pass a proxy', async () => {
+  const { phone, onServer } = await newKeeper(0, ticking);
+  const log = logOf(24_000);
+  const sent = vi.spyOn(phone.api, 'sendBatch').mockRejectedValue(new Unreachable());
+  expect(await importInto(phone, log)).toMatchObject({ state: 'cutOff' });
+  expect(phone.view.unsent.flatMap(({ writes }) => writes).length).toBeLessThan(21_000);
+
+  sent.mockReset();
+  const restarted = await phone.restart();
+  const past = await importInto(restarted, log);
+  await syncAll(restarted);
+  expect(await importerOf(restarted).past()).toEqual([past]);
+  expect(past).toMatchObject({ state: 'done', importedAt: { length: 2 } });
+  expect(await onServer()).toMatchObject({ bonsai: { length: 4 }, records: { length: 24_000 } });
+  expect(Math.max(...sent.mock.calls.map(([batch]) => jsonBytes(batch)))).toBeLessThan(300_000);
+});
+
+test('Undo spares the tree that another device worked on, and the file can be imported again', async () => {
+  const { phone, another, agreed } = await newKeeper(0, ticking);
+  const past = await importInto(phone, logOf(40));
+  await syncAll(phone);
+  const tablet = await another();
+  const [treeId = ''] = tablet.view.trees.keys();
+  const work = { type: 'prune', date: '2026-06-20' } as const;
+  await tablet.save((view, moment) => recordWork([treeId], work, view, moment));
+  await syncAll(tablet);
+
+  const importer = importerOf(phone);
+  await importer.undo(past, await importer.planUndo(past), () => undefined);
+  expect(await agreed(phone, tablet)).toMatchObject({ bonsai: [{ id: treeId }], records: [work] });
+
+  await importInto(phone, logOf(40));
+  expect(await agreed(phone, tablet)).toMatchObject({
+    bonsai: { length: 4 },
+    records: { length: 41 },
+  });
+});
