@@ -11,6 +11,7 @@ const SHIPPED_AS_SOURCE = [
   '@react-native/',
   '@react-native-community/datetimepicker/',
   'expo(?!-router/build/)',
+  'hucre/',
   'jest-expo/src/preset/setup',
   'react-native(-gesture-handler)?/',
   'standard-navigation/',
@@ -20,12 +21,14 @@ const SHIPPED_AS_SOURCE = [
 function project({ watchPlugins: _, ...preset }) {
   const [transformer, options] = preset.transform[SOURCE];
   const caller = { ...options.caller, supportsReactCompiler: true };
+  const babel = [transformer, { ...options, caller, presets: [BABEL] }];
   return {
     ...preset,
     // Metro takes Expo's Babel preset without being told. Jest does not.
     transform: {
       ...preset.transform,
-      [SOURCE]: [transformer, { ...options, caller, presets: [BABEL] }],
+      [SOURCE]: babel,
+      '\\.mjs$': babel,
     },
     transformIgnorePatterns: [
       `/node_modules/(?![.]pnpm/|${SHIPPED_AS_SOURCE.join('|')})`,

@@ -1,22 +1,13 @@
-import {
-  addDays,
-  headerCells,
-  jsonBytes,
-  recordColumns,
-  recordWork,
-  rowCells,
-  treeColumns,
-  type SheetColumn,
-} from '@bonsai/domain';
+import { addDays, jsonBytes, recordWork } from '@bonsai/domain';
 import { findTable, guessChoices } from '@bonsai/domain/importing';
 import { unzipSync, zipSync } from 'fflate';
-import { writeCsv } from 'hucre/csv';
 import { writeXlsx } from 'hucre/xlsx';
 import { expect, test, vi } from 'vitest';
 import { Unreachable } from '@/services/api/api';
 import { Importer } from '@/services/sheets/importer';
 import { readSheets } from '@/services/sheets/read-sheets';
 import { makeSample } from '../../scripts/demo/collection';
+import { openExport } from '../support/exports';
 import type { App } from './app';
 import { syncAll, withServer } from './keeper';
 import type { Snapshot } from './snapshot';
@@ -42,7 +33,7 @@ const cellsIn = async (content: string | Uint8Array) =>
 
 const importerOf = (app: App) => new Importer({ replica: app.replica, syncNow: () => app.sync() });
 
-async function importInto(app: App, content: string) {
+async function importInto(app: App, content: string | Uint8Array) {
   const table = findTable((await read(content))[0]!);
   const plan = await importerOf(app).plan(table, guessChoices(table, app.view, app.moment().today));
   expect(plan.problems[0]).toBeUndefined();
@@ -85,18 +76,16 @@ test('a file that is too large, or cannot be read, is refused with the cause', a
   await expect(read(packed)).rejects.toThrow('100 MB');
 });
 
-test('the sample account comes back from our own two files', async () => {
+test('the sample account comes back from the two sheets of its export', async () => {
   const [source, target] = [await newKeeper(0, ticking), await newKeeper(0, ticking)];
   await source.phone.save((await makeSample('2026-06-19')).keeper.writes);
-  const { view } = source.phone;
   await source.phone.syncer.sync();
   const before = await source.onServer();
-  const csv = <Item>(columns: SheetColumn<Item>[], items: Item[]) =>
-    writeCsv([headerCells(columns), ...items.map((item) => rowCells(columns, item))], {
-      bom: true,
-    });
-  await importInto(target.phone, csv(treeColumns(view), before.bonsai));
-  await importInto(target.phone, csv(recordColumns(view), before.records));
+  const { accessToken } = (await source.tokens.read())!;
+  const headers = { authorization: `Bearer ${accessToken}` };
+  const reply = await fetch(`${source.stack.url()}/export`, { headers });
+  const { files } = openExport(new Uint8Array(await reply.arrayBuffer()));
+  for (const name of ['trees.csv', 'records.csv']) await importInto(target.phone, files[name]!);
 
   // An import keeps the end of each id. Photos and to-dos are in neither sheet.
   const comparable = ({ bonsai, records }: Snapshot) =>

@@ -4,6 +4,9 @@ import { pickFile } from '@/services/sheets/pick-file';
 import { readSheets } from '@/services/sheets/read-sheets';
 import { phone } from './support/phone';
 
+// Hermes has none, so the reader of workbooks has to unpack them by itself.
+Reflect.deleteProperty(globalThis, 'DecompressionStream');
+
 const ROWS = [
   ['Name', 'Height'],
   ['もみじ', '30'],

@@ -1,8 +1,9 @@
+import { deleteTree } from '../actions/trees';
 import type { Collection } from '../model/collection';
 import { instantOf } from '../model/day';
 import type { OwnedTable } from '../model/owned';
 import type { Row, Tree, TreeRecord } from '../model/rows';
-import { onlyWhile, remove, type Write } from '../wire/writes';
+import { remove, type Write } from '../wire/writes';
 import { idsWithin, LINKED_TABLES } from './app-data';
 import { idPrefixOf } from './imported-ids';
 
@@ -49,8 +50,7 @@ export async function planUndoOfImport(
     if (isImported(tree)) {
       const isAddedTo = kept[0] ?? todos[0] ?? (await read('photos', tree.id))[0];
       if (!isAddedTo && !isEditedSince(tree)) {
-        const unchanged = onlyWhile('bonsai', tree.id, { updatedAt: tree.updatedAt });
-        undo.steps.push([{ ...remove('bonsai', tree), ...unchanged }]);
+        undo.steps.push(deleteTree(tree));
         undo.trees++;
         continue;
       }

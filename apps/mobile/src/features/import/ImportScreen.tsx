@@ -6,9 +6,9 @@ import { EmptyState } from '@/components/EmptyState';
 import { Group } from '@/components/Group';
 import { attempt } from '@/components/overlay/toast';
 import { Screen } from '@/components/Screen';
-import { Problem, Text } from '@/components/Text';
+import { Meta, Problem, Text } from '@/components/Text';
 import { localDayOfTime } from '@/core/clock';
-import { dotted, formatDay } from '@/core/format';
+import { count, dotted, formatDay } from '@/core/format';
 import { useHoldReload } from '@/core/reload-holds';
 import { SPACE } from '@/core/theme';
 import { useSession } from '@/stores/session';
@@ -74,7 +74,13 @@ function NextStep({ session }: Props): ReactNode {
   }
   if (plan && plan.steps.length > 0) {
     const label = `Import ${countsOf(plan)}`;
-    return <Button label={label} onPress={() => attempt(() => session.importAll())} />;
+    const leftOut = plan.problems.length;
+    return (
+      <>
+        {leftOut > 0 && <Meta centred>{`${count(leftOut, 'row is', 'rows are')} left out`}</Meta>}
+        <Button label={label} onPress={() => attempt(() => session.importAll())} />
+      </>
+    );
   }
   const label = open ? 'Choose another file' : 'Choose a file';
   return <Button label={label} onPress={() => attempt(() => session.chooseFile())} />;
