@@ -62,6 +62,8 @@ test('the second tap on a form’s button, or on a photo’s Delete, does not hi
   await phone.addFromGallery(await jpeg());
   await stored(({ photos }) => photos.length).toBe(1);
   await phone.tap(/^Photo of/);
+  await phone.tap('Photo menu');
+  await phone.menuAtRest();
   await doubleTap(phone, phone.button('Delete'), phone.text('Photo deleted'));
   await phone.tab('History');
   await expect(phone.button('Undo')).toBeVisible();

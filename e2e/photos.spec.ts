@@ -128,7 +128,8 @@ test('the first photo is the cover until another is chosen, and a deleted one ca
   await cover().toBe(utcToday());
   await phone.tap('Set as cover');
   await cover().toBe('2019-04-07');
-  await phone.tap('Delete');
+  await phone.tap('Photo menu');
+  await phone.choose('Delete');
   await stored(({ photos, records }) => [photos.length, records.length]).toEqual([1, 1]);
   await phone.tap('Undo');
   await cover().toBe('2019-04-07');

@@ -133,7 +133,7 @@ test('Names in history: entries outlive the garden and the mix that they name', 
   await phone.tap('Save');
   await expect(phone.button('Substrate: New mix')).toBeVisible();
   await phone.tap('Save');
-  await phone.tap('Open New mix');
+  await phone.tap('Recipe Open New mix');
   await phone.see('100%');
   await phone.home();
   await phone.tap('Menu for Old bench');

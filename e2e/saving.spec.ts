@@ -101,8 +101,9 @@ test('a Photo record needs its photo, also when repeated, and loses it on every 
   await phone.see('Photos (0 of 6)');
   await phone.page.goBack();
   await phone.tap(/^Photo of/);
-  await phone.tap('Delete');
-  await phone.menuAtRest();
+  await phone.tap('Photo menu');
+  await phone.choose('Delete');
+  await phone.see('Delete this photo?');
   await phone.choose('Delete for all 2 trees');
   await phone.see('Photo deleted · 2 trees');
   await stored(({ photos, records }) => [photos.length, records.length]).toEqual([0, 1]);

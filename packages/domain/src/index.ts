@@ -89,6 +89,7 @@ export * from './views/history';
 export * from './views/history-entries';
 export * from './views/history-rows';
 export * from './views/journal-search';
+export * from './views/last-done';
 export * from './views/left-to-right';
 export * from './views/old-values';
 export * from './views/potting-text';

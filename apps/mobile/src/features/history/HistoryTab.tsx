@@ -1,5 +1,5 @@
 import { lastDayOf, withMonthHeadings, type Month, type Tree } from '@bonsai/domain';
-import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import type { Action } from '@/components/Button';
 import { ChipRow, ToggleChip } from '@/components/Chip';
 import { HistoryEmpty } from '@/components/HistoryEmpty';
@@ -12,13 +12,12 @@ import { useWorkFilter, WorkFilterChips } from './WorkFilterChips';
 interface Props extends Pick<ComponentProps<typeof HistoryList>, 'reach' | 'fab'> {
   trees: readonly Tree[];
   gardenId?: string;
-  header?: ReactElement | undefined;
   /** What it says while there are no records. */
   empty: { heading: string; line: string; action: Action | undefined };
 }
 
 /** A history with its chips, which can be made to begin at an earlier month. */
-export function HistoryTab({ trees, gardenId, header, empty, ...list }: Props): ReactNode {
+export function HistoryTab({ trees, gardenId, empty, ...list }: Props): ReactNode {
   const [month, setMonth] = useState<Month>();
   const chips = useWorkFilter(trees.map(({ id }) => id));
   const { filter } = chips;
@@ -41,22 +40,14 @@ export function HistoryTab({ trees, gardenId, header, empty, ...list }: Props): 
   );
   return (
     <>
-      {!header && controls}
+      {controls}
       <HistoryList
         // A list that begins elsewhere is shown from its top.
-        key={header ? month : [month, filter.kind, filter.hidesWatering].join()}
+        key={[month, filter.kind, filter.hidesWatering].join()}
         {...list}
         rows={withMonthHeadings(history.rows ?? [])}
         history={history}
         onJump={(shown) => pickMonth({ shown, years: history.years, onPick: setMonth })}
-        ListHeaderComponent={
-          header && (
-            <>
-              {header}
-              {controls}
-            </>
-          )
-        }
         ListEmptyComponent={
           <HistoryEmpty
             log={history}

@@ -1,21 +1,19 @@
 import type { Tree } from '@bonsai/domain';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { openRecordForm } from '../navigation/destinations';
 import { HistoryTab } from './HistoryTab';
 
-export function TreeHistoryTab({ tree, header }: { tree: Tree; header?: ReactElement }): ReactNode {
+export function TreeHistoryTab({ tree }: { tree: Tree }): ReactNode {
   const add = (): void => openRecordForm({ treeIds: [tree.id] });
   return (
     <HistoryTab
       trees={[tree]}
       reach="tree"
-      header={header}
       empty={{
         heading: 'No records yet',
         line: 'Work that you record on this tree is kept here.',
         action: { label: 'Add the first record', onPress: add },
       }}
-      fab={{ icon: 'plus', label: 'Add record', onPress: add }}
     />
   );
 }

@@ -1,26 +1,36 @@
 import type { Photo } from '@bonsai/domain';
 import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Row } from '@/components/Layout';
-import { Text } from '@/components/Text';
+import { Meta, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatDay } from '@/core/format';
-import { RADIUS, themedStyles } from '@/core/theme';
+import { RADIUS, SPACE, themedStyles } from '@/core/theme';
 import { openPhoto } from '../navigation/destinations';
 import { PhotoImage } from './PhotoImage';
 import { UploadFailures, useUploadLabel } from './upload-state';
 
-export function PhotoTile({ photo, side }: { photo: Photo; side?: number }): ReactNode {
+interface Props {
+  photo: Photo;
+  /** Shows the day beneath the picture. */
+  dated?: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+export function PhotoTile({ photo, dated, style }: Props): ReactNode {
   const styles = useStyles();
   const state = useUploadLabel(photo);
+  const day = formatDay(photo.takenOn);
   return (
     <Touchable
-      aria-label={`Photo of ${formatDay(photo.takenOn)}, ${state}`}
+      aria-label={`Photo of ${day}, ${state}`}
       onPress={() => openPhoto(photo)}
-      style={[styles.tile, side !== undefined && { width: side }]}
+      style={style}
     >
       <PhotoImage photo={photo} style={styles.square} />
+      {dated && <Meta style={styles.day}>{day}</Meta>}
       {state !== 'Uploaded' && (
-        <Text kind="chip" colour="onPhoto" centred style={styles.state}>
+        <Text kind="chip" colour="onPhoto" style={styles.state}>
           {state}
         </Text>
       )}
@@ -28,13 +38,15 @@ export function PhotoTile({ photo, side }: { photo: Photo; side?: number }): Rea
   );
 }
 
+const IN_STRIP = { width: 88 };
+
 /** A record's photos. */
 export function PhotoStrip({ photos }: { photos: readonly Photo[] }): ReactNode {
   return (
     <>
       <Row gap="s" wrap>
         {photos.map((photo) => (
-          <PhotoTile key={photo.id} photo={photo} side={88} />
+          <PhotoTile key={photo.id} photo={photo} style={IN_STRIP} />
         ))}
       </Row>
       <UploadFailures photos={photos} />
@@ -43,13 +55,14 @@ export function PhotoStrip({ photos }: { photos: readonly Photo[] }): ReactNode 
 }
 
 const useStyles = themedStyles((palette) => ({
-  tile: { borderRadius: RADIUS.chip, overflow: 'hidden' },
-  square: { aspectRatio: 1 },
+  square: { aspectRatio: 1, borderRadius: RADIUS.chip },
+  day: { paddingTop: SPACE.xs },
   state: {
     position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
+    left: SPACE.s,
+    top: SPACE.s,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: SPACE.xs,
     backgroundColor: palette.photoShade,
   },
 }));

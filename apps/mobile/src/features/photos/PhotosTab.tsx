@@ -1,6 +1,6 @@
 import { addPhotos, type Tree } from '@bonsai/domain';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { List } from '@/components/List';
 import { count, dotted } from '@/core/format';
 import { SPACE } from '@/core/theme';
@@ -13,46 +13,39 @@ import { UploadFailures } from './upload-state';
 
 const MOST_AT_ONCE = 50;
 
-export function PhotosTab({ tree, header }: { tree: Tree; header: ReactElement }): ReactNode {
-  const log = useHistoryRows('photos', [tree.id], { pageSize: 120 });
-  const add = useChoosePictures(MOST_AT_ONCE, (pictures) =>
+/** Gives the function that adds photos to a tree. */
+export function useAddPhotos(tree: Tree): () => void {
+  return useChoosePictures(MOST_AT_ONCE, (pictures) =>
     commit(dotted(`Added ${count(pictures.length, 'photo')}`, tree.name), (_, moment) =>
       addPhotos(tree, pictures, moment),
     ),
   );
+}
+
+export function PhotosTab({ tree, onAdd }: { tree: Tree; onAdd: () => void }): ReactNode {
+  const log = useHistoryRows('photos', [tree.id], { pageSize: 120 });
   return (
     <List
       data={log.rows}
       numColumns={3}
       keyExtractor={(photo) => photo.id}
-      renderItem={({ item }) => (
-        <View style={styles.cell}>
-          <PhotoTile photo={item} />
-        </View>
-      )}
+      renderItem={({ item }) => <PhotoTile photo={item} dated style={styles.cell} />}
       onEndReached={log.loadMore}
-      ListHeaderComponent={
-        <>
-          {header}
-          <View style={styles.failures}>
-            <UploadFailures photos={log.rows ?? []} />
-          </View>
-        </>
-      }
+      contentContainerStyle={styles.grid}
+      ListHeaderComponent={<UploadFailures photos={log.rows ?? []} />}
       ListEmptyComponent={
         <HistoryEmpty
           log={log}
           heading="No photos yet"
           line="A photo now and then shows how the tree develops."
-          action={{ label: 'Add the first photo', onPress: add }}
+          action={{ label: 'Add the first photo', onPress: onAdd }}
         />
       }
-      fab={{ icon: 'photo', label: 'Add photo', onPress: add }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { padding: 2 },
-  failures: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
+  grid: { padding: SPACE.m },
+  cell: { padding: SPACE.xs, paddingBottom: SPACE.s },
 });

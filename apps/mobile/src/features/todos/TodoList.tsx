@@ -41,7 +41,7 @@ function SectionHeading({ period, groups }: Section): ReactNode {
 
 type ListProps = Pick<
   ComponentProps<typeof List<Item>>,
-  'fab' | 'onEndReached' | 'ListHeaderComponent' | 'ListEmptyComponent'
+  'fab' | 'onEndReached' | 'ListEmptyComponent'
 >;
 
 interface Props extends ListProps, Pick<ComponentProps<typeof TodoRow>, 'withTrees' | 'everyTree'> {

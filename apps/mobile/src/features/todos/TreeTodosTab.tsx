@@ -1,12 +1,12 @@
 import type { Tree } from '@bonsai/domain';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { HistoryEmpty } from '@/components/HistoryEmpty';
 import { useCollection } from '@/stores/collection';
 import { useHistoryRows } from '@/stores/history-rows';
 import { openTodoForm } from '../navigation/destinations';
 import { TodoList } from './TodoList';
 
-export function TreeTodosTab({ tree, header }: { tree: Tree; header: ReactElement }): ReactNode {
+export function TreeTodosTab({ tree }: { tree: Tree }): ReactNode {
   const openTodos = useCollection((view) => view.openTodos);
   const done = useHistoryRows('todos', [tree.id], { kind: 'done', pageSize: 50 });
   const add = (): void => openTodoForm({ treeIds: [tree.id] });
@@ -16,7 +16,6 @@ export function TreeTodosTab({ tree, header }: { tree: Tree; header: ReactElemen
       // The history is read a moment later than a to-do is reopened.
       done={(done.rows ?? []).filter(({ id }) => !openTodos.has(id))}
       onEndReached={done.loadMore}
-      ListHeaderComponent={header}
       ListEmptyComponent={
         <HistoryEmpty
           log={done}
@@ -25,7 +24,6 @@ export function TreeTodosTab({ tree, header }: { tree: Tree; header: ReactElemen
           action={{ label: 'Add the first to-do', onPress: add }}
         />
       }
-      fab={{ icon: 'plus', label: 'Add to-do', onPress: add }}
     />
   );
 }

@@ -1,69 +1,70 @@
-import type { Tree } from '@bonsai/domain';
-import { useId, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { Text } from '@/components/Text';
-import { dotted } from '@/core/format';
-import { SPACE, usePalette } from '@/core/theme';
+import type { Photo, Tree } from '@bonsai/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Drawing } from '@/components/icons/Drawing';
+import { Column, Row } from '@/components/Layout';
+import { Meta, Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { dotted, formatDay } from '@/core/format';
+import { SIZE, SPACE } from '@/core/theme';
 import { useCollection } from '@/stores/collection';
+import { openPhoto } from '../navigation/destinations';
 import { PhotoImage } from '../photos/PhotoImage';
 
-/** Keeps white text readable on any photo. */
-function Shade(): ReactNode {
-  const id = useId();
-  const { ink } = usePalette();
+/** A photo takes at most these shares of the page, so that the facts begin on the first screen. */
+const TALLEST_COVER = { ofWidth: 0.8, ofHeight: 0.45 };
+
+/** The title bar may cut a longer name short, so the page spells it out. */
+const LONGEST_NAME_IN_TITLE = 40;
+
+function Cover({ photo }: { photo: Photo }): ReactNode {
+  const window = useWindowDimensions();
+  const width = Math.min(window.width, SIZE.column);
+  const shape = Math.min(photo.height / photo.width, TALLEST_COVER.ofWidth);
+  const height = Math.min(width * shape, window.height * TALLEST_COVER.ofHeight);
   return (
-    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill} aria-hidden>
-      <Defs>
-        <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={ink} stopOpacity={0} />
-          <Stop offset="0.5" stopColor={ink} stopOpacity={0.58} />
-          <Stop offset="1" stopColor={ink} stopOpacity={0.75} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${id})`} />
-    </Svg>
+    <Touchable
+      aria-label={`Cover photo, ${formatDay(photo.takenOn)}`}
+      onPress={() => openPhoto(photo)}
+    >
+      <PhotoImage photo={photo} size="full" whole drawing={120} style={{ height }} />
+    </Touchable>
   );
 }
 
-/** The tree's cover photo, with its name over it. */
-export function Portrait({ tree }: { tree: Tree }): ReactNode {
+/** The tree's cover photo, whole and with nothing over it, and beneath it what kind of tree it is. */
+export function Portrait({ tree, onAddPhoto }: { tree: Tree; onAddPhoto: () => void }): ReactNode {
   const cover = useCollection((view) => view.summaries.get(tree.id)?.cover);
   const visible = useCollection((view) => view.settings.visibleProperties);
-  const kind = dotted(
-    ...(['commonName', 'species'] as const).map((key) => visible.includes(key) && tree[key]),
-  );
-  const colour = cover ? 'onPhoto' : 'text';
+  const [first, ...rest] = [
+    tree.name.length > LONGEST_NAME_IN_TITLE && tree.name,
+    ...(['commonName', 'species', 'style'] as const).map(
+      (key) => visible.includes(key) && tree[key] !== tree.name && tree[key],
+    ),
+  ].filter(Boolean);
   return (
-    <View style={cover ? styles.tall : styles.short}>
-      <PhotoImage
-        photo={cover}
-        size="full"
-        drawing={120}
-        style={[StyleSheet.absoluteFill, !cover && styles.beside]}
-      />
-      <View>
-        {cover && <Shade />}
-        <View style={[styles.caption, cover ? styles.shaded : styles.narrow]}>
-          <Text kind="title" colour={colour}>
-            {tree.name}
-          </Text>
-          {kind !== '' && (
-            <Text kind="meta" colour={colour}>
-              {kind}
-            </Text>
-          )}
-        </View>
-      </View>
-    </View>
+    <>
+      {cover && <Cover photo={cover} />}
+      {(!!first || !cover) && (
+        <Row gap="m" style={styles.caption}>
+          {!cover && <Drawing size={88} />}
+          <Column grow>
+            {!!first && <Text kind="name">{first}</Text>}
+            {rest.length > 0 && <Meta>{dotted(...rest)}</Meta>}
+            {!cover && (
+              <Touchable onPress={onAddPhoto}>
+                <Text kind="label" colour="green">
+                  Add its first photo
+                </Text>
+              </Touchable>
+            )}
+          </Column>
+        </Row>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  tall: { minHeight: 260, justifyContent: 'flex-end' },
-  short: { minHeight: 136, justifyContent: 'flex-end' },
-  beside: { alignItems: 'flex-end', paddingRight: SPACE.l },
-  caption: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
-  shaded: { paddingTop: 44 },
-  narrow: { marginRight: 128 },
+  caption: { paddingHorizontal: SPACE.l, paddingTop: SPACE.m },
 });

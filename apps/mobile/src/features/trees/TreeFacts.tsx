@@ -1,6 +1,5 @@
 import {
   ageOf,
-  daysBetween,
   findProperty,
   gardenName,
   homeOf,
@@ -29,6 +28,7 @@ import { useCollection, useKinds, useNames } from '@/stores/collection';
 import { useFormats } from '@/stores/formats';
 import { departureWords } from '../former-trees/departure-words';
 import { dueText } from '../todos/due-text';
+import { wireDuration } from './wire-duration';
 
 export interface Facts {
   tree: Tree;
@@ -40,12 +40,6 @@ export interface Facts {
   /** The work that the list is ordered by, which then shows in place of the last work. */
   askedKind: KindKey | undefined;
   withWire: boolean;
-}
-
-function wireWords(since: Day, today: Day): string {
-  const days = daysBetween(since, today);
-  if (days < 1) return 'Wire on since today';
-  return `Wire on ${days < 14 ? count(days, 'day') : count(Math.floor(days / 7), 'week')}`;
 }
 
 function workWords(
@@ -61,7 +55,7 @@ function workWords(
   const wired = withWire && wiredSince(summary);
   const last = lastWork(summary);
   const answers = dotted(
-    wired && wireWords(wired, today),
+    wired && `Wire on ${wireDuration(wired, today)}`,
     askedKind && done(askedKind, lastDone(summary, askedKind)),
   );
   return answers || (last ? done(last.kind, last.day) : '');
