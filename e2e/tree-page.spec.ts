@@ -14,6 +14,8 @@ async function swipe({ page }: Phone, fromX: number, toX: number) {
       touchPoints: [{ x: fromX + ((toX - fromX) * step) / 8, y: 350 }],
     });
   }
+  // The finger rests before it lifts, since Chromium spends the next tap on stopping a fling.
+  await page.waitForTimeout(200);
   await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
