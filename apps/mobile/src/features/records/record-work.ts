@@ -49,9 +49,9 @@ function offersAfter(changes: Changes): Action[] {
   ].filter((offer) => offer !== false);
 }
 
-/** Saves new work and gives its records. The bar offers what may follow from it. */
-export async function commitWork(change: MakeWrites): Promise<TreeRecord[]> {
-  return workIn((await commit(workLabel, change, { offers: offersAfter })).changes);
+/** Saves new work. The bar offers what may follow from it. */
+export async function commitWork(change: MakeWrites): Promise<void> {
+  await commit(workLabel, change, { offers: offersAfter });
 }
 
 export async function deleteGroup(records: Some<TreeRecord>): Promise<void> {

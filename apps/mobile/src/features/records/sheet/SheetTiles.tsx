@@ -17,6 +17,7 @@ import { Text } from '@/components/Text';
 import { count } from '@/core/format';
 import { SPACE } from '@/core/theme';
 import { useToday } from '@/core/use-today';
+import { moment } from '@/services/device/moment';
 import { useCollection, useKinds } from '@/stores/collection';
 import { rememberPicked } from '@/stores/preferences';
 import { iconOf } from '../../kinds/kind-icons';
@@ -44,14 +45,15 @@ export function SheetTiles(sheet: OpenSheet & { isPicked: boolean }): ReactNode 
   const [daysAgo, setDaysAgo] = useState(0);
   const none = all.length > 0 && treeIds.length === 0;
 
-  const onSaved = (savedAtMs = Date.now()): void => {
+  const onSaved = (): void => {
+    const savedAtMs = instantOf(moment().now);
     if (sheet.isPicked || treeIds.length < all.length) rememberPicked({ treeIds, savedAtMs });
     sheet.onSaved?.();
   };
   const openForm = (type?: string): void =>
     openRecordForm({
       treeIds,
-      onSaved: () => onSaved(),
+      onSaved,
       type,
       day: daysAgo > 0 ? addDays(today, -daysAgo) : undefined,
     });
@@ -59,13 +61,13 @@ export function SheetTiles(sheet: OpenSheet & { isPicked: boolean }): ReactNode 
     if (none || !closeSheet()) return;
     const { type, kindId } = kind;
     if (missingDetail({ type, kindId })) return openForm(kind.key);
-    const [first] = await commitWork((view, moment) => {
-      const date = addDays(moment.today, -daysAgo);
+    await commitWork((view, now) => {
+      const date = addDays(now.today, -daysAgo);
       // A tree that was deleted meanwhile is still named, so that the refusal says why.
       const ids = all.length > 0 ? treeIds : sheet.treeIds;
-      return recordWork(ids, { type, kindId, details, date }, view, moment);
+      return recordWork(ids, { type, kindId, details, date }, view, now);
     });
-    onSaved(first && instantOf(first.createdAt));
+    onSaved();
   };
   const doneNote = ({ key }: WorkKind): string | undefined => {
     const done = countDoneOn(today, key, treeIds, summaries);
