@@ -14,19 +14,26 @@ import { SectionHeading } from './Fact';
 import { Portrait } from './Portrait';
 import { PropertyFacts } from './PropertyFacts';
 
-/** More than four lines hold, so that a long story is never laid out here. */
-const STORY_OPENING_LENGTH = 600;
+const OPENING_LENGTH = 160;
+
+/** The story's first lines, cut after a word where the script has spaces. */
+function openingOf(story: string): string {
+  const letters = [
+    ...story
+      .slice(0, 8 * OPENING_LENGTH)
+      .replace(/\s+/g, ' ')
+      .trim(),
+  ];
+  const opening = letters.slice(0, OPENING_LENGTH).join('');
+  return letters.length > OPENING_LENGTH ? `${opening.replace(/ \S{0,20}$/, '')}…` : opening;
+}
 
 function OverTheYears({ tree }: { tree: Tree }): ReactNode {
-  const opening = tree.story.slice(0, STORY_OPENING_LENGTH).replace(/\s+/g, ' ').trim();
+  const opening = openingOf(tree.story);
   return (
     <>
       <SectionHeading>Over the years</SectionHeading>
-      {opening !== '' && (
-        <Text numberOfLines={4} style={styles.block}>
-          {opening}
-        </Text>
-      )}
+      {opening !== '' && <Text style={styles.block}>{opening}</Text>}
       <Row gap="s" wrap style={styles.block}>
         <View style={styles.button}>
           <Button
