@@ -20,7 +20,7 @@ interface Props {
   onPress: () => void;
   /** Given in a form, where five tiles fill a line and one of them stays chosen. */
   chosen?: boolean;
-  /** A line beneath the label, which the tile keeps room for. */
+  /** A short line beneath the label. */
   note?: string | undefined;
   /** For a tile that opens a screen and records nothing. */
   tinted?: boolean;
@@ -46,9 +46,18 @@ export function Tile({ icon, label, onPress, chosen, note, tinted, disabled }: P
           {label}
         </Text>
         {note && (
-          <Text id={noteId} kind="chip" colour="green" centred style={styles.note}>
-            {note}
-          </Text>
+          <Row style={styles.noteLine}>
+            <Text
+              id={noteId}
+              numberOfLines={1}
+              kind="chip"
+              colour="green"
+              centred
+              style={styles.note}
+            >
+              {note}
+            </Text>
+          </Row>
         )}
       </Touchable>
     </View>
@@ -70,7 +79,9 @@ const useStyles = themedStyles((palette) => ({
   small: { minWidth: '20%', minHeight: 70 },
   large: { minWidth: '25%', minHeight: 78 },
   growing: { flexGrow: 1 },
-  note: { fontSize: 11, lineHeight: 14 },
+  // The note takes no width of its own, so that it never moves another tile.
+  noteLine: { alignSelf: 'stretch' },
+  note: { flexGrow: 1, width: 0, fontSize: 11, lineHeight: 14 },
   tinted: { backgroundColor: palette.tint },
   chosen: { borderColor: palette.green, backgroundColor: palette.green },
 }));

@@ -72,7 +72,7 @@ export function SheetTiles(sheet: OpenSheet & { isPicked: boolean }): ReactNode 
   const doneNote = ({ key }: WorkKind): string | undefined => {
     const done = countDoneOn(today, key, treeIds, summaries);
     if (done === 0) return undefined;
-    return done === treeIds.length ? 'Done today' : `${done} done today`;
+    return done === treeIds.length ? 'Done today' : `${done} today`;
   };
   return (
     <Column style={{ paddingHorizontal: SPACE.l }}>
