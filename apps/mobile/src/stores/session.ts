@@ -4,6 +4,7 @@ import { messageOf } from '@/core/format';
 import { Account } from '@/services/account';
 import { SessionExpired } from '@/services/api/api';
 import { storedTokens } from '@/services/api/tokens';
+import { exportFile } from '@/services/device/export-file';
 import { newId } from '@/services/device/moment';
 import { DEFAULT_SERVER } from '@/services/device/server-address';
 import {
@@ -124,6 +125,7 @@ async function forget(account: Account): Promise<void> {
   await account.replica.erase();
   await dropAccount(account.identity);
   discardPickedCopies();
+  exportFile.discard();
   useSession.setState({ email: '' });
   await leave(null);
 }

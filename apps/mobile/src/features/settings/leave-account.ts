@@ -1,26 +1,22 @@
 import { ask } from '@/components/overlay/overlays';
-import { count } from '@/core/format';
 import { currentAccount, deleteAccount, signOut } from '@/stores/session';
+import { unsentInWords } from './unsent-in-words';
 
 export async function confirmSignOut(): Promise<void> {
   const { replica, uploader } = currentAccount();
   const changes = replica.outbox.entries.length;
   const photos = (await uploader.waitingPhotos()).length;
-  const unsent = [
-    changes > 0 && count(changes, 'change'),
-    photos > 0 && count(photos, 'photo'),
-  ].filter(Boolean);
-  const question =
-    unsent.length > 0
-      ? {
-          message: `${unsent.join(' and ')} did not reach the server yet, and will be lost.`,
-          confirm: 'Sign out and lose them',
-        }
-      : {
-          message: 'Your collection is removed from this device, and stays on the server.',
-          confirm: 'Sign out',
-          harmless: true,
-        };
+  const unsent = unsentInWords(changes, photos);
+  const question = unsent
+    ? {
+        message: `${unsent} did not reach the server yet, and will be lost.`,
+        confirm: 'Sign out and lose them',
+      }
+    : {
+        message: 'Your collection is removed from this device, and stays on the server.',
+        confirm: 'Sign out',
+        harmless: true,
+      };
   if (await ask({ title: 'Sign out?', ...question })) await signOut();
 }
 

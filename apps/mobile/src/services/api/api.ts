@@ -17,10 +17,24 @@ export class ProxyRefusal extends Refusal {
   }
 }
 
+export type RefusalBody = { field?: string | null; message?: string } | null;
+
+export function refusalOf(status: number, body: RefusalBody): Refusal {
+  // Only the server's own refusals have a `field`. A proxy's message is seldom meant for a keeper.
+  if (body?.field === undefined || !body.message) return new ProxyRefusal(status);
+  return new Refusal(status, body.field, body.message);
+}
+
 /** No answer came. The server may still have done what was asked. */
 export class Unreachable extends Error {
   constructor() {
     super('The server cannot be reached. Check the connection and try again.');
+  }
+}
+
+export class DownloadCutOff extends Error {
+  constructor() {
+    super('The download was cut off. Check the connection and the free space here, and try again.');
   }
 }
 
@@ -40,6 +54,9 @@ export type UploadPart = Blob | { uri: string; name: string; type: string };
 
 export type PhotoSize = 'thumb' | 'full';
 
+/** Fetches a file that is too large for memory. It rejects as the calls of `Api` do. */
+export type Download<Result> = (url: string, headers: Record<string, string>) => Promise<Result>;
+
 /** Every call rejects with a `Refusal`, `Unreachable` or `SessionExpired`. */
 export interface Api {
   isHealthy(): Promise<boolean>;
@@ -55,4 +72,6 @@ export interface Api {
   sync(query: SyncQuery): Promise<SyncPage>;
   uploadPhoto(photoId: string, file: UploadPart): Promise<void>;
   fetchPhoto(storagePath: string, size: PhotoSize): Promise<Uint8Array>;
+  /** Runs `download` again if the token had to be renewed. */
+  fetchExport<Result>(download: Download<Result>): Promise<Result>;
 }

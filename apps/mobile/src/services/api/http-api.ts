@@ -1,19 +1,23 @@
 import { readPage, Refusal, type ReceivedPage, type SignedIn, type Tokens } from '@bonsai/domain';
 import axios, { isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
-import { ProxyRefusal, SessionExpired, Unreachable, type Api, type TokenKeeper } from './api';
+import {
+  refusalOf,
+  SessionExpired,
+  Unreachable,
+  type Api,
+  type RefusalBody,
+  type TokenKeeper,
+} from './api';
 
 const STALL_MS = 15_000;
 /** What a link of 32 kbit/s carries in that time. */
 const SLOWEST_BYTES_PER_STALL = 60_000;
 
 function explain(error: unknown): unknown {
-  if (!isAxiosError<{ field?: string | null; message?: string } | null>(error)) return error;
+  if (!isAxiosError<RefusalBody>(error)) return error;
   // A connection that breaks part-way through a good reply is also an error with a response.
   if (!error.response || error.response.status < 400) return new Unreachable();
-  const { status, data } = error.response;
-  // Only the server's own refusals have a `field`. A proxy's message is seldom meant for a keeper.
-  if (data?.field === undefined || !data.message) return new ProxyRefusal(status);
-  return new Refusal(status, data.field, data.message);
+  return refusalOf(error.response.status, error.response.data);
 }
 
 /**
@@ -78,11 +82,11 @@ export function createHttpApi(server: string, tokens: TokenKeeper, stallMs = STA
 
   let renewal: Promise<void> | undefined;
 
-  async function signed<Data>(config: AxiosRequestConfig, patient = false): Promise<Data> {
-    const attempt = ({ accessToken }: Tokens): Promise<Data> => {
-      const headers = { ...config.headers, Authorization: `Bearer ${accessToken}` };
-      return send(client, { ...config, headers }, stallMs, patient);
-    };
+  async function withToken<Data>(
+    call: (headers: Record<string, string>) => Promise<Data>,
+  ): Promise<Data> {
+    const attempt = ({ accessToken }: Tokens): Promise<Data> =>
+      call({ Authorization: `Bearer ${accessToken}` });
     const first = await currentTokens();
     try {
       return await attempt(first).catch(async (error: unknown) => {
@@ -94,6 +98,9 @@ export function createHttpApi(server: string, tokens: TokenKeeper, stallMs = STA
       throw isUnauthorised(error) ? new SessionExpired() : error;
     }
   }
+
+  const signed = <Data>(config: AxiosRequestConfig, patient = false): Promise<Data> =>
+    withToken((headers) => send(client, { ...config, headers }, stallMs, patient));
 
   const unanswered = new Set<string>();
 
@@ -127,6 +134,8 @@ export function createHttpApi(server: string, tokens: TokenKeeper, stallMs = STA
       data.append('file', file as Blob);
       return upload(photoId, `/photos/${photoId}/file`, data);
     },
+    fetchExport: (download) =>
+      withToken((headers) => download(client.getUri({ url: '/export' }), headers)),
     async fetchPhoto(url, size) {
       const params = size === 'thumb' ? { size } : {};
       return new Uint8Array(

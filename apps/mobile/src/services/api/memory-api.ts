@@ -72,6 +72,7 @@ export class MemoryServer {
       sendBatch: (batch) => signed('sendBatch', ({ account }) => account.write(overTheWire(batch))),
       sync: (query) => signed('sync', ({ account }) => overTheWire(account.changes(query))),
       uploadPhoto: (id, file) => signed('uploadPhoto', ({ account }) => account.addFile(id, file)),
+      fetchExport: (download) => signed('fetchExport', () => download('/export', {})),
       fetchPhoto: (storagePath) =>
         signed('fetchPhoto', async ({ account }) => {
           const file = account.file(storagePath);

@@ -13,6 +13,22 @@ export interface PhotoFiles {
   remove(names: string[]): Promise<void>;
 }
 
+export interface ExportDownload {
+  fileName: string;
+  signal: AbortSignal;
+  onProgress: (bytes: number, totalBytes: number) => void;
+}
+
+/** The device's one export. A new one takes the place of the last. */
+export interface ExportFile {
+  /** What `handOver` does here. */
+  verb: 'Save' | 'Share';
+  download(url: string, headers: Record<string, string>, how: ExportDownload): Promise<void>;
+  /** Gives the file to the browser's downloads, or to the phone's share sheet. */
+  handOver(): Promise<void>;
+  discard(): void;
+}
+
 /** The other browser tabs that share this storage. A phone has none. */
 export interface Tabs {
   exclusively<Result>(work: () => Promise<Result>): Promise<Result>;
