@@ -187,6 +187,9 @@ export async function tour(phone: Phone, server: string, atStop: (name: string) 
   await phone.pick(/The day comes first/);
   await stop('import-preview', 'Import 1 record');
   await phone.back();
+  await phone.open('Export everything');
+  await stop('export', 'Take your records with you');
+  await phone.back();
   await phone.open('Unsent changes');
   await stop('unsent', 'Everything is sent');
 }

@@ -1,8 +1,7 @@
 // The library's own DownloadTask runs here, on a stand-in that was written from its Kotlin and Swift.
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
-import type * as NetworkTasks from 'expo-file-system/src/NetworkTasks';
+import type * as FileSystem from 'expo-file-system';
 import { Platform } from 'react-native';
 import { Unreachable } from '@/services/api/api';
 import type * as HttpApi from '@/services/api/http-api';
@@ -52,15 +51,17 @@ class MockNativeTask {
 }
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
-jest.mock('expo-file-system/src/ExpoFileSystem', () => ({
+jest.mock('../node_modules/expo-file-system/src/ExpoFileSystem', () => ({
   __esModule: true,
   default: { FileSystemDownloadTask: MockNativeTask },
 }));
-jest.mock('expo-file-system/src/File', () => jest.requireMock('expo-file-system'));
-jest.mock('expo-file-system/src/Directory', () => jest.requireMock('expo-file-system'));
+jest.mock('../node_modules/expo-file-system/src/File', () => jest.requireMock('expo-file-system'));
+jest.mock('../node_modules/expo-file-system/src/Directory', () =>
+  jest.requireMock('expo-file-system'),
+);
 
-const { DownloadTask } = jest.requireActual<typeof NetworkTasks>(
-  'expo-file-system/src/NetworkTasks',
+const { DownloadTask } = jest.requireActual<typeof FileSystem>(
+  '../node_modules/expo-file-system/src/NetworkTasks',
 );
 Object.assign(fileSystem.File, {
   createDownloadTask: (...args: ConstructorParameters<typeof DownloadTask>) =>
@@ -76,7 +77,8 @@ const exportsOnPhone = () => [...phone.files.keys()].filter((uri) => uri.endsWit
 
 async function openExport() {
   await startWith({ name: 'Ash' });
-  await after(() => router.navigate('/export-everything'));
+  await tap('Settings', 'tab');
+  await tap('Export everything');
 }
 
 test('an export shows its progress, goes to the share sheet, and leaves with the account', async () => {

@@ -2,6 +2,7 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vit
 import { HAS_SERVICES } from '../../../../tests/support/stacks';
 import { signUp } from '../client';
 import { IMPORT_CASES } from './import-cases';
+import { EXPORT_CASES } from './export-cases';
 import { PHOTO_CASES } from './photo-cases';
 import { REQUEST_CASES } from './request-cases';
 import { batchHeaders, stalledRequest } from './stalled';
@@ -10,7 +11,7 @@ import { startWatched, type WatchedServer } from './watched-server';
 const IS_FULL_RUN = Boolean(process.env.TEST_FULL_ALLOWANCE);
 
 /** One server takes them all, so that each meets the memory that the others have left in use. */
-const ALL_CASES = [...REQUEST_CASES, ...PHOTO_CASES, ...IMPORT_CASES];
+const ALL_CASES = [...REQUEST_CASES, ...PHOTO_CASES, ...EXPORT_CASES, ...IMPORT_CASES];
 const CASES = [
   ...ALL_CASES.filter(({ onlyInFullRun }) => !onlyInFullRun),
   ...ALL_CASES.filter(({ onlyInFullRun }) => onlyInFullRun && IS_FULL_RUN),

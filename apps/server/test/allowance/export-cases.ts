@@ -25,15 +25,22 @@ export const EXPORT_CASES: Case[] = [
       const trees = times(499, (index) => aTree({ name: `Tree ${index}` }));
       await keeper.send(trees.map((tree) => create('bonsai', tree)));
       const ofTree = (index: number) => ({ bonsaiId: trees[index % trees.length]!.id });
-      await sendMany(keeper, 250_000, (index) => create('records', aRecord({ ...ofTree(index), notes: `Note ${index}` })));
+      await sendMany(keeper, 250_000, (index) =>
+        create('records', aRecord({ ...ofTree(index), notes: `Note ${index}` })),
+      );
       // They share one file, as the photos of clones do. Together they pass the whole allowance.
-      const { storagePath } = (await keeper.addPhoto(await noise(480, 480).jpeg().toBuffer())).photo;
-      await sendMany(keeper, 4999, (index) => create('photos', aPhoto({ ...ofTree(index), storagePath })));
+      const { storagePath } = (await keeper.addPhoto(await noise(480, 480).jpeg().toBuffer()))
+        .photo;
+      await sendMany(keeper, 4999, (index) =>
+        create('photos', aPhoto({ ...ofTree(index), storagePath })),
+      );
 
       const { bytes } = await keeper.request('GET /export');
       expect(bytes.length).toBeGreaterThan(512 * 2 ** 20);
       const { sheet, photoPaths } = openExport(bytes);
-      expect([sheet('trees.csv').length, sheet('records.csv').length, photoPaths.length]).toEqual([500, 250_000, 5000]);
+      expect([sheet('trees.csv').length, sheet('records.csv').length, photoPaths.length]).toEqual([
+        500, 250_000, 5000,
+      ]);
     },
   },
 ];

@@ -14,7 +14,7 @@ import { useCollection } from '@/stores/collection';
 import { useSession } from '@/stores/session';
 import { useWaitingPhotos } from '@/stores/waiting-photos';
 import { openKinds } from '../navigation/work-destinations';
-import { openImport } from '../navigation/sheet-destinations';
+import { openExport, openImport } from '../navigation/sheet-destinations';
 import { save, type MakeWrites } from '../saving/commit';
 import { confirmDeleteAccount, confirmSignOut } from './leave-account';
 import { OwnProperties } from './OwnProperties';
@@ -73,6 +73,7 @@ export function SettingsScreen(): ReactNode {
         <OwnProperties />
         <Group heading="Your data">
           <GroupRow label="Import a spreadsheet" onPress={openImport} />
+          <GroupRow label="Export everything" onPress={openExport} />
         </Group>
         <Group heading="Account">
           <GroupRow label="E-mail" value={email} />
