@@ -74,6 +74,7 @@ function fullRows() {
     repeatDays: 7,
     repeatMonths: [3, 12],
     repeatYearlyOn: '02-29',
+    countedFrom: '2026-06-01',
     checkDays: 42,
     outcome: 'stillFine',
     occurrenceOf: newId(),

@@ -4,7 +4,7 @@ import type { Device, PhotoFiles } from '@/services/device/device';
 import { Uploader } from '@/services/photos/uploader';
 import type { KeyValueStore } from '@/services/storage/storage';
 import { Replica, type CollectionState } from '@/services/sync/replica';
-import { Syncer } from '@/services/sync/syncer';
+import { isAnswering, Syncer } from '@/services/sync/syncer';
 import { aPicture, newId } from '../support/rows';
 
 export const JPEG = new Uint8Array(await aPicture(8, 6).jpeg().toBuffer());
@@ -105,7 +105,7 @@ export class App {
   /** Syncs, uploads, and takes in the result of the uploads. */
   async sync() {
     const state = await this.syncer.sync();
-    if (state.kind !== 'ok' || this.replica.pendingPhotos().length === 0) return state;
+    if (!isAnswering(state) || this.replica.pendingPhotos().length === 0) return state;
     await this.uploader.uploadAll().catch(() => undefined);
     return this.syncer.sync();
   }

@@ -1,4 +1,4 @@
-import { create, Refusal, update } from '@bonsai/domain';
+import { addPhotos, create, deleteTree, Refusal, update } from '@bonsai/domain';
 import { describe, expect, test, vi } from 'vitest';
 import { aGarden, aRecord, aTree } from '../support/rows';
 import type { App } from './app';
@@ -108,4 +108,28 @@ describe('a failing server', () => {
     vi.restoreAllMocks();
     expect((await agreed(phone)).records).toHaveLength(3);
   });
+});
+
+test.each([413, 429, 507])('a delete passes a queue that %d holds up', async (status) => {
+  const { phone, trees, onServer, agreed } = await newKeeper(2);
+  const [kept, doomed, added] = [trees[0]!, trees[1]!, aTree()];
+  await phone.save([update('bonsai', doomed, { heightCm: 30 }), create('bonsai', added)]);
+  await phone.save(deleteTree(doomed));
+  await phone.save(deleteTree(added));
+  const refusing = refuseFirst(phone, status);
+  await phone.sync();
+  expect([(await onServer()).bonsai, phone.view.unsent.length]).toEqual([[kept], 2]);
+  refusing.mockRestore();
+  await phone.syncer.retry(phone.view.unsent[0]!.id);
+  expect((await agreed(phone)).bonsai).toEqual([kept]);
+});
+
+test('photo files go up while a later batch is stuck', async () => {
+  const { phone, tree, onServer } = await newKeeper();
+  await phone.save(addPhotos(tree, [await phone.takePicture()], phone.moment()));
+  await phone.syncer.sync();
+  await phone.save([update('bonsai', tree, { heightCm: 30 })]);
+  refuseFirst(phone, 503);
+  expect((await phone.sync()).kind).toBe('failing');
+  expect((await onServer()).photos).toMatchObject([{ uploadState: 'uploaded' }]);
 });

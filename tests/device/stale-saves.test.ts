@@ -1,5 +1,6 @@
 import {
   addGarden,
+  addPhotos,
   changeTrees,
   create,
   deleteGarden,
@@ -49,6 +50,39 @@ test.each(['before it has synced', 'from a menu that was open'])(
     expect(records.filter(({ type }) => type === 'water')).toHaveLength(1);
   },
 );
+
+describe('when the deletion of its old garden arrives before the move', () => {
+  test.each([0, 1, 2, 3, 4, 6, 9, Infinity])(
+    'the tree survives with its records and photos (killed after %d writes)',
+    async (writes) => {
+      const { phone, tablet, tree, bench, shelf, agreed } = await withTwoTreesOnABench();
+      const picture = await phone.takePicture();
+      await phone.save((view, moment) => addPhotos(view.trees.get(tree.id)!, [picture], moment));
+      await agreed(phone, tablet);
+      await tablet.save((view, moment) => moveTrees([tree.id], shelf.id, view, moment));
+      await tablet.save((view, moment) => recordWork([tree.id], WATERING, view, moment));
+      await phone.save(deleteGarden(bench, treesIn(bench.id, phone.view)));
+      await syncAll(phone);
+      tablet.writesLeft = writes;
+      await tablet.sync();
+      const { bonsai, records, photos } = await agreed(await tablet.restart(), phone);
+      const [photo] = photos;
+      expect(bonsai).toMatchObject([
+        { name: tree.name, gardenId: shelf.id, coverPhotoId: photo?.id },
+      ]);
+      expect(photos).toMatchObject([{ storagePath: picture.storagePath, uploadState: 'uploaded' }]);
+      expect(records.filter(({ type }) => type === 'water')).toHaveLength(2);
+      expect(records.flatMap(({ photoIds }) => photoIds)).toEqual([photo?.id]);
+    },
+  );
+
+  test('a tree that was deleted by itself stays deleted', async () => {
+    const { phone, tablet, tree, shelf, agreed } = await withTwoTreesOnABench();
+    await tablet.save((view, moment) => moveTrees([tree.id], shelf.id, view, moment));
+    await phone.save(deleteTree(tree));
+    expect((await agreed(phone, tablet)).bonsai.map(({ name }) => name)).toEqual(['Juniper 2']);
+  });
+});
 
 test('trees that are sent back to a bench that was deleted stay, and log nothing', async () => {
   const { phone, tablet, treeIds, bench, shelf, agreed } = await withTwoTreesOnABench();

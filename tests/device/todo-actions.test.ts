@@ -3,6 +3,7 @@ import {
   create,
   deleteTodos,
   editTodos,
+  postponeTodos,
   update,
   type Day,
   type Todo,
@@ -120,10 +121,32 @@ describe.each(['phone', 'tablet'] as const)('when the %s syncs first', (first) =
       {
         title: 'Half strength',
         repeatDays: 30,
-        dueOn: first === 'phone' ? '2027-02-01' : '2027-01-09',
+        dueOn: '2027-02-01',
       },
     ]);
   });
+});
+
+test('a new repeat leaves a due date that its editor saw, or that another device chose', async () => {
+  const { phone, tablet, agreed } = await withTodo();
+  const repeatEvery = (repeatDays: number) =>
+    phone.save(({ openTodos }) => {
+      const [todo] = [...openTodos.values()] as [Todo];
+      return editTodos([todo], {
+        type: todo.type,
+        title: todo.title,
+        dueOn: todo.dueOn,
+        repeatDays,
+      });
+    });
+  await action(phone, '2027-01-02');
+  await repeatEvery(30);
+  expect((await agreed(phone, tablet)).openTodos).toMatchObject([{ dueOn: '2027-01-09' }]);
+  await tablet.save(({ openTodos }, moment) =>
+    postponeTodos([...openTodos.values()], 1, { ...moment, today: '2027-01-09' }),
+  );
+  await repeatEvery(14);
+  expect((await agreed(tablet, phone)).openTodos).toMatchObject([{ dueOn: '2027-01-10' }]);
 });
 
 test('Undo takes back its own record, and leaves a later Action and its plan', async () => {

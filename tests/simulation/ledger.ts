@@ -1,4 +1,4 @@
-import { TABLES, type WriteBatch, type Row, type Write } from '@bonsai/domain';
+import { rescuedId, TABLES, type WriteBatch, type Row, type Write } from '@bonsai/domain';
 import { expect } from 'vitest';
 import { MemoryAccount } from '@/services/api/memory-account';
 import { toSend } from '@/services/outbox/to-send';
@@ -19,6 +19,13 @@ const textOf = (writes: Write[]) => JSON.stringify(toSend(writes));
 /** Autosaves that wait in a row may go as one batch, so a story is judged by its words alone. */
 const isAutosave = ([write, another]: Write[]) =>
   !another && write?.op === 'update' && 'story' in write.set;
+
+const isRescue = (text: string, treeIds: string[]) =>
+  (JSON.parse(text) as Write[]).every(
+    (write) =>
+      write.op === 'create' &&
+      treeIds.includes('bonsaiId' in write.row ? write.row.bonsaiId : write.row.id),
+  );
 
 /** What the keepers did and what the server committed, noted from outside the engine. */
 export class Ledger {
@@ -47,7 +54,10 @@ export class Ledger {
       .filter(({ writes }) => !isAutosave(writes))
       .map(({ writes }) => textOf(writes));
     const unclaimed = attempts.map(({ writes }) => textOf(writes));
+    const rescued = [...this.deleted].map(rescuedId);
     for (const text of committed) {
+      // A device makes this batch by itself, for a tree that went with the garden it had left.
+      if (!unclaimed.includes(text) && isRescue(text, rescued)) continue;
       expect(unclaimed.includes(text), `A batch was doubled or changed: ${text}`).toBe(true);
       unclaimed.splice(unclaimed.indexOf(text), 1);
     }

@@ -1,10 +1,13 @@
 import {
+  addGarden,
   addTree,
   completeTodos,
+  deleteGarden,
   deleteRecords,
   deleteTodos,
   editTodos,
   deleteTree,
+  moveTrees,
   planWork,
   recordWork,
 } from '@bonsai/domain';
@@ -75,3 +78,18 @@ test('Actions on other days outlive each other and their to-do', () =>
     { app: 1, nextDay: true },
     { app: 1, deed: action },
   ));
+
+test('a kill while a moved tree is rescued from its deleted garden leaves the devices agreed', async () => {
+  for (let killAfter = 0; killAfter < 8; killAfter++) {
+    await run(
+      { app: 0, deed: (s) => addGarden('Bench', s.view.gardens, s.moment) },
+      { app: 0, deed: (s) => moveTrees(s.treeIds(), s.one(s.gardens).id, s.view, s.moment) },
+      { app: 0, sync: [] },
+      { app: 1, sync: [] },
+      { app: 1, deed: (s) => moveTrees(s.treeIds(), null, s.view, s.moment) },
+      { app: 0, deed: (s) => deleteGarden(s.one(s.gardens), s.bonsai) },
+      { app: 0, sync: [] },
+      { app: 1, sync: [], mishap: { killAfter } },
+    );
+  }
+});

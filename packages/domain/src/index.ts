@@ -16,6 +16,7 @@ export * from './actions/photos';
 export * from './actions/records';
 export * from './actions/repots';
 export * from './actions/reschedule-todos';
+export * from './actions/rescue-tree';
 export * from './actions/resend';
 export * from './actions/settings';
 export * from './actions/substrates';

@@ -12,7 +12,7 @@ import { Uploader } from './photos/uploader';
 import { deviceStorage } from './storage/device-storage';
 import { keepInSync, type SyncLoop } from './sync/keep-in-sync';
 import { Replica } from './sync/replica';
-import { Syncer, type SyncState } from './sync/syncer';
+import { isAnswering, Syncer, type SyncState } from './sync/syncer';
 
 /** Everything that runs while one account is signed in. */
 export class Account {
@@ -68,7 +68,7 @@ export class Account {
   private async syncWithPhotos(): Promise<SyncState> {
     const state = await this.syncer.sync();
     // Not awaited, so that a slow upload holds up nothing. What fails is tried at the next sync.
-    if (state.kind === 'ok') this.seeToPhotos().catch(() => undefined);
+    if (isAnswering(state)) this.seeToPhotos().catch(() => undefined);
     return state;
   }
 

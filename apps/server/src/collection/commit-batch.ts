@@ -3,6 +3,7 @@ import {
   derivedId,
   Draft,
   instantOf,
+  onlyDeletes,
   Refusal,
   type Write,
   type WriteBatch,
@@ -11,7 +12,7 @@ import { sql } from 'kysely';
 import { compiledOnce } from '../database/compiled-once';
 import type { Services } from '../services';
 import { refuseWithoutRoom } from '../storage/disk-reserve';
-import { onlyDeletes, refuseOverRowQuota, withinRowQuota } from '../storage/row-quota';
+import { refuseOverRowQuota, withinRowQuota } from '../storage/row-quota';
 import { hasIssued } from './account-history';
 import { inAccountTransaction } from './account-transaction';
 import { applySentBack, isSentBack } from './apply-sent-back';

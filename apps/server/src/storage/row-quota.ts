@@ -1,4 +1,4 @@
-import { Refusal, type Write } from '@bonsai/domain';
+import { Refusal } from '@bonsai/domain';
 import { sql } from 'kysely';
 import { spend, type Quota } from '../accounts/quotas';
 import { inAccountTransaction, type AccountTransaction } from '../collection/account-transaction';
@@ -25,15 +25,6 @@ class RowQuotaReached extends Refusal {
     );
   }
 }
-
-/** Deleting a photo also takes it out of the records that list it. */
-export const onlyDeletes = (writes: readonly Write[]): boolean =>
-  writes.some(({ op }) => op === 'delete') &&
-  writes.every(
-    (write) =>
-      write.op === 'delete' ||
-      (write.op === 'update' && Object.keys(write.set).every((name) => name === 'photoIds')),
-  );
 
 export function refuseOverRowQuota({ config }: Services, { state }: AccountTransaction): void {
   if (state.rowBytes >= config.rowQuotaBytes) throw new RowQuotaReached(config.rowQuotaBytes);

@@ -16,6 +16,7 @@ function newTodo(values: Plan & Pick<Todo, 'id' | 'bonsaiId' | 'batchId'>, momen
     checkDays: null,
     ...values,
     status: 'open',
+    countedFrom: null,
     outcome: null,
     occurrenceOf: null,
     doneRecordId: null,
@@ -38,7 +39,9 @@ export function planWork(
 }
 
 export function editTodos(todos: readonly Todo[], plan: Plan): Write[] {
-  return todos.flatMap((todo) => updateChanged('todos', todo, plan));
+  return todos.flatMap((todo) =>
+    updateChanged('todos', todo, plan).map((write) => ({ ...write, wasDueOn: todo.dueOn })),
+  );
 }
 
 export function deleteTodos(todos: readonly Todo[]): Write[] {

@@ -18,7 +18,7 @@ import type { Draft } from './draft';
 import { mergeFields } from './merge-fields';
 import { outOfGarden, withMoves } from './moves';
 import { idsIn, REFERENCES, withoutTargets } from './references';
-import { isByAnotherAction, settleAction, settlePostponement } from './settle-action';
+import { isByAnotherAction, settleAction, settleEdit, settlePostponement } from './settle-action';
 import { settleTimelines, withReplacedValue } from './settle-timeline';
 import { TouchedEntries } from './touched-entries';
 
@@ -87,15 +87,16 @@ function applyCreate(draft: Draft, write: Create, path: string): void {
 }
 
 function applyUpdate(draft: Draft, write: Update, path: string): void {
-  const { table, id, set, base, done, postponed } = write;
+  const { table, id, set, base, done, postponed, wasDueOn } = write;
   if ((set.id ?? id) !== id) throw new Refusal(400, `${path}.set.id`, 'An id cannot be changed');
   const row = draft.get(table, id);
   if (!row) return refuseUnknown(draft, table, id, `${path}.id`);
   const values = linked(draft, table, set, `${path}.set`);
   if (!values) return;
-  if (done) return draft.put('todos', settleAction(row as Todo, values as Partial<Todo>, done));
-  if (postponed)
-    return draft.put('todos', settlePostponement(row as Todo, values as Partial<Todo>));
+  const [todo, todoValues] = [row as Todo, values as Partial<Todo>];
+  if (done) return draft.put('todos', settleAction(todo, todoValues, done));
+  if (postponed) return draft.put('todos', settlePostponement(todo, todoValues));
+  if (wasDueOn) return draft.put('todos', settleEdit(todo, todoValues, wasDueOn));
   const updated = { ...row, ...mergeFields(row, values, base) } as Row;
   if (table !== 'bonsai') return store(draft, table, updated);
   const [tree, treeWrite] = [row as Tree, { ...write, set: values } as Update<'bonsai'>];

@@ -1,3 +1,4 @@
+import type { Day } from '../model/day';
 import { nextDueOn } from '../model/next-due';
 import { fieldValue, type Row, type Todo } from '../model/rows';
 import type { Done } from '../wire/writes';
@@ -18,7 +19,17 @@ export function settleAction(stored: Todo, set: Partial<Todo>, { on, wasDueOn }:
   const dueOn = nextDueOn({ ...stored, dueOn: wasDueOn }, on);
   if (dueOn === null) return { ...stored, status: 'done', outcome, doneRecordId, completionId };
   if (stored.dueOn !== wasDueOn && stored.dueOn >= dueOn) return overtaken;
-  return { ...stored, dueOn, completionId };
+  return { ...stored, dueOn, countedFrom: on, completionId };
+}
+
+/** An edit that an Action overtook leaves the to-do due as if the edit had arrived first. */
+export function settleEdit(stored: Todo, set: Partial<Todo>, wasDueOn: Day): Todo {
+  const edited = { ...stored, ...set };
+  const { countedFrom, dueOn, status } = stored;
+  if (status === 'done' || countedFrom === null || dueOn === wasDueOn || set.dueOn) return edited;
+  const next = (todo: Todo): Day | null => nextDueOn({ ...todo, dueOn: wasDueOn }, countedFrom);
+  // A day that a keeper has chosen since the Action stays.
+  return next(stored) === dueOn ? { ...edited, dueOn: next(edited) ?? dueOn } : edited;
 }
 
 /** Postponing only ever moves an open to-do later, so the latest day stands in any order of arrival. */

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { isDay } from './day';
-import { choiceField, idField, listField, numberField, orNull } from './fields';
+import { choiceField, dayField, idField, listField, numberField, orNull } from './fields';
 import { RANGES } from './limits';
 
 const NOT_A_YEARLY_DATE = 'A yearly date is a month and a day, such as 03-15';
@@ -19,6 +19,8 @@ export const TODO_PLAN_FIELDS = {
   repeatMonths: v.nullish(months, () => []),
   /** `MM-DD`. It is kept apart from `dueOn`, so that postponing one year does not move the next. */
   repeatYearlyOn: orNull(monthAndDay),
+  /** The day of the Action or Skip that last moved it on. */
+  countedFrom: orNull(dayField('Counted from')),
   /** Makes an Unwire to-do a wire check, and is the time that the keeper chose between checks. */
   checkDays: orNull(numberField('Check', RANGES.repeatDays, 'days')),
   outcome: orNull(choiceField('Outcome', ['skipped', 'stillFine'])),

@@ -84,6 +84,7 @@ const base = maybe(v.object(Object.fromEntries(baseFields), objectMessage));
 const asOf = maybe(dayField('Day'));
 const flag = maybe(v.boolean('This must be true or false'));
 const [onTimeline, postponed] = [flag, flag];
+const wasDueOn = maybe(dayField('Due date'));
 const done = maybe(
   v.object({ on: dayField('Day done'), wasDueOn: dayField('Due date') }, objectMessage),
 );
@@ -108,7 +109,7 @@ const write = chosenBy(
         id: idField,
         set: some(ROW_FIELDS[table]),
         base,
-        ...(table === 'todos' && { done, postponed }),
+        ...(table === 'todos' && { done, postponed, wasDueOn }),
       }),
       {
         settings: { op, when, set: some(SETTINGS_FIELDS), base, editTimes: maybe(editTimesField) },

@@ -58,6 +58,8 @@ export interface Update<T extends Table = Table> extends Aimed<T> {
   asOf?: Day;
   /** Makes the update of a to-do an Action, or a Skip. */
   done?: Done;
+  /** The due date that an edit of a to-do saw. If it has moved on since, a new repeat still counts. */
+  wasDueOn?: Day;
   /** The to-do takes the `dueOn` in `set` only if it is open and due before then. */
   postponed?: boolean;
 }
@@ -132,6 +134,15 @@ export function onlyWhile<T extends Table>(
 export function targetId(write: RowWrite): string {
   return write.op === 'create' ? write.row.id : write.id;
 }
+
+/** Deleting a photo also takes it out of the records that list it. */
+export const onlyDeletes = (writes: readonly Write[]): boolean =>
+  writes.some(({ op }) => op === 'delete') &&
+  writes.every(
+    (write) =>
+      write.op === 'delete' ||
+      (write.op === 'update' && Object.keys(write.set).every((name) => name === 'photoIds')),
+  );
 
 interface DeviceHints {
   seen?: unknown;

@@ -1,4 +1,11 @@
-import { inPieces, jsonBytes, LIMITS, needsNewerServer, Refusal } from '@bonsai/domain';
+import {
+  inPieces,
+  jsonBytes,
+  LIMITS,
+  needsNewerServer,
+  onlyDeletes,
+  Refusal,
+} from '@bonsai/domain';
 import { ProxyRefusal, type Api } from '../api/api';
 import { isPassing } from '../api/passing';
 import { storyEditOf } from '../outbox/autosaves';
@@ -12,6 +19,10 @@ const TRIES_ON_500 = 5;
 
 /** A smaller batch is sent again sooner than the server is asked whether it has it. */
 const WORTH_ASKING_BYTES = 30_000;
+
+/** The server's disk is full, or an account at its quota has used up its tries for the minute. */
+const isOutOfRoom = (error: unknown): boolean =>
+  error instanceof Refusal && !(error instanceof ProxyRefusal) && [429, 507].includes(error.status);
 
 /** The batch that a push stopped at, which is worth trying again later. */
 export interface PushFailure {
@@ -37,14 +48,14 @@ export class Pusher {
     this.tooNew.clear();
   }
 
-  /** The batches that go next. No other batch of the outbox can have reached the server. */
+  /** The batches that go next. Of the others, only a delete can have reached the server. */
   round(): Entry[] {
     const isHeld = holdBack();
     const storyIds = new Set<string>();
     const round: Entry[] = [];
     for (const entry of this.replica.outbox.entries) {
       const isOfferedAgain = awaitsServerUpdate(entry) && !this.tooNew.has(entry.id);
-      if (isHeld(isOfferedAgain ? { ...entry, refusal: undefined } : entry)) continue;
+      if (isHeld(entry, entry.refusal !== undefined && !isOfferedAgain)) continue;
       const storyId = storyEditOf(entry)?.id;
       // A story's later autosaves stay unsent for now, which is what lets them be joined.
       if (round.length === LIMITS.batchesAsked || (storyId && storyIds.has(storyId))) break;
@@ -74,8 +85,20 @@ export class Pusher {
       try {
         if (!(await this.deliver(entry))) return;
       } catch (error) {
+        // A delete that fails here stays in the queue, and is judged when its turn comes.
+        if (isOutOfRoom(error)) await this.sendDeletesAhead().catch(() => undefined);
         return { id: entry.id, error };
       }
+    }
+  }
+
+  /** A server with no room still takes deletes, and they are how a keeper makes room. */
+  private async sendDeletesAhead(): Promise<void> {
+    const isHeld = holdBack();
+    for (const entry of this.replica.outbox.entries) {
+      if (this.acknowledged.has(entry.id)) continue;
+      const isStuck = entry.refusal !== undefined || !onlyDeletes(entry.writes);
+      if (!isHeld(entry, isStuck)) await this.send(entry);
     }
   }
 

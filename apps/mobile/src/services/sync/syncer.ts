@@ -8,9 +8,13 @@ import { StorageFailed } from '../storage/storage';
 import { Pusher } from './push';
 import { recover } from './recover';
 import type { Replica } from './replica';
+import { rescueMovedTrees } from './rescue';
 
 export type SyncState =
   { kind: 'ok' | 'offline' | 'expired' } | { kind: 'failing'; message: string };
+
+/** Whether the server is in reach, so that photo files can go even while a batch is stuck. */
+export const isAnswering = ({ kind }: SyncState): boolean => kind === 'ok' || kind === 'failing';
 
 function stateAfter(error: unknown): SyncState {
   if (error instanceof Unreachable) return { kind: 'offline' };
@@ -123,6 +127,7 @@ export class Syncer {
         recovered = true;
         continue;
       }
+      await rescueMovedTrees(replica, page);
       const arrived = pusher.confirm(asked, page.arrived);
       // Several pages lack the rows that changed between them, so a sync ends with a single one.
       const holds = !next && !page.next ? arrived : undefined;

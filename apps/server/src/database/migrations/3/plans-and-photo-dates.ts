@@ -6,6 +6,7 @@ export async function plansAndPhotoDates(scope: Scope): Promise<void> {
   await addColumns(scope, 'todos', [
     `"repeatMonths" text not null default '[]'`,
     '"repeatYearlyOn" text',
+    '"countedFrom" text',
     '"checkDays" integer',
     'outcome text',
     '"occurrenceOf" text',
