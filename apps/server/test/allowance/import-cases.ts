@@ -6,15 +6,16 @@ import type { Case } from './case';
 
 const TREES = 50;
 
-/** Sends what the app sends for a log: each tree's records, oldest first, in pieces, and then Undo. */
+/** Sends what the app sends for a log: its records, oldest first, in pieces, and then Undo. */
 function importOf(rows: number): Case['run'] {
   return async (server) => {
     const { send, sync } = await signUp(server);
     const trees = times(TREES, (n) => aTree({ name: `Imported ${n}` }));
     await send(trees.map((tree) => create('bonsai', tree)));
-    for (const { id: bonsaiId } of trees) {
-      const records = times(rows / TREES, (n) => {
-        const record = aRecord({ bonsaiId, date: addDays('1999-01-01', n), notes: `Row ${n}` });
+    for (let from = 0; from < rows; from += 10_000) {
+      const records = times(10_000, (n) => {
+        const date = addDays('1999-01-01', Math.floor((from + n) / TREES));
+        const record = aRecord({ bonsaiId: trees[n % TREES]!.id, date, notes: `Row ${from + n}` });
         return { ...create('records', record), row: withoutDefaults('records', record) } as Write;
       });
       for (const piece of inPieces(records)) await send(piece);

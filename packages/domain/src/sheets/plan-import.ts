@@ -12,7 +12,7 @@ import { planTrees } from './plan-trees';
 import { SheetReader, type Pause } from './sheet-reader';
 
 /** A cell that is one day if days come first, and another if months do. */
-export interface DayQuestion {
+interface DayQuestion {
   cell: string;
   meanings: Record<DayOrder, Day>;
 }

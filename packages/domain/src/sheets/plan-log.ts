@@ -106,15 +106,13 @@ export async function planLog(
     );
   });
 
-  const byTree = groupBy(items, ({ record }) => record.bonsaiId);
-  const stored = await readRecords(
-    [...byTree.keys()].filter((id) => sheet.collection.trees.has(id)),
-  );
-  // Tree by tree and oldest first, so that each piece that is sent touches few stored chunks. An entry
+  const treeIds = new Set(items.map(({ record }) => record.bonsaiId));
+  const stored = await readRecords([...treeIds].filter((id) => sheet.collection.trees.has(id)));
+  // Oldest first, so that each piece touches few of a device's stored months and chunks. An entry
   // goes before the repot that names it, in case the import is cut off between them.
   const isWork = ({ record }: LogItem): number => Number(!record.change);
-  const ordered = [...byTree.values()].flatMap((ofTree) =>
-    ofTree.sort((a, b) => compareText(a.record.date, b.record.date) || isWork(a) - isWork(b)),
+  const ordered = items.sort(
+    (a, b) => compareText(a.record.date, b.record.date) || isWork(a) - isWork(b),
   );
   const fresh = withoutStored(ordered, stored, [
     [({ origin }) => origin, ({ id }) => originOf(id)],

@@ -2,6 +2,7 @@ import { deleteTree } from '../actions/trees';
 import type { Collection } from '../model/collection';
 import { instantOf } from '../model/day';
 import type { OwnedTable } from '../model/owned';
+import { newestFirst } from '../model/row-order';
 import type { Row, Tree, TreeRecord } from '../model/rows';
 import { remove, type Write } from '../wire/writes';
 import { idsWithin, LINKED_TABLES } from './app-data';
@@ -40,6 +41,7 @@ export async function planUndoOfImport(
       : { op: 'delete', table: 'records', id: record.id, seen: record };
 
   const undo: ImportUndo = { steps: [], trees: 0, records: 0, spared: [] };
+  const going: TreeRecord[][] = [];
   const inUse = new Set<string>();
   const noteUse = (value: unknown): void => idsWithin(value).forEach((id) => inUse.add(id));
   for (const tree of collection.trees.values()) {
@@ -56,12 +58,16 @@ export async function planUndoOfImport(
       }
       undo.spared.push(tree);
     }
-    for (const record of records.filter(goes)) undo.steps.push([removal(record)]);
-    undo.records += records.length - kept.length;
+    going.push(records.filter(goes));
     // A mix that a log's repot gave the tree goes back with that repot.
     const givenByImport = importedAt.includes(tree.propertyTimes.substrate ?? '');
     noteUse([givenByImport ? { ...tree, substrateId: null } : tree, todos]);
     noteUse(kept.filter(({ kindId, change, potting }) => kindId ?? change ?? potting[0]));
+  }
+  // In order of days, so that each piece touches few of a device's stored months.
+  for (const record of going.flat().sort(newestFirst('records'))) {
+    undo.steps.push([removal(record)]);
+    undo.records++;
   }
   for (const table of LINKED_TABLES) {
     for (const row of collection[table].values()) {
