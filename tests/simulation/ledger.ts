@@ -14,6 +14,8 @@ export interface Attempt {
   undoes: Attempt | undefined;
 }
 
+const DAY_FIELDS = Object.values(DAY_FIELD);
+
 const textOf = (writes: Write[]) => JSON.stringify(toSend(writes));
 
 /** Autosaves that wait in a row may go as one batch, so a story is judged by its words alone. */
@@ -38,7 +40,7 @@ export class Ledger {
   attempt(app: number, writes: Write[], undoes?: Attempt) {
     for (const write of writes) {
       if (write.op === 'delete') this.deleted.add(write.id);
-      if ('id' in write && 'set' in write && ('date' in write.set || 'dueOn' in write.set))
+      if ('id' in write && 'set' in write && DAY_FIELDS.some((field) => field in write.set))
         this.redated.add(write.id);
     }
     const attempt = { app, writes, saved: false, undoes };
