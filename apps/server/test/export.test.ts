@@ -4,8 +4,17 @@ import { join } from 'node:path';
 import { create, nameKey, remove, TABLES, unguardText } from '@bonsai/domain';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { openExport } from '../../../tests/support/exports';
-import { aGarden, aMix, aPhoto, aRecord, aTodo, aTree } from '../../../tests/support/rows';
+import {
+  aGarden,
+  aMix,
+  anOwnProperty,
+  aPhoto,
+  aRecord,
+  aTodo,
+  aTree,
+} from '../../../tests/support/rows';
 import { STACKS, startEmbedded, type Stack } from '../../../tests/support/stacks';
+import { refusal } from './allowance/case';
 import { stalledRequest } from './allowance/stalled';
 import { forThisTest, scratchFolder, signUp, times } from './client';
 
@@ -200,4 +209,13 @@ test('a photo whose file the server has lost is named as such, and the rest is e
   const { sheet, photoPaths } = await exportOf(keeper);
   expect(sheet('photos.csv').map(({ File }) => File)).toEqual(['Not on the server', ...photoPaths]);
   expect(photoPaths).toHaveLength(1);
+});
+
+test('lists that are too large to hold in memory are refused, with the limit', async () => {
+  const keeper = await signUp(await forThisTest(startEmbedded()));
+  const choices = times(100, (index) => String(index).padEnd(200, 'x'));
+  await keeper.send(
+    times(510, () => create('properties', anOwnProperty({ kind: 'choice', choices }))),
+  );
+  expect(await keeper.request('GET /export')).toMatchObject(refusal(413, '10 MB'));
 });

@@ -55,7 +55,7 @@ export type UploadPart = Blob | { uri: string; name: string; type: string };
 export type PhotoSize = 'thumb' | 'full';
 
 /** Fetches a file that is too large for memory. It rejects as the calls of `Api` do. */
-export type Download<Result> = (url: string, headers: Record<string, string>) => Promise<Result>;
+type Download<Result> = (url: string, headers: Record<string, string>) => Promise<Result>;
 
 /** Every call rejects with a `Refusal`, `Unreachable` or `SessionExpired`. */
 export interface Api {

@@ -13,7 +13,7 @@ export interface PhotoFiles {
   remove(names: string[]): Promise<void>;
 }
 
-export interface ExportDownload {
+interface ExportDownload {
   fileName: string;
   signal: AbortSignal;
   onProgress: (bytes: number, totalBytes: number) => void;
