@@ -91,6 +91,29 @@ test('a kept form does not put back a field that another device has changed sinc
   ]);
 });
 
+test('a sheet with typing in it opens again after signing in, only for its own account', async ({
+  phone,
+  account,
+  server,
+  stored,
+}) => {
+  await phone.longPress(phone.row('Bench'));
+  await phone.choose('Rename');
+  await phone.fill({ Name: 'South bench' });
+  await expireSignIn(phone);
+  await signInAgain(phone, await newAccount(server.url));
+  await phone.see('Create your first garden');
+  await phone.miss('Rename garden');
+  await expireSignIn(phone);
+
+  await signInAgain(phone, account);
+  await expect(phone.field('Name')).toHaveValue('South bench');
+  await phone.page.waitForTimeout(600);
+  await phone.page.screenshot({ path: '/tmp/r12-sheet.png' });
+  await phone.tap('Rename');
+  await stored(({ gardens }) => gardens[0]?.name).toBe('South bench');
+});
+
 test('a story that had not saved itself yet is there after signing in again', async ({
   phone,
   account,

@@ -8,6 +8,7 @@ import type { Todo, TreeRecord } from '../model/rows';
 import { labelsOf } from '../model/work-types';
 import { createOnce, onlyWhile, update, type Write } from '../wire/writes';
 import { newRecord } from './new-rows';
+import { missingDetail, recordWork, type Work } from './records';
 
 export interface CompletionOptions {
   /** Further trees that get the record, as in All My Bonsai. */
@@ -20,6 +21,14 @@ export interface CompletionOptions {
 
 /** To-dos that were planned together are one series, for as long as they are the same work. */
 const seriesOf = (todo: Todo): string => `${todo.batchId ?? todo.id}/${kindKeyOf(todo)}`;
+
+/** A title that says more than its type goes into the record. */
+export const notesFrom = ({ type, title }: Todo): string =>
+  title === labelsOf(type).action ? '' : title;
+
+/** Whether its record needs what only the keeper can give: a photo, or the text of a note. */
+export const needsDetail = (todo: Todo): boolean =>
+  missingDetail({ type: todo.type, kindId: todo.kindId, notes: notesFrom(todo) }) !== undefined;
 
 /** The row that shows one Action among the done to-dos. */
 function doneIdOf(todo: Todo, day: Day): string {
@@ -80,7 +89,7 @@ export function completeTodos(
   const others = [...covered].filter((treeId) => !owners.has(treeId));
 
   function recordOf(todo: Todo, bonsaiId: string): TreeRecord {
-    const { type, kindId, title } = todo;
+    const { type, kindId } = todo;
     // A record that was corrected to another day or type no longer stands for today's work.
     const isTaken = (earlier?: TreeRecord): boolean =>
       !!earlier && (earlier.date !== date || kindKeyOf(earlier) !== kindKeyOf(todo));
@@ -89,7 +98,7 @@ export function completeTodos(
     const isShared = todo.batchId !== null || others.length > 0;
     const values = {
       id,
-      notes: title === labelsOf(type).action ? '' : title,
+      notes: notesFrom(todo),
       fromTodoId: bonsaiId === todo.bonsaiId ? doneIdOf(todo, date) : null,
       batchId: isShared ? derivedId('records', seriesOf(todo), date) : null,
     };
@@ -106,4 +115,26 @@ export function completeTodos(
     const ending = { doneRecordId: record.id, completionId };
     return [...records, ...endOccurrence(todo, record.date, ending, moment)];
   });
+}
+
+/** Records work from a form, and in the same save actions that to-do's series on those trees. */
+export function recordWorkOfTodo(
+  todo: Todo,
+  treeIds: readonly string[],
+  work: Work,
+  collection: Collection & { openTodos: ReadonlyMap<string, Todo> },
+  moment: Moment,
+): Write[] {
+  const writes = recordWork(treeIds, work, collection, moment);
+  const recorded = writes
+    .flatMap((write) =>
+      write.op === 'create' && write.table === 'records' ? (write.row as TreeRecord) : [],
+    )
+    .filter((record) => kindKeyOf(record) === kindKeyOf(todo));
+  const owners = new Set(recorded.map(({ bonsaiId }) => bonsaiId));
+  const met = [...collection.openTodos.values()].filter(
+    (each) => seriesOf(each) === seriesOf(todo) && owners.has(each.bonsaiId),
+  );
+  if (met.length === 0) return writes;
+  return [...writes, ...completeTodos(met, collection, moment, { recorded })];
 }

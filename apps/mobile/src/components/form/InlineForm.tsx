@@ -6,7 +6,7 @@ import { Column } from '../Layout';
 import { Problem } from '../Text';
 import { useSubmit } from './use-submit';
 
-interface Props<Texts extends FieldValues, Values> {
+export interface InlineFormProps<Texts extends FieldValues, Values> {
   form: UseFormReturn<Texts, unknown, Values>;
   button: string;
   save: (values: Values) => Promise<unknown>;
@@ -20,7 +20,7 @@ export function InlineForm<Texts extends FieldValues, Values>({
   button,
   save,
   children,
-}: Props<Texts, Values>): ReactNode {
+}: InlineFormProps<Texts, Values>): ReactNode {
   const { submit, problem } = useSubmit(form, save);
   const { isSubmitting, isDirty } = useFormState({ control: form.control });
   useHoldReload(isDirty);

@@ -13,8 +13,10 @@ const dropSheet = (): void => useOverlays.setState({ sheet: null });
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const { sheet, dialog, menu } = useOverlays();
   const path = usePathname();
-  // A browser's own Back button changes the screen underneath.
-  useEffect(() => void closeSheet(), [path]);
+  // A browser's own Back button changes the screen underneath. So does the sign-in that reopens one.
+  useEffect(() => {
+    if (!useOverlays.getState().sheet?.typed) closeSheet();
+  }, [path]);
   const covered = (!!sheet && !sheet.closing) || !!dialog || !!menu;
   // `inert` also keeps a browser's keyboard focus out.
   const hidden = { 'aria-hidden': covered, ...(Platform.OS === 'web' && { inert: covered }) };

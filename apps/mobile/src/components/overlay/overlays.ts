@@ -7,6 +7,8 @@ export interface Sheet {
   content: ReactNode;
   /** Stays at the bottom while the content scrolls. */
   footer?: ReactNode;
+  /** What its form held, when it is opened again after a sign-in. */
+  typed?: Record<string, unknown>;
 }
 
 export interface Question {

@@ -2,9 +2,9 @@ import type { FormSchema } from '@bonsai/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { InlineForm } from '@/components/form/InlineForm';
 import { TextField } from '@/components/form/TextField';
 import { Column } from '@/components/Layout';
+import { SheetForm } from '@/components/overlay/SheetForm';
 
 interface Props {
   schema: FormSchema<{ name: string }, { name: string }>;
@@ -20,7 +20,7 @@ export function NameForm({ schema, name, example, button, save, children }: Prop
   const form = useForm({ resolver: valibotResolver(schema), defaultValues: { name } });
   return (
     <Column padded>
-      <InlineForm form={form} button={button} save={(values) => save(values.name)}>
+      <SheetForm form={form} button={button} save={(values) => save(values.name)}>
         {(submit) => (
           <>
             <TextField
@@ -33,7 +33,7 @@ export function NameForm({ schema, name, example, button, save, children }: Prop
             {children}
           </>
         )}
-      </InlineForm>
+      </SheetForm>
     </Column>
   );
 }

@@ -10,10 +10,10 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Chip } from '@/components/Chip';
 import { Field } from '@/components/form/Field';
-import { InlineForm } from '@/components/form/InlineForm';
 import { TextField } from '@/components/form/TextField';
 import { Column, Row } from '@/components/Layout';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
+import { SheetForm } from '@/components/overlay/SheetForm';
 import { Meta } from '@/components/Text';
 import { useToday } from '@/core/use-today';
 import { PastDayField } from '../fields/PastDayField';
@@ -64,7 +64,7 @@ function DepartureForm({
   return (
     <Column padded gap="l" style={{ paddingTop: 0 }}>
       <Meta>{`You will find ${who} under Former trees, with every record and photo.`}</Meta>
-      <InlineForm form={form} button="Save" save={save}>
+      <SheetForm form={form} button="Save" save={save}>
         {(submit) => (
           <>
             <ReasonField />
@@ -77,7 +77,7 @@ function DepartureForm({
             />
           </>
         )}
-      </InlineForm>
+      </SheetForm>
     </Column>
   );
 }

@@ -52,15 +52,18 @@ export function openNewTree(garden: string): void {
   router.navigate({ pathname: '/tree/new', params: { garden } });
 }
 
+/** With `todo`, saving the form also actions that to-do. */
 export function openRecordForm({
   treeIds,
   onSaved,
   type,
   day,
-}: Chosen & { type?: KindKey | undefined; day?: Day | undefined }): void {
+  todo,
+}: Chosen & { type?: KindKey | undefined; day?: Day | undefined; todo?: string }): void {
   const query = new URLSearchParams({
     ...(type && { type }),
     ...(day && { day }),
+    ...(todo && { todo }),
   }).toString();
   const trees = listing(treeIds);
   openForm(query ? `/record/new?${query}${trees}` : `/record/new${trees}`, onSaved);

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 import { DayField } from '@/components/form/DayField';
-import { InlineForm } from '@/components/form/InlineForm';
 import { Column } from '@/components/Layout';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
+import { SheetForm } from '@/components/overlay/SheetForm';
 import { formatDay } from '@/core/format';
 import { useToday } from '@/core/use-today';
 import { readBatchOf } from '@/stores/photo-records';
@@ -27,9 +27,9 @@ function PhotoDateForm({ photo }: { photo: Photo }): ReactNode {
   };
   return (
     <Column padded style={{ paddingTop: 0 }}>
-      <InlineForm form={form} button="Save" save={save}>
+      <SheetForm form={form} button="Save" save={save}>
         {() => <DayField name="date" label="Taken on" latest={today} />}
-      </InlineForm>
+      </SheetForm>
     </Column>
   );
 }

@@ -12,8 +12,8 @@ import {
   type TreeRecord,
   type WorkType,
 } from '@bonsai/domain';
-import { useLocalSearchParams } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { Button, type Action } from '@/components/Button';
 import { Group, GroupRow } from '@/components/Group';
 import { Column, Row } from '@/components/Layout';
@@ -133,6 +133,18 @@ function BatchView({ group, whole, onEditTrees }: Props): ReactNode {
   );
 }
 
+/** A screen opened from here can delete the record, as the viewer does with its only photo. */
+function useLeaveIfDeletedFromAbove(isGone: boolean): boolean {
+  const focused = useIsFocused();
+  const [wasCovered, setWasCovered] = useState(false);
+  if (!focused && !wasCovered) setWasCovered(true);
+  const leaving = isGone && wasCovered && focused;
+  useEffect(() => {
+    if (leaving) goBack();
+  }, [leaving]);
+  return leaving;
+}
+
 export function BatchScreen(): ReactNode {
   const { batch, day } = useLocalSearchParams<BatchAddress>();
   const [editingTrees, setEditingTrees] = useState(false);
@@ -146,7 +158,8 @@ export function BatchScreen(): ReactNode {
       return first ? { group: await readGroup([first, ...rest]), records } : null;
     }, [batch, day, partTreeIds]),
   );
-  if (value === null) return <Gone what="record" />;
+  const leaving = useLeaveIfDeletedFromAbove(value === null);
+  if (value === null && !leaving) return <Gone what="record" />;
   if (!value) return <Reading title="Record" problem={problem} />;
   const { group, records } = value;
   const whole =

@@ -1,7 +1,9 @@
 import {
   detailFormTexts,
   isDay,
+  notesFrom,
   recordWork,
+  recordWorkOfTodo,
   workSchema,
   type Work,
   type WorkTexts,
@@ -13,6 +15,7 @@ import { useForm } from 'react-hook-form';
 import { FormScreen } from '@/components/form/FormScreen';
 import { count } from '@/core/format';
 import { useToday } from '@/core/use-today';
+import { useCollection } from '@/stores/collection';
 import { chosenTreesRoute } from '../navigation/chosen-trees-route';
 import type { Chosen } from '../navigation/destinations';
 import { commitWork } from './record-work';
@@ -20,14 +23,16 @@ import { usePottingForm } from './use-potting-form';
 import { WorkFields } from './WorkFields';
 
 function NewRecord({ treeIds, onSaved }: Chosen): ReactNode {
-  const { type = '', day = '' } = useLocalSearchParams<{ type?: string; day?: string }>();
+  const params = useLocalSearchParams<{ type?: string; day?: string; todo?: string }>();
+  const { type = '', day = '' } = params;
+  const todo = useCollection((view) => view.openTodos.get(params.todo ?? ''));
   const today = useToday();
   const potting = usePottingForm();
   const form = useForm<WorkTexts, unknown, Work>({
     defaultValues: {
       type,
       date: isDay(day) && day < today ? day : today,
-      notes: '',
+      notes: todo ? notesFrom(todo) : '',
       pictures: [],
       details: detailFormTexts(),
       potting: potting.opened,
@@ -40,7 +45,11 @@ function NewRecord({ treeIds, onSaved }: Chosen): ReactNode {
       form={form}
       button={`Record on ${count(treeIds.length, 'tree')}`}
       save={async (work) => {
-        await commitWork((view, moment) => recordWork(treeIds, work, view, moment));
+        await commitWork((view, moment) =>
+          todo
+            ? recordWorkOfTodo(todo, treeIds, work, view, moment)
+            : recordWork(treeIds, work, view, moment),
+        );
         onSaved?.();
       }}
     >

@@ -3,10 +3,10 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { ChoiceRow } from '@/components/ChoiceRow';
-import { InlineForm } from '@/components/form/InlineForm';
 import { TextField } from '@/components/form/TextField';
 import { Column } from '@/components/Layout';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
+import { SheetForm } from '@/components/overlay/SheetForm';
 import { count } from '@/core/format';
 import { useCollection } from '@/stores/collection';
 import type { Chosen } from '../navigation/destinations';
@@ -47,7 +47,7 @@ function TagForm({ treeIds, onSaved }: Chosen): ReactNode {
         );
       })}
       <Column padded>
-        <InlineForm form={form} button="Save tags" save={save}>
+        <SheetForm form={form} button="Save tags" save={save}>
           {(submit) => (
             <TextField
               name="names"
@@ -57,7 +57,7 @@ function TagForm({ treeIds, onSaved }: Chosen): ReactNode {
               onSubmitEditing={submit}
             />
           )}
-        </InlineForm>
+        </SheetForm>
       </Column>
     </>
   );

@@ -1,7 +1,9 @@
 import {
   completeTodos,
   isWireCheck,
+  kindKeyOf,
   markStillFine,
+  needsDetail,
   stillThere,
   titleOf,
   treeIdsOf,
@@ -14,6 +16,7 @@ import { count, dotted } from '@/core/format';
 import { moment } from '@/services/device/moment';
 import { currentCollection } from '@/stores/collection';
 import { readDay } from '@/stores/record-groups';
+import { openRecordForm } from '../navigation/destinations';
 import { commit, onTrees } from '../saving/commit';
 import { whoOf } from '../tree-names/name-trees';
 import { spanText } from './due-text';
@@ -38,6 +41,10 @@ export async function actionTodos(
   const title = titleOf(todos[0], currentCollection().kinds);
   const now = moment();
   const treeIds = new Set([...treeIdsOf(todos), ...(options.alsoOn ?? [])]);
+  if (!options.recorded && needsDetail(todos[0])) {
+    const [todo] = todos;
+    return openRecordForm({ treeIds: [...treeIds], type: kindKeyOf(todo), todo: todo.id });
+  }
   const madeToday = await readDay(now.today, [...treeIds]);
   await commit(
     onTrees(isWireCheck(todos[0]) ? 'Unwired' : `Done: ${title}`),
