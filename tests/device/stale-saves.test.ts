@@ -76,10 +76,11 @@ describe('when the deletion of its old garden arrives before the move', () => {
     },
   );
 
-  test('a tree that was deleted by itself stays deleted', async () => {
-    const { phone, tablet, tree, shelf, agreed } = await withTwoTreesOnABench();
+  test('a tree that was deleted by itself stays deleted, though its garden went later', async () => {
+    const { phone, tablet, tree, bench, shelf, agreed } = await withTwoTreesOnABench();
     await tablet.save((view, moment) => moveTrees([tree.id], shelf.id, view, moment));
     await phone.save(deleteTree(tree));
+    await phone.save(deleteGarden(bench, []));
     expect((await agreed(phone, tablet)).bonsai.map(({ name }) => name)).toEqual(['Juniper 2']);
   });
 });

@@ -19,7 +19,7 @@ import { SETTINGS_SHEET, sheetsOf } from '../src/export/sheets';
 /** The only fields that an export may leave out. The keeper entered none of them. */
 const BOOKKEEPING: Partial<Record<Table, string[]>> = {
   records: ['fromTodoId', 'completionId'],
-  todos: ['completionId'],
+  todos: ['countedFrom', 'completionId'],
   photos: ['storagePath', 'uploadState'],
 };
 

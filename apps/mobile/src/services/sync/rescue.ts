@@ -12,13 +12,15 @@ import type { Replica } from './replica';
 /** The trees that went with their garden before this device's move out of it had arrived. */
 function deletedBeforeTheirMove({ cache, view }: Replica, { deleted }: SyncPage): Tree[] {
   const { rows } = cache.current;
-  const deletedIds = new Set(deleted.map(({ id }) => id));
+  const goneGardenIds = new Set<string>();
   return deleted.flatMap(({ table, id }) => {
+    if (table === 'gardens') goneGardenIds.add(id);
     if (table !== 'bonsai') return [];
     const [synced, shown] = [rows.get('bonsai', id), view.getState().trees.get(id)];
     if (!synced?.gardenId || !shown || !leavesItsGarden(synced, shown)) return [];
-    // An earlier page may have brought the garden's deletion.
-    return deletedIds.has(synced.gardenId) || !rows.get('gardens', synced.gardenId) ? [shown] : [];
+    // A garden is listed before the trees that go with it, perhaps on an earlier page.
+    const { gardenId } = synced;
+    return goneGardenIds.has(gardenId) || !rows.get('gardens', gardenId) ? [shown] : [];
   });
 }
 
