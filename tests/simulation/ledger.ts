@@ -1,4 +1,11 @@
-import { rescuedId, TABLES, type WriteBatch, type Row, type Write } from '@bonsai/domain';
+import {
+  DAY_FIELD,
+  rescuedId,
+  TABLES,
+  type WriteBatch,
+  type Row,
+  type Write,
+} from '@bonsai/domain';
 import { expect } from 'vitest';
 import { MemoryAccount } from '@/services/api/memory-account';
 import { toSend } from '@/services/outbox/to-send';
