@@ -19,7 +19,8 @@ interface Props extends Pick<ComponentProps<typeof HistoryList>, 'reach' | 'fab'
 /** A history with its chips, which can be made to begin at an earlier month. */
 export function HistoryTab({ trees, gardenId, empty, ...list }: Props): ReactNode {
   const [month, setMonth] = useState<Month>();
-  const chips = useWorkFilter(trees.map(({ id }) => id));
+  const treeIds = trees.map(({ id }) => id);
+  const chips = useWorkFilter(treeIds);
   const { filter } = chips;
   const history = useHistoryList({ trees, gardenId, filter, until: month && lastDayOf(month) });
   const isNarrowed = month !== undefined || filter.kind !== undefined || filter.hidesWatering;
@@ -47,7 +48,7 @@ export function HistoryTab({ trees, gardenId, empty, ...list }: Props): ReactNod
         {...list}
         rows={withMonthHeadings(history.rows ?? [])}
         history={history}
-        onJump={(shown) => pickMonth({ shown, years: history.years, onPick: setMonth })}
+        onJump={(shown) => pickMonth(treeIds, { shown, years: [], onPick: setMonth })}
         ListEmptyComponent={
           <HistoryEmpty
             log={history}

@@ -3,10 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { Chip } from '@/components/Chip';
 import { Column, Row } from '@/components/Layout';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
+import { attempt } from '@/components/overlay/toast';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { shortMonthName } from '@/core/calendar-format';
 import { RADIUS, SPACE, themedStyles } from '@/core/theme';
+import { readMonths } from '@/stores/history';
 
 interface Props {
   shown: Month;
@@ -44,8 +46,13 @@ function MonthPicker({ shown, years, onPick }: Props): ReactNode {
   );
 }
 
-export function pickMonth(props: Props): void {
-  openSheet({ title: 'Go to a month', content: <MonthPicker {...props} /> });
+/** Offers the years that have records besides `years`. It may open before the list is read. */
+export function pickMonth(treeIds: readonly string[], { years, ...props }: Props): void {
+  attempt(async () => {
+    const stored = await readMonths({ treeIds, limit: 0 });
+    const content = <MonthPicker {...props} years={[...stored.years, ...years]} />;
+    openSheet({ title: 'Go to a month', content });
+  });
 }
 
 const useStyles = themedStyles((palette) => ({

@@ -36,7 +36,6 @@ export interface History {
   /** They cover all of the month of `until`, and so do the passages. */
   entries: readonly HistoryEntry[];
   passages: readonly Passage[];
-  years: readonly string[];
   problem: string | undefined;
   /** False while the rows are still those of an earlier choice. */
   isCurrent: boolean;
@@ -77,6 +76,6 @@ export function useHistoryList({ trees, gardenId, filter, until = LAST_DAY }: Su
     setUnfolded(
       run.unfolded ? unfolded.filter((each) => !isWithinRun(run, each)) : [...unfolded, run],
     );
-  const { entries = [], years = [] } = page ?? {};
-  return { rows, entries, passages, years, problem, isCurrent, loadMore, toggleRun };
+  const entries = page?.entries ?? [];
+  return { rows, entries, passages, problem, isCurrent, loadMore, toggleRun };
 }

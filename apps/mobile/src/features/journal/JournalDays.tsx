@@ -48,11 +48,14 @@ export function JournalDays({ trees, narrowed, filter, openTodos, day, onDay }: 
   }, [day]);
 
   const jump = (shown: Month): void =>
-    pickMonth({
-      shown,
-      years: [...history.years, yearOf(today), ...dueDays.map(yearOf)],
-      onPick: (month) => onDay(sameDayIn(month, day)),
-    });
+    pickMonth(
+      trees.map(({ id }) => id),
+      {
+        shown,
+        years: [yearOf(today), ...dueDays.map(yearOf)],
+        onPick: (month) => onDay(sameDayIn(month, day)),
+      },
+    );
   return (
     <HistoryList
       ref={list}
