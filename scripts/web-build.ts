@@ -3,6 +3,7 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { globSync } from 'tinyglobby';
 import { ROOT, run } from './run';
+import { addServiceWorker } from './service-worker/build';
 
 export const APP = join(ROOT, 'apps/mobile');
 
@@ -12,6 +13,7 @@ const SOURCES = [
   'apps/mobile/*.{js,json,ts}',
   'packages/domain/src/**',
   'pnpm-lock.yaml',
+  'scripts/service-worker/*',
 ];
 
 function sourcesHash(): string {
@@ -31,5 +33,6 @@ export function buildWeb(): void {
     cwd: APP,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
+  addServiceWorker(join(APP, 'dist'));
   writeFileSync(STAMP, hash);
 }

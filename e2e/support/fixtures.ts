@@ -43,8 +43,8 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
   ],
   baseURL: ({ server }, use) => use(server.url),
   account: async ({ server }, use) => use(await newAccount(server.url)),
-  phone: async ({ page, server }, use) => {
-    const faults = watch(page.context(), server.url);
+  phone: async ({ page, baseURL }, use) => {
+    const faults = watch(page.context(), baseURL!);
     await use(new Phone(page));
     expect(faults).toEqual([]);
   },

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { DRAWING } from '../src/components/icons/paths';
 import { PALETTES, type Palette } from '../src/core/theme/palette';
 
-const FOLDER = join(__dirname, '../assets/icons');
+const APP = join(__dirname, '..');
 
 interface Picture {
   pixels: number;
@@ -31,13 +31,19 @@ const outlined = ({ bark, green, tint }: Palette): string => `
     <path d="${DRAWING.pot}"/>
   </g>`;
 
+const ICON = { share: 0.86, ground: light.green, tree: solid(light.page) };
+
 const PICTURES: Record<string, Picture> = {
-  icon: { pixels: 1024, share: 0.86, ground: light.green, tree: solid(light.page) },
+  'assets/icons/icon': { ...ICON, pixels: 1024 },
   // A launcher may cut away all but a circle of 61% of the width.
-  adaptive: { pixels: 1024, share: 0.62, tree: solid(light.page) },
-  favicon: { pixels: 96, share: 1.1, ground: light.green, tree: solid(light.page) },
-  'splash-light': { pixels: 640, share: 1, tree: outlined(light) },
-  'splash-dark': { pixels: 640, share: 1, tree: outlined(dark) },
+  'assets/icons/adaptive': { pixels: 1024, share: 0.62, tree: solid(light.page) },
+  'assets/icons/favicon': { ...ICON, pixels: 96, share: 1.1 },
+  'assets/icons/splash-light': { pixels: 640, share: 1, tree: outlined(light) },
+  'assets/icons/splash-dark': { pixels: 640, share: 1, tree: outlined(dark) },
+  'public/icons/small': { ...ICON, pixels: 192 },
+  'public/icons/large': { ...ICON, pixels: 512 },
+  // For the web build, the circle is 80% of the width.
+  'public/icons/maskable': { ...ICON, pixels: 512, share: 0.78 },
 };
 
 function draw(name: string, { pixels, share, ground, tree }: Picture): Promise<unknown> {
@@ -49,7 +55,7 @@ function draw(name: string, { pixels, share, ground, tree }: Picture): Promise<u
   return sharp(Buffer.from(svg))
     .flatten(ground ? { background: ground } : false)
     .png({ compressionLevel: 9 })
-    .toFile(join(FOLDER, `${name}.png`));
+    .toFile(join(APP, `${name}.png`));
 }
 
 void Promise.all(Object.entries(PICTURES).map(([name, picture]) => draw(name, picture)));

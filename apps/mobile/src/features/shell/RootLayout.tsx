@@ -12,6 +12,7 @@ import { showToast } from '@/components/overlay/toast';
 import { BannerContext } from '@/components/Screen';
 import { TapShieldHost } from '@/components/tap-shield';
 import { FONTS, SchemeContext, SIZE, themedStyles } from '@/core/theme';
+import { askToKeepStorage } from '@/services/storage/lasting-storage';
 import { currentAccount, resumeSession, useSession } from '@/stores/session';
 import { followNewBuilds } from './follow-new-builds';
 import { KeptFormsProvider } from './KeptFormsProvider';
@@ -34,6 +35,9 @@ function Routes(): ReactNode {
     },
     [signedIn],
   );
+  useEffect(() => {
+    if (signedIn) askToKeepStorage();
+  }, [signedIn]);
   return (
     <GestureHandlerRootView>
       {signedIn && <SyncAnnouncer />}

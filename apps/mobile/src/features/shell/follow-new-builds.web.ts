@@ -12,8 +12,18 @@ function buildOf(html: string): string | undefined {
   return /\/entry-([0-9a-f]+)\.js/.exec(html)?.[1];
 }
 
+/** The build that a reload would give. Where there is a service worker, that is the one that it keeps. */
 async function servedBuild(): Promise<string | undefined> {
   return buildOf(await (await fetch('/', { cache: 'no-store' })).text());
+}
+
+/** A page that came over plain HTTP has none, and a development server builds none. */
+const workers = __DEV__ ? undefined : (navigator as Partial<Navigator>).serviceWorker;
+
+/** Has the service worker fetch the server's build. Until it has all of it, it keeps the last one. */
+async function keepNewestBuild(): Promise<void> {
+  const registration = await workers?.getRegistration();
+  await (registration ? registration.update() : workers?.register('/service-worker.js'));
 }
 
 /** Whether a reload would take away text, a selection, a menu or an Undo. */
@@ -22,7 +32,10 @@ function isInUse(): boolean {
   return !!typing || isReloadHeld() || !!useOverlays.getState().menu || !!useToast.getState();
 }
 
-/** Reloads the page at a quiet moment once the server has another build. Gives the way to stop. */
+/**
+ * Keeps the server's build for a start offline, and reloads the page at a quiet moment once there
+ * is another. Gives the way to stop.
+ */
 export function followNewBuilds(): () => void {
   const running = buildOf([...document.scripts].map(({ src }) => src).join());
   const stopped = new AbortController();
@@ -51,7 +64,13 @@ export function followNewBuilds(): () => void {
     }, QUIET_MS);
   }
 
-  const ask = (): void => void reloadIfOutdated();
+  const fetchBuild = (): void => void keepNewestBuild().catch(() => undefined);
+  const ask = (): void => {
+    fetchBuild();
+    void reloadIfOutdated();
+  };
+  fetchBuild();
+  workers?.addEventListener('controllerchange', () => void reloadIfOutdated(), listening);
   const asking = setInterval(ask, ASK_EVERY_MS);
   addEventListener('online', ask, listening);
   addEventListener('visibilitychange', ask, listening);

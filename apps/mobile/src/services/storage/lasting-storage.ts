@@ -1,0 +1,2 @@
+/** A phone keeps an app's storage without being asked. */
+export function askToKeepStorage(): void {}

@@ -1,0 +1,18 @@
+// Runs in the browser, beside the page. It keeps the app's own files, and never a record or a photo.
+import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
+import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { clientsClaim } from 'workbox-core';
+
+/** The build writes in the list of its files. */
+declare const BUILD_FILES: PrecacheEntry[];
+declare const self: { skipWaiting(): Promise<void> };
+
+precacheAndRoute(BUILD_FILES);
+// The kept page is given at once, since a weak signal can take minutes to fail.
+registerRoute(
+  new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [/^\/health$/] }),
+);
+
+// A new release takes over only once all of its files are kept. Open pages follow when they are idle.
+void self.skipWaiting();
+clientsClaim();
