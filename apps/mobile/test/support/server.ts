@@ -26,9 +26,11 @@ export async function anAccount(...trees: Partial<PropertyValues>[]) {
   const api = server.connect({ read: async () => tokens, write: async () => {} });
   tokens = await api.signUp(credentials);
   const send = (writes: Write[]) => api.sendBatch({ id: randomUUID(), writes });
-  for (const tree of trees) await send(addTree(tree, moment()));
+  const plant = (tree: Partial<PropertyValues>) => send(addTree(tree, moment()));
+  for (const tree of trees) await plant(tree);
   return {
     email: credentials.email,
+    plant,
     async onServer() {
       tokens = await api.signIn(credentials);
       return api.sync({});
