@@ -9,7 +9,7 @@ import { updateChanged } from './changed-values';
 import { endOccurrence, leaveDoneRow } from './complete-todos';
 
 /** The day that Skip and Postpone count from: the day it is due, or today once that has passed. */
-export const dueFromToday = (todo: Todo, today: Day): Day => laterDay(dueDayOf(todo, today), today);
+const dueFromToday = (todo: Todo, today: Day): Day => laterDay(dueDayOf(todo, today), today);
 
 /** Closes to-dos with no record. One that repeats is next due as if it had been done on time. */
 export function skipTodos(todos: readonly Todo[], moment: Moment): Write[] {
