@@ -120,6 +120,17 @@ export async function tour(phone: Phone, server: string, atStop: (name: string) 
   await phone.tap('Discard');
   await phone.tab('To-dos');
   await stop('garden-todos', 'Check for scale');
+  await phone.open('Remove the crossing branch');
+  await phone.choose('Edit');
+  await phone.fill({ 'Repeat every (days)': '14' });
+  await phone.control('checkbox', 'Dec').scrollIntoViewIfNeeded();
+  await stop('todo-months', 'Only in these months');
+  await phone.back();
+  await phone.tap('Discard');
+  await phone.open('Check for scale');
+  await phone.choose('Done on some trees');
+  await stop('done-on-some', 'Tick the trees that are done');
+  await close();
   await phone.tab('History');
   await stop('garden-history', 'Watered · 6 trees');
   await phone.open('Watered · 6 trees');
@@ -142,6 +153,10 @@ export async function tour(phone: Phone, server: string, atStop: (name: string) 
   await close();
   await phone.tap(phone.button(/^Photo of/).first());
   await stop('photo', 'Set as cover');
+  await phone.tap('Photo menu');
+  await phone.choose('Change date');
+  await stop('photo-date', 'Taken on');
+  await close();
   await phone.back();
   await phone.tab('Details');
   await phone.open('Height');
