@@ -1,8 +1,8 @@
 import { dequal } from 'dequal';
 import {
   EDITED_FIELDS,
+  hasUnmetEdit,
   timeOf,
-  WHOLE_ROW,
   type EditedField,
   type EditedTable,
   type EditTimes,
@@ -37,22 +37,13 @@ function mergeKeys(name: string, stored: TimedRow, sent: TimedRow): object {
   return Object.fromEntries(merged);
 }
 
-/** Whether `one` holds an edit of this text or list that `other` has never met. */
-function hasUnmetEdit(name: string, one: TimedRow, other: TimedRow): boolean {
-  return Object.keys(one.times).some(
-    (part) =>
-      (part === WHOLE_ROW || part.startsWith(`${name}@`)) &&
-      timeOf(one.times, part) > timeOf(other.times, part),
-  );
-}
-
 function mergeField({ name, shape }: EditedField, stored: TimedRow, sent: TimedRow): unknown {
   const [theirs, mine] = [fieldValue(stored.row, name), fieldValue(sent.row, name)];
   if (mine === undefined || dequal(theirs, mine)) return theirs;
   if (shape === 'value') return isNewer(name, mine, stored, sent) ? mine : theirs;
   if (shape === 'map') return mergeKeys(name, stored, sent);
-  if (!hasUnmetEdit(name, sent, stored)) return theirs;
-  if (!hasUnmetEdit(name, stored, sent)) return mine;
+  if (!hasUnmetEdit(name, sent.times, stored.times)) return theirs;
+  if (!hasUnmetEdit(name, stored.times, sent.times)) return mine;
   // Each was edited without the other in sight. From an empty base, the merge keeps all of both.
   const base = { [name]: shape === 'lines' ? '' : [] };
   return mergeFields(stored.row, { [name]: mine }, base)[name];

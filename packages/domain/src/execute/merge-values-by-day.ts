@@ -1,5 +1,5 @@
 import { instantOf } from '../model/day';
-import { timeOf } from '../model/edit-times';
+import { datedValuePart, hasUnmetEdit, timeOf, type EditTimes } from '../model/edit-times';
 import type { Tree } from '../model/rows';
 import { fieldsOfKey, isOwnKey, knownAsOf, type Known } from '../model/tree-values';
 import { isFutureDay, keepValue } from './dated-values';
@@ -10,6 +10,7 @@ const LAST_INSTANT = instantOf('9999-01-01T00:00:00Z');
 
 interface Version extends Known {
   tree: Tree;
+  times: EditTimes;
   /** When the server took the property's last edit. */
   editedAt: number;
 }
@@ -19,16 +20,23 @@ function versionOf({ row: tree, times }: TimedRow<Tree>, key: string): Version |
   const values = isOwnKey(key) ? [`ownValues.${key}`] : fieldsOfKey(key);
   const parts = [...values, `propertyDays.${key}`, `propertyTimes.${key}`];
   return (
-    known && { ...known, tree, editedAt: Math.max(...parts.map((part) => timeOf(times, part))) }
+    known && {
+      ...known,
+      tree,
+      times,
+      editedAt: Math.max(...parts.map((part) => timeOf(times, part))),
+    }
   );
 }
 
 /**
  * The later edit stands, since it may have put an older value back on purpose. But a value that was
- * newly entered for an earlier day only took the present because the restored server lacked the other.
+ * newly entered for an earlier day, with the other never in sight, only took the present because the
+ * restored server lacked the other.
  */
-function standing(earlier: Version, later: Version): Version {
+function standing(key: string, earlier: Version, later: Version): Version {
   const isBackdated =
+    hasUnmetEdit(datedValuePart(key), earlier.times, later.times) &&
     later.day < earlier.day &&
     instantOf(later.savedAt) > instantOf(earlier.savedAt) &&
     !isFutureDay(earlier.day, new Date(Math.min(later.editedAt, LAST_INSTANT)).toISOString());
@@ -42,7 +50,7 @@ export function mergeValuesByDay(merged: Tree, stored: TimedRow<Tree>, sent: Tim
     const [theirs, mine] = [versionOf(stored, key), versionOf(sent, key)];
     if (!theirs || !mine) continue;
     const [earlier, later] = mine.editedAt > theirs.editedAt ? [theirs, mine] : [mine, theirs];
-    const winner = standing(earlier, later).tree;
+    const winner = standing(key, earlier, later).tree;
     keepValue(winner, tree, key);
     for (const map of ['propertyDays', 'propertyTimes'] as const) {
       const { [key]: _, ...others } = tree[map];

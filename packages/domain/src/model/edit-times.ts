@@ -12,6 +12,7 @@ import { fieldValue, perTable, ROW_FIELDS, SETTINGS_FIELDS, type Table } from '.
  * | `heightCm`      | A field                                                                  |
  * | `ownValues.key` | One key of a map                                                         |
  * | `story@run`     | A text or list that merges, as one run of the server last changed it     |
+ * | `value.key@run` | A tree's property, as one run of the server last dated it                |
  * | `*`             | The whole row, which was at least this recent. No part counts as older.  |
  *
  * A part with no time has the value that the row was made with.
@@ -62,6 +63,19 @@ export function hasLaterTime(times: EditTimes, than: EditTimes): boolean {
   return Object.keys(times).some((part) => timeOf(times, part) > timeOf(than, part));
 }
 
+/** Whether `one` holds an edit of a part that is timed by run, which `other` has never met. */
+export function hasUnmetEdit(name: string, one: EditTimes, other: EditTimes): boolean {
+  return Object.keys(one).some(
+    (part) =>
+      (part === WHOLE_ROW || part.startsWith(`${name}@`)) &&
+      timeOf(one, part) > timeOf(other, part),
+  );
+}
+
+export const datedValuePart = (key: string): string => `value.${key}`;
+
+const DATING_MAPS = ['propertyDays', 'propertyTimes'];
+
 /** The later time of each part. */
 export function latestTimes(first: EditTimes, second: EditTimes): EditTimes {
   const whole = Math.max(timeOf(first, WHOLE_ROW), timeOf(second, WHOLE_ROW));
@@ -87,7 +101,10 @@ export function changedParts(
     if (shape !== 'map') return [`${name}@${run}`];
     return Object.keys({ ...(was as object), ...(is as object) })
       .filter((key) => !dequal(fieldValue(was as object, key), fieldValue(is as object, key)))
-      .map((key) => `${name}.${key}`);
+      .flatMap((key) => [
+        `${name}.${key}`,
+        ...(DATING_MAPS.includes(name) ? [`${datedValuePart(key)}@${run}`] : []),
+      ]);
   });
 }
 
