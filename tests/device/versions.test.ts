@@ -1,6 +1,8 @@
 import {
   addGarden,
   addTree,
+  changeSettings,
+  changeTrees,
   cloneTree,
   create,
   labelsOf,
@@ -127,6 +129,29 @@ describe('the first release as the server', () => {
     expect(phone.view.unsent).toEqual([]);
     expect(phone.view.trees.get(treeId)).toMatchObject({ tagIds: [], moves: [], departure: null });
     expect(await onServer()).toMatchObject({ gardens: [{}], bonsai: [{}, {}], records: [{}, {}] });
+  });
+
+  test('with logging off, a value of today goes through, and one of a past day waits', async () => {
+    const { server, phone, treeId, onServer } = await meeting(FIRST_SERVER);
+    const put = (heightCm: number, day: string) =>
+      phone.save((view, moment) =>
+        changeTrees([{ treeId, values: { heightCm } }], view, moment, { day }),
+      );
+    await phone.save(changeSettings({ logPropertyChanges: false }));
+    await put(52, phone.moment().today);
+    await syncAll(phone);
+    expect(phone.view.unsent).toEqual([]);
+
+    // This server gives no days, so the device cannot tell that 52 is the newer.
+    await put(45, '2026-06-01');
+    await syncAll(phone);
+    expect(phone.view.unsent).toMatchObject([{ refusal: expect.stringContaining('Update') }]);
+    expect((await onServer()).bonsai).toMatchObject([{ heightCm: 52 }]);
+
+    server.differences = {};
+    await syncAll(phone);
+    expect(phone.view.unsent).toEqual([]);
+    expect((await onServer()).bonsai).toMatchObject([{ heightCm: 52 }]);
   });
 
   test('a batch that it cannot take waits whole, and goes by itself after its update', async () => {

@@ -16,7 +16,7 @@ import {
   type TreeValues,
 } from '../model/tree-values';
 import { fromCentimetres } from '../model/units';
-import { create, type Write } from '../wire/writes';
+import { create, type Update, type Write } from '../wire/writes';
 import { batchIdFor, newRecord } from './new-rows';
 
 export interface TreeEdit {
@@ -84,6 +84,15 @@ export function planChanges(
   });
 }
 
+/**
+ * A server that keeps no days would pass over `asOf`, and take a past value for the present one. It
+ * refuses a field that it does not know, so with this empty patch the write waits for its update.
+ */
+function onlyWhereDaysAreKept(write: Update<'bonsai'>): Update<'bonsai'> {
+  const patch = { propertyTimes: {} };
+  return { ...write, set: { ...write.set, ...patch }, base: { ...write.base, ...patch } };
+}
+
 function treeWrites(tree: Tree, planned: PlannedChange[], asOf: Day, moment: Moment): Write[] {
   const moves = planned.some(
     ({ values, effect }) =>
@@ -100,7 +109,8 @@ function treeWrites(tree: Tree, planned: PlannedChange[], asOf: Day, moment: Mom
   const dated = planned.filter((each) => !overrules(each)).map(({ values }) => values);
   if (dated.length > 0) {
     const { builtIn, own } = treeFields(Object.assign({}, ...dated) as TreeValues);
-    writes.push(patchTree(tree.id, { ...builtIn, ...also }, { ownValues: own }));
+    const write = patchTree(tree.id, { ...builtIn, ...also }, { ownValues: own });
+    writes.push(asOf < moment.today ? onlyWhereDaysAreKept(write) : write);
   }
   return writes.map((write) => ({ ...write, asOf }));
 }
