@@ -120,6 +120,6 @@ export async function planLog(
   ]);
   const write = itemWriter(items, stored, sheet);
   const written = await sheet.each(fresh, [0.75, 1], (item) => [write(item)]);
-  const steps = (written as Write[][]).filter((writes) => writes.length > 0);
+  const steps = written.filter((writes) => writes.length > 0);
   return { steps, alreadyHere: items.length - steps.length, trees };
 }
