@@ -5,7 +5,6 @@ import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/core/theme';
-import { DepartureNotice } from '../former-trees/DepartureNotice';
 import { openThenAndNow } from '../navigation/property-destinations';
 import { openStory } from '../navigation/tree-destinations';
 import { TreeTags } from '../tags/TreeTags';
@@ -65,7 +64,6 @@ export function DetailsTab({
 }): ReactNode {
   return (
     <ScrollView contentContainerStyle={styles.page}>
-      <DepartureNotice tree={tree} />
       <Portrait tree={tree} onAddPhoto={onAddPhoto} />
       <PresentState tree={tree} />
       <LastDone tree={tree} />

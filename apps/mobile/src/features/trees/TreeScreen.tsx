@@ -5,6 +5,7 @@ import type { IconName } from '@/components/icons/Icon';
 import { Column, Row } from '@/components/Layout';
 import { goBack, Screen } from '@/components/Screen';
 import { TabStrip } from '@/components/TabStrip';
+import { DepartureNotice } from '../former-trees/DepartureNotice';
 import { TreeHistoryTab } from '../history/TreeHistoryTab';
 import { openRecordForm, openTodoForm, openTreeEditor } from '../navigation/destinations';
 import { treeRoute } from '../navigation/tree-route';
@@ -67,6 +68,7 @@ function TreePage({ tree }: { tree: Tree }): ReactNode {
       actions={menu}
       footer={<Footer tree={tree} tab={tab} addPhotos={addPhotos} />}
     >
+      <DepartureNotice tree={tree} />
       <TabStrip labels={labels} current={tab} onChoose={setTab} />
       {tab === 'details' && <DetailsTab tree={tree} onAddPhoto={addPhotos} />}
       {tab === 'history' && <TreeHistoryTab tree={tree} />}
