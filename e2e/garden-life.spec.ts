@@ -168,6 +168,16 @@ test('home says how many were watered, and the others are three taps from their 
     await phone.tap('Create garden');
     await expect(phone.button(`Menu for ${name}`)).toBeInViewport({ ratio: 1 });
   }
+  // With more gardens than fit, the list ends above the round button.
+  await phone.page.reload();
+  await phone.see('8 gardens', '1 tree');
+  const [list, button] = await Promise.all([
+    phone.page.evaluate<number>(`[...document.querySelectorAll('div')]
+      .find((each) => getComputedStyle(each).overflowY === 'auto' && each.scrollHeight > each.clientHeight)
+      .getBoundingClientRect().bottom`),
+    phone.button('New garden').boundingBox(),
+  ]);
+  expect(list).toBeLessThanOrEqual(button!.y);
 });
 
 test('a tag narrows Trees, History, To-dos and Record, and is renamed and removed everywhere', async ({

@@ -1,10 +1,16 @@
 import { gardenOverviews, type GardenOverview } from '@bonsai/domain';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/shallow';
+import { IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { Column, Row } from '@/components/Layout';
 import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
+import { Meta } from '@/components/Text';
+import { count } from '@/core/format';
+import { SPACE } from '@/core/theme';
 import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
 import { useSyncState } from '@/stores/sync-status';
@@ -48,16 +54,32 @@ export function GardensScreen(): ReactNode {
     // A new garden comes last, but for the built-in rows.
     if (createdId) listRef.current?.scrollToEnd();
   }, [createdId]);
+  // Every row has controls at its right edge, so here the round button has a strip of its own.
+  const footer = (
+    <Row>
+      <Column grow>
+        {view.gardens.size > 0 && <Meta>{count(view.gardens.size, 'garden')}</Meta>}
+      </Column>
+      <IconButton
+        look="solid"
+        icon="plus"
+        label="New garden"
+        onPress={() => createGarden(setCreatedId)}
+      />
+    </Row>
+  );
   return (
-    <Screen title="Gardens" place="tab">
+    <Screen title="Gardens" place="tab" footer={footer}>
       <List
         ref={listRef}
         data={overviews}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <GardenRow overview={item} today={today} />}
         ListFooterComponent={view.gardens.size === 0 ? NoGardens : null}
-        fab={{ icon: 'plus', label: 'New garden', onPress: () => createGarden(setCreatedId) }}
+        contentContainerStyle={styles.list}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ list: { paddingBottom: SPACE.s } });
