@@ -51,10 +51,13 @@ test.each(readdirSync(FIXTURES))('%s opens whole', async (name) => {
   const { stored, contents } = JSON.parse(readFileSync(new URL(name, FIXTURES), 'utf8'));
   const app = await offlineOn(new Map(Object.entries(stored))).open();
   expect(contents.unsent).toHaveLength(3);
-  // A tally of the first format ends at its day, and gets its time when it is next counted.
+  // The contents of the first format were noted with tallies that end at their day.
   const untimed = (value: unknown) =>
     JSON.parse(JSON.stringify(value).replace(/(\[\d+,"[\d-]{10}"),\d+\]/g, '$1]'));
   expect(untimed(await contentsOf(app))).toMatchObject(untimed(contents));
+  // Without its time, a wiring and an unwiring of one day could not be told apart.
+  const tallies = [...app.view.summaries.values()].flatMap(({ records }) => Object.values(records));
+  expect(new Set(tallies.map((tally) => typeof tally?.[2]))).toEqual(new Set(['number']));
 });
 
 test('a newer format is refused untouched', async () => {

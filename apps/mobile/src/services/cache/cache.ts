@@ -20,7 +20,7 @@ import { EditLog } from './edit-log';
 import { MonthIndex } from './month-index';
 import { readLog, type LogPage, type LogQuery } from './read-log';
 import { readMonths, type MonthsPage, type MonthsQuery } from './read-months';
-import { summarise, treesAmong } from './summarise';
+import { summarise, treesAmong, type OutdatedTrees } from './summarise';
 import { TreeLogs } from './tree-logs';
 import { unsentEntries } from './unsent-entries';
 import { buildIndex, dropFromIndex, updateIndex } from './update-index';
@@ -92,12 +92,18 @@ export class Cache {
     return this.state.indexed === this.state.revision;
   }
 
-  /** Makes the month index from the chunks. It is noted last, so after a kill it is made again. */
+  /** Makes the month index and the counts from the chunks. It is noted last, so a kill repeats it. */
   buildIndex(): Promise<void> {
     return this.exclusively(async () => {
       if (this.isIndexed) return;
-      await buildIndex(this.months, this.logs, [...this.current.rows.of('bonsai').keys()]);
-      await this.storeState({}, true);
+      const { current, logs } = this;
+      const trees = current.rows.of('bonsai');
+      await buildIndex(this.months, logs, [...trees.keys()]);
+      await logs.addMissingTimes([...trees.keys()]);
+      const summaries = await this.summarise({ records: [...trees.values()], covers: [] });
+      for (const [treeId, summary] of summaries) current.setSummary(treeId, summary);
+      await current.flush();
+      await this.storeState({ shelves: [...current.storedKeys] }, true);
     });
   }
 
@@ -215,10 +221,14 @@ export class Cache {
       // A tree's history may have been stored before the tree, if that changed between two pages.
       return treesAmong([...arrived.keys(), ...owners.map(({ bonsaiId }) => bonsaiId)], treeOf);
     };
-    return summarise(
-      { records: treesTouchedIn('records'), covers: treesTouchedIn('photos') },
-      { withLogs: (read) => read(this.logs), stored: this.current.summaries },
-    );
+    return this.summarise({ records: treesTouchedIn('records'), covers: treesTouchedIn('photos') });
+  }
+
+  private summarise(outdated: OutdatedTrees): Promise<Summaries> {
+    return summarise(outdated, {
+      withLogs: (read) => read(this.logs),
+      stored: this.current.summaries,
+    });
   }
 
   private async storeState(

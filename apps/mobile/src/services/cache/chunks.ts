@@ -52,6 +52,17 @@ export function tally(table: OwnedTable, rows: Iterable<OwnedRow>): Tallies {
   return tallies;
 }
 
+/** The chunks that hold the newest record of a kind, but not its time, as the first release stored them. */
+export function untimedChunks(chunks: readonly Chunk[]): Chunk[] {
+  const newest = new Map(
+    chunks
+      .filter(({ table }) => table === 'records')
+      .flatMap((chunk) => Object.keys(chunk.tallies).map((kind) => [kind, chunk] as const)),
+  );
+  const untimed = [...newest].filter(([kind, chunk]) => chunk.tallies[kind]?.[2] === undefined);
+  return [...new Set(untimed.map(([, chunk]) => chunk))];
+}
+
 /** `chunks` are one tree's, oldest first. */
 export function chunkFor(chunks: readonly Chunk[], table: OwnedTable, day: Day): Chunk | undefined {
   return chunks.filter((chunk) => chunk.table === table && chunk.from <= day).at(-1);

@@ -13,7 +13,7 @@ import {
 } from '@bonsai/domain';
 import QuickLRU from 'quick-lru';
 import type { JsonStore } from '../storage/json-store';
-import { chunkFor, redatedFrom, splitByDay, tally, type Chunk } from './chunks';
+import { chunkFor, redatedFrom, splitByDay, tally, untimedChunks, type Chunk } from './chunks';
 import { readIntact } from './damage';
 
 export interface TreeChunk {
@@ -144,6 +144,23 @@ export class TreeLogs {
     for (const [treeId, list] of lists) this.lists.set(treeId, list);
     await this.store.remove(outdated);
     return changedDays;
+  }
+
+  /** Counts again wherever a tree's newest records lack their times. */
+  async addMissingTimes(treeIds: readonly string[]): Promise<void> {
+    const changedLists: [string, Chunk[]][] = [];
+    for (const [treeId, list] of await this.chunkLists(treeIds)) {
+      const untimed = untimedChunks(list);
+      if (untimed.length === 0) continue;
+      const rows = await this.rowsOf(untimed.map((chunk) => ({ treeId, chunk })));
+      const recounted = list.map((chunk) => {
+        const own = rows[untimed.indexOf(chunk)];
+        return own ? { ...chunk, tallies: tally('records', own) } : chunk;
+      });
+      changedLists.push([treeId, recounted]);
+    }
+    await this.store.set(changedLists);
+    for (const [treeId, list] of changedLists) this.lists.set(treeId, list);
   }
 
   async drop(treeIds: string[]): Promise<void> {
