@@ -60,7 +60,7 @@ function fullRows() {
     moves: [{ gardenId: null, day: '2026-05-02', savedAt: '2026-05-02T08:00:00+09:00' }],
     tagIds: [tags.id],
     departure: { reason: 'sold', day: '2026-05-03', note: TEXT },
-    walkIndex: 2.5,
+    walkIndexes: { [gardens.id]: 2.5 },
     story: ` ${TEXT}\r\n`,
     coverPhotoId: newId(),
     updatedAt: '2026-05-02T08:00:00+09:00',

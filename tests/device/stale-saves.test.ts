@@ -44,7 +44,7 @@ test.each(['before it has synced', 'from a menu that was open'])(
     const doomed = treesIn(bench.id, phone.view);
     await tablet.save((view, moment) => moveTrees([tree.id], shelf.id, view, moment));
     await syncAll(tablet, ...(when.includes('menu') ? [phone] : []));
-    await phone.save(deleteGarden(bench, doomed));
+    await phone.save(deleteGarden(bench, doomed, phone.moment()));
     const { bonsai, records } = await agreed(phone, tablet);
     expect(bonsai).toMatchObject([{ id: tree.id, gardenId: shelf.id }]);
     expect(records.filter(({ type }) => type === 'water')).toHaveLength(1);
@@ -61,7 +61,7 @@ describe('when the deletion of its old garden arrives before the move', () => {
       await agreed(phone, tablet);
       await tablet.save((view, moment) => moveTrees([tree.id], shelf.id, view, moment));
       await tablet.save((view, moment) => recordWork([tree.id], WATERING, view, moment));
-      await phone.save(deleteGarden(bench, treesIn(bench.id, phone.view)));
+      await phone.save(deleteGarden(bench, treesIn(bench.id, phone.view), phone.moment()));
       await syncAll(phone);
       tablet.writesLeft = writes;
       await tablet.sync();
@@ -80,7 +80,7 @@ describe('when the deletion of its old garden arrives before the move', () => {
     const { phone, tablet, tree, bench, shelf, agreed } = await withTwoTreesOnABench();
     await tablet.save((view, moment) => moveTrees([tree.id], shelf.id, view, moment));
     await phone.save(deleteTree(tree));
-    await phone.save(deleteGarden(bench, []));
+    await phone.save(deleteGarden(bench, [], phone.moment()));
     expect((await agreed(phone, tablet)).bonsai.map(({ name }) => name)).toEqual(['Juniper 2']);
   });
 });
@@ -89,7 +89,7 @@ test('trees that are sent back to a bench that was deleted stay, and log nothing
   const { phone, tablet, treeIds, bench, shelf, agreed } = await withTwoTreesOnABench();
   await phone.save((view, moment) => moveTrees(treeIds, shelf.id, view, moment));
   const before = await agreed(phone, tablet);
-  await tablet.save(deleteGarden(bench, []));
+  await tablet.save(deleteGarden(bench, [], tablet.moment()));
   await syncAll(tablet);
   await phone.save((view, moment) =>
     moveEach(wayBack([...view.trees.values()], view.gardens).edits, view, moment),

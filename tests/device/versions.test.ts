@@ -15,7 +15,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { createHttpApi } from '@/services/api/http-api';
 import { seal, unseal } from '@/services/storage/seal';
 import { tokenKeeper } from '../support/backends';
-import { aRecord, aTree, newCredentials } from '../support/rows';
+import { aGarden, aRecord, aTree, newCredentials } from '../support/rows';
 import { App, Disk } from './app';
 import { syncAll, WATERING, withServer } from './keeper';
 import {
@@ -159,7 +159,8 @@ describe('the first release as the server', () => {
     const other = aTree({ name: 'Maple' });
     await phone.save([create('bonsai', other)]);
     await phone.save((view, moment) => tagTrees([treeId], { add: ['Shohin'] }, view, moment));
-    await phone.save([update('bonsai', other, { name: 'Old maple', walkIndex: 2 })]);
+    const walkIndexes = { [aGarden().id]: 2 };
+    await phone.save([update('bonsai', other, { name: 'Old maple', walkIndexes })]);
     await phone.save((view, moment) => recordWork([treeId], WATERING, view, moment));
     await syncAll(phone, phone);
 
@@ -175,6 +176,6 @@ describe('the first release as the server', () => {
     expect(phone.view.unsent).toEqual([]);
     expect(await shownBy(phone)).toEqual(await onServer());
     expect(phone.view.trees.get(treeId)?.tagIds).toHaveLength(1);
-    expect(phone.view.trees.get(other.id)).toMatchObject({ name: 'Old maple', walkIndex: 2 });
+    expect(phone.view.trees.get(other.id)).toMatchObject({ name: 'Old maple', walkIndexes });
   });
 });

@@ -12,7 +12,7 @@ export const ACTIONS = {
   deleteGarden(s) {
     const garden = s.one(s.gardens);
     const trees = s.bonsai.filter(({ gardenId }) => gardenId === garden.id);
-    return domain.deleteGarden(garden, s.one([[], trees]));
+    return domain.deleteGarden(garden, s.one([[], trees]), s.moment);
   },
   addTree: (s) => domain.addTree({ name: s.words(), gardenId: s.maybeId(s.gardens) }, s.moment),
   editTree(s) {
@@ -65,8 +65,8 @@ export const ACTIONS = {
     return domain.tagTrees(s.treeIds(), { add, removeIds }, s.view, s.moment);
   },
   renameTag: (s) =>
-    domain.renameTag(s.one(s.tags), s.one([s.words(), s.one(s.tags).name]), s.view, s.moment),
-  deleteTag: (s) => domain.deleteTag(s.one(s.tags)),
+    domain.renameTag(s.one(s.tags), s.one([s.words(), s.one(s.tags).name]), s.view.tags),
+  deleteTag: (s) => domain.deleteTag(s.one(s.tags), s.view.tags),
   noLongerKept(s) {
     const departure = { reason: s.one(domain.DEPARTURE_REASONS), day: s.day(), note: s.words() };
     return domain.setDeparture([s.one(s.bonsai).id], departure, s.view, s.moment);

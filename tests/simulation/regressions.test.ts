@@ -87,7 +87,7 @@ test('a kill while a moved tree is rescued from its deleted garden leaves the de
       { app: 0, sync: [] },
       { app: 1, sync: [] },
       { app: 1, deed: (s) => moveTrees(s.treeIds(), null, s.view, s.moment) },
-      { app: 0, deed: (s) => deleteGarden(s.one(s.gardens), s.bonsai) },
+      { app: 0, deed: (s) => deleteGarden(s.one(s.gardens), s.bonsai, s.moment) },
       { app: 0, sync: [] },
       { app: 1, sync: [], mishap: { killAfter } },
     );

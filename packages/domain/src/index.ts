@@ -102,6 +102,7 @@ export * from './views/then-and-now';
 export * from './views/todo-agenda';
 export * from './views/todo-groups';
 export * from './views/tree-filter';
+export { treesTagged } from './model/tags';
 export * from './views/tree-order';
 export * from './wire/accounts';
 export * from './wire/batch-schema';

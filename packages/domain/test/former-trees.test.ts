@@ -77,7 +77,7 @@ test('an Action on every tree leaves it out', () => {
 
 test('deleting its garden spares it, even from a device that saw it alive', () => {
   const { world, gardenId, seenAlive, home } = scene();
-  world.act(({ gardens }) => deleteGarden(gardens.get(gardenId)!, seenAlive));
+  world.act(({ gardens }) => deleteGarden(gardens.get(gardenId)!, seenAlive, world.moment));
   expect(home()).toEqual([
     ['All My Bonsai', 0, 0],
     ['Former trees', 1, 0],

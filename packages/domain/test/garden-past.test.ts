@@ -108,9 +108,40 @@ test('a write that names no day is a move, and so is deleting the garden', () =>
   world.today = '2026-08-01';
   world.apply([update('bonsai', world.tree(olive), { gardenId: porch })]);
   world.today = '2026-09-01';
-  world.act(({ gardens }) => deleteGarden(gardens.get(porch)!, []));
+  world.act(({ gardens }, moment) => deleteGarden(gardens.get(porch)!, [], moment));
   expect(history(bench)).toEqual(['08-01 left']);
   expect(history('unassigned')).toEqual(['09-01 arrived']);
+});
+
+test('a garden that is deleted offline is left on the keeper’s day, between that day’s work', () => {
+  const { world, bench, record, history } = scene();
+  world.today = '2026-06-14';
+  record('prune', '2026-06-14');
+  const deletion = deleteGarden(world.collection.gardens.get(bench)!, [], world.moment);
+  record('water', '2026-06-14');
+  world.today = '2026-06-17';
+  world.apply(deletion);
+  expect(history('unassigned')).toEqual(['06-14 water', '06-14 arrived']);
+});
+
+test('a tree that came to a garden after it was deleted elsewhere leaves no earlier than it came', () => {
+  const { world, bench, porch, move, history } = scene();
+  const deletion = deleteGarden(world.collection.gardens.get(porch)!, [], world.moment);
+  move('2026-06-14', porch);
+  world.apply(deletion);
+  expect(history(bench)).toEqual(['06-14 left']);
+  expect(history('unassigned')).toEqual(['06-14 arrived']);
+});
+
+test('a tree dies where it stood that day, and arrives nowhere afterwards', () => {
+  const { world, bench, porch, olive, move, history } = scene();
+  move('2026-11-15', porch);
+  const departure = { reason: 'died', day: '2026-11-01', note: '' } as const;
+  world.act((all, moment) => setDeparture([olive], departure, all, moment));
+  expect(history(porch)).toEqual([]);
+  world.act(({ gardens }, moment) => deleteGarden(gardens.get(porch)!, [], moment));
+  expect(history('unassigned')).toEqual([]);
+  expect(history(bench)).toEqual(['11-01 died']);
 });
 
 test('a former tree stays in its garden’s past', () => {

@@ -149,7 +149,7 @@ test('entries keep names and recipes as they were, and a cascade logs nothing', 
   world.act((all, moment) => moveTrees([id], next, all, moment));
   world.act(() => editSubstrate(mix!, { name: 'Other', components: [{ type: 'grit', parts: 1 }] }));
   world.act(() => [
-    ...world.rows('gardens').flatMap((garden) => deleteGarden(garden, [])),
+    ...world.rows('gardens').flatMap((garden) => deleteGarden(garden, [], world.moment)),
     ...deleteSubstrate(mix!),
   ]);
   expect(log(world)).toEqual(['garden Old → New', 'substrate Mix (lava 2)']);

@@ -1,12 +1,14 @@
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import {
+  allTags,
   deleteTag,
   filterTrees,
   gardenNameSchema,
   gardenOverviews,
   inWalkOrder,
   lastWork,
+  moveTrees,
   newTagsSchema,
   NO_FILTER,
   renameTag,
@@ -66,7 +68,7 @@ test('two devices’ tags on one tree both stand, and a deleted tag leaves every
   expect(tagsOf('Ash')).toEqual(['Show', 'Tender']);
   const show = tagNamed('Show');
   const stale = tagTrees(idsOf('Elm'), { add: ['Show'] }, world.collection, world.moment);
-  world.apply([...deleteTag(show), ...stale]);
+  world.apply([...deleteTag(show, world.collection.tags), ...stale]);
   expect(world.rows('bonsai').flatMap(({ tagIds }) => tagIds)).toEqual([tagNamed('Tender').id]);
   expect(shown({ tagIds: [show.id] })).toHaveLength(4);
 });
@@ -75,8 +77,31 @@ test('renaming a tag to another’s name joins them', () => {
   const { world, tag, tagNamed, tagsOf } = scene();
   tag(['Ash', 'Elm'], { add: ['Pine'] });
   tag(['Elm'], { add: ['Pines'] });
-  world.act((all, moment) => renameTag(tagNamed('Pine'), 'pines', all, moment));
+  const undo = world.act(({ tags }) => renameTag(tagNamed('Pine'), 'pines', tags));
   expect(['Ash', 'Elm'].map(tagsOf)).toEqual([['Pines'], ['Pines']]);
+  world.apply(undo);
+  expect(['Ash', 'Elm'].map(tagsOf)).toEqual([['Pine'], ['Pine', 'Pines']]);
+});
+
+test('a tag that two offline devices have each made is one tag', () => {
+  const { world, idsOf, tag, tagNamed, tagsOf, shown } = scene();
+  const names = () => allTags(world.collection.tags).map(({ name }) => name);
+  const elsewhere = tagTrees(
+    idsOf('Elm', 'Fir'),
+    { add: ['pines'] },
+    world.collection,
+    world.moment,
+  );
+  tag(['Ash', 'Elm'], { add: ['Pines'] });
+  world.apply(elsewhere);
+  expect(names()).toEqual(['pines']);
+  expect(tagsOf('Elm')).toEqual(['pines']);
+  expect(shown({ tagIds: [tagNamed('Pines').id] })).toEqual(['Ash', 'Elm', 'Fir']);
+  tag(['Elm'], { removeIds: [tagNamed('pines').id] });
+  world.act(({ tags }) => renameTag(tagNamed('pines'), 'Conifers', tags));
+  expect(['Ash', 'Elm', 'Fir'].map(tagsOf)).toEqual([['Conifers'], [], ['Conifers']]);
+  world.act(({ tags }) => deleteTag(tagNamed('Conifers'), tags));
+  expect(names()).toEqual([]);
 });
 
 test('new tags are typed with commas', () => {
@@ -124,6 +149,30 @@ test('the walk goes garden by garden, and trees without a place in it come last'
   world.act((all, moment) => setWalkOrder(idsOf('Oak', 'Elm'), all, moment));
   const walked = inWalkOrder(world.rows('bonsai'), world.collection.gardens);
   expect(walked.map(({ name }) => name)).toEqual(['Yew', 'Oak', 'Elm', 'Ash', 'Fir']);
+});
+
+test('a bench has its own order again after a winter in a greenhouse with another', () => {
+  const { world, idsOf } = scene();
+  const [bench, greenhouse] = [world.addGarden('Bench'), world.addGarden('Greenhouse')];
+  const everyTree = idsOf('Ash', 'Elm', 'Fir', 'Oak');
+  const moveTo = (id: string) => world.act((all, moment) => moveTrees(everyTree, id, all, moment));
+  const order = (...names: string[]) =>
+    world.act((all, moment) => setWalkOrder(idsOf(...names), all, moment));
+  const walked = () =>
+    inWalkOrder(world.rows('bonsai'), world.collection.gardens)
+      .map(({ name }) => name)
+      .join();
+  moveTo(bench);
+  order('Oak', 'Ash', 'Fir', 'Elm');
+  moveTo(greenhouse);
+  expect(walked()).toBe('Ash,Elm,Fir,Oak');
+  order('Elm', 'Oak', 'Ash', 'Fir');
+  moveTo(bench);
+  expect(walked()).toBe('Oak,Ash,Fir,Elm');
+  world.apply(order('Fir', 'Elm', 'Ash', 'Oak'));
+  expect(walked()).toBe('Oak,Ash,Fir,Elm');
+  moveTo(greenhouse);
+  expect(walked()).toBe('Elm,Oak,Ash,Fir');
 });
 
 test('a garden’s name is refused when it is taken or built in, but it may keep its own', () => {

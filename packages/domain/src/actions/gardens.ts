@@ -28,10 +28,11 @@ export function shiftGarden(garden: Garden, step: -1 | 1, gardens: Gardens): Wri
  * Only the trees named go with it, and only those that still stand there and are kept. One that
  * another device added meanwhile becomes unassigned.
  */
-export function deleteGarden(garden: Garden, withTrees: readonly Tree[]): Write[] {
+export function deleteGarden(garden: Garden, withTrees: readonly Tree[], moment: Moment): Write[] {
   const trees = withTrees.map((tree) => ({
     ...remove('bonsai', tree),
     ...onlyWhile('bonsai', tree.id, { gardenId: garden.id, departure: null }),
   }));
-  return [...trees, remove('gardens', garden)];
+  const made = { day: moment.today, savedAt: moment.now };
+  return [...trees, { ...remove('gardens', garden), made }];
 }

@@ -1,10 +1,12 @@
-import { nameKey } from '../forms/typed-text';
 import type { Collection, Moment } from '../model/collection';
 import { existingTrees } from '../model/covered-trees';
 import type { Tag } from '../model/rows';
+import { distinctTags, tagRowsNamed } from '../model/tags';
 import { create, remove, type Write } from '../wire/writes';
 import { updateChanged } from './changed-values';
 import { updateTree } from './update-tree';
+
+type Tags = Collection['tags'];
 
 export interface Tagging {
   /** Names, so that a tag that does not exist yet is made in the same save. */
@@ -12,9 +14,8 @@ export interface Tagging {
   removeIds?: readonly string[];
 }
 
-function findTag(name: string, tags: Iterable<Tag>): Tag | undefined {
-  return [...tags].find((tag) => nameKey(tag.name) === nameKey(name));
-}
+const idsNamed = (name: string, tags: Tags): string[] =>
+  tagRowsNamed(name, tags).map(({ id }) => id);
 
 /** Each tree keeps the tags that `tagging` does not name. */
 export function tagTrees(
@@ -23,38 +24,38 @@ export function tagTrees(
   collection: Collection,
   moment: Moment,
 ): Write[] {
-  const created: Tag[] = [];
-  const addedIds = add.map((name) => {
-    const known = findTag(name, [...collection.tags.values(), ...created]);
-    if (known) return known.id;
+  const tags = new Map(collection.tags);
+  const created = add.flatMap((name) => {
+    if (idsNamed(name, tags).length > 0) return [];
     const tag = { id: moment.newId(), name, createdAt: moment.now };
-    created.push(tag);
-    return tag.id;
+    tags.set(tag.id, tag);
+    return create('tags', tag);
   });
+  const added = add.map((name) => idsNamed(name, tags));
+  const removed = distinctTags(removeIds, tags).flatMap(({ name }) => idsNamed(name, tags));
   const tagged = existingTrees(treeIds, collection).flatMap((tree) => {
-    const kept = tree.tagIds.filter((id) => !removeIds.includes(id));
-    return updateTree(tree, { tagIds: [...new Set([...kept, ...addedIds])] }, moment);
+    const tagIds = tree.tagIds.filter((id) => !removed.includes(id));
+    for (const ids of added) {
+      if (!ids.some((id) => tagIds.includes(id))) tagIds.push(...ids.slice(0, 1));
+    }
+    return updateTree(tree, { tagIds }, moment);
   });
-  return [...created.map((tag) => create('tags', tag)), ...tagged];
+  return [...created, ...tagged];
 }
 
-/** The tag that renaming would join this one to. Two devices can each have made a tag of one name. */
-export function namesakeOf(tag: Tag, name: string, tags: Collection['tags']): Tag | undefined {
-  const others = [...tags.values()].filter(({ id }) => id !== tag.id);
-  return findTag(name, others);
+/** The tag that renaming would join this one to. */
+export function namesakeOf(tag: Tag, name: string, tags: Tags): Tag | undefined {
+  const rows = tagRowsNamed(name, tags);
+  return rows.some(({ id }) => id === tag.id) ? undefined : rows[0];
 }
 
 /** Taking another tag's name joins the two. */
-export function renameTag(tag: Tag, name: string, collection: Collection, moment: Moment): Write[] {
-  const namesake = namesakeOf(tag, name, collection.tags);
-  if (!namesake) return updateChanged('tags', tag, { name });
-  const joined = [...collection.trees.values()]
-    .filter(({ tagIds }) => tagIds.includes(tag.id) && !tagIds.includes(namesake.id))
-    .flatMap((tree) => updateTree(tree, { tagIds: [...tree.tagIds, namesake.id] }, moment));
-  return [...joined, ...deleteTag(tag)];
+export function renameTag(tag: Tag, name: string, tags: Tags): Write[] {
+  const values = { name: namesakeOf(tag, name, tags)?.name ?? name };
+  return tagRowsNamed(tag.name, tags).flatMap((row) => updateChanged('tags', row, values));
 }
 
 /** The executor takes it off its trees. */
-export function deleteTag(tag: Tag): Write[] {
-  return [remove('tags', tag)];
+export function deleteTag(tag: Tag, tags: Tags): Write[] {
+  return tagRowsNamed(tag.name, tags).map((row) => remove('tags', row));
 }

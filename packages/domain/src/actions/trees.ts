@@ -19,7 +19,7 @@ export function addTree(values: TreeValues, moment: Moment): [Create<'bonsai'>] 
     moves: [],
     tagIds: [],
     departure: null,
-    walkIndex: null,
+    walkIndexes: {},
     story: '',
     coverPhotoId: null,
     createdAt: moment.now,

@@ -11,6 +11,7 @@ import {
   type Tree,
   type TreeRecord,
 } from '../model/rows';
+import type { Known } from '../model/tree-values';
 import { Refusal } from '../wire/refusal';
 import type { Condition, Create, Update, Write } from '../wire/writes';
 import { addedOn, withDatedValues } from './dated-values';
@@ -104,7 +105,7 @@ function applyUpdate(draft: Draft, write: Update, path: string): void {
   store(draft, table, withMoves(tree, dated, treeWrite, draft.now()));
 }
 
-function applyDelete(draft: Draft, table: Table, id: string): void {
+function applyDelete(draft: Draft, table: Table, id: string, made?: Known): void {
   const row = draft.get(table, id);
   if (!row) return;
   draft.delete(table, row);
@@ -118,7 +119,10 @@ function applyDelete(draft: Draft, table: Table, id: string): void {
       const value = withoutTargets(referrer, reference, [id]);
       const cleared = { ...referrer, [reference.field]: value };
       const isMove = reference.field === 'gardenId';
-      draft.put(reference.table, isMove ? outOfGarden(referrer as Tree, draft.now()) : cleared);
+      draft.put(
+        reference.table,
+        isMove ? outOfGarden(referrer as Tree, draft.now(), made) : cleared,
+      );
     }
   }
 }
@@ -137,7 +141,7 @@ export function applyWrites(draft: Draft, writes: readonly Write[]): Draft {
       draft.settings = { ...draft.settings, ...mergeFields(draft.settings, write.set, write.base) };
     } else if (write.op === 'create') applyCreate(draft, write, path);
     else if (write.op === 'update') applyUpdate(draft, write, path);
-    else applyDelete(draft, write.table, write.id);
+    else applyDelete(draft, write.table, write.id, write.made);
   });
   for (const write of settleTimelines(draft, touched)) applyUpdate(draft, write, 'writes');
   return draft;

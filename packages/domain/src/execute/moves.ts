@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { NIL } from 'uuid';
-import { instantOf, type Day } from '../model/day';
+import { FIRST_DAY, instantOf, type Day } from '../model/day';
 import { LIMITS } from '../model/limits';
 import type { Tree } from '../model/rows';
 import type { ChangeEntry } from '../model/timeline';
@@ -124,10 +124,15 @@ export function placesAfterEntries(
   };
 }
 
-/** A tree whose garden is deleted moves out of it. */
-export function outOfGarden(tree: Tree, now: string): Tree {
+/** A tree whose garden is deleted moves out of it, though never before it has arrived. */
+export function outOfGarden(tree: Tree, now: string, made?: Known): Tree {
   const set = { gardenId: null };
-  return withMoves(tree, { ...tree, ...set }, update('bonsai', tree, set), now);
+  const write = update('bonsai', tree, set);
+  const dated =
+    made && made.day >= (knownAsOf(tree, GARDEN)?.day ?? FIRST_DAY)
+      ? { ...write, set: { ...set, updatedAt: made.savedAt }, asOf: made.day }
+      : write;
+  return withMoves(tree, { ...tree, ...set }, dated, now);
 }
 
 /** Whether putting back a tree's garden with its day also takes back this change of its moves. */

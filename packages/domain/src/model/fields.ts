@@ -73,6 +73,11 @@ export function mapField<Value>(
   return v.nullish(v.pipe(countable, v.record(key as v.GenericSchema<string>, value)), () => ({}));
 }
 
+export const orderField = v.pipe(
+  v.number('Order must be a number'),
+  v.finite('Order must be finite'),
+);
+
 export function orNull<Value>(field: Field<Value>): Field<Value | null> {
   return v.optional(v.nullable(field), null);
 }

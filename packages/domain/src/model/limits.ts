@@ -5,6 +5,7 @@ export const LIMITS = {
   tagName: 40,
   treeTags: 200,
   moves: 1000,
+  treeWalks: 300,
   departureNote: 1000,
   shortText: 200,
   notes: 10_000,

@@ -15,6 +15,7 @@ export const MERGED_FIELDS: Readonly<Partial<Record<string, MergeShape>>> = {
   ownValues: 'map',
   propertyDays: 'map',
   propertyTimes: 'map',
+  walkIndexes: 'map',
   details: 'map',
 };
 

@@ -8,6 +8,7 @@ import {
   nameField,
   numberField,
   objectMessage,
+  orderField,
   orEmpty,
   orNull,
   textField,
@@ -22,7 +23,7 @@ import { RECORD_TYPES, WORK_TYPES } from './work-types';
 const garden = {
   id: idField,
   name: nameField('Name', LIMITS.gardenName),
-  sortIndex: v.pipe(v.number('Order must be a number'), v.finite('Order must be finite')),
+  sortIndex: orderField,
   createdAt: timeField,
 };
 
@@ -158,7 +159,7 @@ const ownProperty = {
   kind: choiceField('Kind', ['text', 'number', 'choice']),
   unit: orEmpty(textField('Unit', LIMITS.unit)),
   choices: v.nullish(listField(nameField('Choice'), LIMITS.choices, TOO_MANY_CHOICES), () => []),
-  sortIndex: garden.sortIndex,
+  sortIndex: orderField,
   hiddenAt: orNull(timeField),
   createdAt: timeField,
 };
@@ -169,7 +170,7 @@ const kind = {
   type: choiceField('Type', WORK_TYPES),
   name: orEmpty(textField('Name', LIMITS.kindName)),
   icon: orEmpty(textField('Icon', LIMITS.kindName)),
-  sortIndex: garden.sortIndex,
+  sortIndex: orderField,
   hiddenAt: orNull(timeField),
   createdAt: timeField,
 };

@@ -1,10 +1,13 @@
+import { NIL } from 'uuid';
 import * as v from 'valibot';
 import {
   choiceField,
   dayField,
   idField,
   listField,
+  mapField,
   objectMessage,
+  orderField,
   orEmpty,
   orNull,
   textField,
@@ -50,6 +53,9 @@ export const TREE_PLACE_FIELDS = {
   tagIds: v.nullish(listField(idField, LIMITS.treeTags, TOO_MANY_TAGS), () => []),
   /** Set while the tree is no longer kept. */
   departure: orNull(departure),
-  /** Its place in the order in which the keeper walks its garden. */
-  walkIndex: orNull(v.pipe(v.number('Order must be a number'), v.finite('Order must be finite'))),
+  /** Its place in the order in which the keeper walks each garden, by `walkKeyOf`. */
+  walkIndexes: mapField(textField('Garden'), orderField, LIMITS.treeWalks),
 };
+
+/** The nil UUID stands for no garden. */
+export const walkKeyOf = ({ gardenId }: { gardenId: string | null }): string => gardenId ?? NIL;

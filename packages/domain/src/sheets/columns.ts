@@ -4,6 +4,7 @@ import { propertiesOf, propertyByKey } from '../model/own-properties';
 import { fieldsOf, REPOT_PROPERTIES, type Property } from '../model/properties';
 import { isLink } from '../model/property-log';
 import { fieldValue, type Tree, type TreeRecord } from '../model/rows';
+import { distinctTags } from '../model/tags';
 import { DEPARTURE_LABELS } from '../model/tree-places';
 import { isOwnKey, treeValues } from '../model/tree-values';
 import { kindOfWork } from '../model/work-kinds';
@@ -94,7 +95,7 @@ export function treeColumns(source: SheetSource): SheetColumn<Tree>[] {
   const columns = withDistinctHeaders([
     ...propertiesOf(source).flatMap((property) => propertyColumns(property, source)),
     column('Tags', 'tags', ({ tagIds }) =>
-      tagsCell(tagIds.flatMap((id) => source.tags.get(id)?.name ?? [])),
+      tagsCell(distinctTags(tagIds, source.tags).map(({ name }) => name)),
     ),
     column('Status', 'status', ({ departure }) => departure && DEPARTURE_LABELS[departure.reason]),
     column('Left on', 'leftOn', ({ departure }) => departure?.day),

@@ -23,6 +23,14 @@ export interface Passage extends Dated {
 // A tree's leaving has no time of its own, and nothing follows it on its day.
 const END_OF_DAY = '9999';
 
+/** The tree as it stood when it left. A later move, as from a deleted garden, was no real one. */
+function untilDeparture(tree: Tree): Tree {
+  const { moves, departure } = tree;
+  const next = departure && moves.find(({ day }) => day > departure.day);
+  if (!next) return tree;
+  return { ...tree, gardenId: next.gardenId, moves: moves.slice(0, moves.indexOf(next)) };
+}
+
 function movesOf(tree: Tree, gardenId: string): Passage[] {
   const places = placesOf(tree);
   return tree.moves.flatMap(({ day, savedAt }, index): Passage[] => {
@@ -44,10 +52,9 @@ function departureOf({ id, departure, gardenId: last }: Tree, gardenId: string):
 
 /** A garden's arrivals and departures, from its trees alone. `trees` are those that ever stood there. */
 export function passagesOf(gardenId: string, trees: readonly Tree[]): Passage[] {
-  const single = trees.flatMap((tree) => [
-    ...movesOf(tree, gardenId),
-    ...departureOf(tree, gardenId),
-  ]);
+  const single = trees
+    .map(untilDeparture)
+    .flatMap((tree) => [...movesOf(tree, gardenId), ...departureOf(tree, gardenId)]);
   return [...groupBy(single, ({ key }) => key).values()].map((same) => ({
     ...same[0],
     trees: same.flatMap((passage) => passage.trees) as Passage['trees'],

@@ -2,6 +2,7 @@ import type { Collection } from '../model/collection';
 import type { Day } from '../model/day';
 import type { KindKey } from '../model/kind-keys';
 import type { Tag, Tree } from '../model/rows';
+import { distinctTags, treesTagged } from '../model/tags';
 import { searchTrees } from './search';
 import { lastDone, wiredSince, type Summaries } from './summary';
 import { byName, earliestFirst } from './tree-order';
@@ -28,9 +29,7 @@ export function filterTrees(
 ): Tree[] {
   let shown = searchTrees(trees, filter.text);
   // A tag that was deleted while it was chosen has no chip left to turn it off.
-  for (const tagId of filter.tagIds.filter((id) => tags.has(id))) {
-    shown = shown.filter((tree) => tree.tagIds.includes(tagId));
-  }
+  for (const tag of distinctTags(filter.tagIds, tags)) shown = treesTagged(shown, tag, tags);
   if (filter.wireOn) {
     const wired = ({ id }: Tree): Day | undefined => wiredSince(summaries.get(id));
     shown = earliestFirst(shown.filter(wired), wired);
@@ -49,6 +48,10 @@ export function tagsOn(
   trees: Iterable<{ tagIds: readonly string[] }>,
   tags: Collection['tags'],
 ): Tag[] {
-  const ids = new Set([...trees].flatMap((tree) => tree.tagIds));
-  return [...ids].flatMap((id) => tags.get(id) ?? []).sort(byName);
+  const ids = [...trees].flatMap((tree) => tree.tagIds);
+  return distinctTags(ids, tags).sort(byName);
+}
+
+export function allTags(tags: Collection['tags']): Tag[] {
+  return distinctTags(tags.keys(), tags).sort(byName);
 }

@@ -4,6 +4,7 @@ import { LAST_DAY, type Day } from '../model/day';
 import { dueDayOf } from '../model/next-due';
 import { compareText } from '../model/row-order';
 import type { Todo, Tree } from '../model/rows';
+import { walkKeyOf } from '../model/tree-places';
 import { lastDone, type Summaries } from './summary';
 
 export const TREE_ORDERS = {
@@ -23,11 +24,14 @@ export function byName(a: { id: string; name: string }, b: { id: string; name: s
   return collator.compare(a.name, b.name) || compareText(a.id, b.id);
 }
 
+/** A tree's place in the keeper's order of the garden where it stands, if it was given one. */
+export const walkIndexOf = (tree: Tree): number | undefined => tree.walkIndexes[walkKeyOf(tree)];
+
 /** Garden by garden, as the keeper walks each. Trees without a place in that order follow by name. */
 export function inWalkOrder(trees: readonly Tree[], gardens: Collection['gardens']): Tree[] {
   const ranks = new Map(orderedGardens(gardens).map(({ id }, rank) => [id, rank]));
   const gardenRank = (tree: Tree): number => ranks.get(tree.gardenId ?? '') ?? ranks.size;
-  const place = (tree: Tree): number => tree.walkIndex ?? Number.MAX_SAFE_INTEGER;
+  const place = (tree: Tree): number => walkIndexOf(tree) ?? Number.MAX_SAFE_INTEGER;
   return [...trees].sort(
     (a, b) => gardenRank(a) - gardenRank(b) || place(a) - place(b) || byName(a, b),
   );

@@ -88,6 +88,7 @@ const wasDueOn = maybe(dayField('Due date'));
 const done = maybe(
   v.object({ on: dayField('Day done'), wasDueOn: dayField('Due date') }, objectMessage),
 );
+const made = maybe(v.object({ day: dayField('Day'), savedAt: timeField }, objectMessage));
 
 const op = v.any();
 const create = byTable((table) => ({ op, when, asOf, onTimeline, row: whole(ROW_FIELDS[table]) }));
@@ -115,7 +116,13 @@ const write = chosenBy(
         settings: { op, when, set: some(SETTINGS_FIELDS), base, editTimes: maybe(editTimesField) },
       },
     ),
-    delete: byTable(() => ({ op, when, onTimeline, id: idField })),
+    delete: byTable((table) => ({
+      op,
+      when,
+      onTimeline,
+      id: idField,
+      ...(table === 'gardens' && { made }),
+    })),
   },
   'The op must be create, update or delete',
 );

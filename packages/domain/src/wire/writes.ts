@@ -3,6 +3,7 @@ import type { EditTimes } from '../model/edit-times';
 import { baseFor } from '../model/merged-fields';
 import { isOwned } from '../model/owned';
 import type { Row, Settings, Table, TreeRecord } from '../model/rows';
+import type { Known } from '../model/tree-values';
 import { splitPhotoLists } from './split-photo-lists';
 
 /** A write is skipped unless this row exists and these fields match. A map matches by the keys named. */
@@ -66,6 +67,8 @@ export interface Update<T extends Table = Table> extends Aimed<T> {
 
 export interface Delete<T extends Table = Table> extends Aimed<T> {
   op: 'delete';
+  /** For a garden, the keeper's day and time, which date its trees' moves out of it. */
+  made?: Known;
 }
 
 interface SettingsUpdate extends Guarded {

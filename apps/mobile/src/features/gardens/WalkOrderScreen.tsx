@@ -1,4 +1,11 @@
-import { gardenName, inWalkOrder, setWalkOrder, treesIn, type Tree } from '@bonsai/domain';
+import {
+  gardenName,
+  inWalkOrder,
+  setWalkOrder,
+  treesIn,
+  walkIndexOf,
+  type Tree,
+} from '@bonsai/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -60,7 +67,7 @@ function WalkOrder({ gardenId, name }: { gardenId: string; name: string }): Reac
     const view = currentCollection();
     return inWalkOrder(treesIn(gardenId, view), view.gardens);
   });
-  const opened = trees.filter(({ walkIndex }) => walkIndex !== null).map(({ id }) => id);
+  const opened = trees.filter((tree) => walkIndexOf(tree) !== undefined).map(({ id }) => id);
   const [order, setOrder] = useState(opened);
   const liftGuard = useLeaveGuard(order.join() !== opened.join());
 

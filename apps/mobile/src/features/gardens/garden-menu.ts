@@ -20,7 +20,7 @@ async function askHowToDelete(garden: Garden): Promise<void> {
   const hasFormer = treesIn(FORMER_TREES, view).some(({ gardenId }) => gardenId === garden.id);
   const spared = hasFormer ? ' Its former trees stay.' : '';
   const remove = (doomed: typeof trees): Promise<unknown> =>
-    commit(`Deleted ${garden.name}`, () => deleteGarden(garden, doomed));
+    commit(`Deleted ${garden.name}`, (_, moment) => deleteGarden(garden, doomed, moment));
   if (trees.length === 0) {
     if (await ask({ title, message: 'It has no trees.' + spared, confirm: 'Delete garden' }))
       await remove([]);

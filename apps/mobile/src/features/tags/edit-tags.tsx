@@ -1,4 +1,12 @@
-import { byName, deleteTag, namesakeOf, renameTag, tagNameSchema, type Tag } from '@bonsai/domain';
+import {
+  allTags,
+  deleteTag,
+  namesakeOf,
+  renameTag,
+  tagNameSchema,
+  treesTagged,
+  type Tag,
+} from '@bonsai/domain';
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { ask, closeSheet, openMenu, openSheet } from '@/components/overlay/overlays';
 import { count } from '@/core/format';
@@ -7,8 +15,8 @@ import { NameForm } from '../fields/NameForm';
 import { commit } from '../saving/commit';
 
 function treesWith(tag: Tag): string {
-  const trees = [...currentCollection().trees.values()];
-  return count(trees.filter(({ tagIds }) => tagIds.includes(tag.id)).length, 'tree');
+  const { trees, tags } = currentCollection();
+  return count(treesTagged([...trees.values()], tag, tags).length, 'tree');
 }
 
 async function rename(tag: Tag, name: string): Promise<void> {
@@ -16,11 +24,11 @@ async function rename(tag: Tag, name: string): Promise<void> {
   closeSheet();
   if (namesake) {
     const title = `Join ${tag.name} to ${namesake.name}?`;
-    const message = `That name is taken, so the two tags would become one. This cannot be undone.`;
+    const message = 'That name is taken, so the two tags would become one.';
     if (!(await ask({ title, message, confirm: 'Join the tags' }))) return;
   }
-  await commit(namesake ? `Joined to ${namesake.name}` : `Renamed to ${name}`, (view, moment) =>
-    renameTag(tag, name, view, moment),
+  await commit(namesake ? `Joined to ${namesake.name}` : `Renamed to ${name}`, ({ tags }) =>
+    renameTag(tag, name, tags),
   );
 }
 
@@ -40,7 +48,7 @@ function askNewName(tag: Tag): void {
 async function confirmRemoval(tag: Tag): Promise<void> {
   const message = `It comes off ${treesWith(tag)}, and nothing else changes. This cannot be undone.`;
   if (!(await ask({ title: `Remove ${tag.name}?`, message, confirm: 'Remove tag' }))) return;
-  await commit(`Removed ${tag.name}`, () => deleteTag(tag));
+  await commit(`Removed ${tag.name}`, ({ tags }) => deleteTag(tag, tags));
 }
 
 function openTagMenu(tag: Tag): void {
@@ -51,16 +59,14 @@ function openTagMenu(tag: Tag): void {
 }
 
 export function askWhichTagToEdit(): void {
-  const content = [...currentCollection().tags.values()]
-    .sort(byName)
-    .map((tag) => (
-      <ChoiceRow
-        key={tag.id}
-        icon="tag"
-        label={tag.name}
-        detail={treesWith(tag)}
-        onPress={() => closeSheet() && openTagMenu(tag)}
-      />
-    ));
+  const content = allTags(currentCollection().tags).map((tag) => (
+    <ChoiceRow
+      key={tag.id}
+      icon="tag"
+      label={tag.name}
+      detail={treesWith(tag)}
+      onPress={() => closeSheet() && openTagMenu(tag)}
+    />
+  ));
   openSheet({ title: 'Edit tags', content });
 }

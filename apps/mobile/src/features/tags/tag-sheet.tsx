@@ -1,4 +1,4 @@
-import { byName, newTagsSchema, tagTrees, type Tree } from '@bonsai/domain';
+import { allTags, newTagsSchema, tagTrees, treesTagged, type Tree } from '@bonsai/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -15,7 +15,8 @@ import { whoOf } from '../tree-names/name-trees';
 
 function TagForm({ treeIds, onSaved }: Chosen): ReactNode {
   const allTrees = useCollection((view) => view.trees);
-  const tags = [...useCollection((view) => view.tags).values()].sort(byName);
+  const tagRows = useCollection((view) => view.tags);
+  const tags = allTags(tagRows);
   const trees = treeIds.flatMap((id): Tree | [] => allTrees.get(id) ?? []);
   // A tag that was not tapped stays on the trees that have it, even if those are only some.
   const [tapped, setTapped] = useState<Record<string, boolean>>({});
@@ -32,8 +33,9 @@ function TagForm({ treeIds, onSaved }: Chosen): ReactNode {
   };
   return (
     <>
-      {tags.map(({ id, name }) => {
-        const carriers = trees.filter(({ tagIds }) => tagIds.includes(id)).length;
+      {tags.map((tag) => {
+        const { id, name } = tag;
+        const carriers = treesTagged(trees, tag, tagRows).length;
         const ticked = tapped[id] ?? carriers === trees.length;
         const isOnSome = !(id in tapped) && !ticked && carriers > 0;
         return (

@@ -32,7 +32,8 @@ export function TreeFilterChips({
   const today = useToday();
   const kinds = useKinds();
   const allTags = useCollection((view) => view.tags);
-  const { text, tagIds, lastDone, wireOn } = filter;
+  const { text, lastDone, wireOn } = filter;
+  const tagIds = tagsOn([filter], allTags).map(({ id }) => id);
   const change = (part: Partial<TreeFilter>): void => onChange({ ...filter, ...part });
   const askKind = (): void =>
     openMenu(

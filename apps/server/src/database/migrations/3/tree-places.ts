@@ -74,7 +74,7 @@ export async function treePlaces(scope: Scope): Promise<void> {
     `moves text not null default '[]'`,
     `"tagIds" text not null default '[]'`,
     'departure text',
-    '"walkIndex" double precision',
+    `"walkIndexes" text not null default '{}'`,
   ]);
   const accounts = await scope.queries.selectFrom('accounts').select('id').execute();
   for (const { id } of accounts) await deriveMoves(scope, id);
