@@ -8,7 +8,7 @@ import { jpeg } from './support/pictures';
  * Touches the right end of a control twice. The page's timers are held in between, so that a slow
  * machine cannot make two taps of it, and the second touch comes once `arrival` is there to be hit.
  */
-async function doubleTap(phone: Phone, target: Locator, arrival: Locator, gapMs = 300) {
+async function doubleTap(phone: Phone, target: Locator, arrival: Locator, gapMs = 300, stepMs = 2) {
   const { page } = phone;
   await target.tap({ trial: true });
   const { x, y, width, height } = (await target.boundingBox())!;
@@ -16,7 +16,7 @@ async function doubleTap(phone: Phone, target: Locator, arrival: Locator, gapMs 
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
   await touch();
   await expect(async () => {
-    await page.clock.runFor(2);
+    await page.clock.runFor(stepMs);
     await expect(arrival).toBeAttached({ timeout: 200 });
   }).toPass();
   await page.clock.runFor(gapMs - 40);
@@ -64,7 +64,8 @@ test('the second tap on a form’s button, or on a photo’s Delete, does not hi
   await phone.tap(/^Photo of/);
   await phone.tap('Photo menu');
   await phone.menuAtRest();
-  await doubleTap(phone, phone.button('Delete'), phone.text('Photo deleted'));
+  // A menu slides away before it acts, so the clock has further to go.
+  await doubleTap(phone, phone.button('Delete'), phone.text('Photo deleted'), 200, 25);
   await phone.tab('History');
   await expect(phone.button('Undo')).toBeVisible();
   await stored(({ photos }) => photos.length).toBe(0);
