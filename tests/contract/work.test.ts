@@ -1,6 +1,6 @@
 import { create, editKind, showKind, update } from '@bonsai/domain';
 import { expect, test } from 'vitest';
-import { aRecord, newId } from '../support/rows';
+import { aPhoto, aRecord, newId } from '../support/rows';
 import { onEveryBackend, refusal } from './keeper';
 
 onEveryBackend((newKeeper) => {
@@ -23,6 +23,29 @@ onEveryBackend((newKeeper) => {
     await changesOf(...editKind(feeding, { name: 'Feed', icon: 'fertilise' }, unchanged));
     await changesOf(...showKind(feeding, false, unchanged, moment));
     expect((await all()).kinds).toMatchObject([{ name: 'Feed', hiddenAt: moment.now }]);
+  });
+
+  test.each(['before', 'after'])('a photo added %s a redating follows it', async (order) => {
+    const { send, all, bonsaiId } = await newKeeper();
+    const record = aRecord({ bonsaiId, date: '2026-06-20' });
+    const scan = aPhoto({ bonsaiId, takenOn: record.date });
+    const shot = aPhoto({ bonsaiId, takenOn: record.date, datedBy: 'camera' });
+    const days = async () => {
+      const { photos } = await all();
+      return [scan, shot].map(({ id }) => photos.find((photo) => photo.id === id)?.takenOn);
+    };
+    await send(create('records', record));
+    const adding = [
+      create('photos', scan),
+      create('photos', shot),
+      update('records', record, { photoIds: [scan.id, shot.id] }),
+    ];
+    const batches = [adding, [update('records', record, { date: '1998-04-01' })]];
+    for (const writes of order === 'before' ? batches : batches.reverse()) await send(...writes);
+    expect(await days()).toEqual(['1998-04-01', '2026-06-20']);
+    // The redating device undoes it without ever having seen the photos.
+    await send(update('records', { ...record, date: '1998-04-01' }, { date: record.date }));
+    expect(await days()).toEqual(['2026-06-20', '2026-06-20']);
   });
 
   test('a detail that is not short text is refused', async () => {

@@ -81,6 +81,22 @@ test('a to-do of an own kind is met only by that work, and its Action records it
   expect(world.history()[0]).toMatchObject({ type: 'prune', kindId: own.kindId, notes: '' });
 });
 
+test('the first change of a built-in tile and a reordering are undone, and can be made again', () => {
+  const { world, own } = withOwnKind();
+  const tiles = () => allKinds(world.collection.kinds);
+  const before = tiles();
+  const rename = () =>
+    world.act((all) => editKind({ type: 'water' }, { name: 'Soak', icon: 'sun' }, all));
+  world.apply(rename());
+  expect(tiles()).toEqual(before);
+  const undo = world.act((all) => shiftKind(own, -10, all));
+  expect(tiles()[0]).toEqual(own);
+  rename();
+  world.apply(undo);
+  expect(tiles().map(({ key }) => key)).toEqual(before.map(({ key }) => key));
+  expect(tiles()[0]?.name).toBe('Soak');
+});
+
 test('a record that an older app retyped, or whose kind is missing, goes by its type', () => {
   const { world, own } = withOwnKind();
   expect(kindOfWork({ type: 'water', kindId: own.kindId }, world.collection.kinds).done).toBe(

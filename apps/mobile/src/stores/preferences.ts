@@ -24,6 +24,11 @@ export const usePreferences = create<Preferences>()(
 
 const PICKS_KEPT = 6;
 
+/** They name an account's trees, so they leave the device with it. */
+export function forgetPicked(): void {
+  usePreferences.setState({ lastPicked: [] });
+}
+
 export function rememberPicked(picked: WorkedTogether): void {
   if (picked.treeIds.length < 2) return;
   const isOther = ({ treeIds }: WorkedTogether): boolean =>

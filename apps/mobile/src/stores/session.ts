@@ -18,6 +18,7 @@ import {
 import { discardPickedCopies } from '@/services/photos/picker';
 import { deviceStorage } from '@/services/storage/device-storage';
 import { JsonStore } from '@/services/storage/json-store';
+import { forgetPicked } from './preferences';
 
 interface Session {
   started: boolean;
@@ -124,6 +125,7 @@ async function forget(account: Account): Promise<void> {
   await account.tokens.erase();
   await account.replica.erase();
   await dropAccount(account.identity);
+  forgetPicked();
   discardPickedCopies();
   exportFile.discard();
   useSession.setState({ email: '' });

@@ -14,6 +14,7 @@ import {
 import { keepFiles } from '../photos/file-rows';
 import type { AccountTransaction } from './account-transaction';
 import { existingIds, rowsById, tombstonesById } from './find-rows';
+import { loadRecordPhotos } from './load-record-photos';
 import { loadReferrers } from './load-referrers';
 import { loadTimelines } from './load-timelines';
 
@@ -73,6 +74,7 @@ export async function loadSource(
   }
   await loadReferrers(transaction, writes, rows);
   await loadTimelines(transaction, writes, rows);
+  await loadRecordPhotos(transaction, writes, rows);
   const uploaded = await keepFiles(transaction, storagePathsIn(writes, rows));
   const source = sourceOver(rows, {
     settings: JSON.parse(transaction.state.settings) as Settings,

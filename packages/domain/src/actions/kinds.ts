@@ -67,7 +67,7 @@ export function showKind(
   return changeKind(kind, { hiddenAt: shown ? null : moment.now }, kinds);
 }
 
-export function shiftKind(kind: KindFields, step: -1 | 1, { kinds }: WithKinds): Write[] {
+export function shiftKind(kind: KindFields, step: number, { kinds }: WithKinds): Write[] {
   const { id } = rowOfKind(kind, kinds);
   return withRowsStored(shiftInOrder('kinds', orderedKindRows(kinds), id, step), kinds);
 }

@@ -1,3 +1,4 @@
+import { isDatedByRecord } from '../execute/follow-record-day';
 import type { Day } from '../model/day';
 import type { Photo, TreeRecord } from '../model/rows';
 import { onlyWhile, update, type Write } from '../wire/writes';
@@ -7,8 +8,7 @@ import { updateChanged } from './changed-values';
 export function followRecordDate(record: TreeRecord, photos: readonly Photo[], day: Day): Write[] {
   if (day === record.date) return [];
   return photos
-    .filter(({ id }) => record.photoIds.includes(id))
-    .filter(({ datedBy, takenOn }) => datedBy === null && takenOn === record.date)
+    .filter((photo) => record.photoIds.includes(photo.id) && isDatedByRecord(photo, record.date))
     .map((photo) => ({
       ...update('photos', photo, { takenOn: day }),
       ...onlyWhile('photos', photo.id, { datedBy: null }),

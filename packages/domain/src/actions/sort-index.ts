@@ -2,12 +2,12 @@ import type { Row } from '../model/rows';
 import type { Write } from '../wire/writes';
 import { updateChanged } from './changed-values';
 
-/** Moves one row a step, and numbers them all afresh, since two devices may have given two one index. */
+/** Moves one row by some places, and numbers them all afresh, since two devices may have given two one index. */
 export function shiftInOrder<T extends 'gardens' | 'properties' | 'kinds'>(
   table: T,
   ordered: readonly Row<T>[],
   id: string,
-  step: -1 | 1,
+  step: number,
 ): Write[] {
   const order = [...ordered];
   const from = order.findIndex((row) => row.id === id);

@@ -5,7 +5,8 @@ import { movesFollowGarden } from '../execute/moves';
 import type { Moment } from '../model/collection';
 import { MERGED_FIELDS } from '../model/merged-fields';
 import { isOwned } from '../model/owned';
-import { fieldValue, TABLES, type Row, type Table, type Tree } from '../model/rows';
+import { fieldValue, TABLES, type KindRow, type Row, type Table, type Tree } from '../model/rows';
+import { builtInRowOf } from '../model/work-kinds';
 import { createOnce, onlyWhile, remove, update, type Write } from '../wire/writes';
 import { changedValues } from './changed-values';
 import { revertValues, VALUE_FIELDS } from './undo-values';
@@ -64,6 +65,12 @@ function revertRow(table: Table, before: Row, after: Row, moment: Moment): Write
   return [...values, ...revertFields(table, before, after, moment)];
 }
 
+/** A built-in kind is there before its row is stored, and its id could not be used again once deleted. */
+function rowBefore({ source }: Draft, table: Table, after: Row): Row | undefined {
+  const stored = source.get(table, after.id);
+  return table === 'kinds' ? (stored ?? builtInRowOf(after as KindRow)) : stored;
+}
+
 /**
  * The writes that take back what a draft holds. A field goes back only while it still has the value
  * that this save gave it, and a list or story loses only this save's part of it.
@@ -77,7 +84,7 @@ export function undoOf(draft: Draft, moment: Moment): Write[] {
       revived.push(...revive(table, draft.source.get(table, row.id) ?? row));
     }
     for (const after of draft.written.of(table).values()) {
-      const before = draft.source.get(table, after.id);
+      const before = rowBefore(draft, table, after);
       if (!before) dropped.push(removeCreated(table, after));
       else if (!saysTheSame(before, after))
         reverted.push(...revertRow(table, before, after, moment));

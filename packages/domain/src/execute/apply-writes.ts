@@ -16,6 +16,7 @@ import { Refusal } from '../wire/refusal';
 import type { Condition, Create, Update, Write } from '../wire/writes';
 import { addedOn, withDatedValues } from './dated-values';
 import type { Draft } from './draft';
+import { followRecordDay } from './follow-record-day';
 import { mergeFields } from './merge-fields';
 import { outOfGarden, withMoves } from './moves';
 import { idsIn, REFERENCES, withoutTargets } from './references';
@@ -88,7 +89,7 @@ function applyCreate(draft: Draft, write: Create, path: string): void {
 }
 
 function applyUpdate(draft: Draft, write: Update, path: string): void {
-  const { table, id, set, base, done, postponed, wasDueOn } = write;
+  const { table, id, set, base, done, postponed, wasDueOn, wasOn } = write;
   if ((set.id ?? id) !== id) throw new Refusal(400, `${path}.set.id`, 'An id cannot be changed');
   const row = draft.get(table, id);
   if (!row) return refuseUnknown(draft, table, id, `${path}.id`);
@@ -99,6 +100,7 @@ function applyUpdate(draft: Draft, write: Update, path: string): void {
   if (postponed) return draft.put('todos', settlePostponement(todo, todoValues));
   if (wasDueOn) return draft.put('todos', settleEdit(todo, todoValues, wasDueOn));
   const updated = { ...row, ...mergeFields(row, values, base) } as Row;
+  if (wasOn) followRecordDay(draft, updated as TreeRecord, [wasOn, (row as TreeRecord).date]);
   if (table !== 'bonsai') return store(draft, table, updated);
   const [tree, treeWrite] = [row as Tree, { ...write, set: values } as Update<'bonsai'>];
   const dated = withDatedValues(tree, updated as Tree, treeWrite, draft.now());

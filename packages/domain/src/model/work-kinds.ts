@@ -50,6 +50,11 @@ export function rowOfKind({ type, kindId }: KindFields, kinds: Kinds): KindRow {
 
 const isOwn = ({ id, type }: KindRow): boolean => id !== '' && id !== BUILT_IN_IDS.get(type);
 
+/** What the row of a built-in kind held before any change. An own kind has none. */
+export function builtInRowOf(row: KindRow): KindRow | undefined {
+  return isOwn(row) ? undefined : rowOfKind({ type: row.type }, new Map());
+}
+
 function kindFrom(row: KindRow): WorkKind {
   const { type, name, icon, hiddenAt } = row;
   const { action, done, details = [], notesExample } = labelsOf(type);

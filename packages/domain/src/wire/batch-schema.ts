@@ -85,6 +85,7 @@ const asOf = maybe(dayField('Day'));
 const flag = maybe(v.boolean('This must be true or false'));
 const [onTimeline, postponed] = [flag, flag];
 const wasDueOn = maybe(dayField('Due date'));
+const wasOn = maybe(dayField('Date'));
 const done = maybe(
   v.object({ on: dayField('Day done'), wasDueOn: dayField('Due date') }, objectMessage),
 );
@@ -111,6 +112,7 @@ const write = chosenBy(
         set: some(ROW_FIELDS[table]),
         base,
         ...(table === 'todos' && { done, postponed, wasDueOn }),
+        ...(table === 'records' && { wasOn }),
       }),
       {
         settings: { op, when, set: some(SETTINGS_FIELDS), base, editTimes: maybe(editTimesField) },

@@ -63,6 +63,8 @@ export interface Update<T extends Table = Table> extends Aimed<T> {
   wasDueOn?: Day;
   /** The to-do takes the `dueOn` in `set` only if it is open and due before then. */
   postponed?: boolean;
+  /** The date that the writer saw on a record. Photos that had its date then end on its new one. */
+  wasOn?: Day;
 }
 
 export interface Delete<T extends Table = Table> extends Aimed<T> {
@@ -112,6 +114,12 @@ function movesPoint(row: Row, set?: Partial<TreeRecord>): OnTimeline {
   return stays ? {} : { onTimeline: true };
 }
 
+/** Names the day of a record whose date or photos change, so that its photos keep to its date. */
+function dayOfPhotos(row: Row, set: Partial<TreeRecord>): Pick<Update, 'wasOn'> {
+  const isWork = 'change' in row && !row.change;
+  return isWork && (set.date || set.photoIds) ? { wasOn: row.date } : {};
+}
+
 export function update<T extends Table>(table: T, row: Row<T>, set: Partial<Row<T>>): Update<T> {
   return {
     op: 'update',
@@ -119,6 +127,7 @@ export function update<T extends Table>(table: T, row: Row<T>, set: Partial<Row<
     set,
     ...baseFor(row, set),
     ...movesPoint(row, set as Partial<TreeRecord>),
+    ...dayOfPhotos(row, set as Partial<TreeRecord>),
   };
 }
 

@@ -15,7 +15,6 @@ import { Touchable } from '@/components/Touchable';
 import { RADIUS, themedStyles } from '@/core/theme';
 import { currentCollection, useKinds } from '@/stores/collection';
 import { commit } from '../saving/commit';
-import { commitKindChange } from './commit-kind-change';
 import { KIND_ICONS } from './kind-icons';
 import { TypeField } from './TypeGrid';
 
@@ -61,7 +60,7 @@ function KindForm({ opened }: { opened: WorkKind | undefined }): ReactNode {
       button="Save"
       save={async (plan) => {
         await (opened
-          ? commitKindChange(`Saved ${plan.name}`, opened, (view) => editKind(opened, plan, view))
+          ? commit(`Saved ${plan.name}`, (view) => editKind(opened, plan, view))
           : commit(`Added ${plan.name}`, (view, moment) => addKind(plan, view, moment)));
       }}
     >

@@ -23,23 +23,22 @@ import { dotted } from '@/core/format';
 import { SPACE } from '@/core/theme';
 import { useKinds } from '@/stores/collection';
 import { openKindForm } from '../navigation/work-destinations';
-import { commit, save } from '../saving/commit';
-import { commitKindChange } from './commit-kind-change';
+import { commit } from '../saving/commit';
 import { iconOf } from './kind-icons';
 
-function openKindMenu(kind: WorkKind, isFirst: boolean, isLast: boolean): void {
+function openKindMenu(kind: WorkKind, index: number, isLast: boolean): void {
   const { key, name, hidden } = kind;
-  const shift = (step: -1 | 1): unknown =>
-    save('Order of the tiles', (view) => shiftKind(kind, step, view));
+  const shift = (step: number): unknown =>
+    commit(`Reordered ${name}`, (view) => shiftKind(kind, step, view));
   const toggle = (): unknown =>
-    commitKindChange(
+    commit(
       hidden ? `${name} is shown` : `${name} is hidden, and its records are kept`,
-      kind,
       (view, moment) => showKind(kind, hidden, view, moment),
     );
   openMenu(name, [
     { label: 'Rename or change icon', onPress: () => openKindForm(key) },
-    !isFirst && { label: 'Move up', onPress: () => shift(-1) },
+    index > 1 && { label: 'Move to the top', onPress: () => shift(-index) },
+    index > 0 && { label: 'Move up', onPress: () => shift(-1) },
     !isLast && { label: 'Move down', onPress: () => shift(1) },
     { label: hidden ? 'Show' : 'Hide', onPress: toggle },
   ]);
@@ -86,7 +85,7 @@ export function KindsScreen(): ReactNode {
                 icon={iconOf(kind)}
                 title={kind.name}
                 hint="more"
-                onPress={() => openKindMenu(kind, index === 0, index === all.length - 1)}
+                onPress={() => openKindMenu(kind, index, index === all.length - 1)}
               >
                 {line !== '' && <Meta>{line}</Meta>}
               </EntryRow>

@@ -1,0 +1,23 @@
+import { targetId, type RowSet, type TreeRecord, type Write } from '@bonsai/domain';
+import type { AccountTransaction } from './account-transaction';
+import { rowsById } from './find-rows';
+
+/** Loads the photos that may follow the day of a record which is updated with `wasOn`. */
+export async function loadRecordPhotos(
+  transaction: AccountTransaction,
+  writes: readonly Write[],
+  into: RowSet,
+): Promise<void> {
+  const recordIds = new Set(
+    writes.flatMap((write) => ('wasOn' in write && write.wasOn ? write.id : [])),
+  );
+  const photoIds = writes.flatMap((write) => {
+    if (write.table !== 'records' || write.op === 'delete') return [];
+    if (!recordIds.has(targetId(write))) return [];
+    const values: Partial<TreeRecord> = write.op === 'create' ? write.row : write.set;
+    return [values, into.get('records', targetId(write))].flatMap((row) => row?.photoIds ?? []);
+  });
+  for (const photo of await rowsById(transaction, 'photos', [...new Set(photoIds)])) {
+    into.put('photos', photo);
+  }
+}
