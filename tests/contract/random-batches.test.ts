@@ -13,6 +13,7 @@ import type { Api } from '../../apps/mobile/src/services/api/api';
 import { BACKENDS, tokenKeeper } from '../support/backends';
 import {
   aGarden,
+  aKind,
   aMix,
   anOwnProperty,
   aPhoto,
@@ -35,6 +36,7 @@ const FIELDS = {
   substrates: [aMix, { name: fc.constantFrom('A', 'B') }],
   tags: [aTag, { name: fc.constantFrom('A', 'B') }],
   properties: [anOwnProperty, { choices: fc.subarray(['A', 'B']) }],
+  kinds: [aKind, { sortIndex: fc.nat(3) }],
   bonsai: [
     aTree,
     { tagIds: fc.subarray(IDS), gardenId: link, substrateId: link, coverPhotoId: link },
