@@ -14,7 +14,7 @@ export async function loadRecordPhotos(
   const photoIds = writes.flatMap((write) => {
     if (write.table !== 'records' || write.op === 'delete') return [];
     if (!recordIds.has(targetId(write))) return [];
-    const values: Partial<TreeRecord> = write.op === 'create' ? write.row : write.set;
+    const values = (write.op === 'create' ? write.row : write.set) as Partial<TreeRecord>;
     return [values, into.get('records', targetId(write))].flatMap((row) => row?.photoIds ?? []);
   });
   for (const photo of await rowsById(transaction, 'photos', [...new Set(photoIds)])) {
