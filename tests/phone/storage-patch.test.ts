@@ -1,9 +1,12 @@
 import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { APP } from '../../scripts/web-build';
 
-const SOURCE = new URL(
-  '../../apps/mobile/node_modules/@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java',
-  import.meta.url,
+const SOURCE = join(
+  APP,
+  'node_modules/@react-native-async-storage/async-storage',
+  'android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java',
 );
 
 test('Android’s storage reports a database that will not open, and does not delete it', async () => {
