@@ -1,7 +1,16 @@
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { addPhotos, changeSettings, create, deleteRecords, recordWork } from '@bonsai/domain';
+import {
+  addPhotos,
+  changeSettings,
+  changeTrees,
+  create,
+  deleteRecords,
+  recordWork,
+  type Tree,
+} from '@bonsai/domain';
 import { expect, test } from 'vitest';
 import { MemoryServer } from '@/services/api/memory-api';
+import { seal, unseal } from '@/services/storage/seal';
 import { tokenKeeper } from '../support/backends';
 import { aGarden, aMix, aTodo, aTree, newId } from '../support/rows';
 import { App, Disk } from './app';
@@ -58,6 +67,28 @@ test.each(readdirSync(FIXTURES))('%s opens whole', async (name) => {
   // Without its time, a wiring and an unwiring of one day could not be told apart.
   const tallies = [...app.view.summaries.values()].flatMap(({ records }) => Object.values(records));
   expect(new Set(tallies.map((tally) => typeof tally?.[2]))).toEqual(new Set(['number']));
+});
+
+test('a tree of the first format is dated by its last change, so an older value leaves it alone offline', async () => {
+  const { stored } = JSON.parse(readFileSync(new URL('format-1.json', FIXTURES), 'utf8'));
+  const values = new Map<string, string>(Object.entries(stored));
+  const key = 'account/cache/bonsai/4';
+  const [[id, tree]] = unseal(values.get(key)!) as [[string, Tree]];
+  const measured = { heightCm: 52, potDepthCm: 8, updatedAt: '2026-06-10T08:00:00.000Z' };
+  values.set(key, seal([[id, { ...tree, ...measured }]]));
+  const app = await offlineOn(values).open();
+  const shown = () => app.view.trees.get(tree.id)!;
+  const day = '2026-06-10';
+  expect(shown().propertyDays).toEqual({ name: day, heightCm: day, potSize: day });
+
+  const put = (heightCm: number, day: string) =>
+    app.save((view, moment) =>
+      changeTrees([{ treeId: tree.id, values: { heightCm } }], view, moment, { day }),
+    );
+  await put(45, '2026-06-01');
+  expect(shown().heightCm).toBe(52);
+  await put(54, '2026-06-15');
+  expect(shown().heightCm).toBe(54);
 });
 
 test('a newer format is refused untouched', async () => {

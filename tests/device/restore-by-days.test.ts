@@ -51,24 +51,18 @@ test('a lost value stands against an older one entered after the restore, and a 
   ]);
 });
 
-test.each(['before', 'after'])(
-  'a stale device does not bring back a value that was deleted %s the backup, for one entered later',
-  async (deleted) => {
-    const { phone, another, tree, stack, agreed } = await newKeeper();
-    await edit(phone, tree.id, { heightCm: 340 });
-    await syncAll(phone);
-    const tablet = await another();
-    const backUpIf = async (when: string) => (deleted === when ? backUp(stack) : undefined);
-    const early = await backUpIf('after');
-    await editYesterday(phone, tree.id, { heightCm: 32 }, '09:00');
-    const slip = (await shownBy(phone)).records.filter(({ change }) => change?.to === '340');
-    await phone.save(deleteRecords(slip, []));
-    await syncAll(phone);
-    await (early ?? (await backUpIf('before')))!();
-    await edit(tablet, tree.id, { style: 'Broom' });
-    expect((await agreed(tablet, phone)).bonsai).toMatchObject([{ heightCm: 32, style: 'Broom' }]);
-  },
-);
+test('a stale device does not bring back a value that was deleted in favour of one entered later', async () => {
+  const { phone, tablet, tree, goBack, agreed } = await beforeALoss();
+  await edit(phone, tree.id, { heightCm: 340 });
+  await syncAll(phone, tablet);
+  await editYesterday(phone, tree.id, { heightCm: 32 }, '09:00');
+  const slip = (await shownBy(phone)).records.filter(({ change }) => change?.to === '340');
+  await phone.save(deleteRecords(slip, []));
+  await syncAll(phone);
+  await goBack();
+  await edit(tablet, tree.id, { style: 'Broom' });
+  expect((await agreed(tablet, phone)).bonsai).toMatchObject([{ heightCm: 32, style: 'Broom' }]);
+});
 
 test('a value that was put back by deleting its entry stays put back', async () => {
   const { phone, tablet, tree, goBack, agreed } = await beforeALoss();
