@@ -2,6 +2,7 @@ import {
   addDays,
   addOwnProperty,
   changeTrees,
+  recordWork,
   type Day,
   type OwnKey,
   type OwnPropertyPlan,
@@ -31,4 +32,9 @@ export function writeUpNotebook(keeper: Keeper, today: Day): void {
     const options = { day: addDays(today, -365 * yearsAgo), reason: 'From the old notebook' };
     keeper.act(yesterday, (all, moment) => changeTrees(edits, all, moment, options));
   }
+  const date = addDays(today, -365 * 6);
+  const pruning = { type: 'prune', date, details: { extent: 'Hard prune' } } as const;
+  keeper.act(yesterday, (all, moment) =>
+    recordWork(idsNamed(keeper, 'Juniper 1'), pruning, all, moment),
+  );
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
 import {
+  addKind,
   addSubstrate,
   changeSettings,
   changeTrees,
@@ -13,6 +14,7 @@ import {
   forgetPoint,
   growthOf,
   isChangeEntry,
+  isHardPruning,
   newRecord,
   PROPERTIES,
   propertyFormSchema,
@@ -350,4 +352,22 @@ test('a chart marks round years, and never more than fit', () => {
     '2020-01-01',
   ]);
   expect(yearTicks('2026-02-01', '2026-06-20', 5)).toEqual([]);
+});
+
+test('a pruning is hard by its extent or by the name of its kind', () => {
+  const { world, id } = keeperOf({});
+  const plan = { name: 'Hard cutback', type: 'prune', icon: 'prune' } as const;
+  world.act((all, moment) => addKind(plan, all, moment));
+  const [kindId] = world.collection.kinds.keys();
+  for (const [notes, work] of Object.entries({
+    plain: {},
+    light: { details: { extent: 'Hardly any' } },
+    hard: { details: { extent: 'very hard' } },
+    own: { kindId: kindId! },
+  })) {
+    const pruning = { type: 'prune', date: world.today, notes, ...work } as const;
+    world.act((all, moment) => recordWork([id], pruning, all, moment));
+  }
+  const hard = world.history().filter((record) => isHardPruning(record, world.collection.kinds));
+  expect(hard.map(({ notes }) => notes).sort()).toEqual(['hard', 'own']);
 });

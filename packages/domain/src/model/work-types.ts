@@ -33,7 +33,20 @@ const WORK = {
       { key: 'amount', label: 'Amount', example: '6 pellets' },
     ],
   },
-  prune: { action: 'Prune', done: 'Pruned', notesExample: 'Thinned the apex', details: [PART] },
+  prune: {
+    action: 'Prune',
+    done: 'Pruned',
+    notesExample: 'Thinned the apex',
+    details: [
+      {
+        key: 'extent',
+        label: 'Extent',
+        example: 'Hard prune',
+        suggestions: ['Light trim', 'Thinning', 'Hard prune'],
+      },
+      PART,
+    ],
+  },
   pinch: { action: 'Pinch', done: 'Pinched', notesExample: 'Only the strong shoots' },
   wire: {
     action: 'Wire',

@@ -1,8 +1,9 @@
 import { yearOf, type Day } from '../model/day';
 import type { Property } from '../model/properties';
-import type { Units } from '../model/rows';
+import type { TreeRecord, Units } from '../model/rows';
 import type { Point } from '../model/timeline';
 import { fromCentimetres } from '../model/units';
+import { kindOfWork, type Kinds } from '../model/work-kinds';
 
 export interface Measurement {
   day: Day;
@@ -28,6 +29,13 @@ export function growthOf(
       day,
       value: property.kind === 'length' ? fromCentimetres(value, units) : value,
     }));
+}
+
+const HARD = /\bhard\b/i;
+
+/** Whether a pruning's extent, or the keeper's name for its kind, calls it hard. */
+export function isHardPruning(pruning: TreeRecord, kinds: Kinds): boolean {
+  return HARD.test(`${pruning.details.extent ?? ''} ${kindOfWork(pruning, kinds).name}`);
 }
 
 const YEAR_STEPS = [1, 2, 5, 10, 20, 50, 100, 500, 1000, 5000];

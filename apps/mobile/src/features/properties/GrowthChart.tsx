@@ -14,7 +14,7 @@ const MARGIN = 10;
 const MARK = 18;
 const YEAR_WIDTH = 44;
 
-const MARK_NAMES = { repot: 'Repotted', prune: 'Pruned' };
+const MARK_NAMES = { repot: 'Repotted', prune: 'Pruned hard' };
 type MarkKind = keyof typeof MARK_NAMES;
 
 interface Props {

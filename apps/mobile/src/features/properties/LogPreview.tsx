@@ -23,44 +23,67 @@ interface Props {
   day: Day;
 }
 
+interface Outcome {
+  key: string;
+  /** A newer value stands. */
+  isPast: boolean;
+  line: string;
+}
+
+/** What the save would do to each value. It leaves out those that are only confirmed. */
+function useOutcomes({ edits, day }: Props): Outcome[] {
+  const [today, formats] = [useToday(), useFormats()];
+  const view = useCollection((all) => all);
+  return (isDay(day) ? edits : []).flatMap(({ treeId, values }) => {
+    const tree = view.trees.get(treeId);
+    if (!tree) return [];
+    return planChanges(tree, values, view, day, today)
+      .filter(({ effect }) => effect !== 'confirmed')
+      .map(({ change, effect }) => {
+        const [key, isPast] = [change.field, effect === 'past'];
+        const { text } = loggedValue(key, treeValues(tree), view);
+        const now = showValue(propertyByKey(key, view.properties), text, formats);
+        const result = isPast ? `the present value stays ${now}` : 'becomes the present value';
+        const line = showChange(change, formats) + (day < today ? ` (${result})` : '');
+        return { key, isPast, line };
+      });
+  });
+}
+
+function summaryOf(outcomes: readonly Outcome[], edits: readonly TreeEdit[]): string {
+  if (edits.length === 1) return outcomes.map(({ line }) => line).join('; ');
+  const present = outcomes.filter(({ isPast }) => !isPast).length;
+  return `${count(outcomes.length, 'value')}, of which ${present} will be the present one`;
+}
+
+/** For a record of a past day, which keeps its values whether or not they are logged. */
+export function RecordPreview(props: Props): ReactNode {
+  const outcomes = useOutcomes(props);
+  if (outcomes.length === 0) return null;
+  return <Meta>{`Will record: ${summaryOf(outcomes, props.edits)}`}</Meta>;
+}
+
 /**
  * Says beforehand what a save will log, and whether the present value will change. With logging off
  * it offers to log values that would be kept nowhere, in the form's field `alwaysLog`.
  */
 export function LogPreview({ edits, day }: Props): ReactNode {
   const today = useToday();
-  const formats = useFormats();
-  const view = useCollection((all) => all);
+  const isLogging = useCollection((view) => view.settings.logPropertyChanges);
   const { field: alwaysLog } = useController<{ alwaysLog: boolean }>({ name: 'alwaysLog' });
-  const planned = (isDay(day) ? edits : []).flatMap(({ treeId, values }) => {
-    const tree = view.trees.get(treeId);
-    if (!tree) return [];
-    return planChanges(tree, values, view, day, today)
-      .filter(({ effect }) => effect !== 'confirmed')
-      .map(({ change, effect }) => {
-        const { text } = loggedValue(change.field, treeValues(tree), view);
-        const now = showValue(propertyByKey(change.field, view.properties), text, formats);
-        return { change, isPast: effect === 'past', now };
-      });
-  });
-  const past = planned.filter(({ isPast }) => isPast);
+  const outcomes = useOutcomes({ edits, day });
+  const past = outcomes.filter(({ isPast }) => isPast);
+  const logs = isLogging || (alwaysLog.value && past.length > 0);
   // A past garden is kept among the tree's former places, with or without the log.
-  const unkept = past.filter(({ change }) => change.field !== 'garden').length;
-  const isLogging = view.settings.logPropertyChanges;
-
-  const lines = planned.map(({ change, isPast, now }) => {
-    const effect = isPast ? ` (the present value stays ${now})` : ' (becomes the present value)';
-    return showChange(change, formats) + (day < today ? effect : '');
-  });
-  const tally = `${count(planned.length, 'value')}, of which ${planned.length - past.length} will be the present one`;
-  const summary = edits.length === 1 ? lines.join('; ') : day < today ? tally : '';
+  const kept = outcomes.filter(({ isPast, key }) => logs || !isPast || key === 'garden');
+  const unkept = outcomes.length - kept.length;
   const lost = unkept === 1 ? 'This past value' : `${unkept} past values`;
   return (
     <>
-      {(isLogging || (alwaysLog.value && past.length > 0)) &&
-        planned.length > 0 &&
-        summary !== '' && <Meta numberOfLines={4}>{`Will log: ${summary}`}</Meta>}
-      {!isLogging && unkept > 0 && !alwaysLog.value && (
+      {kept.length > 0 && (logs || day < today) && (
+        <Meta numberOfLines={4}>{`Will ${logs ? 'log' : 'save'}: ${summaryOf(kept, edits)}`}</Meta>
+      )}
+      {unkept > 0 && (
         <Meta>{`${lost} would be kept nowhere, because logging is off and a newer value stands.`}</Meta>
       )}
       {!isLogging && past.length > 0 && (

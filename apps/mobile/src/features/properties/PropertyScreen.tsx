@@ -2,6 +2,7 @@ import {
   changesOn,
   forgetPoint,
   growthOf,
+  isHardPruning,
   isMeasure,
   knownAsOf,
   loggedText,
@@ -26,7 +27,7 @@ import { openMenu } from '@/components/overlay/overlays';
 import { Screen } from '@/components/Screen';
 import { Meta, Text } from '@/components/Text';
 import { formatDay } from '@/core/format';
-import { useCollection, useNames } from '@/stores/collection';
+import { useCollection, useKinds, useNames } from '@/stores/collection';
 import { useFormats } from '@/stores/formats';
 import { useHistoryRows } from '@/stores/history-rows';
 import { openTreeEditor } from '../navigation/destinations';
@@ -40,7 +41,7 @@ const daysOf = (records: readonly TreeRecord[] = []): Day[] => records.map(({ da
 
 function Timeline({ tree }: { tree: Tree }): ReactNode {
   const { key } = useLocalSearchParams<{ key: string }>();
-  const [names, formats] = [useNames(), useFormats()];
+  const [names, formats, kinds] = [useNames(), useFormats(), useKinds()];
   const isLogging = useCollection((view) => view.settings.logPropertyChanges);
   const property = propertyByKey(key, formats.properties);
   const charted = property && isMeasure(property) ? [tree.id] : [];
@@ -50,6 +51,7 @@ function Timeline({ tree }: { tree: Tree }): ReactNode {
   if (!property) return <Gone />;
 
   const timeline = log.rows ? timelineOf(tree, key, log.rows, names) : [];
+  const hardPrunings = prunings?.filter((pruning) => isHardPruning(pruning, kinds));
   const changes = changesOn(timeline);
   const present = knownAsOf(tree, key);
   const show = (text: string): string => showValue(property, text, formats);
@@ -107,7 +109,7 @@ function Timeline({ tree }: { tree: Tree }): ReactNode {
                 label={property.label}
                 unit={unitOf(property, formats.units)}
                 points={growthOf(property, timeline, tree.propertyDays[key], formats.units)}
-                marks={{ repot: daysOf(repots), prune: daysOf(prunings) }}
+                marks={{ repot: daysOf(repots), prune: daysOf(hardPrunings) }}
               />
             )}
             <Column padded>

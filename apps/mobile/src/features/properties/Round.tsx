@@ -23,7 +23,7 @@ import { List } from '@/components/List';
 import { useToday } from '@/core/use-today';
 import { useFormats } from '@/stores/formats';
 import { PastDayField } from '../fields/PastDayField';
-import { LogPreview } from './LogPreview';
+import { LogPreview, RecordPreview } from './LogPreview';
 import { PropertyFields } from './PropertyFields';
 import { roundFieldName, RoundRow } from './RoundRow';
 
@@ -53,16 +53,22 @@ function editsOf(byTree: Record<string, TreeValues>, shared: TreeValues): TreeEd
     .filter(({ values }) => keysIn(values).length > 0);
 }
 
-/** Only a past day needs a word beforehand, so typing in today's round reads no other row. */
-function PastPreview({
-  day,
-  schema,
-}: {
+interface PreviewProps {
   day: string;
-  schema: FormSchema<Texts, Record<string, TreeValues>>;
-}): ReactNode {
-  const read = v.safeParse(schema, useWatch<{ trees: Texts }, 'trees'>({ name: 'trees' }));
-  return <LogPreview edits={read.success ? editsOf(read.output, {}) : []} day={day} />;
+  byTree: FormSchema<Texts, Record<string, TreeValues>>;
+  forAll: FormSchema<PropertyTexts, TreeValues>;
+  isRecorded: boolean;
+}
+
+/** Only a past day needs a word beforehand, so typing in today's round reads no other row. */
+function PastPreview({ day, byTree, forAll, isRecorded }: PreviewProps): ReactNode {
+  const texts = useWatch<{ trees: Texts; shared: PropertyTexts }, ['trees', 'shared']>({
+    name: ['trees', 'shared'],
+  });
+  const read = v.safeParse(v.tuple([byTree, forAll]), texts);
+  const edits = read.success ? editsOf(...read.output) : [];
+  const Preview = isRecorded ? RecordPreview : LogPreview;
+  return <Preview edits={edits} day={day} />;
 }
 
 /** A row of fields for each tree, one day and one save. */
@@ -73,7 +79,7 @@ export function Round({
   properties,
   shared = [],
   fixedDay,
-  isRecorded,
+  isRecorded = false,
   children,
   save,
 }: Props): ReactNode {
@@ -81,12 +87,13 @@ export function Round({
   const list = useRef<FlashListRef<Tree>>(null);
   const reader = { units: formats.units, today };
   const byTree = v.record(v.string(), propertyFormSchema(properties, {}, reader));
+  const forAll = propertyFormSchema(shared, {}, reader);
   const form = useForm({
     resolver: valibotResolver(
       v.object({
         date: fixedDay ? v.string() : pastDayField(today),
         trees: byTree,
-        shared: propertyFormSchema(shared, {}, reader),
+        shared: forAll,
         alwaysLog: v.boolean(),
       }),
     ),
@@ -123,7 +130,11 @@ export function Round({
       title={title}
       form={form}
       button={button}
-      note={!isRecorded && day < today && <PastPreview day={day} schema={byTree} />}
+      note={
+        day < today && (
+          <PastPreview day={day} byTree={byTree} forAll={forAll} isRecorded={isRecorded} />
+        )
+      }
       onInvalid={showFirstProblem}
       save={async (values) => {
         await save(editsOf(values.trees, values.shared), {

@@ -126,7 +126,7 @@ function ThenAndNow({ tree }: { tree: Tree }): ReactNode {
               <Touchable
                 key={property.key}
                 style={styles.row}
-                aria-label={`${property.label}: then ${old}, now ${value}`}
+                aria-label={`Then and now: ${property.label} ${old}, ${value}`}
                 onPress={() => openTimeline(tree.id, property.key)}
               >
                 <Meta>{property.label}</Meta>

@@ -70,7 +70,12 @@ function RecordEdit({
         return () => closeScreens(from === 'batch' ? 2 : 1);
       }}
     >
-      <WorkFields treeIds={treeIds} potting={potting} notesFirst={from === 'bar'} />
+      <WorkFields
+        treeIds={treeIds}
+        potting={potting}
+        notesFirst={from === 'bar'}
+        recordedOn={date}
+      />
     </FormScreen>
   );
 }

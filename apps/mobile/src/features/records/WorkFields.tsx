@@ -1,4 +1,4 @@
-import { kindByKey, type PottingForm } from '@bonsai/domain';
+import { kindByKey, type Day, type PottingForm } from '@bonsai/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormScroll } from '@/components/form/FormScroll';
@@ -11,20 +11,20 @@ import { PicturesField } from '../photos/PicturesField';
 import { PropertyFields } from '../properties/PropertyFields';
 import { TreeChips } from '../tree-names/TreeChips';
 import { DetailFields } from './DetailFields';
+import { PottingPreview } from './PottingPreview';
 
 interface Props {
   treeIds: readonly string[];
   potting: PottingForm;
   /** For a keeper who came to add a note or photo, which then need no scrolling. */
   notesFirst?: boolean;
+  /** The day of a record that is being corrected. */
+  recordedOn?: Day;
 }
 
 /** The Record form: the same for one tree or many, and for a new record or a correction. */
-export function WorkFields({
-  treeIds,
-  potting: { properties, units },
-  notesFirst,
-}: Props): ReactNode {
+export function WorkFields({ treeIds, potting, notesFirst, recordedOn }: Props): ReactNode {
+  const { properties, units } = potting;
   const kinds = useKinds();
   const key = useWatch<{ type: string }, 'type'>({ name: 'type' });
   const kind = key === '' ? undefined : kindByKey(key, kinds);
@@ -49,6 +49,7 @@ export function WorkFields({
             units={units}
             unset="Keep as it is"
           />
+          <PottingPreview treeIds={treeIds} potting={potting} recordedOn={recordedOn} />
         </>
       )}
       {kind && <DetailFields key={kind.type} kind={kind} treeIds={treeIds} />}
