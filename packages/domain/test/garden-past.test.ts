@@ -168,7 +168,11 @@ test('a clone has former places only with its records, and never a way back', ()
     return world.tree(writes[0].row.id);
   });
   expect(clones.map(({ moves }) => moves)).toEqual([world.tree(olive).moves, []]);
-  expect(wayBack(clones, world.collection.gardens)).toEqual({ edits: [], stranded: [] });
+  expect(wayBack(clones, world.collection.gardens)).toEqual({
+    edits: [],
+    stranded: [],
+    unmoved: clones,
+  });
 });
 
 test('a read of a garden skips the days on which a tree stood elsewhere', () => {

@@ -34,16 +34,18 @@ export interface WayBack {
   edits: TreeEdit[];
   /** Trees that stay, because the garden they came from is gone. */
   stranded: Tree[];
+  /** Trees that stay, because they came from no other garden. */
+  unmoved: Tree[];
 }
 
-/** Where each tree stood before its last move. One that never moved is in neither list. */
+/** Where each tree stood before its last move. */
 export function wayBack(trees: readonly Tree[], gardens: Collection['gardens']): WayBack {
-  const way: WayBack = { edits: [], stranded: [] };
+  const way: WayBack = { edits: [], stranded: [], unmoved: [] };
   for (const tree of trees) {
-    if (tree.previousGardenId === null) continue;
     const gardenId = tree.previousGardenId === NIL ? null : tree.previousGardenId;
-    if (gardenId !== null && !gardens.has(gardenId)) way.stranded.push(tree);
-    else if (gardenId !== tree.gardenId) way.edits.push({ treeId: tree.id, values: { gardenId } });
+    if (tree.previousGardenId === null || gardenId === tree.gardenId) way.unmoved.push(tree);
+    else if (gardenId !== null && !gardens.has(gardenId)) way.stranded.push(tree);
+    else way.edits.push({ treeId: tree.id, values: { gardenId } });
   }
   return way;
 }

@@ -11,23 +11,26 @@ import { ChoiceRow } from '@/components/ChoiceRow';
 import { EntryRow } from '@/components/EntryRow';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
 import { Meta } from '@/components/Text';
-import { capitalise, count, dotted, nearDay } from '@/core/format';
+import { capitalise, count, dotted, nameList, nearDay } from '@/core/format';
 import { currentCollection, useCollection } from '@/stores/collection';
 import { openTree } from '../navigation/destinations';
 import { useWho } from '../tree-names/name-trees';
 
 const PASSAGE_TITLES = { arrived: 'Arrived', left: 'Left', ...DEPARTURE_LABELS };
 
-/** "From Bench A", or "To 3 gardens". Empty for trees that are no longer kept. */
+const GARDENS_NAMED = 2;
+
+/** "From Bench A and Patio", or "To 3 gardens". Empty for trees that are no longer kept. */
 function otherEnd(
   kind: Passage['kind'],
   trees: Passage['trees'],
   gardens: Collection['gardens'],
 ): string {
-  const [only, ...others] = new Set(trees.flatMap(({ otherGardenId }) => otherGardenId ?? []));
-  if (only === undefined) return '';
-  const place = others.length > 0 ? count(others.length + 1, 'garden') : gardenName(only, gardens);
-  return `${kind === 'arrived' ? 'From' : 'To'} ${place ?? 'a former garden'}`;
+  const ids = new Set(trees.flatMap(({ otherGardenId }) => otherGardenId ?? []));
+  if (ids.size === 0) return '';
+  const names = [...ids].map((id) => gardenName(id, gardens) ?? 'a former garden').sort();
+  const places = ids.size > GARDENS_NAMED ? count(ids.size, 'garden') : nameList(names);
+  return `${kind === 'arrived' ? 'From' : 'To'} ${places}`;
 }
 
 function listTrees(title: string, { kind, trees }: Passage): void {

@@ -1,16 +1,18 @@
 import {
+  byName,
   moveEach,
   gardenName,
   groupBy,
   moveTrees,
   UNASSIGNED,
   wayBack,
+  type Tree,
   type WayBack,
 } from '@bonsai/domain';
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { closeSheet } from '@/components/overlay/overlays';
 import { attempt, showToast } from '@/components/overlay/toast';
-import { count, dotted } from '@/core/format';
+import { count, dotted, nameList } from '@/core/format';
 import { currentCollection } from '@/stores/collection';
 import { commit } from '../saving/commit';
 import type { Chosen } from '../navigation/destinations';
@@ -20,14 +22,23 @@ import { pickGarden } from '../garden-picker/pick-garden';
 const nameOf = (gardenId: string | null | undefined): string =>
   gardenName(gardenId ?? UNASSIGNED, currentCollection().gardens) ?? '';
 
-function strandedNote({ stranded }: WayBack): string | false {
-  const who = whoOf(stranded.map(({ id }) => id));
+const NAMES_IN_SHEET = 12;
+
+function whoStays(trees: readonly Tree[], atMost: number): string {
+  const names = [...trees].sort(byName).map(({ name }) => name);
+  const who = names.length > atMost ? count(names.length, 'tree') : nameList(names);
+  return `${who} ${trees.length === 1 ? 'stays' : 'stay'}`;
+}
+
+function strandedNote({ stranded }: WayBack, namesAtMost: number): string | false {
+  const whose = stranded.length === 1 ? 'its' : 'their';
   return (
-    stranded.length > 0 &&
-    (stranded.length === 1
-      ? `${who} stays, as its old garden is gone`
-      : `${who} stay, as their old garden is gone`)
+    stranded.length > 0 && `${whoStays(stranded, namesAtMost)}, as ${whose} old garden is gone`
   );
+}
+
+function unmovedNote({ unmoved }: WayBack): string | false {
+  return unmoved.length > 0 && `${whoStays(unmoved, NAMES_IN_SHEET)}, with nowhere to go back to`;
 }
 
 function destinations({ edits }: WayBack): string[] {
@@ -36,7 +47,7 @@ function destinations({ edits }: WayBack): string[] {
 }
 
 async function sendBack(way: WayBack): Promise<void> {
-  const note = strandedNote(way);
+  const note = strandedNote(way, 1);
   if (note && way.edits.length === 0) return showToast({ message: note });
   await commit(
     ({ treeIds }) => dotted(`Moved back ${whoOf(treeIds)}`, note),
@@ -55,7 +66,9 @@ export function askWhereToMove({ treeIds, onSaved }: Chosen): void {
     <ChoiceRow
       icon="move"
       label={trees.length === 1 ? 'Back to where it was' : 'Back to where they were'}
-      detail={[strandedNote(way), dotted(...destinations(way))].filter(Boolean).join('\n')}
+      detail={[dotted(...destinations(way)), strandedNote(way, NAMES_IN_SHEET), unmovedNote(way)]
+        .filter(Boolean)
+        .join('\n')}
       onPress={() => closeSheet() && run(() => sendBack(way))}
     />
   );

@@ -85,9 +85,7 @@ export function TreeFacts(facts: Facts): ReactNode {
     !!age && count(age, 'year'),
     withGarden ? gardenName(homeOf(tree, names.gardens), names.gardens) : pot && `Pot ${pot}`,
   );
-  const work = tree.departure
-    ? dotted(departureWords(tree.departure), tree.departure.note)
-    : workWords(facts, summary, kinds);
+  const work = tree.departure ? departureWords(tree.departure) : workWords(facts, summary, kinds);
   return (
     <Column grow>
       <Text kind="name" numberOfLines={3}>
@@ -104,6 +102,7 @@ export function TreeFacts(facts: Facts): ReactNode {
           {work}
         </Meta>
       )}
+      {!!tree.departure?.note && <Meta numberOfLines={3}>{tree.departure.note}</Meta>}
       {nextTodo && !tree.departure && (
         <Meta colour={nextTodo.dueOn <= today ? 'danger' : 'bark'} numberOfLines={4}>
           {`${titleOf(nextTodo, kinds)}, ${dueText(nextTodo, today)}`}

@@ -88,7 +88,7 @@ const useStyles = themedStyles((palette) => ({
   thumbTarget: { padding: SPACE.s, paddingRight: SPACE.m },
   thumb: { width: 72, height: 80, borderRadius: RADIUS.chip },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.s },
-  underPhoto: { paddingLeft: SPACE.l },
+  underPhoto: { paddingLeft: SPACE.l, paddingVertical: SPACE.m },
   controls: { width: SIZE.touch, alignItems: 'center' },
   record: { borderBottomLeftRadius: RADIUS.input, backgroundColor: palette.tint },
 }));
