@@ -116,11 +116,16 @@ test('a kill at any write of a sync leaves an index that the next sync completes
   }
 });
 
+/** An earlier release gives the state a new revision, and knows nothing of the index. */
+function leaveIndexBehind(values: Map<string, string>) {
+  const key = 'account/cache/state';
+  values.set(key, seal({ ...(unseal(values.get(key)!) as object), revision: newId() }));
+}
+
 test('a cache with no index, or one that an earlier release wrote to, is indexed offline', async () => {
   const { phone } = await withNotes();
-  const stateKey = 'account/cache/state';
   const values = new Map(phone.disk.values);
-  values.set(stateKey, seal({ ...(unseal(values.get(stateKey)!) as object), revision: newId() }));
+  leaveIndexBehind(values);
   for (const key of phone.disk.keys('/months/2026')) values.delete(key);
   for (let writes = 0; ; writes++) {
     const killed = new App(new Disk(new Map(values)), phone.api);
@@ -133,6 +138,44 @@ test('a cache with no index, or one that an earlier release wrote to, is indexed
     expect(next.traffic.characters).toBe(0);
     break;
   }
+});
+
+test('the index is made again when an open tab of an earlier release has synced', async () => {
+  const { phone, tree } = await withNotes();
+  const indexBefore = [...phone.disk.values].filter(([key]) => key.includes('/months/'));
+  const earlier = await new App(phone.disk, phone.api).open();
+  await earlier.save([create('records', aRecord({ bonsaiId: tree.id, date: '2026-05-03' }))]);
+  await syncAll(earlier);
+  for (const [key, value] of indexBefore) phone.disk.values.set(key, value);
+  leaveIndexBehind(phone.disk.values);
+  await phone.hearOtherTabs();
+  expect(await expectIndexed(phone)).toHaveLength(8);
+});
+
+test('a device with no room for the index opens, says so in a history, and recovers', async () => {
+  const { phone, tree, treeIds } = await withNotes();
+  const { disk } = phone;
+  for (const key of disk.keys('/months/')) disk.values.delete(key);
+  leaveIndexBehind(disk.values);
+  disk.room = disk.used;
+  const full = await phone.restart();
+  expect(full.view.trees.size).toBe(2);
+  await expect(full.replica.readMonths({ treeIds, limit: 9 })).rejects.toThrow('Free some space');
+  disk.room = Infinity;
+  await full.save([create('records', aRecord({ bonsaiId: tree.id }))]);
+  await syncAll(full);
+  expect(await expectIndexed(full)).toHaveLength(8);
+});
+
+test('indexing a long history tells how far it is', async () => {
+  useSizes({ chunkRows: 1 });
+  const { phone, tree } = await newKeeper();
+  await phone.save(dailyWaterings(tree.id, 500));
+  await syncAll(phone);
+  leaveIndexBehind(phone.disk.values);
+  const shares: number[] = [];
+  await new App(phone.disk, phone.api).replica.open((share) => shares.push(share));
+  expect(shares).toEqual([0.4, 0.8]);
 });
 
 test('a damaged index is noticed and fetched again', async () => {

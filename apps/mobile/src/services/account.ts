@@ -1,6 +1,7 @@
 import type { Api } from './api/api';
 import { createHttpApi } from './api/http-api';
 import { NO_TOKENS, storedTokens } from './api/tokens';
+import type { OnProgress } from './cache/update-index';
 import type { PhotoFiles } from './device/device';
 import { moment } from './device/moment';
 import { photoFilesOf } from './device/photo-files';
@@ -48,8 +49,8 @@ export class Account {
     this.photos = new PhotoSource(device.files, this.api);
   }
 
-  async open(): Promise<void> {
-    await Promise.all([this.replica.open(), this.uploader.open()]);
+  async open(onIndexing: OnProgress): Promise<void> {
+    await Promise.all([this.replica.open(onIndexing), this.uploader.open()]);
     this.stopListening = this.replica.device.tabs.listen(() => void this.replica.reload());
     this.loop = keepInSync(() => this.syncWithPhotos());
   }

@@ -22,6 +22,8 @@ import { forgetPicked } from './preferences';
 
 interface Session {
   started: boolean;
+  /** The share of the records that the first start after an upgrade has indexed. */
+  indexed: number | null;
   account: Account | null;
   /** What the sign-in form opens with. */
   server: string;
@@ -34,6 +36,7 @@ interface Session {
 
 export const useSession = create<Session>(() => ({
   started: false,
+  indexed: null,
   account: null,
   server: DEFAULT_SERVER,
   email: '',
@@ -76,7 +79,7 @@ async function learnServerId(account: Account): Promise<void> {
 
 async function enter(identity: Identity): Promise<void> {
   const account = new Account(identity);
-  await account.open();
+  await account.open((indexed) => useSession.setState({ indexed }));
   let learning: Promise<unknown> | undefined;
   account.syncer.state.subscribe(({ kind }) => {
     if (useSession.getState().account !== account) return;

@@ -15,6 +15,7 @@ import { FONTS, SchemeContext, SIZE, themedStyles } from '@/core/theme';
 import { askToKeepStorage } from '@/services/storage/lasting-storage';
 import { currentAccount, resumeSession, useSession } from '@/stores/session';
 import { followNewBuilds } from './follow-new-builds';
+import { IndexingScreen } from './IndexingScreen';
 import { KeptFormsProvider } from './KeptFormsProvider';
 import { ScreenStack } from './stacks';
 import { SyncAnnouncer, SyncBanner } from './SyncBanner';
@@ -69,7 +70,8 @@ export function RootLayout(): ReactNode {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const started = useSession((session) => session.started);
-  const ready = started && (fontsLoaded || fontError !== null);
+  const indexed = useSession((session) => session.indexed);
+  const ready = (started || indexed !== null) && (fontsLoaded || fontError !== null);
   useEffect(() => {
     if (!started) void resumeSession();
   }, [started]);
@@ -82,7 +84,7 @@ export function RootLayout(): ReactNode {
     <SchemeContext value={scheme}>
       <ThemeProvider value={scheme === 'dark' ? DarkTheme : DefaultTheme}>
         <StatusBar style="auto" />
-        <Routes />
+        {started ? <Routes /> : <IndexingScreen share={indexed ?? 0} />}
       </ThemeProvider>
     </SchemeContext>
   );

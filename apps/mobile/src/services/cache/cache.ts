@@ -23,7 +23,7 @@ import { readMonths, type MonthsPage, type MonthsQuery } from './read-months';
 import { summarise, treesAmong, type OutdatedTrees } from './summarise';
 import { TreeLogs } from './tree-logs';
 import { unsentEntries } from './unsent-entries';
-import { buildIndex, dropFromIndex, updateIndex } from './update-index';
+import { buildIndex, dropFromIndex, updateIndex, type OnProgress } from './update-index';
 
 const STATE = 'state';
 
@@ -93,12 +93,12 @@ export class Cache {
   }
 
   /** Makes the month index and the counts from the chunks. It is noted last, so a kill repeats it. */
-  buildIndex(): Promise<void> {
+  buildIndex(onProgress?: OnProgress): Promise<void> {
     return this.exclusively(async () => {
       if (this.isIndexed) return;
       const { current, logs } = this;
       const trees = current.rows.of('bonsai');
-      await buildIndex(this.months, logs, [...trees.keys()]);
+      await buildIndex(this.months, logs, [...trees.keys()], onProgress);
       await logs.addMissingTimes([...trees.keys()]);
       const summaries = await this.summarise({ records: [...trees.values()], covers: [] });
       for (const [treeId, summary] of summaries) current.setSummary(treeId, summary);

@@ -113,10 +113,13 @@ export async function readMonths(
   );
   const outdatedMonths = new Set([...unsent.outdated.keys()].map(monthOf));
 
-  async function readMonth(month: Month, outline: YearOutline): Promise<void> {
-    const keys = parts
+  const wantedParts = (month: Month, outline: YearOutline): PartKey[] =>
+    parts
       .map((part): PartKey => `${month}/${part}`)
       .filter((key) => outline[key]?.kinds.some(isOfKind) && hasTreeIn(month, outline[key].trees));
+
+  async function readMonth(month: Month, outline: YearOutline): Promise<void> {
+    const keys = wantedParts(month, outline);
     const routine = keys.join() === `${month}/routine` ? outline[`${month}/routine`] : undefined;
     const isAsStored = !unsentIn.has(month) && !outdatedMonths.has(month);
     // The newest month is always read, since its newest day is shown unfolded.
@@ -145,8 +148,14 @@ export async function readMonths(
   let readFrom: Day | undefined;
   for (const year of years.filter((each) => each <= yearIn(lastMonth))) {
     const outline = await index.outline([year]);
-    const months = newestFirst([...Object.keys(outline).map(monthOf), ...unsentIn.keys()]);
-    for (const month of months.filter((each) => yearIn(each) === year && each <= lastMonth)) {
+    const months = newestFirst([...Object.keys(outline).map(monthOf), ...unsentIn.keys()]).filter(
+      (month) => yearIn(month) === year && month <= lastMonth,
+    );
+    // A search passes over most months, so it fetches a year of them in one trip to the storage.
+    if (select && pieces.size < limit) {
+      await index.lines(months.flatMap((month) => wantedParts(month, outline)));
+    }
+    for (const month of months) {
       if (pieces.size >= limit) return page(readFrom);
       await readMonth(month, outline);
       readFrom = firstDayOf(month);

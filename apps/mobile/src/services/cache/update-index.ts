@@ -15,6 +15,9 @@ import type { ChangedDays, TreeLogs } from './tree-logs';
 /** Bounds the memory that indexing a long history takes. */
 const CHUNKS_AT_A_TIME = 200;
 
+/** Hears the share of a long piece of work that is done. */
+export type OnProgress = (share: number) => void;
+
 /** New lines, by the part of the month that they go to. */
 class NewLines {
   readonly builders = new Map<PartKey, LineBuilder>();
@@ -95,15 +98,17 @@ export async function buildIndex(
   index: MonthIndex,
   logs: TreeLogs,
   treeIds: readonly string[],
+  onProgress?: OnProgress,
 ): Promise<void> {
   const added = new NewLines(treeIds);
-  const unread = [...(await logs.chunkLists(treeIds))].flatMap(([treeId, list]) =>
+  const chunks = [...(await logs.chunkLists(treeIds))].flatMap(([treeId, list]) =>
     list.flatMap((chunk) =>
       chunk.table === 'photos' ? [] : { treeId, chunk, table: chunk.table },
     ),
   );
-  while (unread.length > 0) {
-    const some = unread.splice(0, CHUNKS_AT_A_TIME);
+  for (let done = 0; done < chunks.length; done += CHUNKS_AT_A_TIME) {
+    if (done > 0) onProgress?.(done / chunks.length);
+    const some = chunks.slice(done, done + CHUNKS_AT_A_TIME);
     const rows = await logs.rowsOf(some);
     some.forEach(({ treeId, table }, at) => added.add(table, treeId, rows[at] ?? []));
   }

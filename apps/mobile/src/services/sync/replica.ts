@@ -21,13 +21,14 @@ import { Cache } from '../cache/cache';
 import { CacheDamaged } from '../cache/damage';
 import type { LogPage, LogQuery } from '../cache/read-log';
 import type { MonthsPage, MonthsQuery } from '../cache/read-months';
+import type { OnProgress } from '../cache/update-index';
 import type { Device } from '../device/device';
 import { migrate } from '../migrations/migrate';
 import { Outbox, type Entry } from '../outbox/outbox';
 import { Overlay } from '../outbox/overlay';
 import { toSend } from '../outbox/to-send';
 import { JsonStore } from '../storage/json-store';
-import type { KeyValueStore } from '../storage/storage';
+import { StorageFailed, type KeyValueStore } from '../storage/storage';
 import { FIRST_REVISIONS, revised, treesTouchedBy, type Revisions } from './revisions';
 
 /** What the screens show: the cache, with the outbox applied in order. */
@@ -78,6 +79,7 @@ export class Replica {
   private readonly lock = new Mutex();
   private revisions = FIRST_REVISIONS;
   private erased = false;
+  private indexing: { revision: string | null; done: Promise<void> } | undefined;
 
   constructor(
     private readonly scope: string,
@@ -100,22 +102,18 @@ export class Replica {
     return this.cache.damaged;
   }
 
-  async open(): Promise<void> {
+  async open(onIndexing?: OnProgress): Promise<void> {
     await migrate(this.device, this.scope);
     await this.reload();
-    if (this.cache.isIndexed) return;
-    // No other tab may sync meanwhile, and one may have made the index while this one waited.
-    const index = (): Promise<void> => this.cache.refresh().then(() => this.cache.buildIndex());
-    await this.device.tabs.exclusively(() => this.settle(() => surviveDamage(index())));
+    // A device with no room for the index still opens, and its histories say what is wrong.
+    await surviveDamage(this.ensureIndexed(onIndexing)).catch((error: unknown) => {
+      if (!(error instanceof StorageFailed)) throw error;
+    });
   }
 
   /** Takes in whatever is stored by now. */
   reload(): Promise<void> {
-    return this.rebuild(async () => {
-      // In this order, a batch that another tab moves from one to the other is never missed.
-      await this.outbox.load();
-      await surviveDamage(this.cache.refresh());
-    });
+    return this.rebuild(() => this.readStored());
   }
 
   /** Resolves once the batch is stored and shown. Throws if all that it would change is gone. */
@@ -147,7 +145,9 @@ export class Replica {
     return this.cache.read(query, this.overlay.draft);
   }
 
-  readMonths(query: MonthsQuery): Promise<MonthsPage> {
+  async readMonths(query: MonthsQuery): Promise<MonthsPage> {
+    // An open tab of an earlier release may have synced, which leaves the index behind.
+    await this.ensureIndexed();
     return this.cache.readMonths(query, this.overlay.draft);
   }
 
@@ -169,6 +169,25 @@ export class Replica {
       return this.store.clear();
     });
     await this.device.files.remove(await this.device.files.names());
+  }
+
+  private async readStored(): Promise<void> {
+    // In this order, a batch that another tab moves from one to the other is never missed.
+    await this.outbox.load();
+    await surviveDamage(this.cache.refresh());
+  }
+
+  /** It is tried once for each state of the cache, because a try makes histories read again. */
+  private async ensureIndexed(onProgress?: OnProgress): Promise<void> {
+    if (this.cache.isIndexed) return;
+    const { revision } = this.cache.state;
+    if (this.indexing?.revision !== revision) {
+      // No other tab may sync meanwhile, and one may have made the index while this one waited.
+      const index = (): Promise<void> =>
+        this.readStored().then(() => this.cache.buildIndex(onProgress));
+      this.indexing = { revision, done: this.device.tabs.exclusively(() => this.settle(index)) };
+    }
+    await this.indexing.done;
   }
 
   /** Even a change that fails part-way is followed by laying the outbox over the cache afresh. */
