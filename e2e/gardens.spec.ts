@@ -49,7 +49,7 @@ test('25 trees winter in the greenhouse and go back to their three benches in fi
   await phone.tap('Select all');
   await phone.tap('Move');
   await phone.open('Back to where they were');
-  await phone.see('No trees here yet', 'Moved back 25 trees');
+  await phone.see('No trees here now', 'Moved back 25 trees');
   expect(phone.taps).toBe(5);
   await phone.setOffline(false);
   await stored(treesByGarden).toEqual({ 'Bench A': 20, 'Bench B': 20, 'Bench C': 20 });

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import {
+  addPhotos,
   byName,
   changeTrees,
   gardenOverviews,
@@ -110,4 +111,20 @@ test('trees go back to where they were, no garden included, and one that never m
 
 test('suggestions follow what is typed, once each', () => {
   expect(suggestionsFor('ac', ['Acer', 'Pinus', 'Acer', 'Ácacia'])).toEqual(['Acer', 'Ácacia']);
+});
+
+test('a garden’s picture does not depend on the order in which its trees were read', () => {
+  const world = new World();
+  const ids = ['Ash', 'Elm', 'Fir'].map((name) => world.addTree(name));
+  for (const id of ids.slice(1)) {
+    world.act((_, moment) => addPhotos(world.tree(id), [world.picture()], moment));
+  }
+  const summaries = new Map(
+    world.rows('photos').map((cover) => [cover.bonsaiId, { records: {}, cover }]),
+  );
+  const { collection } = world;
+  for (const trees of [collection.trees, new Map([...collection.trees].reverse())]) {
+    const [all] = gardenOverviews({ ...collection, trees }, summaries, [], world.today);
+    expect(all?.cover?.bonsaiId).toBe(ids[1]);
+  }
 });

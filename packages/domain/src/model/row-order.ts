@@ -15,15 +15,20 @@ export function newestFirst(table: OwnedTable): (a: OwnedRow, b: OwnedRow) => nu
     compareText(b.id, a.id);
 }
 
-interface Sorted {
+interface Created {
   id: string;
-  sortIndex: number;
   createdAt: string;
+}
+
+export function oldestFirst(a: Created, b: Created): number {
+  return compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
+}
+
+interface Sorted extends Created {
+  sortIndex: number;
 }
 
 /** The keeper's order. Two devices may have given two rows one index. */
 export function bySortIndex(a: Sorted, b: Sorted): number {
-  return (
-    a.sortIndex - b.sortIndex || compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id)
-  );
+  return a.sortIndex - b.sortIndex || oldestFirst(a, b);
 }

@@ -1,6 +1,6 @@
 import { nameKey } from '../forms/typed-text';
 import type { Collection } from './collection';
-import { compareText } from './row-order';
+import { oldestFirst } from './row-order';
 import type { Tag } from './rows';
 
 type Tags = Collection['tags'];
@@ -8,9 +8,7 @@ type Tags = Collection['tags'];
 /** Two devices can each make a tag of one name, so all the rows of a name are one tag. */
 export function tagRowsNamed(name: string, tags: Tags): Tag[] {
   const key = nameKey(name);
-  return [...tags.values()]
-    .filter((tag) => nameKey(tag.name) === key)
-    .sort((a, b) => compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id));
+  return [...tags.values()].filter((tag) => nameKey(tag.name) === key).sort(oldestFirst);
 }
 
 /** Each tag that these ids name, once, as the oldest of its rows. */

@@ -5,6 +5,7 @@ import { isKept } from '../model/covered-trees';
 import type { Day } from '../model/day';
 import { groupBy } from '../model/group-by';
 import { dueDayOf } from '../model/next-due';
+import { oldestFirst } from '../model/row-order';
 import type { Garden, Photo, Todo, Tree } from '../model/rows';
 import { lastDone, type Summaries } from './summary';
 
@@ -67,6 +68,15 @@ export interface GardenOverview {
   cover: Photo | null;
 }
 
+/** That of the oldest tree with a photo, so that it is the same at each start, and stored for offline. */
+function gardenCover(trees: readonly Tree[], summaries: Summaries): Photo | null {
+  let oldest: Tree | undefined;
+  for (const tree of trees) {
+    if (summaries.get(tree.id)?.cover && (!oldest || oldestFirst(tree, oldest) < 0)) oldest = tree;
+  }
+  return (oldest && summaries.get(oldest.id)?.cover) ?? null;
+}
+
 /** The rows of the home screen. */
 export function gardenOverviews(
   { gardens, trees: allTrees, settings }: Pick<Collection, 'gardens' | 'trees' | 'settings'>,
@@ -92,13 +102,11 @@ export function gardenOverviews(
       openTodos: 0,
       dueTodos: 0,
       watered: undefined,
-      cover: null,
+      cover: gardenCover(trees, summaries),
     };
     for (const tree of trees) {
-      const summary = summaries.get(tree.id);
-      overview.cover ??= summary?.cover ?? null;
       if (!isKept(tree)) continue;
-      const day = lastDone(summary, 'water');
+      const day = lastDone(summaries.get(tree.id), 'water');
       if (day && day > (overview.watered?.day ?? '')) overview.watered = { day, trees: 0 };
       if (day && day === overview.watered?.day) overview.watered.trees++;
       for (const todo of todosOf.get(tree.id) ?? []) {

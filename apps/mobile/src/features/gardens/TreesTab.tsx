@@ -1,4 +1,11 @@
-import { ALL_TREES, FORMER_TREES, NO_FILTER, type Tree, type TreeFilter } from '@bonsai/domain';
+import {
+  ALL_TREES,
+  FORMER_TREES,
+  NO_FILTER,
+  treesEverIn,
+  type Tree,
+  type TreeFilter,
+} from '@bonsai/domain';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,6 +16,7 @@ import { List } from '@/components/List';
 import { SearchField } from '@/components/SearchField';
 import { SPACE } from '@/core/theme';
 import { useToday } from '@/core/use-today';
+import { useCollection } from '@/stores/collection';
 import { usePreferences } from '@/stores/preferences';
 import { TreeFilterChips } from '../tree-filter/TreeFilterChips';
 import { TreeRow } from '../trees/TreeRow';
@@ -29,6 +37,7 @@ interface Props {
 }
 
 function NoTrees({ gardenId, list, filter, onFilter, addTree }: Props): ReactNode {
+  const hadTrees = useCollection((view) => treesEverIn(gardenId, view.trees).length > 0);
   const showAll = { label: 'Show all trees', onPress: () => onFilter(NO_FILTER) };
   if (list.all.length === 0) {
     return gardenId === FORMER_TREES ? (
@@ -38,8 +47,12 @@ function NoTrees({ gardenId, list, filter, onFilter, addTree }: Props): ReactNod
       />
     ) : (
       <EmptyState
-        heading="No trees here yet"
-        line="A name is all it takes to start a tree’s record."
+        heading={hadTrees ? 'No trees here now' : 'No trees here yet'}
+        line={
+          hadTrees
+            ? 'The work that was done here stays under History.'
+            : 'A name is all it takes to start a tree’s record.'
+        }
         action={addTree}
       />
     );
