@@ -2,6 +2,7 @@ import { eraseAbandonedRows } from './accounts/erase-rows';
 import { eraseUnusedFiles } from './photos/erase-files';
 import type { Services } from './services';
 import { keepSpareRoom } from './storage/disk-reserve';
+import { eraseAbandonedFolders } from './temporary-folders';
 
 /** Removes what has outlived its use. Any number of servers may run it at once. */
 export async function cleanUp(services: Services): Promise<void> {
@@ -18,4 +19,5 @@ export async function cleanUp(services: Services): Promise<void> {
   await eraseAbandonedRows(services.database);
   await eraseUnusedFiles(services);
   await keepSpareRoom(services);
+  await eraseAbandonedFolders();
 }

@@ -1,6 +1,4 @@
 import { createReadStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
@@ -11,6 +9,7 @@ import { turnsByKey, waitForTurn } from '../http/turns';
 import { withoutMessage } from '../log';
 import type { FileStore } from '../photos/file-store';
 import type { Services } from '../services';
+import { withTemporaryFolder } from '../temporary-folders';
 import { isoTime } from '../time';
 import { writeSheets, type ExportFile } from './write-sheets';
 
@@ -44,8 +43,7 @@ export function exportRoute(app: FastifyInstance, services: Services): void {
     const { signal } = stop;
     // Awaiting the reply itself would never end for a client that leaves.
     const ended = finished(reply.raw).catch(() => stop.abort());
-    const folder = await mkdtemp(join(tmpdir(), 'bonsai-export-'));
-    try {
+    await withTemporaryFolder(async (folder) => {
       const contents = await writing(() => writeSheets(services, uid, folder, signal));
       const zip = Readable.fromWeb(makeZip(zipEntries(contents, folder, services.files, signal)));
       zip.on('error', (error) => {
@@ -59,10 +57,8 @@ export function exportRoute(app: FastifyInstance, services: Services): void {
         .header('Content-Length', String(predictLength(contents)))
         .send(zip);
       await ended;
-    } catch (error) {
+    }).catch((error: unknown) => {
       if (!signal.aborted) throw error;
-    } finally {
-      await rm(folder, { recursive: true, force: true });
-    }
+    });
   });
 }

@@ -1,5 +1,4 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { setFlagsFromString } from 'node:v8';
@@ -8,6 +7,7 @@ import { Refusal } from '@bonsai/domain';
 import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import { TooManyRequests } from '../accounts/quotas';
+import { withTemporaryFolder } from '../temporary-folders';
 import { turnsByKey } from './turns';
 
 const MAX_WAITING_MB = 500;
@@ -64,16 +64,12 @@ export async function spooled<Result>(
       yield chunk;
     }
   }
-  const folder = await mkdtemp(join(tmpdir(), 'bonsai-upload-'));
-  try {
+  return withTemporaryFolder(async (folder) => {
     const path = join(folder, 'body');
     await writeFile(path, chunks());
-    return await accountTurns(uid, () => {
+    return accountTurns(uid, () => {
       if (socket.destroyed) throw new Refusal(400, null, 'The connection was closed');
       return use(path);
     });
-  } finally {
-    addWaiting(uid, -bytes);
-    await rm(folder, { recursive: true, force: true });
-  }
+  }).finally(() => addWaiting(uid, -bytes));
 }
