@@ -36,7 +36,7 @@ export class AccountTransaction implements Scope {
   readonly queries: Scope['queries'];
   readonly dialect: Database['dialect'];
   readonly account: number;
-  /** How many bytes of rows it has read. */
+  /** How many bytes of the rows that it has read are still in memory. */
   loaded = 0;
   /** How many bytes it has added, at most. */
   stored = 0;

@@ -8,6 +8,7 @@ import {
   REFERENCES,
   Refusal,
   SETTINGS_ROW,
+  storiesConflict,
   targetId,
   timeOf,
   WHOLE_ROW,
@@ -16,11 +17,12 @@ import {
   type Row,
   type RowEdits,
   type Table,
+  type Tree,
   type Write,
 } from '@bonsai/domain';
 import { STAMPS_PER_MS, type AccountTransaction } from './account-transaction';
 import { loadEditTimes, namesOneOf, storeEditTimes, type RowName } from './store-edit-times';
-import { refuseTooLong, refuseTooMany, storyIn } from './story-limits';
+import { refuseTooLong, refuseTooMany } from './story-limits';
 
 type SentBack = Write & { editTimes: RowEdits['times'] };
 
@@ -86,12 +88,15 @@ export async function applySentBack(
       const stored = draft.get(write.table, id);
       if (stored) {
         const sent = { row: (write as Create).row, times: sentTimes };
-        const merged = mergeSentBack(table, { row: stored, times }, sent);
-        const story = storyIn(merged);
-        if (story !== storyIn(sent.row) && story !== storyIn(stored)) {
-          refuseTooLong(story ?? '');
+        const isConflict =
+          table === 'bonsai' &&
+          storiesConflict({ row: stored as Tree, times }, { ...sent, row: sent.row as Tree });
+        if (isConflict) {
+          refuseTooLong((stored as Tree).story);
           refuseTooMany(++storyMerges);
         }
+        const merged = mergeSentBack(table, { row: stored, times }, sent);
+        if (isConflict) refuseTooLong((merged as Tree).story);
         draft.put(write.table, withoutDeletedLinks(draft, write.table, merged));
       } else if (timeOf(sentTimes, WHOLE_ROW) > (deletedAt.get(editsKey({ table, id })) ?? -1)) {
         applyWrites(draft, [write]);

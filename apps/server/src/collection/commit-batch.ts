@@ -16,6 +16,7 @@ import { refuseOverRowQuota, withinRowQuota } from '../storage/row-quota';
 import { hasIssued } from './account-history';
 import { inAccountTransaction } from './account-transaction';
 import { applySentBack, isSentBack } from './apply-sent-back';
+import { clearLinks } from './clear-links';
 import { loadSource } from './load-source';
 import { storeDraft } from './store-draft';
 import { noteEdits } from './store-edit-times';
@@ -64,12 +65,15 @@ function store(
     transaction.treesToDelete = treesSureToGo(batch.writes);
     const source = await loadSource(transaction, batch.writes);
     const draft = new Draft(source);
+    const run = derivedId(services.runId, state.epoch).slice(-8);
     if (batch.writes.some(isSentBack)) await applySentBack(transaction, draft, batch.writes);
     else {
       const refuseLongStories = limitStoryMerges(source, batch.writes);
       refuseLongStories(applyWrites(draft, batch.writes));
-      await noteEdits(transaction, draft, derivedId(services.runId, state.epoch).slice(-8));
+      await noteEdits(transaction, draft, run);
     }
     await storeDraft(transaction, draft, source);
+    await clearLinks(transaction, draft, run);
+    await transaction.finish(draft.settings === source.settings ? undefined : draft.settings);
   });
 }

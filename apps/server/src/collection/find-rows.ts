@@ -71,18 +71,22 @@ async function readRows<T extends Table>(
   return found;
 }
 
+export async function idsWhere(
+  transaction: AccountTransaction,
+  table: Table,
+  condition: Expression<boolean>,
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`select id from ${sql.table(table)}
+    where account = ${transaction.account} and ${condition}`.execute(transaction.queries);
+  return rows.map(({ id }) => id);
+}
+
 export async function rowsWhere<T extends Table>(
   transaction: AccountTransaction,
   table: T,
   condition: Expression<boolean>,
 ): Promise<Row<T>[]> {
-  const { rows } = await sql<{ id: string }>`select id from ${sql.table(table)}
-    where account = ${transaction.account} and ${condition}`.execute(transaction.queries);
-  return rowsById(
-    transaction,
-    table,
-    rows.map(({ id }) => id),
-  );
+  return rowsById(transaction, table, await idsWhere(transaction, table, condition));
 }
 
 export async function existingIds(

@@ -14,8 +14,8 @@ import {
 import { keepFiles } from '../photos/file-rows';
 import type { AccountTransaction } from './account-transaction';
 import { existingIds, rowsById, tombstonesById } from './find-rows';
+import { loadCascades } from './load-cascades';
 import { loadRecordPhotos } from './load-record-photos';
-import { loadReferrers } from './load-referrers';
 import { loadTimelines } from './load-timelines';
 
 /** What a batch needs of a row, from least to most. */
@@ -72,7 +72,7 @@ export async function loadSource(
     const found = await tombstonesById(transaction, table, missing);
     if (found.length > 0) tombstones.set(table, new Map(found.map((row) => [row.id, row])));
   }
-  await loadReferrers(transaction, writes, rows);
+  await loadCascades(transaction, writes, rows);
   await loadTimelines(transaction, writes, rows);
   await loadRecordPhotos(transaction, writes, rows);
   const uploaded = await keepFiles(transaction, storagePathsIn(writes, rows));

@@ -135,5 +135,4 @@ export async function storeDraft(
     if (removed.size > 0) await removeRows(transaction, table, [...removed.values()]);
   }
   await removeHistory(transaction, draft);
-  await transaction.finish(draft.settings === source.settings ? undefined : draft.settings);
 }

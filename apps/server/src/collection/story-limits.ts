@@ -11,7 +11,7 @@ import {
 
 const MAX_MERGES = 20;
 
-export const storyIn = (values: object = {}): string | undefined => (values as Partial<Tree>).story;
+const storyIn = (values: object = {}): string | undefined => (values as Partial<Tree>).story;
 
 export function refuseTooLong(story: string): void {
   if (fitsLength(story, LIMITS.mergedStory)) return;

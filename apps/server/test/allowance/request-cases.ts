@@ -1,7 +1,7 @@
 import { create, LIMITS, remove, update, type Tree, type Write } from '@bonsai/domain';
 import pLimit from 'p-limit';
 import { expect } from 'vitest';
-import { aRecord, aTree, newId } from '../../../../tests/support/rows';
+import { aGarden, aMix, aRecord, aTree, newId } from '../../../../tests/support/rows';
 import { call, signUp, times } from '../client';
 import { refusal, type Case } from './case';
 import { batchHeaders, stalledRequest } from './stalled';
@@ -38,6 +38,45 @@ export const REQUEST_CASES: Case[] = [
       expect((await sync()).bonsai).toMatchObject([{ name: 'Renamed', story: 'Draft 300' }]);
       await send([remove('bonsai', tree)]);
       expect((await sync()).bonsai).toEqual([]);
+    },
+  },
+  {
+    name: 'stories that are sent back after a restore meet the same limits',
+    async run(server) {
+      const { post, send, sync, tree } = await signUp(server);
+      await send([update('bonsai', tree, { story: fullStory('line') })]);
+      const sentBack = (story: string, n: number): Write => ({
+        ...create('bonsai', { ...tree, story }),
+        editTimes: { [`story@run${n}`]: Date.now() + n },
+      });
+      // Each of these costs a merge, though it adds nothing to the stored story.
+      const parts = times(21, (n) => sentBack(fullStory('line').slice(1000), n));
+      expect(await post(parts)).toMatchObject(refusal(413, '20 edits'));
+      const others = times(2, (n) => sentBack(fullStory(`e${n}-`), n));
+      expect(await post(others)).toMatchObject(refusal(413, '250,000'));
+      await send(others.slice(0, 1));
+      expect((await sync()).bonsai[0]!.story).toHaveLength(199_999);
+    },
+  },
+  {
+    name: 'a garden and a mix are deleted, though their trees hold more than a batch may load',
+    async run(server) {
+      const { send, pages, sync } = await signUp(server);
+      const [garden, mix] = [aGarden(), aMix()];
+      await send([create('gardens', garden), create('substrates', mix)]);
+      const story = '盆'.repeat(LIMITS.story);
+      const values = { gardenId: garden.id, substrateId: mix.id, story };
+      for (let batch = 0; batch < 9; batch++) {
+        await send(times(40, () => create('bonsai', aTree(values))));
+      }
+      const { cursor } = await sync();
+      await send([remove('gardens', garden), remove('substrates', mix)]);
+      const trees = (await pages({ since: cursor })).flatMap(({ bonsai }) => bonsai);
+      const seen = trees.map((tree) => ({ ...tree, story: tree.story === story }));
+      const moves = [{ gardenId: garden.id }];
+      expect(seen).toMatchObject(
+        times(360, () => ({ gardenId: null, substrateId: null, moves, story: true })),
+      );
     },
   },
   {

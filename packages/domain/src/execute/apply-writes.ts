@@ -11,15 +11,14 @@ import {
   type Tree,
   type TreeRecord,
 } from '../model/rows';
-import type { Known } from '../model/tree-values';
 import { Refusal } from '../wire/refusal';
 import type { Condition, Create, Update, Write } from '../wire/writes';
 import { addedOn, withDatedValues } from './dated-values';
-import type { Draft } from './draft';
+import type { AppliedDelete, Draft } from './draft';
 import { followRecordDay } from './follow-record-day';
 import { mergeFields } from './merge-fields';
 import { outOfGarden, withMoves } from './moves';
-import { idsIn, REFERENCES, withoutTargets } from './references';
+import { idsIn, REFERENCES, withoutTargets, type Reference } from './references';
 import { isByAnotherAction, settleAction, settleEdit, settlePostponement } from './settle-action';
 import { settleTimelines, withReplacedValue } from './settle-timeline';
 import { TouchedEntries } from './touched-entries';
@@ -107,24 +106,23 @@ function applyUpdate(draft: Draft, write: Update, path: string): void {
   store(draft, table, withMoves(tree, dated, treeWrite, draft.now()));
 }
 
-function applyDelete(draft: Draft, table: Table, id: string, made?: Known): void {
-  const row = draft.get(table, id);
+/** A row as it is once the row that it named in this reference has been deleted. */
+export function withoutLink(row: Row, reference: Reference, gone: AppliedDelete, now: string): Row {
+  if (reference.field === 'gardenId') return outOfGarden(row as Tree, now, gone.made);
+  return { ...row, [reference.field]: withoutTargets(row, reference, [gone.id]) };
+}
+
+function applyDelete(draft: Draft, gone: AppliedDelete): void {
+  const row = draft.get(gone.table, gone.id);
   if (!row) return;
-  draft.delete(table, row);
+  draft.delete(gone.table, row);
+  draft.appliedDeletes.push(gone);
   for (const reference of REFERENCES) {
-    if (reference.target !== table) continue;
-    for (const referrer of draft.referrers(reference, id)) {
-      if (reference.onDelete === 'cascade') {
-        applyDelete(draft, reference.table, referrer.id);
-        continue;
-      }
-      const value = withoutTargets(referrer, reference, [id]);
-      const cleared = { ...referrer, [reference.field]: value };
-      const isMove = reference.field === 'gardenId';
-      draft.put(
-        reference.table,
-        isMove ? outOfGarden(referrer as Tree, draft.now(), made) : cleared,
-      );
+    if (reference.target !== gone.table) continue;
+    const { table, onDelete } = reference;
+    for (const referrer of draft.referrers(reference, gone.id)) {
+      if (onDelete === 'cascade') applyDelete(draft, { table, id: referrer.id });
+      else draft.put(table, withoutLink(referrer, reference, gone, draft.now()));
     }
   }
 }
@@ -143,7 +141,7 @@ export function applyWrites(draft: Draft, writes: readonly Write[]): Draft {
       draft.settings = { ...draft.settings, ...mergeFields(draft.settings, write.set, write.base) };
     } else if (write.op === 'create') applyCreate(draft, write, path);
     else if (write.op === 'update') applyUpdate(draft, write, path);
-    else applyDelete(draft, write.table, write.id, write.made);
+    else applyDelete(draft, write);
   });
   for (const write of settleTimelines(draft, touched)) applyUpdate(draft, write, 'writes');
   return draft;

@@ -1,10 +1,17 @@
 import { OWNED_TABLES, placeOf, type OwnedRow, type Place } from '../model/owned';
 import type { Photo, Row, Settings, Table } from '../model/rows';
+import type { Known } from '../model/tree-values';
 import type { Reference } from './references';
 import { RowSet } from './row-set';
 
 /** Why a row is not there. A device keeps no list of deleted rows, so it answers `unknown`. */
 export type Absence = 'deleted' | 'never' | 'unknown';
+
+export interface AppliedDelete {
+  table: Table;
+  id: string;
+  made?: Known;
+}
 
 /** What a batch is applied to. It need hold only the rows that the batch touches. */
 export interface Source {
@@ -25,6 +32,8 @@ export function sourceOver(rows: RowSet, rest: Omit<Source, 'get' | 'referrers'>
 export class Draft implements Source {
   readonly written = new RowSet();
   readonly removed = new RowSet();
+  /** Every delete that took effect, also of a row that a later write brought back. */
+  readonly appliedDeletes: AppliedDelete[] = [];
   settings: Settings;
   /** How many writes were passed over because their condition did not hold. */
   skippedWrites = 0;

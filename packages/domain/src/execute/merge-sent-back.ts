@@ -37,6 +37,15 @@ function mergeKeys(name: string, stored: TimedRow, sent: TimedRow): object {
   return Object.fromEntries(merged);
 }
 
+/** Whether the sent story and the stored one were each edited without the other in sight. */
+export function storiesConflict(stored: TimedRow<Tree>, sent: TimedRow<Tree>): boolean {
+  return (
+    stored.row.story !== sent.row.story &&
+    hasUnmetEdit('story', sent.times, stored.times) &&
+    hasUnmetEdit('story', stored.times, sent.times)
+  );
+}
+
 function mergeField({ name, shape }: EditedField, stored: TimedRow, sent: TimedRow): unknown {
   const [theirs, mine] = [fieldValue(stored.row, name), fieldValue(sent.row, name)];
   if (mine === undefined || dequal(theirs, mine)) return theirs;

@@ -19,12 +19,13 @@ const isOwnership = (reference: Reference): boolean =>
   isOwned(reference.table) && reference === ownerReference(reference.table);
 
 /** A tree's rows that nothing can point at are removed with it unread, however many they are. */
-const FOLLOWED = REFERENCES.filter(
+const CASCADES = REFERENCES.filter(
   (reference) =>
-    !isOwnership(reference) || REFERENCES.some(({ target }) => target === reference.table),
+    reference.onDelete === 'cascade' &&
+    (!isOwnership(reference) || REFERENCES.some(({ target }) => target === reference.table)),
 );
 
-function pointsAt(
+export function pointsAt(
   transaction: AccountTransaction,
   reference: Reference,
   ids: string[],
@@ -45,8 +46,8 @@ function pointedAtBy(writes: readonly Write[], reference: Reference, ids: string
   });
 }
 
-/** Loads the rows that the batch's deletes change or take along, through every level. */
-export async function loadReferrers(
+/** Loads the rows that the batch's deletes take along, through every level. */
+export async function loadCascades(
   transaction: AccountTransaction,
   writes: readonly Write[],
   into: RowSet,
@@ -57,11 +58,10 @@ export async function loadReferrers(
     const ids = deletedIds.filter((id) => !followed.has(target + id));
     if (ids.length === 0) return;
     for (const id of ids) followed.add(target + id);
-    for (const reference of FOLLOWED.filter((each) => each.target === target)) {
+    for (const reference of CASCADES.filter((each) => each.target === target)) {
       const { table } = reference;
       const rows = await rowsWhere(transaction, table, pointsAt(transaction, reference, ids));
       for (const row of rows) into.put(table, row);
-      if (reference.onDelete !== 'cascade') continue;
       await follow(table, [...rows.map(({ id }) => id), ...pointedAtBy(writes, reference, ids)]);
     }
   }
