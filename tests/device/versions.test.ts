@@ -154,6 +154,19 @@ describe('the first release as the server', () => {
     expect((await onServer()).bonsai).toMatchObject([{ heightCm: 52 }]);
   });
 
+  test('a large batch that waits is not sent again at every sync, and still goes by itself', async () => {
+    const { server, phone, onServer } = await meeting(FIRST_SERVER);
+    const tree = aTree({ story: 'x'.repeat(100_000), walkIndexes: { [aGarden().id]: 1 } });
+    const sendBatch = vi.spyOn(phone.api, 'sendBatch');
+    await phone.save([create('bonsai', tree)]);
+    for (let count = 0; count < 8; count++) await phone.syncer.sync();
+    expect(sendBatch).toHaveBeenCalledTimes(2);
+
+    server.differences = {};
+    await phone.syncer.sync();
+    expect((await onServer()).bonsai).toHaveLength(2);
+  });
+
   test('a batch that it cannot take waits whole, and goes by itself after its update', async () => {
     const { server, phone, treeId, onServer } = await meeting(FIRST_SERVER);
     const other = aTree({ name: 'Maple' });

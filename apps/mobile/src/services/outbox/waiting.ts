@@ -1,7 +1,7 @@
 import { createdIds, rowsNamedBy, targetId, type Write } from '@bonsai/domain';
 import type { Entry } from './outbox';
 
-/** Why a batch is set aside when the server is older than the app. Each sync offers it again. */
+/** Why a batch is set aside when the server is older than the app. Later syncs offer it again. */
 export const SERVER_TOO_OLD =
   'The server is too old for this change. Update the server, and it is sent by itself.';
 

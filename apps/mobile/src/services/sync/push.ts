@@ -20,6 +20,9 @@ const TRIES_ON_500 = 5;
 /** A smaller batch is sent again sooner than the server is asked whether it has it. */
 const WORTH_ASKING_BYTES = 30_000;
 
+/** What waits for a newer server is offered again at this average cost, so a large import seldom is. */
+const OFFERED_BYTES_PER_SYNC = 30_000;
+
 /** The server's disk is full, or an account at its quota has used up its tries for the minute. */
 const isOutOfRoom = (error: unknown): boolean =>
   error instanceof Refusal && !(error instanceof ProxyRefusal) && [429, 507].includes(error.status);
@@ -35,8 +38,9 @@ export class Pusher {
   /** Acknowledged, but still in the outbox until the cache holds their result. */
   readonly acknowledged = new Set<string>();
   private readonly failures = new Map<string, number>();
-  /** The batches that the server was found too old for during this sync. */
+  /** The batches that the server was found too old for, until they are offered again. */
   private readonly tooNew = new Set<string>();
+  private tooNewBytes = 0;
 
   constructor(
     private readonly replica: Replica,
@@ -45,7 +49,8 @@ export class Pusher {
 
   /** The server may have been updated since the last sync. */
   beginSync(): void {
-    this.tooNew.clear();
+    this.tooNewBytes = Math.max(0, this.tooNewBytes - OFFERED_BYTES_PER_SYNC);
+    if (this.tooNewBytes === 0) this.tooNew.clear();
   }
 
   /** The batches that go next. Of the others, only a delete can have reached the server. */
@@ -126,6 +131,7 @@ export class Pusher {
   private async awaitServerUpdate(entry: Entry): Promise<void> {
     const { replica } = this;
     this.tooNew.add(entry.id);
+    this.tooNewBytes += jsonBytes(entry.writes);
     if (awaitsServerUpdate(entry)) return;
     await replica.settle(() => replica.outbox.amend(entry.id, { refusal: SERVER_TOO_OLD }));
   }
