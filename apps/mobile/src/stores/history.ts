@@ -44,13 +44,13 @@ function load<Value>(read: () => Promise<Value>): Promise<Loaded<Value>> {
 
 /**
  * Runs a read of the history, and again when one of these trees changes, or any tree if none is named.
- * A covered screen catches up when it is next shown. It also runs when `question` changes, which is
- * the function itself unless something else says what is asked.
+ * A covered screen catches up when it is next shown. It also runs when `question` changes, which
+ * says what is asked.
  */
 export function useHistory<Value>(
   read: () => Promise<Value>,
-  treeIds?: readonly string[],
-  question: unknown = read,
+  treeIds: readonly string[] | undefined,
+  question: unknown,
 ): Loaded<Value> {
   const focused = useIsFocused();
   const revision = useCollection((view) => (focused ? revisionOf(view.revisions, treeIds) : null));

@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, themedStyles } from '@/core/theme';
 import { Button } from '../Button';
@@ -18,7 +18,7 @@ export function DialogView({
   answer,
 }: Props): ReactNode {
   const styles = useStyles();
-  const decline = useCallback(() => answer(false), [answer]);
+  const decline = (): void => answer(false);
   useDismissKey(decline);
   return (
     <View

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { toggled } from '@/core/toggled';
 
 /** The form that a selection was started for, from the list menu. */
@@ -24,11 +24,11 @@ export function useSelection(): Selection {
       setPurpose(wanted);
       setIds(new Set());
     },
-    stop: useCallback(() => {
+    stop() {
       setPurpose(undefined);
       setIds(undefined);
-    }, []),
-    toggle: useCallback((id) => setIds((before) => toggled(before ?? new Set(), id)), []),
+    },
+    toggle: (id) => setIds((before) => toggled(before ?? new Set(), id)),
     set(some, ticked) {
       const named = new Set(some);
       const others = [...(ids ?? [])].filter((id) => !named.has(id));

@@ -1,6 +1,6 @@
 import type { Photo } from '@bonsai/domain';
 import { Image } from 'expo-image';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Drawing } from '@/components/icons/Drawing';
 import { themedStyles } from '@/core/theme';
@@ -49,7 +49,7 @@ export function PhotoImage({
   style,
 }: Props): ReactNode {
   const uri = usePhotoUri(photo, size);
-  const source = useMemo(() => (uri ? { uri } : undefined), [uri]);
+  const source = uri ? { uri } : undefined;
   return (
     <View style={[useStyles().frame, style]}>
       {source ? (

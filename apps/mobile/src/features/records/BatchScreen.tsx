@@ -13,7 +13,7 @@ import {
   type WorkType,
 } from '@bonsai/domain';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Button, type Action } from '@/components/Button';
 import { Group, GroupRow } from '@/components/Group';
 import { Column, Row } from '@/components/Layout';
@@ -148,15 +148,17 @@ function useLeaveIfDeletedFromAbove(isGone: boolean): boolean {
 export function BatchScreen(): ReactNode {
   const { batch, day } = useLocalSearchParams<BatchAddress>();
   const [editingTrees, setEditingTrees] = useState(false);
-  const stopEditing = useCallback(() => setEditingTrees(false), []);
+  const stopEditing = (): void => setEditingTrees(false);
   const listed = useListedIds();
   const [partTreeIds, setPartTreeIds] = useState(listed);
   const { value, problem } = useHistory(
-    useCallback(async () => {
+    async () => {
       const records = await readBatch({ batch, day });
       const [first, ...rest] = partOfBatch(records, partTreeIds);
       return first ? { group: await readGroup([first, ...rest]), records } : null;
-    }, [batch, day, partTreeIds]),
+    },
+    undefined,
+    [batch, day, ...partTreeIds].join(),
   );
   const leaving = useLeaveIfDeletedFromAbove(value === null);
   if (value === null && !leaving) return <Gone what="record" />;

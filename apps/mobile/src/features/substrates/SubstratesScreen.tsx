@@ -6,7 +6,7 @@ import {
   recipeOf,
   type Substrate,
 } from '@bonsai/domain';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -63,7 +63,7 @@ function SubstrateRow({ substrate }: { substrate: Substrate }): ReactNode {
 
 export function SubstratesScreen(): ReactNode {
   const substrates = useCollection((view) => view.substrates);
-  const named = useMemo(() => [...substrates.values()].sort(byName), [substrates]);
+  const named = [...substrates.values()].sort(byName);
   const add = (): void => openNewSubstrate();
   return (
     <Screen title="Substrates" place="tab">
