@@ -25,5 +25,5 @@ export function MarkedText({
 }
 
 const useStyles = themedStyles((palette) => ({
-  mark: { color: palette.text, backgroundColor: palette.tint, textDecorationLine: 'underline' },
+  mark: { color: palette.text, backgroundColor: palette.found, textDecorationLine: 'underline' },
 }));

@@ -104,8 +104,8 @@ export interface TextSearch {
   matches: (text: string) => boolean;
   /** The same for a text that has been through `foldText`, so that many notes are folded only once. */
   matchesFolded: (folded: string) => boolean;
-  /** Whether the text holds any word of the query. */
-  touches: (text: string) => boolean;
+  /** Whether a folded text holds any word of the query. */
+  touchesFolded: (folded: string) => boolean;
   /** Where the query's words are in the text, in order and apart. Call it only for what is shown. */
   ranges: (text: string) => TextRange[];
 }
@@ -124,10 +124,7 @@ export function textSearch(query: string): TextSearch {
   return {
     matches: (text) => (isOnlyPunctuation ? text.includes(typed) : matchesFolded(foldText(text))),
     matchesFolded,
-    touches(text) {
-      const folded = foldText(text);
-      return words.flat().some((each) => folded.includes(each));
-    },
+    touchesFolded: (folded) => words.some((word) => word.some((each) => folded.includes(each))),
     ranges: (text) => rangesOf(words.flat(), text),
   };
 }

@@ -1,9 +1,10 @@
 import type { Collection } from '../model/collection';
 import { propertyByKey, shownProperties } from '../model/own-properties';
-import { loggedValue } from '../model/property-log';
+import type { Property, PropertyField } from '../model/properties';
+import { loggedValue, type Names } from '../model/property-log';
 import type { Tree, TreeRecord } from '../model/rows';
 import { DEPARTURE_LABELS } from '../model/tree-places';
-import { treeValues } from '../model/tree-values';
+import { fieldsOfKey } from '../model/tree-values';
 import { detailTexts } from '../model/work-kinds';
 import { foldText, type TextRange, type TextSearch } from './fold-text';
 import { byName } from './tree-order';
@@ -39,6 +40,27 @@ export interface TreeMatch {
   values: { label: string; text: string }[];
 }
 
+interface SearchedValue {
+  label: string;
+  text: string;
+  folded: string;
+}
+
+/** Gives a tree's value of a property. Many trees share a value, which is worded and folded once. */
+function valueReader({ key, label }: Property, names: Names): (tree: Tree) => SearchedValue {
+  const [field = key] = fieldsOfKey(key);
+  const known = new Map<unknown, SearchedValue>();
+  return (tree) => {
+    const stored = tree.ownValues[field] ?? tree[field as PropertyField];
+    let value = known.get(stored);
+    if (!value) {
+      const { text } = loggedValue(key, { [field]: stored }, names);
+      known.set(stored, (value = { label, text, folded: foldText(text) }));
+    }
+    return value;
+  };
+}
+
 /** The trees with every word in their name, their shown properties or the note of their leaving. */
 export function matchingTrees(
   trees: readonly Tree[],
@@ -46,20 +68,20 @@ export function matchingTrees(
   collection: Pick<Collection, 'properties' | 'settings' | 'gardens' | 'substrates'>,
 ): TreeMatch[] {
   // A length is stored in centimetres, which may not be what the keeper sees.
-  const properties = shownProperties(collection).filter(
-    ({ key, kind }) => key !== 'name' && kind !== 'length',
-  );
+  const readers = shownProperties(collection)
+    .filter(({ key, kind }) => key !== 'name' && kind !== 'length')
+    .map((property) => valueReader(property, collection));
   return trees
     .flatMap((tree) => {
-      const [own, { departure }] = [treeValues(tree), tree];
-      const values = properties.map(({ key, label }) => ({
-        label,
-        text: loggedValue(key, own, collection).text,
-      }));
-      if (departure)
-        values.push({ label: DEPARTURE_LABELS[departure.reason], text: departure.note });
-      const isFound = search.matches([tree.name, ...values.map(({ text }) => text)].join(' '));
-      return isFound ? { tree, values: values.filter(({ text }) => search.touches(text)) } : [];
+      const values = readers.map((read) => read(tree));
+      if (tree.departure) {
+        const { reason, note } = tree.departure;
+        values.push({ label: DEPARTURE_LABELS[reason], text: note, folded: foldText(note) });
+      }
+      const all = [foldText(tree.name), ...values.map(({ folded }) => folded)].join(' ');
+      if (!search.matchesFolded(all)) return [];
+      const found = values.filter(({ folded }) => search.touchesFolded(folded));
+      return { tree, values: found.map(({ label, text }) => ({ label, text })) };
     })
     .sort((a, b) => byName(a.tree, b.tree));
 }

@@ -11,14 +11,13 @@ import {
   type Todo,
 } from '@bonsai/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
-import { SEARCH_PAUSE_MS, SearchField } from '@/components/SearchField';
+import { SearchField } from '@/components/SearchField';
 import { SPACE, themedStyles } from '@/core/theme';
 import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
@@ -45,7 +44,7 @@ export function JournalScreen(): ReactNode {
   const today = useToday();
   const [day, setDay] = useChosenDay(today);
   const [typed, setTyped] = useState('');
-  const [query] = useDebounce(typed.trim(), SEARCH_PAUSE_MS);
+  const query = useDeferredValue(typed.trim());
   const [treeFilter, setTreeFilter] = useState(NO_FILTER);
   const tags = useCollection((view) => view.tags);
   const summaries = useCollection((view) => view.summaries);
