@@ -10,6 +10,7 @@ const TREES = [
   'Nr;Name;Standort;Gekauft;Höhe (cm);Preis',
   ...times(80, (n) => `${n};Juniper ${n};${n % 2 ? 'Bench' : 'GREENHOUSE'};03.04.2019;32,5;${n}`),
   '81;Odd one;Bench;;tall;',
+  ';;Bench;;;',
 ].join('\r\n');
 
 const LOG = [
@@ -38,10 +39,11 @@ test('80 trees and their log come in with few taps, only once, and can be undone
   await phone.see('Which day is “03.04.2019”?');
   await phone.pick(/The day comes first/);
   await phone.see('2 new gardens', 'Row 83', 'the cell says “tall”');
+  await phone.see('Kept as text in the story: 1 cell', 'Row 84', 'It names no tree');
   await phone.open('Preis');
   await phone.choose('Leave out');
   await phone.see('1 new own property');
-  await phone.tap('Import 80 trees');
+  await phone.tap('Import 81 trees');
   await phone.chooseSheet('log.xlsx', log);
   await phone.see('1 new own kind of work');
   await phone.tap('Import 802 records');
@@ -68,7 +70,7 @@ test('80 trees and their log come in with few taps, only once, and can be undone
   await phone.see('save it as .xlsx or as CSV UTF-8');
   for (const [file, what] of [
     ['log.xlsx', '802 records'],
-    ['trees.csv', '80 trees'],
+    ['trees.csv', '81 trees'],
   ]) {
     await phone.tap(`Undo the import of ${file}`);
     await phone.see(`This deletes ${what}.`);

@@ -47,6 +47,7 @@ function logOf(rows: number) {
 
 test.for([
   '\ufeffa;b\r\n\r\n"x\r\ny";1,5',
+  'sep=;\r\na;b\n\n"x\r\ny";1,5',
   'a\tb\r\r"x\r\ny"\t1,5\r',
   'a, "b"\n,\n"x\r\ny", "1,5"\n',
 ])('the cells of %j keep the numbers of their rows', async (text) => {
@@ -57,9 +58,12 @@ test.for([
 });
 
 test('a workbook gives its days and numbers as it shows them', async () => {
-  const rows = [[], [new Date('2020-03-14T23:30Z'), 0.1 + 0.2, '007']];
+  const rows = [
+    [],
+    [new Date('2020-03-14T23:30Z'), 0.1 + 0.2, '007', new Date('1899-12-31T09:15Z')],
+  ];
   expect(await cellsIn(await writeXlsx({ sheets: [{ name: 'Log', rows }] }))).toEqual([
-    [2, '2020-03-14', 0.3, '007'],
+    [2, '2020-03-14', 0.3, '007', '09:15'],
   ]);
 });
 
@@ -69,11 +73,18 @@ test('a file that is too large, or cannot be read, is refused with the cause', a
   await expect(read('a\n'.repeat(500_100))).rejects.toThrow('500,000 rows');
   await expect(read(' \n,,\n')).rejects.toThrow('empty');
   await expect(read(Buffer.from('Érable', 'latin1'))).rejects.toThrow('CSV UTF-8');
+  await expect(read('a,b\nPine,"Big\nElm,Small\n')).rejects.toThrow('Row 2 opens a quote');
 
   const parts = unzipSync(await writeXlsx({ sheets: [{ name: 'Log', rows: [['a']] }] }));
   const packed = zipSync({ ...parts, 'xl/worksheets/sheet1.xml': new Uint8Array(1e8).fill(32) });
   expect(packed.length).toBeLessThan(200_000);
   await expect(read(packed)).rejects.toThrow('100 MB');
+
+  // With no other parts the reader would call it unreadable, so this refusal comes before the reader.
+  const withRows = (row: string) =>
+    zipSync({ 'xl/worksheets/sheet1.xml': Buffer.from(row.repeat(500_100)) }, { level: 1 });
+  await expect(read(withRows('<row><c><v>1</v></c></row> '))).rejects.toThrow('500,000 rows');
+  await expect(read(withRows('<row><c s="1"/><c s="1"/></row>'))).rejects.toThrow('cannot be read');
 });
 
 test('the sample account comes back from the two sheets of its export', async () => {

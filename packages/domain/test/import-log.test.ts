@@ -72,6 +72,23 @@ test('a log with no header is told by its cells, and makes its trees when none i
   ]);
 });
 
+test('a log that also gives species is a log, and a height that cannot be read goes into the notes', async () => {
+  const plan = await world.import(`Date|Tree|Species|Work|Height
+    2020-05-01|Maple|Acer|Ausgeizen|30-35
+    2020-05-02|Maple|Acer|Moos|`);
+  expect(lines()).toEqual([
+    '2020-05-01 · Maple · Ausgeizen · Species: Acer\nHeight: 30-35',
+    '2020-05-02 · Maple · Moos · Species: Acer',
+  ]);
+  expect(plan).toMatchObject({ problems: [], keptAsText: [{ row: 2 }] });
+});
+
+test('the preview names the trees whose latest known value will be the log’s', async () => {
+  const plan = await world.import('Date|Tree|Height\n2020-05-01|1 & 2|30');
+  expect(plan.treesGivenValues).toEqual(['Maple']);
+  expect(['Juniper', 'Maple'].map((name) => world.named(name).heightCm)).toEqual([45, 30]);
+});
+
 const MEASURED = `Date|Tree|Work|Height (mm)|Pot|Soil
   2022-04-01|Juniper||400||
   2020-04-01|Juniper|Repot|300|20x15x5|Akadama`;

@@ -33,15 +33,45 @@ test('a keeper’s sheet becomes trees, and nothing is dropped without a word', 
     },
     { name: 'Juniper', gardenId: bench, acquiredOn: '2020-03-04', heightCm: 32.5, tagIds: [show] },
     { name: 'Acer palmatum 9', gardenId: null, heightCm: null, departure: { reason: 'given' } },
+    { name: 'Pine', heightCm: null, story: 'Height: tall' },
   ]);
-  expect(world.names('gardens')).toEqual(['FRONT BENCH']);
+  expect(world.names('gardens')).toEqual(['FRONT BENCH', 'Greenhouse']);
   expect(plan.roughDays).toBe(1);
   expect(plan.problems).toEqual([
     { row: 1, cause: 'It stands above the table' },
-    { row: 7, cause: 'Height must be a number, such as 12 or 12.5 (the cell says “tall”)' },
     { row: 8, cause: 'It is a total' },
   ]);
+  expect(plan.keptAsText).toEqual([
+    { row: 7, cause: 'Height must be a number, such as 12 or 12.5 (the cell says “tall”)' },
+  ]);
+  expect(await world.plan(TREES)).toMatchObject({
+    keptAsText: [],
+    namesHere: ['Juniper', 'Juniper', 'Acer palmatum 9', 'Pine'],
+  });
 });
+
+test('a place may tell how a tree left, a “?” names nothing, and a sentence is no tag', async () => {
+  const sentence = 'Recovering '.repeat(9).trim();
+  await world.import(`Name|Where|Soil|Status
+    A|Gave away to Tom|?|?
+    B|Dead 2021
+    C|Dead wood corner||${sentence}`);
+  expect(world.rows('bonsai')).toMatchObject([
+    { departure: { reason: 'given' }, story: 'Where: Gave away to Tom' },
+    { departure: { reason: 'died' }, story: 'Where: Dead 2021' },
+    { departure: null, story: `Status: ${sentence}` },
+  ]);
+  const made = (['gardens', 'substrates', 'tags'] as const).flatMap((table) => world.names(table));
+  expect(made).toEqual(['Dead wood corner']);
+});
+
+test.for(['Pine|Pinus|Bench\nElm|Ulmus|Bench', 'Pine|Pinus|\nElm|Ulmus|30'])(
+  'the first tree of %j is not taken for a header',
+  async (rows) => {
+    await world.import(rows);
+    expect(world.names('bonsai')).toEqual(['Pine', 'Elm']);
+  },
+);
 
 test('a length takes its unit from the cell, then the header, then the setting', async () => {
   world.act(() => changeSettings({ units: 'in' }));
@@ -93,7 +123,7 @@ test('where the column cannot tell day from month, it asks', async () => {
   const rows = 'Name|Acquired\nA|01/01/2020\nB|03/04/2020';
   expect(await world.plan(rows)).toMatchObject({
     dayQuestion: { meanings: { 'day-first': '2020-04-03', 'month-first': '2020-03-04' } },
-    problems: [{ row: 3 }],
+    keptAsText: [{ row: 3 }],
   });
   await world.import(rows, { dayOrder: 'month-first' });
   expect(world.named('B').acquiredOn).toBe('2020-03-04');
@@ -113,18 +143,18 @@ test('the same sheet again adds only its new rows, however the trees or the shee
 });
 
 test('an import that was cut off is finished, undone as a whole, and made again', async () => {
-  const first = await world.import(TREES, {}, 6);
+  const first = await world.import(TREES, {}, 7);
   expect(world.rows('bonsai')).toHaveLength(1);
   const second = await world.import(TREES);
   const ids = world.rows('bonsai').map(({ id }) => id);
-  expect(ids).toHaveLength(3);
+  expect(ids).toHaveLength(4);
 
   await world.undoImport(first.importedAt, second.importedAt);
   for (const table of ['bonsai', 'gardens', 'tags', 'properties'] as const) {
     expect(world.rows(table)).toEqual([]);
   }
   await world.import(TREES);
-  expect(world.rows('bonsai').filter(({ id }) => !ids.includes(id))).toHaveLength(3);
+  expect(world.rows('bonsai').filter(({ id }) => !ids.includes(id))).toHaveLength(4);
 });
 
 test('Undo spares a tree with work or a story added since, and what that tree needs', async () => {

@@ -28,6 +28,30 @@ test.for(['=1+1', '+49', '-5 leaves', '@home', ' =1', '\tx', '＝1', "'=1", "''-
   },
 );
 
+test.for([
+  '007',
+  '3/4',
+  '1-2',
+  '1.10',
+  '1,200',
+  '2E5',
+  '50%',
+  '10:30',
+  'Jun 1',
+  '1234567890123456',
+  "'007",
+])('%j cannot be taken for a number or a date, and comes back as it was', (text) => {
+  expect(guardText(text)).toBe(`'${text}`);
+  expect(unguardText(guardText(text))).toBe(text);
+});
+
+test.for(['7', '32.5', '2020-03-01', 'Juniper 1', '20×15×5', "'19"])(
+  '%j needs no guard',
+  (text) => {
+    expect([guardText(text), unguardText(text)]).toEqual([text, text]);
+  },
+);
+
 test('a cultivar’s apostrophes are left alone', () => {
   expect([guardText("'Deshojo'"), unguardText("'Deshojo'")]).toEqual(["'Deshojo'", "'Deshojo'"]);
 });

@@ -15,7 +15,7 @@ import { STAMPS_PER_MS } from '../collection/account-transaction';
 import type { Services } from '../services';
 import { listPhotoFiles, type PhotoFile } from './photo-files';
 import { readNames } from './read-names';
-import { pagesOf, pagesOfTrees } from './read-rows';
+import { pagesOf, pagesOfRecords, pagesOfTrees } from './read-rows';
 import { SETTINGS_SHEET, sheetsOf, type Sheet } from './sheets';
 
 /** A photo in the file store or, without a `key`, a sheet in the export's folder. */
@@ -67,7 +67,9 @@ export function writeSheets(
       write<Row<T>>(tableSheets[table], pagesOf(snapshot, table));
 
     await write(tableSheets.bonsai, pagesOfTrees(snapshot, [...names.trees.keys()]));
-    for (const table of TABLES) if (table !== 'bonsai') await writeTable(table);
+    await write(tableSheets.records, pagesOfRecords(snapshot));
+    for (const table of TABLES)
+      if (table !== 'bonsai' && table !== 'records') await writeTable(table);
     await write(SETTINGS_SHEET, [[settings]]);
     return [...sheets, ...photos.values()];
   });

@@ -36,13 +36,25 @@ export const workTypeNamed = meaningsIn<WorkType>({
 });
 
 /** What a status, or a word in place of a garden, says of whether the tree is still kept. */
-export const statusNamed = meaningsIn<DepartureReason | 'kept'>({
+const statusNamed = meaningsIn<DepartureReason | 'kept'>({
   kept: 'alive,living,kept,active,owned,lebt,vivant,vivo,levend,жив,生存',
   died: 'dead,died,deceased,rip,tot,eingegangen,gestorben,mort,morte,muerto,morto,dood,martwy,död,погиб,погибло,枯死,枯れた,死亡,고사',
   sold: 'sold,verkauft,vendu,vendido,venduto,verkocht,sprzedany,såld,продан,продано,売却,已售,판매',
   given:
     'given away,gave away,given,gifted,donated,verschenkt,donné,offert,regalado,doado,regalato,weggegeven,oddany,подарен,подарено,譲渡,送人,양도',
 });
+
+/** Where "Dead 2021" or "Gave away to Tom" goes on to say when or to whom. "Dead wood" does not. */
+const AFTER_STATUS = /\s*[\p{Nd}(,:?]|\s(?:-|to|in|on|since|an|im|à|a|en|aan)\s/iu;
+
+/** The status that a cell begins with. */
+export function statusIn(
+  text: string,
+): { name: DepartureReason | 'kept'; saysMore: boolean } | undefined {
+  const [start = '', ...rest] = text.split(AFTER_STATUS);
+  const name = statusNamed(start);
+  return name && { name, saysMore: rest.length > 0 };
+}
 
 export const totalNamed = meaningsIn({
   total:

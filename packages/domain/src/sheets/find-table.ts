@@ -50,20 +50,33 @@ const KNOWN_HEADERS = new Set([
   ...headerKeysOf('treeNumber'),
 ]);
 
+/** "Bench" or "Nursery" can head a column, but not one that has the same word among its values. */
+function knownHeadersIn(row: SheetRow, rows: readonly SheetRow[]): string[] {
+  const unlike = rows.filter(({ cells }) => cells[0] !== row.cells[0]);
+  const isValue = (text: string, at: number): boolean =>
+    unlike.some(({ cells }) => textOf(cells[at]) === text);
+  return row.cells
+    .map(textOf)
+    .filter(
+      (text, at) => text.length < 100 && KNOWN_HEADERS.has(headerKey(text)) && !isValue(text, at),
+    );
+}
+
 /** A header that the app does not know still shows by having no figures where the rows below do. */
 function headerAmong(wide: readonly SheetRow[]): SheetRow | undefined {
   let [best, bestScore] = [wide[0], 0];
   for (const row of wide) {
     const texts = filled(row);
-    const known = texts.filter((text) => text.length < 100 && KNOWN_HEADERS.has(headerKey(text)));
+    const known = knownHeadersIn(row, wide);
     // A record can say "Note" and a tree can be called "Bonsai", but neither is most of its row.
     const isHeader = known.length > 1 || row === wide[0] || known.length === texts.length;
     const score = isHeader ? known.length - texts.filter(isFigure).length / known.length : 0;
     if (score > bestScore) [best, bestScore] = [row, score];
   }
   if (bestScore > 0) return best;
-  const hasFigures = (row: SheetRow): boolean => filled(row).some(isFigure);
-  return best && !hasFigures(best) && wide[1] && hasFigures(wide[1]) ? best : undefined;
+  const headsFigure = (cell: Cell, at: number): boolean =>
+    textOf(cell) !== '' && isFigure(textOf(wide[1]?.cells[at]));
+  return best && !filled(best).some(isFigure) && best.cells.some(headsFigure) ? best : undefined;
 }
 
 function isUnitsRow(row: SheetRow | undefined, next: SheetRow | undefined): boolean {

@@ -37,7 +37,7 @@ export function treeFinder({
     const both = named.filter((tree) => ofNumber.includes(tree));
     // A "No." beside a name may only count the rows, so it never overrules the name.
     if (named.length > 0) return [both.length > 0 ? both : named];
-    const several = (name || number).split(/[,;、]/).map(called);
+    const several = (name || number).split(/[,;、&+]| and /).map(called);
     return several.every((each) => each.length > 0) ? several : [];
   };
   const found = new Map<string, Tree[][]>();

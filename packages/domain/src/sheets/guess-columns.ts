@@ -67,7 +67,11 @@ function guessKind(columns: readonly Column[], collection: Collection): SheetKin
     asTrees.includes(key),
   );
   if (!asLog.includes('date')) return !describesTrees && columns.some(holdsWork) ? 'log' : 'trees';
-  return !describesTrees || columns.some(holdsWork) ? 'log' : 'trees';
+  // A log may give the species beside each name, but a list does not name each tree again and again.
+  const names = columns[asLog.indexOf('tree')]?.sample ?? [];
+  const repeatsTrees = names.length > 0 && new Set(names).size * 2 <= names.length;
+  const namesWork = columns.some(holdsWork) || (asLog.includes('kind') && repeatsTrees);
+  return !describesTrees || namesWork ? 'log' : 'trees';
 }
 
 function ownChoices({ headers }: SheetTable, collection: Collection): ImportChoices {

@@ -2,7 +2,8 @@ import { readWrittenDay, type DayOrder } from '../forms/typed-day';
 import { withoutDoubt } from '../forms/typed-text';
 import { NotPossible, type Collection, type Moment } from '../model/collection';
 import type { Day } from '../model/day';
-import { perTable, type Row, type Table } from '../model/rows';
+import { perTable, type Row, type Table, type TreeRecord } from '../model/rows';
+import { presentPoint } from '../model/timeline';
 import type { Write } from '../wire/writes';
 import { idsWithin } from './app-data';
 import type { RowProblem, SheetTable } from './find-table';
@@ -27,10 +28,17 @@ export interface ImportPlan {
   /** The collection with the new gardens, kinds and the like, to name them from. */
   view: Collection;
   alreadyHere: number;
+  /** The trees of a list that are taken for ones that are here. */
+  namesHere: string[];
+  /** The rows that are left out. */
   problems: RowProblem[];
+  /** The cells that cannot be read, and go into their row's story or notes. */
+  keptAsText: RowProblem[];
+  /** The trees that have no newer value than one of the log's, which thus becomes their present one. */
+  treesGivenValues: string[];
   /** How many dates gave only a year or a month, and became its first day. */
   roughDays: number;
-  /** Until it is answered, the rows that depend on it are problems. */
+  /** Until it is answered, the cells that depend on it cannot be read. */
   dayQuestion: DayQuestion | undefined;
   /** The names in a log that no tree has, and whether trees are made for them. */
   unknownTrees: { names: string[]; areAdded: boolean };
@@ -68,6 +76,15 @@ function neededBy(steps: readonly Write[][], sheet: SheetReader): Write[][] {
   return sheet.named.writes().flatMap((write) => (unneeded.has(write.row.id) ? [] : [[write]]));
 }
 
+function treesGivenValues(records: readonly TreeRecord[], collection: Collection): string[] {
+  const given = records.flatMap(({ bonsaiId, date, change }) => {
+    const tree = collection.trees.get(bonsaiId);
+    if (!tree || !change) return [];
+    return date >= (presentPoint(tree, change.field, collection)?.day ?? '') ? [tree] : [];
+  });
+  return [...new Set(given)].map(({ name }) => name);
+}
+
 /** Works out everything that importing a table would do. Nothing is saved. */
 export async function planImport(
   table: SheetTable,
@@ -79,17 +96,21 @@ export async function planImport(
   refuseIncomplete(choices);
   const sheet = new SheetReader(table, choices, collection, moment, pause);
   const log = choices.kind === 'log' ? await planLog(sheet, readRecords) : undefined;
-  const { steps: ofRows, alreadyHere } = log ?? (await planTrees(sheet));
+  const { steps: ofRows, newRows, alreadyHere, namesHere } = log ?? (await planTrees(sheet));
   const steps = [...neededBy(ofRows, sheet), ...ofRows];
   const made = perTable((): Row[] => []);
   for (const [first] of steps) if (first?.op === 'create') made[first.table].push(first.row);
+  const leftOut = new Set(sheet.problems.map(({ row }) => row));
   return {
     importedAt: moment.now,
     steps,
     made: made as ImportPlan['made'],
     view: sheet.named.view,
     alreadyHere,
+    namesHere,
     problems: sheet.problems.sort((a, b) => a.row - b.row),
+    keptAsText: sheet.keptAsText.filter(({ row }) => newRows.has(row) && !leftOut.has(row)),
+    treesGivenValues: table.isOwn ? [] : treesGivenValues(made.records as TreeRecord[], collection),
     roughDays: sheet.columns.reduce((sum, { reader }) => sum + reader.roughDays, 0),
     dayQuestion: dayQuestionOf(sheet),
     unknownTrees: { names: log?.trees.unknown ?? [], areAdded: log?.trees.addsTrees ?? false },

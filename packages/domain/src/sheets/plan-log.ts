@@ -11,7 +11,7 @@ import { kindFinder } from './find-kinds';
 import { idPrefixOf, originFrom, originOf, repeatCounter, withoutStored } from './imported-ids';
 import { itemsOf, ownItem, workKey, type LogItem } from './log-items';
 import { logTrees, readLogRow, type LogTrees } from './read-log';
-import type { SheetReader } from './sheet-reader';
+import type { PlannedRows, SheetReader } from './sheet-reader';
 
 /** Every record that these trees have. */
 export type ReadRecords = (treeIds: string[]) => Promise<readonly TreeRecord[]>;
@@ -94,7 +94,7 @@ function itemWriter(
 export async function planLog(
   sheet: SheetReader,
   readRecords: ReadRecords,
-): Promise<{ steps: Write[][]; alreadyHere: number; trees: LogTrees }> {
+): Promise<PlannedRows & { trees: LogTrees }> {
   const rows = await sheet.each(sheet.table.rows, [0, 0.25], (row) => readLogRow(row, sheet));
   const trees = logTrees(rows, sheet);
   const [findKind, identify] = [kindFinder(sheet.named), identifier()];
@@ -121,5 +121,6 @@ export async function planLog(
   const write = itemWriter(items, stored, sheet);
   const written = await sheet.each(fresh, [0.75, 1], (item) => [write(item)]);
   const steps = written.filter((writes) => writes.length > 0);
-  return { steps, alreadyHere: items.length - steps.length, trees };
+  const newRows = new Set(fresh.map(({ number }) => number));
+  return { steps, newRows, alreadyHere: items.length - steps.length, namesHere: [], trees };
 }

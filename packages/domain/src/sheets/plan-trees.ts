@@ -10,7 +10,7 @@ import { DEPARTURE_FIELDS, type Departure } from '../model/tree-places';
 import { treeFields, type TreeValues } from '../model/tree-values';
 import { create, type Create } from '../wire/writes';
 import { withIdsReplaced, type AppData } from './app-data';
-import { statusNamed } from './cell-words';
+import { statusIn } from './cell-words';
 import { tagsCell } from './columns';
 import type { Cell, SheetRow } from './find-table';
 import { namesTreeNumber } from './header-words';
@@ -18,7 +18,7 @@ import { idPrefixOf, originFrom, originOf, repeatCounter, withoutStored } from '
 import { checkedRow } from './named-rows';
 import { assignNewProperties } from './new-properties';
 import { valueOf } from './read-cells';
-import { appDataIn, type ReadColumn, type SheetReader } from './sheet-reader';
+import { appDataIn, type PlannedRows, type ReadColumn, type SheetReader } from './sheet-reader';
 
 /** What one row says of a tree. Its garden, mix and tags are still names. */
 interface TreeRow {
@@ -38,16 +38,21 @@ function readCell(row: TreeRow, column: ReadColumn, cell: Cell, isOwn: boolean):
   const { role, property, reader, lead } = column;
   const text = role === 'story' || role === 'leavingNote' ? reader.text(cell) : reader.line(cell);
   if (text === '') return;
-  const status =
-    role === 'status' || (role === 'gardenId' && !isOwn) ? statusNamed(text) : undefined;
-  if (status) row.departure = { ...row.departure, ...(status !== 'kept' && { reason: status }) };
-  else if (role === 'gardenId') {
-    if (isOwn || !/^[?-]+$/.test(text)) row.garden = valueOf(readBy(ROW_FIELDS.gardens.name, text));
+  const status = role === 'status' || (role === 'gardenId' && !isOwn) ? statusIn(text) : undefined;
+  if (status) {
+    if (status.name !== 'kept') row.departure.reason = status.name;
+    if (status.saysMore) row.story.push(lead + text);
+  } else if (role === 'gardenId') {
+    const name = reader.name(cell);
+    if (name) row.garden = valueOf(readBy(ROW_FIELDS.gardens.name, name));
   } else if (property) Object.assign(row.values, reader.values(cell, property, role));
   else if (role === 'story') row.story.push(lead + text);
   // Any other status, such as "In training", is kept as a tag.
-  else if (role === 'tags' || role === 'status') row.tags.push(reader.text(cell));
-  else if (role === 'appData') row.data = appDataIn(cell);
+  else if (role === 'tags' || role === 'status') {
+    // Refused here, a sentence goes into the story and does not cost the row.
+    if (!isOwn) tagNamesIn([...row.tags, reader.text(cell)]);
+    if (reader.name(cell)) row.tags.push(reader.text(cell));
+  } else if (role === 'appData') row.data = appDataIn(cell);
   else if (role === 'id') row.sourceId = valueOf(readBy(idField, text));
   else {
     const day = role === 'leftOn' && reader.day(cell, 'Left on');
@@ -69,7 +74,9 @@ function nameFor({ values, number }: TreeRow, { columns }: SheetReader): string 
 function readRow(sheetRow: SheetRow, sheet: SheetReader): TreeRow {
   const { number } = sheetRow;
   const row: TreeRow = { number, values: {}, tags: [], story: [], departure: {}, leavingTexts: [] };
-  sheet.eachCell(sheetRow, (column, cell) => readCell(row, column, cell, sheet.table.isOwn));
+  sheet.eachCell(sheetRow, row.story, (column, cell) =>
+    readCell(row, column, cell, sheet.table.isOwn),
+  );
   if (Object.keys(row.values).length === 0) throw new NotPossible('It names no tree');
   row.values.name ??= nameFor(row, sheet);
   return row;
@@ -127,9 +134,7 @@ const nameOf = ({ name = '' }: Described): string => nameKey(name);
 const withSpecies = (tree: Described): string => `${nameOf(tree)}/${nameKey(tree.species ?? '')}`;
 
 /** A tree that is here already is left as it is. */
-export async function planTrees(
-  sheet: SheetReader,
-): Promise<{ steps: Create<'bonsai'>[][]; alreadyHere: number }> {
+export async function planTrees(sheet: SheetReader): Promise<PlannedRows> {
   assignNewProperties(sheet);
   const repeat = repeatCounter();
   const rows = await sheet.each(sheet.table.rows, [0, 0.5], (sheetRow) => {
@@ -159,5 +164,9 @@ export async function planTrees(
   const trees = await sheet.each(fresh, [0.5, 1], (row) =>
     treeFrom(row, prefix + row.origin, sheet),
   );
-  return { steps: trees.map((tree) => [tree]), alreadyHere: rows.length - fresh.length };
+  const newRows = new Set(fresh.map(({ number }) => number));
+  const namesHere = rows
+    .filter(({ number }) => !newRows.has(number))
+    .map(({ values }) => values.name ?? '');
+  return { steps: trees.map((tree) => [tree]), newRows, alreadyHere: namesHere.length, namesHere };
 }

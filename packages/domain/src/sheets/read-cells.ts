@@ -33,7 +33,7 @@ export interface CellSettings {
   dayOrder?: DayOrder | undefined;
 }
 
-/** The value, or the reason why its row cannot be read. */
+/** The value, or the reason why it cannot be read. */
 export function valueOf<Value>(reading: Reading<Value>): Value {
   if ('problem' in reading) throw new NotPossible(reading.problem);
   return reading.value;
@@ -86,6 +86,12 @@ export class ColumnReader {
     return this.table.isOwn ? this.text(cell) : this.text(cell).replace(/\s+/g, ' ');
   }
 
+  /** The same, but a keeper's "?" or dash for "not sure" names nothing. */
+  name(cell?: Cell): string {
+    const text = this.line(cell);
+    return !this.table.isOwn && /^(?:[?？]+|[-–—])$/.test(text) ? '' : text;
+  }
+
   day(cell: Cell = '', label: string): Day | null {
     const { today, dayOrder } = this.settings;
     let reading = this.days.get(cell);
@@ -112,7 +118,7 @@ export class ColumnReader {
     if (property.kind === 'day') return only(this.day(cell, label));
     if (!['length', 'number', 'year'].includes(property.kind)) {
       const field = property.kind === 'name' ? property.fields.name : textField(label);
-      const text = this.line(cell);
+      const text = this.name(cell);
       return only(text && valueOf(readBy(field as Field<string>, text)));
     }
     const [text, mark] = this.figure(cell);
@@ -132,7 +138,7 @@ export class ColumnReader {
   }
 
   private figure(cell: Cell): [text: string, mark: DecimalMark] {
-    const text = withoutDoubt(String(cell));
+    const text = withoutDoubt(unguardText(String(cell)));
     if (EXPONENT.test(text)) {
       const plain = Number(text.replace(',', '.')).toFixed(12);
       return [plain.replace(/\.?0+$/, ''), '.'];

@@ -2,9 +2,8 @@ import { readBy } from '../forms/typed-field';
 import { NotPossible } from '../model/collection';
 import { treesOpenToWork } from '../model/covered-trees';
 import type { Day } from '../model/day';
-import type { Tree } from '../model/rows';
+import { ROW_FIELDS, type Tree } from '../model/rows';
 import type { TreeValues } from '../model/tree-values';
-import { ROW_FIELDS } from '../model/rows';
 import type { AppData } from './app-data';
 import type { Cell, SheetRow } from './find-table';
 import { treeFinder } from './find-trees';
@@ -45,7 +44,7 @@ function readCell(row: LogRow, { role, property, reader, lead }: ReadColumn, cel
 export function readLogRow(sheetRow: SheetRow, sheet: SheetReader): LogRow {
   const { number } = sheetRow;
   const row: LogRow = { number, date: '', tree: '', treeNumber: '', work: '', notes: [] };
-  sheet.eachCell(sheetRow, (column, cell) => readCell(row, column, cell));
+  sheet.eachCell(sheetRow, row.notes, (column, cell) => readCell(row, column, cell));
   if (row.date === '') throw new NotPossible('It has no date');
   if (row.tree + row.treeNumber === '') throw new NotPossible('It names no tree');
   return row;

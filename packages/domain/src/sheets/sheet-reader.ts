@@ -1,5 +1,6 @@
 import { NotPossible, type Collection, type Moment } from '../model/collection';
 import type { Property } from '../model/properties';
+import type { Write } from '../wire/writes';
 import { readAppData, type AppData } from './app-data';
 import { APP_DATA_HEADER } from './columns';
 import { textOf, type Cell, type RowProblem, type SheetRow, type SheetTable } from './find-table';
@@ -17,17 +18,32 @@ export interface ReadColumn {
   lead: string;
 }
 
+/** What the rows of a list or a log come to. */
+export interface PlannedRows {
+  steps: Write[][];
+  /** The numbers of the rows that are not here yet. */
+  newRows: ReadonlySet<number>;
+  alreadyHere: number;
+  /** The trees of a list that are taken for ones that are here. */
+  namesHere: string[];
+}
+
 /** Called between runs of rows with the share that is done. It may throw to stop the work. */
 export type Pause = (done: number) => Promise<void>;
 
 const ROWS_BETWEEN_PAUSES = 2000;
 const LONGEST_QUOTE = 40;
 
+/** Without one of these, a row cannot be told or placed. */
+const ESSENTIAL_ROLES = ['name', 'date', 'id'];
+
 /** A table with the choices made for it. It gathers the rows that cannot be read. */
 export class SheetReader {
   readonly columns: ReadColumn[];
   readonly named: NamedRows;
   readonly problems: RowProblem[];
+  /** The cells that could not be read, and went into a story or notes. */
+  readonly keptAsText: RowProblem[] = [];
 
   constructor(
     readonly table: SheetTable,
@@ -56,8 +72,12 @@ export class SheetReader {
     this.problems = [...table.leftOut];
   }
 
-  /** Reads each filled cell of a row. A problem quotes the cell that caused it. */
-  eachCell({ cells }: SheetRow, read: (column: ReadColumn, cell: Cell) => void): void {
+  /** Reads each filled cell of a row. One that `read` refuses is added to `texts` as it stands. */
+  eachCell(
+    { number, cells }: SheetRow,
+    texts: string[],
+    read: (column: ReadColumn, cell: Cell) => void,
+  ): void {
     for (const column of this.columns) {
       const cell = cells[column.reader.index] ?? '';
       try {
@@ -66,7 +86,10 @@ export class SheetReader {
         if (!(error instanceof NotPossible) || column.role === 'appData') throw error;
         const text = textOf(cell);
         const quote = text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
-        throw new NotPossible(`${error.message} (the cell says “${quote}”)`);
+        const cause = `${error.message} (the cell says “${quote}”)`;
+        if (ESSENTIAL_ROLES.includes(column.role)) throw new NotPossible(cause);
+        texts.push(column.lead + column.reader.text(cell));
+        this.keptAsText.push({ row: number, cause });
       }
     }
   }

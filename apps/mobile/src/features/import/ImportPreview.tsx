@@ -12,10 +12,11 @@ import {
   type TreeRecord,
   DEPARTURE_LABELS,
 } from '@bonsai/domain';
-import type { ImportPlan } from '@bonsai/domain/importing';
+import type { ImportPlan, RowProblem } from '@bonsai/domain/importing';
 import { useState, type ReactNode } from 'react';
 import { Group, GroupRow } from '@/components/Group';
 import { capitalise, count, dotted, formatDay } from '@/core/format';
+import type { Colour } from '@/core/theme';
 import { useFormats } from '@/stores/formats';
 import { NoteRow } from './NoteRow';
 import { countsOf, someNames } from './import-words';
@@ -52,7 +53,7 @@ function recordLine(record: TreeRecord, view: Collection, formats: Formats): str
 
 /** What the import would make, with its first rows as the app has read them. */
 export function ImportPreview({ plan }: { plan: ImportPlan }): ReactNode {
-  const { made, view, alreadyHere, roughDays, steps } = plan;
+  const { made, view, alreadyHere, namesHere, roughDays, treesGivenValues, steps } = plan;
   const formats = { ...useFormats(), properties: view.properties };
   const isLog = made.records.length > 0;
   return (
@@ -80,23 +81,39 @@ export function ImportPreview({ plan }: { plan: ImportPlan }): ReactNode {
           note="Its first day is taken."
         />
       )}
+      {treesGivenValues.length > 0 && (
+        <NoteRow
+          label={`${count(treesGivenValues.length, 'tree has', 'trees have')} no newer value than the log’s`}
+          note={`The log’s latest is shown as the present one for ${someNames(treesGivenValues)}.`}
+        />
+      )}
       {alreadyHere > 0 && (
         <NoteRow
           label={`${count(alreadyHere, 'is', 'are')} here already`}
-          note="What is here stays as it is."
+          note={
+            namesHere.length > 0
+              ? `${someNames(namesHere)}. What is here stays as it is. If a row is another tree, give it another name in the sheet.`
+              : 'What is here stays as it is.'
+          }
         />
       )}
     </Group>
   );
 }
 
-export function RowProblems({ plan: { problems } }: { plan: ImportPlan }): ReactNode {
+interface ProblemsProps {
+  heading: string;
+  problems: readonly RowProblem[];
+  colour: Colour;
+}
+
+function Problems({ heading, problems, colour }: ProblemsProps): ReactNode {
   const [shown, setShown] = useState(FIRST_PROBLEMS);
   if (problems.length === 0) return null;
   return (
-    <Group heading={`Left out: ${count(problems.length, 'row')}`}>
-      {problems.slice(0, shown).map(({ row, cause }) => (
-        <NoteRow key={row} label={`Row ${row}`} note={`${cause}.`} colour="danger" />
+    <Group heading={heading}>
+      {problems.slice(0, shown).map(({ row, cause }, at) => (
+        <NoteRow key={at} label={`Row ${row}`} note={`${cause}.`} colour={colour} />
       ))}
       {problems.length > shown && (
         <GroupRow
@@ -106,5 +123,27 @@ export function RowProblems({ plan: { problems } }: { plan: ImportPlan }): React
         />
       )}
     </Group>
+  );
+}
+
+export function RowProblems({
+  plan: { problems, keptAsText, made },
+}: {
+  plan: ImportPlan;
+}): ReactNode {
+  const place = made.records.length > 0 ? 'notes' : 'story';
+  return (
+    <>
+      <Problems
+        heading={`Left out: ${count(problems.length, 'row')}`}
+        problems={problems}
+        colour="danger"
+      />
+      <Problems
+        heading={`Kept as text in the ${place}: ${count(keptAsText.length, 'cell')}`}
+        problems={keptAsText}
+        colour="text"
+      />
+    </>
   );
 }

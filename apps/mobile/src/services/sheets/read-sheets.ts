@@ -1,29 +1,24 @@
 import { NotPossible } from '@bonsai/domain';
-import {
-  IMPORT_LIMITS,
-  TOP_ROWS,
-  type Cell,
-  type Sheet,
-  type SheetRow,
-} from '@bonsai/domain/importing';
-import { unzipSync } from 'fflate';
+import { IMPORT_LIMITS, type Cell, type Sheet, type SheetRow } from '@bonsai/domain/importing';
 import { streamCsvRows } from 'hucre/csv';
 import { readXlsx } from 'hucre/xlsx';
 import type { PickedFile } from './picked-file';
+import { MOST_ROWS, refuseHugeWorkbook, TOO_LARGE, TOO_LONG } from './sheet-limits';
 
-const TOO_LARGE = 'This file holds more than 100 MB. Split it, and import each part.';
-const TOO_LONG = 'This sheet has more than 500,000 rows. Split it, and import each part.';
 const TOO_WIDE = `This sheet has more than ${IMPORT_LIMITS.columns} columns.`;
 const UNREADABLE =
   'This file cannot be read. In your spreadsheet program, save it as .xlsx or as CSV UTF-8.';
 
-/** Leaves room for a title and a header. */
-const MOST_ROWS = IMPORT_LIMITS.rows + TOP_ROWS;
+/** The library gives a workbook's days in UTC, and a time of day alone on a day before 1900. */
+function dayOrTime(value: Date): string {
+  const text = value.toISOString();
+  return text < '1900' ? text.slice(11, 16) : text.slice(0, 10);
+}
 
 function toCell(value: unknown): Cell {
   if (typeof value === 'string') return value;
-  // The library gives a workbook's days in UTC. A spreadsheet shows 15 digits of a number.
-  if (value instanceof Date) return value.toISOString().slice(0, 10);
+  if (value instanceof Date) return dayOrTime(value);
+  // A spreadsheet shows 15 digits of a number.
   if (typeof value === 'number') return Number(value.toPrecision(15));
   return typeof value === 'boolean' ? String(value) : '';
 }
@@ -44,33 +39,39 @@ function toSheet(name: string, values: Iterable<unknown[]>): Sheet {
   return { name, rows };
 }
 
-/** Goes by the sizes that the archive declares, which the library holds it to as it unpacks. */
-function refuseHugeContents(bytes: Uint8Array): void {
-  let total = 0;
-  unzipSync(bytes, {
-    filter: ({ size, originalSize }) => {
-      const declaresNoSize = originalSize === 0 && size > 16;
-      total += declaresNoSize ? Infinity : originalSize;
-      return false;
-    },
-  });
-  if (total > IMPORT_LIMITS.bytes) throw new NotPossible(TOO_LARGE);
-}
-
 async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
-  refuseHugeContents(bytes);
-  const { sheets } = await readXlsx(bytes);
-  const shown = sheets.filter(({ hidden, veryHidden }) => !hidden && !veryHidden);
-  return shown.map(({ name, rows }) => toSheet(name, rows));
+  refuseHugeWorkbook(bytes);
+  const { sheets } = await readXlsx(bytes, {
+    sheets: ({ hidden, veryHidden }) => !hidden && !veryHidden,
+  });
+  return sheets.map(({ name, rows }) => toSheet(name, rows));
 }
 
 /** A quoted cell, or the spaces that people type between a separator and one. */
 const QUOTED_OR_PADDING = /("[^"]*")|([,;]) +(?=")/g;
 
+/** Excel's way for a file to name its separator. It is no row. */
+const SEPARATOR_LINE = /^sep=(.)\r?\n/;
+
+/** The library lets an open quote take in the rest of the file. This blank row then ends up in a cell. */
+const LAST_ROW = '\n\v';
+
 function readText(name: string, bytes: Uint8Array): Sheet[] {
   const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   const unpadded = /[,;] +"/.test(text) ? text.replace(QUOTED_OR_PADDING, '$1$2') : text;
-  return [toSheet(name, streamCsvRows(unpadded))];
+  const [line = '', delimiter] = SEPARATOR_LINE.exec(unpadded) ?? [];
+  const rows = streamCsvRows(
+    unpadded.slice(line.length) + LAST_ROW,
+    delimiter ? { delimiter } : {},
+  );
+  const sheet = toSheet(name, rows);
+  const last = sheet.rows.at(-1);
+  if (last && String(last.cells.at(-1)).endsWith(LAST_ROW)) {
+    throw new NotPossible(
+      `Row ${last.number} opens a quote (") that is never closed. Close it or take it out.`,
+    );
+  }
+  return [sheet];
 }
 
 /** The sheets of a CSV, TSV or .xlsx file that hold anything. */
