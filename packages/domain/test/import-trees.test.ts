@@ -55,11 +55,15 @@ test('a place may tell how a tree left, a “?” names nothing, and a sentence 
   await world.import(`Name|Where|Soil|Status
     A|Gave away to Tom|?|?
     B|Dead 2021
-    C|Dead wood corner||${sentence}`);
+    C|Dead wood corner||${sentence}
+    D|Dead?
+    E|Dead wood corner?`);
   expect(world.rows('bonsai')).toMatchObject([
     { departure: { reason: 'given' }, story: 'Where: Gave away to Tom' },
     { departure: { reason: 'died' }, story: 'Where: Dead 2021' },
     { departure: null, story: `Status: ${sentence}` },
+    { departure: null, gardenId: null, story: 'Where: Dead?' },
+    { gardenId: world.named('C').gardenId, story: 'Where: Dead wood corner?' },
   ]);
   const made = (['gardens', 'substrates', 'tags'] as const).flatMap((table) => world.names(table));
   expect(made).toEqual(['Dead wood corner']);
@@ -102,7 +106,9 @@ test.for([
 test('a sheet with no header keeps its first row, and a row of units is no tree', async () => {
   await world.import('Juniper\nPine');
   await world.import('Name|Height\n|mm\nElm|300');
-  expect(world.names('bonsai')).toEqual(['Juniper', 'Pine', 'Elm']);
+  await world.import('Name|Price\n|$\nYew|30');
+  expect(world.names('bonsai')).toEqual(['Juniper', 'Pine', 'Elm', 'Yew']);
+  expect(world.rows('properties')).toMatchObject([{ name: 'Price', unit: '$' }]);
   expect(world.named('Elm').heightCm).toBe(30);
 });
 

@@ -79,10 +79,13 @@ function headerAmong(wide: readonly SheetRow[]): SheetRow | undefined {
   return best && !filled(best).some(isFigure) && best.cells.some(headsFigure) ? best : undefined;
 }
 
+const isUnit = (text: string): boolean =>
+  !!lengthUnitIn(text) || /^[([]?(?:[\p{Sc}%]|k?g)[)\]]?$/u.test(text);
+
 function isUnitsRow(row: SheetRow | undefined, next: SheetRow | undefined): boolean {
   if (!row || !filled(row).every((text) => text.length <= 8 && !/\p{Nd}/u.test(text))) return false;
   return row.cells.some(
-    (cell, at) => lengthUnitIn(textOf(cell)) && !/^\p{L}/u.test(textOf(next?.cells[at])),
+    (cell, at) => isUnit(textOf(cell)) && !/^\p{L}/u.test(textOf(next?.cells[at])),
   );
 }
 

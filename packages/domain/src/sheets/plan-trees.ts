@@ -39,12 +39,14 @@ function readCell(row: TreeRow, column: ReadColumn, cell: Cell, isOwn: boolean):
   const text = role === 'story' || role === 'leavingNote' ? reader.text(cell) : reader.line(cell);
   if (text === '') return;
   const status = role === 'status' || (role === 'gardenId' && !isOwn) ? statusIn(text) : undefined;
+  const isDoubted = !isOwn && /[^?]\?+$/.test(text);
   if (status) {
-    if (status.name !== 'kept') row.departure.reason = status.name;
+    if (status.name !== 'kept' && !isDoubted) row.departure.reason = status.name;
     if (status.saysMore) row.story.push(lead + text);
   } else if (role === 'gardenId') {
-    const name = reader.name(cell);
+    const name = isDoubted ? text.replace(/ ?\?+$/, '') : reader.name(cell);
     if (name) row.garden = valueOf(readBy(ROW_FIELDS.gardens.name, name));
+    if (name && isDoubted) row.story.push(lead + text);
   } else if (property) Object.assign(row.values, reader.values(cell, property, role));
   else if (role === 'story') row.story.push(lead + text);
   // Any other status, such as "In training", is kept as a tag.
