@@ -1,6 +1,7 @@
 import { stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import {
+  groupBy,
   headerCells,
   rowCells,
   settingsWithDefaults,
@@ -8,14 +9,16 @@ import {
   type Row,
   type Settings,
   type Table,
+  type TreeRecord,
 } from '@bonsai/domain';
 import { stringify } from 'csv-stringify/sync';
 import { accountState } from '../collection/account-state';
 import { STAMPS_PER_MS } from '../collection/account-transaction';
 import type { Services } from '../services';
+import { linesByDay, type DatedLines } from './lines-by-day';
 import { listPhotoFiles, type PhotoFile } from './photo-files';
 import { readNames } from './read-names';
-import { pagesOf, pagesOfRecords, pagesOfTrees } from './read-rows';
+import { pagesOf, pagesOfTrees } from './read-rows';
 import { SETTINGS_SHEET, sheetsOf, type Sheet } from './sheets';
 
 /** A photo in the file store or, without a `key`, a sheet in the export's folder. */
@@ -26,13 +29,28 @@ type Pages<Item> = AsyncIterable<Item[]> | Item[][];
 // Every cell is quoted, since a program that also splits at ";" or a tab could find a formula after one.
 const CSV = { quoted: true, record_delimiter: 'windows' } as const;
 
-async function* csvOf<Item>({ columns }: Sheet<Item>, pages: Pages<Item>): AsyncGenerator<string> {
-  // Without the byte-order mark, Excel does not take the text for UTF-8.
-  yield stringify([headerCells(columns)], { ...CSV, bom: true });
+// Without the byte-order mark, Excel does not take the text for UTF-8.
+const headerLine = <Item>({ columns }: Sheet<Item>): string =>
+  stringify([headerCells(columns)], { ...CSV, bom: true });
+
+const linesFor = <Item>({ columns }: Sheet<Item>, items: Item[]): string =>
+  stringify(
+    items.map((item) => rowCells(columns, item)),
+    CSV,
+  );
+
+async function* linesOf<Item>(sheet: Sheet<Item>, pages: Pages<Item>): AsyncGenerator<string> {
+  for await (const page of pages) yield linesFor(sheet, page);
+}
+
+async function* datedLinesOf(
+  sheet: Sheet<TreeRecord>,
+  pages: Pages<TreeRecord>,
+): AsyncGenerator<DatedLines[]> {
   for await (const page of pages) {
-    yield stringify(
-      page.map((item) => rowCells(columns, item)),
-      CSV,
+    yield Array.from(
+      groupBy(page, ({ date }) => date),
+      ([day, records]) => ({ day, text: linesFor(sheet, records) }),
     );
   }
 }
@@ -58,19 +76,25 @@ export function writeSheets(
     const tableSheets = sheetsOf({ ...names, photoPath: (id) => photos.get(id)?.name });
 
     const sheets: ExportFile[] = [];
-    async function write<Item>(sheet: Sheet<Item>, pages: Pages<Item>): Promise<void> {
+    async function write<Item>(
+      sheet: Sheet<Item>,
+      lines: AsyncIterable<string | Buffer>,
+    ): Promise<void> {
       const path = join(folder, sheet.file);
-      await writeFile(path, csvOf(sheet, pages), { signal });
+      await writeFile(path, headerLine(sheet));
+      await writeFile(path, lines, { flag: 'a', signal });
       sheets.push({ name: sheet.file, size: (await stat(path)).size });
     }
     const writeTable = <T extends Table>(table: T): Promise<void> =>
-      write<Row<T>>(tableSheets[table], pagesOf(snapshot, table));
+      write<Row<T>>(tableSheets[table], linesOf(tableSheets[table], pagesOf(snapshot, table)));
 
-    await write(tableSheets.bonsai, pagesOfTrees(snapshot, [...names.trees.keys()]));
-    await write(tableSheets.records, pagesOfRecords(snapshot));
+    const { bonsai, records } = tableSheets;
+    await write(bonsai, linesOf(bonsai, pagesOfTrees(snapshot, [...names.trees.keys()])));
+    const asSaved = datedLinesOf(records, pagesOf(snapshot, 'records'));
+    await write(records, linesByDay(asSaved, join(folder, 'unsorted'), signal));
     for (const table of TABLES)
       if (table !== 'bonsai' && table !== 'records') await writeTable(table);
-    await write(SETTINGS_SHEET, [[settings]]);
+    await write(SETTINGS_SHEET, linesOf(SETTINGS_SHEET, [[settings]]));
     return [...sheets, ...photos.values()];
   });
 }
