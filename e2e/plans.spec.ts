@@ -52,6 +52,31 @@ test('offline, a tree is wired and its check planned in four taps, then found fi
   ]);
 });
 
+test('planned wiring is followed by its check, whichever offer of the bar is taken first', async ({
+  phone,
+  account,
+  stored,
+}) => {
+  await account.plant({ Bench: ['Ash', 'Beech'] }, {}, TODAY);
+  for (const name of ['Ash', 'Beech']) await plan(account, [name], { type: 'wire' });
+  await phone.signIn(account);
+  await phone.open('Bench');
+  await phone.tap('Record on Ash');
+  await phone.tap('Wire');
+  await phone.tap('4 weeks');
+  await phone.see('Wire check due 17 Nov');
+  await phone.tap('Mark 1 to-do done');
+  await phone.see('Done: Wire · Ash');
+  await phone.miss('Check in 6 weeks');
+  await phone.tab('To-dos');
+  await phone.tap('Action: Wire');
+  await phone.tap('Check in 6 weeks');
+  await stored(todosAndWork).toEqual([
+    ...['unwire 2026-11-17 open', 'unwire 2026-12-01 open'],
+    ...['wire 2026-10-20 done', 'wire 2026-10-20 done', 'wire', 'wire'],
+  ]);
+});
+
 test('offline, to-dos are postponed, done on some trees, skipped and reopened', async ({
   phone,
   account,

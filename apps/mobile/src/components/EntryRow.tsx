@@ -102,6 +102,6 @@ const useStyles = themedStyles((palette) => ({
     paddingRight: SPACE.l,
   },
   withButton: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
-  shortened: { flexGrow: 1, flexBasis: 250, paddingRight: SPACE.s },
+  shortened: { flexGrow: 1, flexBasis: 220, paddingRight: 0, columnGap: SPACE.s },
   beside: { alignSelf: 'center', paddingRight: SPACE.l, paddingVertical: SPACE.s },
 }));

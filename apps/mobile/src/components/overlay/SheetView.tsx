@@ -34,7 +34,14 @@ interface Props extends Sheet {
   onClosed: () => void;
 }
 
-export function SheetView({ title, content, footer, closing, onClosed }: Props): ReactNode {
+export function SheetView({
+  title,
+  headerButton,
+  content,
+  footer,
+  closing,
+  onClosed,
+}: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
@@ -60,6 +67,7 @@ export function SheetView({ title, content, footer, closing, onClosed }: Props):
       <Text kind="title" level={1} numberOfLines={3} style={styles.title}>
         {title}
       </Text>
+      {headerButton}
       <IconButton icon="close" label="Close" onPress={closeSheet} />
     </Row>
   );

@@ -65,7 +65,7 @@ const useStyles = themedStyles((palette) => ({
   message: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 130,
+    flexBasis: 88,
     paddingLeft: SPACE.m,
     paddingVertical: SPACE.s,
   },

@@ -4,6 +4,8 @@ import { create } from 'zustand';
 
 export interface Sheet {
   title: string;
+  /** Stands beside the title. */
+  headerButton?: ReactNode;
   content: ReactNode;
   /** Stays at the bottom while the content scrolls. */
   footer?: ReactNode;

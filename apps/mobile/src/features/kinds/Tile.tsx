@@ -1,5 +1,5 @@
 import { useId, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { PixelRatio, View, type ViewProps } from 'react-native';
 import { Icon, type IconName } from '@/components/icons/Icon';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
@@ -78,7 +78,8 @@ const useStyles = themedStyles((palette) => ({
   },
   small: { minWidth: '20%', minHeight: 70 },
   large: { minWidth: '25%', minHeight: 78 },
-  growing: { flexGrow: 1 },
+  // It takes what is left of its line, and its label wraps rather than start another.
+  growing: { flexGrow: 1, flexBasis: 70 * PixelRatio.getFontScale(), maxWidth: '100%' },
   // The note takes no width of its own, so that it never moves another tile.
   noteLine: { alignSelf: 'stretch' },
   note: { flexGrow: 1, width: 0, fontSize: 11, lineHeight: 14 },

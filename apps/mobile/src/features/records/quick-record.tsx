@@ -1,5 +1,7 @@
-import { openSheet } from '@/components/overlay/overlays';
+import { IconButton } from '@/components/Button';
+import { closeSheet, openSheet } from '@/components/overlay/overlays';
 import type { Chosen } from '../navigation/destinations';
+import { openKinds } from '../navigation/work-destinations';
 import { whoOf } from '../tree-names/name-trees';
 import { newChoice } from './sheet/sheet-choice';
 import { SheetTicks } from './sheet/SheetTicks';
@@ -11,6 +13,9 @@ export function quickRecord(chosen: Chosen, place?: string): void {
   const hasTicks = place !== undefined || chosen.treeIds.length > 1;
   openSheet({
     title: place ?? whoOf(chosen.treeIds),
+    headerButton: (
+      <IconButton icon="sliders" label="Edit tiles" onPress={() => closeSheet() && openKinds()} />
+    ),
     content: hasTicks && <SheetTicks {...sheet} />,
     footer: <SheetTiles {...sheet} isPicked={place === undefined} />,
   });

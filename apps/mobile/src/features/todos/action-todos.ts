@@ -1,56 +1,33 @@
 import {
-  completeTodos,
   isWireCheck,
   kindKeyOf,
   markStillFine,
   needsDetail,
-  stillThere,
   titleOf,
   treeIdsOf,
-  type CompletionOptions,
   type Some,
   type Todo,
 } from '@bonsai/domain';
 import { openMenu } from '@/components/overlay/overlays';
 import { count, dotted } from '@/core/format';
-import { moment } from '@/services/device/moment';
 import { currentCollection } from '@/stores/collection';
-import { readDay } from '@/stores/record-groups';
 import { openRecordForm } from '../navigation/destinations';
+import { offersAfter } from '../records/work-offers';
 import { commit, onTrees } from '../saving/commit';
 import { whoOf } from '../tree-names/name-trees';
+import { commitAction, stillOpen } from './commit-action';
 import { spanText } from './due-text';
-
-/** Those of the to-dos that are still open, as they are by now. It throws if none is. */
-export function stillOpen(chosen: readonly Todo[]): Some<Todo> {
-  const { openTodos } = currentCollection();
-  const [first, ...rest] = chosen.flatMap(({ id }) => openTodos.get(id) ?? []);
-  return [stillThere('todos', first), ...rest];
-}
 
 /** "Feed · 3 trees", as the heading of a menu. */
 export function headingOf(todos: Some<Todo>): string {
   return dotted(titleOf(todos[0], currentCollection().kinds), whoOf(treeIdsOf(todos)));
 }
 
-export async function actionTodos(
-  chosen: readonly Todo[],
-  options: Omit<CompletionOptions, 'madeToday'> = {},
-): Promise<void> {
-  const todos = stillOpen(chosen);
-  const title = titleOf(todos[0], currentCollection().kinds);
-  const now = moment();
-  const treeIds = new Set([...treeIdsOf(todos), ...(options.alsoOn ?? [])]);
-  if (!options.recorded && needsDetail(todos[0])) {
-    const [todo] = todos;
-    return openRecordForm({ treeIds: [...treeIds], type: kindKeyOf(todo), todo: todo.id });
-  }
-  const madeToday = await readDay(now.today, [...treeIds]);
-  await commit(
-    onTrees(isWireCheck(todos[0]) ? 'Unwired' : `Done: ${title}`),
-    (view) => completeTodos(todos, view, now, { ...options, madeToday }),
-    { unchanged: `Already done today: ${title}` },
-  );
+async function actionTodos(todos: Some<Todo>, alsoOn: readonly string[] = []): Promise<void> {
+  if (!needsDetail(todos[0])) return commitAction(todos, { alsoOn }, offersAfter);
+  const open = stillOpen(todos);
+  const treeIds = [...new Set([...treeIdsOf(open), ...alsoOn])];
+  openRecordForm({ treeIds, type: kindKeyOf(open[0]), todo: open[0].id });
 }
 
 async function chooseReach(todos: Some<Todo>, everyTree: readonly string[]): Promise<void> {
@@ -61,7 +38,7 @@ async function chooseReach(todos: Some<Todo>, everyTree: readonly string[]): Pro
     { label: `Only ${own}`, onPress: () => actionTodos(todos) },
     {
       label: `All ${count(everyTree.length, 'tree')}`,
-      onPress: () => actionTodos(todos, { alsoOn: everyTree }),
+      onPress: () => actionTodos(todos, everyTree),
     },
   ]);
 }

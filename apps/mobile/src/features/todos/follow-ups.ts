@@ -7,7 +7,7 @@ import { commit, onTrees } from '../saving/commit';
 import { spanText } from './due-text';
 
 /** What the bar offers to plan after this work, such as "Check in 6 weeks" and "4 weeks". */
-export function followUpOffers(records: Some<TreeRecord>): Action[] {
+export function followUpOffers(records: Some<TreeRecord>, offers: () => Action[]): Action[] {
   const [{ type, date }] = records;
   const [verb, planned] = type === 'wire' ? ['Check', 'Wire check'] : ['Again', 'Next treatment'];
   const { today } = moment();
@@ -17,8 +17,10 @@ export function followUpOffers(records: Some<TreeRecord>): Action[] {
     label: index === 0 ? `${verb} in ${spanText(days)}` : spanText(days),
     onPress: () =>
       attempt(() =>
-        commit(onTrees(`${planned} due ${nearDay(addDays(date, days), today)}`), (view, now) =>
-          planFollowUp(records, days, view, now),
+        commit(
+          onTrees(`${planned} due ${nearDay(addDays(date, days), today)}`),
+          (view, now) => planFollowUp(records, days, view, now),
+          { offers },
         ),
       ),
   }));

@@ -11,7 +11,8 @@ import { openMenu } from '@/components/overlay/overlays';
 import { currentCollection } from '@/stores/collection';
 import { openTodoEditor } from '../navigation/destinations';
 import { commit, onTrees } from '../saving/commit';
-import { headingOf, stillOpen } from './action-todos';
+import { headingOf } from './action-todos';
+import { stillOpen } from './commit-action';
 import { askWhichTreesAreDone } from './done-on-some-sheet';
 import { spanText } from './due-text';
 

@@ -23,7 +23,6 @@ import { rememberPicked } from '@/stores/preferences';
 import { iconOf } from '../../kinds/kind-icons';
 import { Tile, TileGrid } from '../../kinds/Tile';
 import { openRecordForm } from '../../navigation/destinations';
-import { openKinds } from '../../navigation/work-destinations';
 import { commitWork } from '../record-work';
 import { RecentEntries } from './RecentEntries';
 import { useSheetTrees, type OpenSheet } from './sheet-choice';
@@ -113,12 +112,6 @@ export function SheetTiles(sheet: OpenSheet & { isPicked: boolean }): ReactNode 
             label="Add details"
             disabled={none}
             onPress={() => closeSheet() && openForm()}
-          />
-          <Tile
-            tinted
-            icon="sliders"
-            label="Edit tiles"
-            onPress={() => closeSheet() && openKinds()}
           />
         </TileGrid>
       </Column>
