@@ -75,10 +75,11 @@ test('a reset signs other devices out, and their unsent edits wait for that acco
 });
 
 test('signing out warns of unsent changes, and clears the device', async ({ phone, account }) => {
-  await account.plant({ 'Secret bench': ['Ash'] });
+  await account.plant({ 'Secret bench': ['Ash', 'Elm', 'Fir'] });
   await phone.signIn(account);
   await phone.setOffline(true);
   await phone.tap('Record on Secret bench');
+  await phone.tap(phone.control('checkbox', 'Fir'));
   await phone.tap('Water');
   await phone.tab('Settings');
   expect(await phone.storedText()).toContain('Secret bench');
@@ -87,6 +88,7 @@ test('signing out warns of unsent changes, and clears the device', async ({ phon
   await phone.tap('Sign out and lose them');
   await phone.see('Forgot your password?');
   expect(await phone.storedText()).not.toMatch(/Secret bench|Token|water|@/);
+  expect(await phone.storedText()).not.toContain(account.idOf('Ash'));
 });
 
 test('deleting the account is confirmed, and ends it', async ({ phone, account }) => {

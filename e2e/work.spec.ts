@@ -207,6 +207,10 @@ test('offline, an own kind has a tile, a filter and a last day, and a tile is re
   await phone.tap('Edit tiles');
   await phone.tap('Add Defoliate');
   await phone.open('Unwire');
+  await phone.choose('Move to the top');
+  await phone.tap('Undo');
+  await phone.see('Undone');
+  await phone.open('Unwire');
   await phone.choose('Hide');
   await phone.open('Fertilise');
   await phone.choose('Rename or change icon');
