@@ -154,6 +154,7 @@ test('offline, three trees go into three pots and one mix on one screen, with on
     await phone.pick(/^Open mix/);
     for (const [at, name] of names.entries())
       await phone.fill({ [`Pot length (cm) of ${name}`]: `${20 + at}` });
+    await phone.fill({ 'Root work': 'Bare-rooted', Notes: 'Buds just moving' });
     await phone.tap('Repot 3 trees');
     await phone.see('Repotted · 3 trees');
   });
@@ -161,7 +162,7 @@ test('offline, three trees go into three pots and one mix on one screen, with on
   expect(await phone.countUnsent()).toBe(1);
 
   await phone.tab('History');
-  await phone.tap(phone.button(/^Repotted · 3 trees.*Open mix/));
+  await phone.tap(phone.button(/^Repotted · 3 trees.*Open mix.*Bare-rooted.*Buds just moving/));
   await expect(phone.row('Elm')).toContainText('21 × 8 × 4 cm');
   await phone.tap('Add or drop trees');
   await phone.tap(tick(phone, 'Elm Bench'));

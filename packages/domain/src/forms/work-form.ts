@@ -48,6 +48,13 @@ function detailsSchema(type: RecordType, opened?: Work): FormSchema<Details, Det
   );
 }
 
+export type Remarks = Required<Pick<Work, 'details' | 'notes'>>;
+
+/** The details and notes alone, for a form that asks about the rest of the work in its own way. */
+export function remarksSchema(type: RecordType): FormSchema<Remarks, Remarks> {
+  return v.object({ details: detailsSchema(type), notes: notesField });
+}
+
 /** The properties that the form asks about for a repot, and the texts that they opened with. */
 export interface PottingForm {
   properties: readonly Property[];

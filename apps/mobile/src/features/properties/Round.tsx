@@ -8,6 +8,7 @@ import {
   type FormSchema,
   type Property,
   type PropertyTexts,
+  type Remarks,
   type Tree,
   type TreeEdit,
   type TreeValues,
@@ -41,8 +42,15 @@ interface Props {
   isRecorded?: boolean;
   /** Stands above the date. */
   children?: ReactNode;
+  /** Asked for once, beneath the trees. The form keeps them under `remarks`. */
+  remarks?:
+    { schema: FormSchema<Remarks, Remarks>; opened: Remarks; fields: ReactNode } | undefined;
   /** `edits` leaves out the trees that nothing was entered for. */
-  save: (edits: TreeEdit[], options: EditOptions & { day: string }) => Promise<unknown>;
+  save: (
+    edits: TreeEdit[],
+    options: EditOptions & { day: string },
+    remarks?: Remarks,
+  ) => Promise<unknown>;
 }
 
 type Texts = Record<string, PropertyTexts>;
@@ -81,6 +89,7 @@ export function Round({
   fixedDay,
   isRecorded = false,
   children,
+  remarks,
   save,
 }: Props): ReactNode {
   const [today, formats] = [useToday(), useFormats()];
@@ -95,6 +104,7 @@ export function Round({
         trees: byTree,
         shared: forAll,
         alwaysLog: v.boolean(),
+        remarks: v.optional(remarks?.schema ?? v.never()),
       }),
     ),
     defaultValues: {
@@ -104,6 +114,7 @@ export function Round({
       ),
       shared: propertyTexts(shared, {}, formats),
       alwaysLog: false,
+      ...(remarks && { remarks: remarks.opened }),
     },
     shouldFocusError: false,
   });
@@ -122,8 +133,9 @@ export function Round({
   const showFirstProblem = (): void => {
     const isInHeader = form.getFieldState('date').invalid || form.getFieldState('shared').invalid;
     const first = fields.find(({ name }) => form.getFieldState(name).invalid);
-    if (isInHeader || !first) list.current?.scrollToOffset({ offset: 0 });
-    else void list.current?.scrollToIndex({ index: first.index, viewPosition: 0.3 });
+    if (isInHeader) list.current?.scrollToOffset({ offset: 0 });
+    else if (first) void list.current?.scrollToIndex({ index: first.index, viewPosition: 0.3 });
+    else list.current?.scrollToEnd();
   };
   return (
     <FormScreen
@@ -137,10 +149,8 @@ export function Round({
       }
       onInvalid={showFirstProblem}
       save={async (values) => {
-        await save(editsOf(values.trees, values.shared), {
-          day: values.date,
-          alwaysLog: values.alwaysLog,
-        });
+        const options = { day: values.date, alwaysLog: values.alwaysLog };
+        await save(editsOf(values.trees, values.shared), options, values.remarks);
       }}
     >
       <List
@@ -150,6 +160,13 @@ export function Round({
         renderItem={({ item }) => (
           <RoundRow tree={item} properties={properties} onNext={focusAfter} />
         )}
+        ListFooterComponent={
+          remarks ? (
+            <Column padded gap="s">
+              {remarks.fields}
+            </Column>
+          ) : null
+        }
         ListHeaderComponent={
           <Column padded gap="s">
             {children}

@@ -1,8 +1,11 @@
 import {
+  detailFormTexts,
   editRecords,
   inWalkOrder,
+  kindByKey,
   picturesOf,
   recordWork,
+  remarksSchema,
   treeIdsOf,
   type Day,
   type RecordGroup,
@@ -10,12 +13,13 @@ import {
   type Work,
 } from '@bonsai/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { TextField } from '@/components/form/TextField';
 import { Gone } from '@/components/Gone';
 import { Reading } from '@/components/Reading';
 import { Meta } from '@/components/Text';
 import { count } from '@/core/format';
-import { currentCollection } from '@/stores/collection';
+import { currentCollection, useKinds } from '@/stores/collection';
 import { useFirstRead } from '@/stores/history';
 import { readCorrection } from '@/stores/record-groups';
 import { chosenTreesRoute } from '../navigation/chosen-trees-route';
@@ -23,16 +27,17 @@ import type { BatchAddress, Chosen } from '../navigation/destinations';
 import { useListedIds } from '../navigation/listed-ids';
 import { Round } from '../properties/Round';
 import { commit, onTrees } from '../saving/commit';
+import { DetailFields } from './DetailFields';
 import { commitWork } from './record-work';
 import { usePottingForm } from './use-potting-form';
 
-interface Props {
+interface Props extends Pick<ComponentProps<typeof Round>, 'remarks'> {
   title: string;
   button: string;
   treeIds: readonly string[];
   /** The day of a repot that is recorded already. */
   fixedDay?: Day;
-  save: (repot: Pick<Work, 'type' | 'date' | 'pots'>) => Promise<unknown>;
+  save: (repot: Pick<Work, 'type' | 'date' | 'pots' | 'details' | 'notes'>) => Promise<unknown>;
 }
 
 const potsOf = (edits: readonly TreeEdit[]): NonNullable<Work['pots']> =>
@@ -53,7 +58,9 @@ function PotsRound({ treeIds, save, ...round }: Props): ReactNode {
       trees={trees}
       properties={properties.filter(({ key }) => key !== 'substrate')}
       shared={properties.filter(({ key }) => key === 'substrate')}
-      save={(edits, { day }) => save({ type: 'repot', date: day, pots: potsOf(edits) })}
+      save={(edits, { day }, remarks) =>
+        save({ type: 'repot', date: day, pots: potsOf(edits), ...remarks })
+      }
     >
       <Meta>What you leave empty stays as it is.</Meta>
     </Round>
@@ -61,11 +68,23 @@ function PotsRound({ treeIds, save, ...round }: Props): ReactNode {
 }
 
 function RepottingRound({ treeIds, onSaved }: Chosen): ReactNode {
+  const kind = kindByKey('repot', useKinds());
+  const remarks = {
+    schema: remarksSchema(kind.type),
+    opened: { details: detailFormTexts(), notes: '' },
+    fields: (
+      <>
+        <DetailFields kind={kind} treeIds={treeIds} path="remarks.details" />
+        <TextField name="remarks.notes" label="Notes" multiline placeholder={kind.notesExample} />
+      </>
+    ),
+  };
   return (
     <PotsRound
       title="Repotting round"
       button={`Repot ${count(treeIds.length, 'tree')}`}
       treeIds={treeIds}
+      remarks={remarks}
       save={async (repot) => {
         await commitWork((view, moment) => recordWork(treeIds, repot, view, moment));
         onSaved?.();
