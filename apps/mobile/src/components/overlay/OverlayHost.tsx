@@ -30,6 +30,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
         <SheetView
           key={sheet.key}
           title={sheet.title}
+          headerButton={sheet.headerButton}
           content={sheet.content}
           footer={sheet.footer}
           closing={sheet.closing}

@@ -28,7 +28,9 @@ export function RoundRow({ tree, properties, onNext }: Props): ReactNode {
           {properties.map((property) => {
             const unit = unitOf(property, formats.units);
             const isNumeric = property.kind === 'length' || property.kind === 'number';
-            const isNarrow = isNumeric && fieldsOf(property).length === 1;
+            // Side by side, labels with a unit would wrap, so the fields show it instead.
+            const hasSides = fieldsOf(property).length > 1;
+            const isNarrow = isNumeric && !hasSides;
             return (
               <Column
                 key={property.key}
@@ -46,7 +48,8 @@ export function RoundRow({ tree, properties, onNext }: Props): ReactNode {
                       <Column key={name} grow>
                         <TextField
                           name={name}
-                          label={label}
+                          label={hasSides ? side : label}
+                          placeholder={hasSides ? unit : undefined}
                           aria-label={`${label} of ${tree.name}`}
                           inputMode={isNumeric ? 'decimal' : 'text'}
                           enterKeyHint="next"
