@@ -1,15 +1,10 @@
 import {
-  OWNED_TABLES,
-  ownerReference,
   instantOf,
   KnownEdits,
   TABLES,
   type Draft,
   type OwnedTable,
-  type Place,
-  type Summaries,
   type SyncPage,
-  type Tree,
 } from '@bonsai/domain';
 import { Mutex } from 'async-mutex';
 import type { JsonStore } from '../storage/json-store';
@@ -20,10 +15,10 @@ import { EditLog } from './edit-log';
 import { MonthIndex } from './month-index';
 import { readLog, type LogPage, type LogQuery } from './read-log';
 import { readMonths, type MonthsPage, type MonthsQuery } from './read-months';
-import { summarise, treesAmong, type OutdatedTrees } from './summarise';
+import { storeRows, summariseStored } from './store-rows';
 import { TreeLogs } from './tree-logs';
 import { unsentEntries } from './unsent-entries';
-import { buildIndex, dropFromIndex, updateIndex, type OnProgress } from './update-index';
+import { buildIndex, type OnProgress } from './update-index';
 
 const STATE = 'state';
 
@@ -100,7 +95,11 @@ export class Cache {
       const trees = current.rows.of('bonsai');
       await buildIndex(this.months, logs, [...trees.keys()], onProgress);
       await logs.addMissingTimes([...trees.keys()]);
-      const summaries = await this.summarise({ records: [...trees.values()], covers: [] });
+      const summaries = await summariseStored(
+        { records: [...trees.values()], covers: [] },
+        current,
+        logs,
+      );
       for (const [treeId, summary] of summaries) current.setSummary(treeId, summary);
       await current.flush();
       await this.storeState({ shelves: [...current.storedKeys] }, true);
@@ -127,7 +126,7 @@ export class Cache {
       if (!this.state.partial || this.state.seen !== page.cursor) {
         await this.storeState({ partial: true, seen: page.cursor });
       }
-      await this.storeRows(page);
+      await storeRows(page, this.current, this.logs, this.isIndexed ? this.months : undefined);
       const editChunks = await this.editLog.append(this.state.editChunks, page.edits ?? []);
       await this.storeState({
         epoch: page.epoch,
@@ -178,57 +177,6 @@ export class Cache {
     await this.store.remove([STATE]);
     this.adopt(UNSYNCED, CurrentRows.empty(this.store));
     await this.store.clear();
-  }
-
-  private async storeRows(page: SyncPage): Promise<void> {
-    const { current, logs } = this;
-    const deletedTreeIds = page.deleted
-      .filter(({ table }) => table === 'bonsai')
-      .map(({ id }) => id);
-    const left = [
-      ...page.moved,
-      ...page.deleted.filter((gone): gone is Place => 'date' in gone),
-    ].filter(({ bonsaiId }) => !deletedTreeIds.includes(bonsaiId));
-    const changedDays = await logs.apply(left, page);
-    if (this.isIndexed) {
-      await updateIndex(this.months, changedDays);
-      await dropFromIndex(this.months, deletedTreeIds);
-    }
-    const summaries = await this.summariesAfter(page, left);
-
-    // From here to the flush nothing waits, so a screen never sees half of a page.
-    for (const table of TABLES) for (const row of page[table]) current.put(table, row);
-    for (const { table, id } of page.deleted) current.delete(table, id);
-    for (const [treeId, summary] of summaries) current.setSummary(treeId, summary);
-    // The server does not list the rows of a deleted tree.
-    for (const treeId of deletedTreeIds) {
-      current.setSummary(treeId, undefined);
-      for (const table of OWNED_TABLES) {
-        for (const row of current.rows.referrers(ownerReference(table), treeId))
-          current.delete(table, row.id);
-      }
-    }
-    await current.flush();
-    await logs.drop(deletedTreeIds);
-  }
-
-  private summariesAfter(page: SyncPage, left: Place[]): Promise<Summaries> {
-    const arrived = new Map(page.bonsai.map((tree) => [tree.id, tree]));
-    const treeOf = (id: string): Tree | undefined =>
-      arrived.get(id) ?? this.current.rows.get('bonsai', id);
-    const treesTouchedIn = (table: OwnedTable): Tree[] => {
-      const owners = [...page[table], ...left.filter((place) => place.table === table)];
-      // A tree's history may have been stored before the tree, if that changed between two pages.
-      return treesAmong([...arrived.keys(), ...owners.map(({ bonsaiId }) => bonsaiId)], treeOf);
-    };
-    return this.summarise({ records: treesTouchedIn('records'), covers: treesTouchedIn('photos') });
-  }
-
-  private summarise(outdated: OutdatedTrees): Promise<Summaries> {
-    return summarise(outdated, {
-      withLogs: (read) => read(this.logs),
-      stored: this.current.summaries,
-    });
   }
 
   private async storeState(

@@ -20,3 +20,12 @@ export async function readIntact<Value>(
   if (keys.some(isDamaged)) throw new CacheDamaged();
   return values as (Value | undefined)[];
 }
+
+/** The cache notes its own damage, and what is saved does not depend on it. */
+export async function surviveDamage(work: Promise<unknown>): Promise<void> {
+  try {
+    await work;
+  } catch (error) {
+    if (!(error instanceof CacheDamaged)) throw error;
+  }
+}

@@ -1,4 +1,13 @@
-import { isOwned, onlyWhile, toWire, withoutDefaults, type Row, type Write } from '@bonsai/domain';
+import {
+  isOwned,
+  LIMITS,
+  NotPossible,
+  onlyWhile,
+  toWire,
+  withoutDefaults,
+  type Row,
+  type Write,
+} from '@bonsai/domain';
 
 /**
  * The server skips a new record on a tree that another device deleted, and would then refuse the
@@ -17,4 +26,11 @@ function withShortRow(write: Write): Write {
 
 export function toSend(writes: readonly Write[]): Write[] {
   return toWire(writes).map(onlyIfRowExists).map(withShortRow);
+}
+
+export function refuseOversized(writes: Write[]): void {
+  const text = JSON.stringify(writes);
+  if (text.length * 3 < LIMITS.batchBytes) return;
+  if (new TextEncoder().encode(text).length < LIMITS.batchBytes - 1024) return;
+  throw new NotPossible('One change can be at most 32 MiB. Choose fewer trees or records.');
 }

@@ -2,8 +2,6 @@ import {
   checkKnownParts,
   collectionOf,
   changesOf,
-  LIMITS,
-  NotPossible,
   refuseGoneSubject,
   undoOf,
   type Changes,
@@ -18,7 +16,7 @@ import { Mutex } from 'async-mutex';
 import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 import { Cache } from '../cache/cache';
-import { CacheDamaged } from '../cache/damage';
+import { surviveDamage } from '../cache/damage';
 import type { LogPage, LogQuery } from '../cache/read-log';
 import type { MonthsPage, MonthsQuery } from '../cache/read-months';
 import type { OnProgress } from '../cache/update-index';
@@ -26,7 +24,7 @@ import type { Device } from '../device/device';
 import { migrate } from '../migrations/migrate';
 import { Outbox, type Entry } from '../outbox/outbox';
 import { Overlay } from '../outbox/overlay';
-import { toSend } from '../outbox/to-send';
+import { refuseOversized, toSend } from '../outbox/to-send';
 import { JsonStore } from '../storage/json-store';
 import { StorageFailed, type KeyValueStore } from '../storage/storage';
 import { FIRST_REVISIONS, revised, treesTouchedBy, type Revisions } from './revisions';
@@ -51,22 +49,6 @@ export interface Saved {
   changes: Changes;
   /** The writes that would take it back. */
   undo: Write[];
-}
-
-function refuseOversized(writes: Write[]): void {
-  const text = JSON.stringify(writes);
-  if (text.length * 3 < LIMITS.batchBytes) return;
-  if (new TextEncoder().encode(text).length < LIMITS.batchBytes - 1024) return;
-  throw new NotPossible('One change can be at most 32 MiB. Choose fewer trees or records.');
-}
-
-/** The cache notes its own damage, and what is saved does not depend on it. */
-async function surviveDamage(work: Promise<unknown>): Promise<void> {
-  try {
-    await work;
-  } catch (error) {
-    if (!(error instanceof CacheDamaged)) throw error;
-  }
 }
 
 /** One account's collection on this device. It is read and changed without the server. */

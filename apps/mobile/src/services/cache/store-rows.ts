@@ -1,0 +1,70 @@
+import {
+  OWNED_TABLES,
+  ownerReference,
+  TABLES,
+  type OwnedTable,
+  type Place,
+  type Summaries,
+  type SyncPage,
+  type Tree,
+} from '@bonsai/domain';
+import type { CurrentRows } from './current-rows';
+import type { MonthIndex } from './month-index';
+import { summarise, treesAmong, type OutdatedTrees } from './summarise';
+import type { TreeLogs } from './tree-logs';
+import { dropFromIndex, updateIndex } from './update-index';
+
+export function summariseStored(
+  outdated: OutdatedTrees,
+  current: CurrentRows,
+  logs: TreeLogs,
+): Promise<Summaries> {
+  return summarise(outdated, { withLogs: (read) => read(logs), stored: current.summaries });
+}
+
+function outdatedBy(page: SyncPage, left: Place[], current: CurrentRows): OutdatedTrees {
+  const arrived = new Map(page.bonsai.map((tree) => [tree.id, tree]));
+  const treeOf = (id: string): Tree | undefined =>
+    arrived.get(id) ?? current.rows.get('bonsai', id);
+  const treesTouchedIn = (table: OwnedTable): Tree[] => {
+    const owners = [...page[table], ...left.filter((place) => place.table === table)];
+    // A tree's history may have been stored before the tree, if that changed between two pages.
+    return treesAmong([...arrived.keys(), ...owners.map(({ bonsaiId }) => bonsaiId)], treeOf);
+  };
+  return { records: treesTouchedIn('records'), covers: treesTouchedIn('photos') };
+}
+
+/** Files the rows of a sync page. `months` is left out while the month index is yet to be made. */
+export async function storeRows(
+  page: SyncPage,
+  current: CurrentRows,
+  logs: TreeLogs,
+  months: MonthIndex | undefined,
+): Promise<void> {
+  const deletedTreeIds = page.deleted.filter(({ table }) => table === 'bonsai').map(({ id }) => id);
+  const left = [
+    ...page.moved,
+    ...page.deleted.filter((gone): gone is Place => 'date' in gone),
+  ].filter(({ bonsaiId }) => !deletedTreeIds.includes(bonsaiId));
+  const changedDays = await logs.apply(left, page);
+  if (months) {
+    await updateIndex(months, changedDays);
+    await dropFromIndex(months, deletedTreeIds);
+  }
+  const summaries = await summariseStored(outdatedBy(page, left, current), current, logs);
+
+  // From here to the flush nothing waits, so a screen never sees half of a page.
+  for (const table of TABLES) for (const row of page[table]) current.put(table, row);
+  for (const { table, id } of page.deleted) current.delete(table, id);
+  for (const [treeId, summary] of summaries) current.setSummary(treeId, summary);
+  // The server does not list the rows of a deleted tree.
+  for (const treeId of deletedTreeIds) {
+    current.setSummary(treeId, undefined);
+    for (const table of OWNED_TABLES) {
+      for (const row of current.rows.referrers(ownerReference(table), treeId))
+        current.delete(table, row.id);
+    }
+  }
+  await current.flush();
+  await logs.drop(deletedTreeIds);
+}
