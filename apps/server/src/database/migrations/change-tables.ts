@@ -26,6 +26,33 @@ export async function addRowTable(
   for (const statement of statements) await sql.raw(statement).execute(queries);
 }
 
+/** The former cursor is kept, or a device that holds it would take the server for a restored one. */
+async function raiseCursor(
+  queries: Scope['queries'],
+  account: number,
+  cursor: number,
+): Promise<void> {
+  await sql`insert into cursors (account, cursor) select id, cursor from accounts
+    where id = ${account} on conflict do nothing`.execute(queries);
+  await queries.updateTable('accounts').set({ cursor }).where('id', '=', account).execute();
+}
+
+/** Switches a new property on in every account, under a new cursor, so that devices fetch that. */
+export async function showProperty({ queries }: Scope, key: string): Promise<void> {
+  const accounts = queries.selectFrom('accounts').select(['id', 'cursor', 'settings']);
+  for (const account of await accounts.execute()) {
+    const settings = JSON.parse(account.settings) as { visibleProperties: string[] };
+    settings.visibleProperties.push(key);
+    const cursor = account.cursor + 1;
+    await raiseCursor(queries, account.id, cursor);
+    await queries
+      .updateTable('accounts')
+      .set({ settings: JSON.stringify(settings), settingsCursor: cursor })
+      .where('id', '=', account.id)
+      .execute();
+  }
+}
+
 export interface RowChange {
   account: number;
   id: string;
@@ -49,8 +76,7 @@ export async function changeRows(
       where account = ${account} and id = ${id}`.execute(queries);
   }
   for (const [account, stamp] of lastStamps) {
-    const cursor = Math.ceil((stamp + 1) / 1000);
-    await queries.updateTable('accounts').set({ cursor }).where('id', '=', account).execute();
+    await raiseCursor(queries, account, Math.ceil((stamp + 1) / 1000));
   }
 
   async function cursorOf(account: number): Promise<number> {
