@@ -9,6 +9,8 @@ import {
   NO_FILTER,
   type Day,
   type Todo,
+  type Tree,
+  type TreeFilter,
 } from '@bonsai/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
@@ -32,6 +34,19 @@ function isWanted(todo: Todo, { kind, hidesWatering }: WorkFilter): boolean {
   return kind ? countsAs(key, kind) : !(hidesWatering && key === 'water');
 }
 
+function useTrees(filter: TreeFilter): { all: readonly Tree[]; trees: readonly Tree[] } {
+  const tags = useCollection((view) => view.tags);
+  const summaries = useCollection((view) => view.summaries);
+  const all = [...useCollection((view) => view.trees).values()];
+  return { all, trees: filterTrees(all, filter, { tags, summaries }) };
+}
+
+function useOpenTodos(trees: readonly Tree[], filter: WorkFilter): readonly Todo[] {
+  const todos = useCollection((view) => view.openTodos);
+  const kept = new Set(trees.filter(isKept).map(({ id }) => id));
+  return [...todos.values()].filter((todo) => kept.has(todo.bonsaiId) && isWanted(todo, filter));
+}
+
 /** The chosen day is part of the address. Without one it is today, also after midnight. */
 function useChosenDay(today: Day): [Day, (day: Day) => void] {
   const { day = '' } = useLocalSearchParams<{ day?: string }>();
@@ -46,17 +61,10 @@ export function JournalScreen(): ReactNode {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
   const [treeFilter, setTreeFilter] = useState(NO_FILTER);
-  const tags = useCollection((view) => view.tags);
-  const summaries = useCollection((view) => view.summaries);
-  const all = [...useCollection((view) => view.trees).values()];
-  const todos = useCollection((view) => view.openTodos);
-  const trees = filterTrees(all, treeFilter, { tags, summaries });
+  const { all, trees } = useTrees(treeFilter);
   const chips = useWorkFilter(trees.map(({ id }) => id));
   const { filter } = chips;
-  const kept = new Set(trees.filter(isKept).map(({ id }) => id));
-  const openTodos = [...todos.values()].filter(
-    (todo) => kept.has(todo.bonsaiId) && isWanted(todo, filter),
-  );
+  const openTodos = useOpenTodos(trees, filter);
   if (all.length === 0) {
     return (
       <Screen title="Journal" place="tab">

@@ -33,38 +33,30 @@ export interface SearchSubject {
   openTodos: readonly Todo[];
 }
 
-interface Results {
-  search: TextSearch;
-  groups: { heading: string; results: Result[]; hasMore?: boolean; loadMore?: () => void }[];
-  /** Whether the history has answered this query. */
-  isComplete: boolean;
-  problem: string | undefined;
+interface ResultGroup {
+  heading: string;
+  results: Result[];
+  hasMore?: boolean;
+  loadMore?: () => void;
 }
 
-/** What a search of the Journal finds. The records are last, and are read as they are scrolled to. */
-export function useSearch({ query, trees, filter, openTodos }: SearchSubject): Results {
-  const { kind, hidesWatering } = filter;
+interface FoundAtOnce {
+  search: TextSearch;
+  aboutTrees: ResultGroup[];
+  todos: Result[];
+  /** With a kind chosen, words that name trees find that work on them: "pinus" and Fertilise. */
+  named: ReadonlySet<string>;
+}
+
+/** What needs no history. As a hook of its own, it is not worked out again when the history answers. */
+function useFoundAtOnce({ query, trees, filter: { kind }, openTodos }: SearchSubject): FoundAtOnce {
   const kinds = useKinds();
   const names = useNames();
   const properties = useCollection((view) => view.properties);
   const settings = useCollection((view) => view.settings);
   const search = textSearch(query);
-  const treeIds = trees.map(({ id }) => id);
   const foundTrees = matchingTrees(trees, search, { ...names, properties, settings });
-  // With a kind chosen, words that name trees find that work on them: "pinus" and Fertilise.
   const named = new Set(kind ? foundTrees.map(({ tree }) => tree.id) : []);
-  const select = (record: TreeRecord, all: readonly string[]): readonly string[] =>
-    recordMatches(record, search, properties) ? all : all.filter((id) => named.has(id));
-
-  const subject = [query, kind, hidesWatering, ...named].join();
-  const ofNamed = hidesWatering ? WITHOUT_ROUTINE : undefined;
-  const parts = named.size > 0 ? ofNamed : (['text'] as const);
-  const records = useMonths({ treeIds, kind, select, parts }, subject);
-  const done = useMonths({ table: 'todos', treeIds, kind, select }, subject);
-  const rowsOf = (what: 'doneTodo' | 'record', { page }: typeof done): Result[] =>
-    workRows(page?.entries ?? []).map((row) => ({ kind: what, key: `${what}/${row.key}`, row }));
-  const paging = ({ page, loadMore }: typeof done) => ({ hasMore: !!page?.readFrom, loadMore });
-
   const todos = todoGroups(
     openTodos.filter((todo) => named.has(todo.bonsaiId) || search.matches(titleOf(todo, kinds))),
   ).map((group): Result => ({ kind: 'todo', key: group[0].id, todos: group }));
@@ -84,6 +76,35 @@ export function useSearch({ query, trees, filter, openTodos }: SearchSubject): R
           })),
         },
       ];
+  return { search, aboutTrees, todos, named };
+}
+
+interface Results {
+  search: TextSearch;
+  groups: ResultGroup[];
+  /** Whether the history has answered this query. */
+  isComplete: boolean;
+  problem: string | undefined;
+}
+
+/** What a search of the Journal finds. The records are last, and are read as they are scrolled to. */
+export function useSearch(asked: SearchSubject): Results {
+  const { kind, hidesWatering } = asked.filter;
+  const properties = useCollection((view) => view.properties);
+  const { search, aboutTrees, todos, named } = useFoundAtOnce(asked);
+  const treeIds = asked.trees.map(({ id }) => id);
+  const select = (record: TreeRecord, all: readonly string[]): readonly string[] =>
+    recordMatches(record, search, properties) ? all : all.filter((id) => named.has(id));
+
+  const subject = [asked.query, kind, hidesWatering, ...named].join();
+  const ofNamed = hidesWatering ? WITHOUT_ROUTINE : undefined;
+  const parts = named.size > 0 ? ofNamed : (['text'] as const);
+  const records = useMonths({ treeIds, kind, select, parts }, subject);
+  const done = useMonths({ table: 'todos', treeIds, kind, select }, subject);
+  const rowsOf = (what: 'doneTodo' | 'record', { page }: typeof done): Result[] =>
+    workRows(page?.entries ?? []).map((row) => ({ kind: what, key: `${what}/${row.key}`, row }));
+  const paging = ({ page, loadMore }: typeof done) => ({ hasMore: !!page?.readFrom, loadMore });
+
   const groups = [
     ...aboutTrees,
     { heading: 'To-dos', results: [...todos, ...rowsOf('doneTodo', done)], ...paging(done) },
