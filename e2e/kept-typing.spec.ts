@@ -108,8 +108,6 @@ test('a sheet with typing in it opens again after signing in, only for its own a
 
   await signInAgain(phone, account);
   await expect(phone.field('Name')).toHaveValue('South bench');
-  await phone.page.waitForTimeout(600);
-  await phone.page.screenshot({ path: '/tmp/r12-sheet.png' });
   await phone.tap('Rename');
   await stored(({ gardens }) => gardens[0]?.name).toBe('South bench');
 });

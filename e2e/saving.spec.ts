@@ -140,11 +140,9 @@ test('an Action on a Photo to-do asks for the photo, and only then moves the to-
   await expect(phone.field('Notes')).toHaveValue('Winter outline');
   await phone.addFromGallery(await jpeg());
   await phone.see('Photos (1 of 6)');
-  await phone.page.screenshot({ path: '/tmp/r12-form.png' });
   await phone.tap('Record on 2 trees');
   await phone.see('Photographed · 2 trees');
   await phone.miss('to-dos done');
-  await phone.page.screenshot({ path: '/tmp/r12-done.png' });
   const state = () =>
     stored(({ records, todos }) => ({
       photos: records.map(({ photoIds }) => photoIds.length),
