@@ -38,6 +38,8 @@ test.for([
   '50%',
   '10:30',
   'Jun 1',
+  'May 5, 2020',
+  '10 AM',
   '1234567890123456',
   "'007",
 ])('%j cannot be taken for a number or a date, and comes back as it was', (text) => {

@@ -6,7 +6,7 @@ const MONTH =
 
 /** What a spreadsheet takes for a number, a date or a time, such as 007, 3/4, 2E5 or Jun 1. */
 const MAY_CONVERT = new RegExp(
-  `^ *(?:[$€£(.]?\\d+(?:[ .,:/-]\\d+){0,5}(?:e[+-]?\\d+|[%)])?|${MONTH}[ /-]?\\d+|\\d+[ /-]?${MONTH}) *$`,
+  `^ *(?:[$€£(.]?\\d+(?:[ .,:/-]\\d+){0,5}(?:e[+-]?\\d+|[%)]| ?[ap]m)?|${MONTH}[ /-]?\\d+(?:,? \\d+)?|\\d+[ /-]?${MONTH}(?:[ /-]\\d+)?) *$`,
   'i',
 );
 

@@ -75,7 +75,7 @@ export function ImportPreview({ plan }: { plan: ImportPlan }): ReactNode {
           note={someNames(made[table].map(({ name }) => name))}
         />
       ))}
-      {roughDays > 0 && (
+      {roughDays > 0 && steps.length > 0 && (
         <NoteRow
           label={`${count(roughDays, 'date')} with only a year or a month`}
           note="Its first day is taken."
