@@ -91,6 +91,9 @@ test('a ten-year-old notebook, typed in any order on two offline phones, gives o
   await phone.tab('Details');
   await phone.tap('Then and now');
   await expect(phone.button('Then and now: Height 38 cm, 52 cm')).toBeVisible();
+  await phone.miss('Bench');
+  await phone.tap('Show 2 values not known then');
+  await expect(phone.button('Then and now: Garden –, Bench')).toBeVisible();
   await phone.fill({ Then: yearsAgo(4) });
   await expect(phone.button('Then and now: Height 45 cm, 52 cm')).toBeVisible();
 });

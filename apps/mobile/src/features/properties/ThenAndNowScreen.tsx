@@ -12,6 +12,7 @@ import {
 } from '@bonsai/domain';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Button } from '@/components/Button';
 import { DayInput } from '@/components/form/DayInput';
 import { Field } from '@/components/form/Field';
 import { Column, Row } from '@/components/Layout';
@@ -19,7 +20,7 @@ import { Reading } from '@/components/Reading';
 import { Screen } from '@/components/Screen';
 import { Meta, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { formatDay } from '@/core/format';
+import { count, formatDay } from '@/core/format';
 import { RADIUS, SPACE, themedStyles } from '@/core/theme';
 import { useToday } from '@/core/use-today';
 import { useCollection, useNames } from '@/stores/collection';
@@ -69,6 +70,7 @@ function ThenAndNow({ tree }: { tree: Tree }): ReactNode {
   const log = useHistoryRows('records', [tree.id], { kind: 'propertyChange' });
   const album = useHistoryRows('photos', [tree.id]);
   const [chosen, choose] = useState<{ then?: string; now?: string }>({});
+  const [showsAll, setShowsAll] = useState(false);
   const [entries, photos] = [log.rows, album.rows];
   if (!entries || !photos) return <Reading title={TITLE} problem={log.problem ?? album.problem} />;
 
@@ -90,6 +92,9 @@ function ThenAndNow({ tree }: { tree: Tree }): ReactNode {
     .filter(({ was, is }) => was !== '' || is !== '')
     .map((row) => ({ ...row, hasChanged: row.was !== '' && row.was !== row.is }))
     .sort((a, b) => Number(b.hasChanged) - Number(a.hasChanged));
+  const known = rows.filter(({ was }) => was !== '');
+  const listed = showsAll || known.length === 0 ? rows : known;
+  const folded = rows.length - listed.length;
   const pair = [nearestPhoto(photos, then, 'oldest'), nearestPhoto(photos, now, 'newest')];
   // Both frames take the shape of the more upright photo, so that their dates line up.
   const aspectRatio = Math.max(
@@ -120,7 +125,7 @@ function ThenAndNow({ tree }: { tree: Tree }): ReactNode {
           {photos.length === 0 && <Meta>Add photos to this tree to see them side by side.</Meta>}
         </Column>
         <View style={styles.table}>
-          {rows.map(({ property, was, is, hasChanged }) => {
+          {listed.map(({ property, was, is, hasChanged }) => {
             const [old, value] = [was, is].map((text) => showValue(property, text, formats));
             return (
               <Touchable
@@ -146,6 +151,15 @@ function ThenAndNow({ tree }: { tree: Tree }): ReactNode {
             );
           })}
         </View>
+        {folded > 0 && (
+          <Column padded>
+            <Button
+              look="small"
+              label={`Show ${count(folded, 'value')} not known then`}
+              onPress={() => setShowsAll(true)}
+            />
+          </Column>
+        )}
       </ScrollView>
     </Screen>
   );
