@@ -45,17 +45,19 @@ function textsOf(record: TreeRecord, formats: Formats): string[] {
   return [change ? showChange(change, formats) : details, notes];
 }
 
-function RecordTexts({
-  records,
-  search,
-}: {
+interface TextsProps {
   records: TreeRecord[];
   search: TextSearch;
-}): ReactNode {
+}
+
+function RecordTexts({ records, search }: TextsProps): ReactNode {
   const formats = useFormats();
-  const first = records.slice(0, SHOWN_TEXTS);
-  const shown = first.map(useOldValues(first));
-  return <Found texts={shown.flatMap((record) => textsOf(record, formats))} search={search} />;
+  return <Found texts={records.flatMap((record) => textsOf(record, formats))} search={search} />;
+}
+
+/** Old values are read from the history, which the rows of other records are spared. */
+function ChangeTexts({ records, search }: TextsProps): ReactNode {
+  return <RecordTexts records={records.map(useOldValues(records))} search={search} />;
 }
 
 const standingOf = ({ departure }: Tree): string =>
@@ -109,6 +111,7 @@ export function ResultRow({ result, search, today }: Props): ReactNode {
   const { records, treeIds, day } = result.row;
   const [record] = records;
   const isDone = result.kind === 'doneTodo';
+  const Texts = record.change ? ChangeTexts : RecordTexts;
   return (
     <EntryRow
       icon={isDone ? 'check' : iconOf(kindOfWork(record, kinds))}
@@ -117,7 +120,7 @@ export function ResultRow({ result, search, today }: Props): ReactNode {
       hint="forward"
       onPress={() => (isDone ? openTreeTodos(record.bonsaiId) : openBatch(record, treeIds))}
     >
-      <RecordTexts records={records} search={search} />
+      <Texts records={records.slice(0, SHOWN_TEXTS)} search={search} />
     </EntryRow>
   );
 }
