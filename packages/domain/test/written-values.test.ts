@@ -37,6 +37,7 @@ describe('numbers', () => {
     ['1,125', ',', 1.125],
     ['0,125', '.', 0.125],
     ['١٫١٢٥', '.', 1.125],
+    ['۱/۵', '.', 1.5],
     ['١٬٢٠٠', '.', 1200],
     ['1,200.5', ',', 1200.5],
     ['1.200,5', '.', 1200.5],
@@ -80,6 +81,7 @@ describe('lengths', () => {
     ['３０㎝', 30],
     ['30 см', 30],
     ['30センチ', 30],
+    ['30 centímetros', 30],
     ['٣٠ سم', 30],
     ['120 mm', 12],
     ['33 millimetres', 3.3],
@@ -192,6 +194,30 @@ describe('days', () => {
       { problem },
     ]);
     expect(readYear('２０１７年', 'Year', TODAY)).toEqual({ value: 2017 });
+  });
+
+  test('a Persian or Hijri year is refused in a date, and as a year on a device that has them', () => {
+    const problem = 'Date must be in the Western calendar, not the Persian or Hijri one';
+    expect(['۱۳۹۹/۰۱/۱۵', '15/3/1442'].map(read)).toEqual([{ problem }, { problem }]);
+    const yearIn = (locale: string) => {
+      const options = { locale } as Intl.ResolvedDateTimeFormatOptions;
+      const spy = vi.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions');
+      spy.mockReturnValueOnce(options);
+      return readYear('1399', 'Date', TODAY);
+    };
+    expect(['fa-IR', 'ar-SA', 'ja-JP'].map(yearIn)).toEqual([
+      { problem },
+      { problem },
+      { value: 1399 },
+    ]);
+  });
+
+  test('a year that is no number, or lacks a digit, is told so', () => {
+    expect(['old', '201', '1998 г.'].map((typed) => readYear(typed, 'Year', TODAY))).toEqual([
+      { problem: expect.stringMatching(/^Year must be a number/) },
+      { problem: 'Year is in the year 201. Is a digit wrong or missing?' },
+      { value: 1998 },
+    ]);
   });
 
   test('days do not depend on what the engine parses', () => {

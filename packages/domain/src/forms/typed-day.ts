@@ -20,20 +20,34 @@ const SPREADSHEET_EPOCH: Day = '1899-12-30';
 const TIME =
   /(?:t|at |[上下]午|오[전후] )?\d\d?:\d\d(?::\d\d(?:[.,]\d+)?)? ?(?:[ap]\.? ?m\b\.?|uhr)? ?(?:z|utc|gmt)?(?:[+-]\d\d:?(?:\d\d)?)?/;
 
-/** Years are Gregorian everywhere, so a year of the Thai calendar is told what to write. */
+/** The oldest bonsai are about a thousand years old, so an earlier year lacks a digit. */
+const EARLIEST_GERMINATION = 500;
+
+const isPersianOrHijri = (year: number): boolean => year >= 1300 && year < 1500;
+
+function deviceKnowsPersianOrHijriYears(): boolean {
+  return /^(?:ar|ckb|fa|ps|ur)\b/.test(new Intl.DateTimeFormat().resolvedOptions().locale);
+}
+
+/** Years are Gregorian everywhere, so a year of another calendar is told what to write. */
 function otherCalendar(year: number, label: string, today: Day): Reading<never> | undefined {
-  const gregorian = year - BUDDHIST_ERA_OFFSET;
-  if (gregorian < 1800 || gregorian > yearOf(today) + 1) return undefined;
-  return { problem: `${label} must be in the Western calendar, where ${year} is ${gregorian}` };
+  const problem = `${label} must be in the Western calendar`;
+  if (isPersianOrHijri(year)) return { problem: `${problem}, not the Persian or Hijri one` };
+  const fromThai = year - BUDDHIST_ERA_OFFSET;
+  const isThai = fromThai >= 1800 && fromThai <= yearOf(today) + 1;
+  return isThai ? { problem: `${problem}, where ${year} is ${fromThai}` } : undefined;
 }
 
 /** Reads a year that is not in the future. */
 export function readYear(typed: string, label: string, today: Day): Reading<number> {
-  const text = plainText(typed).replace(/ ?[年년]$/, '');
+  const text = plainText(typed).replace(/ ?(?:[年년]|г\.?)$/, '');
+  const year = Number(text);
+  // A collected tree can date from the 1300s, so elsewhere such a year is taken as written.
+  const isAncient = isPersianOrHijri(year) && !deviceKnowsPersianOrHijriYears();
   const reading =
-    otherCalendar(Number(text), label, today) ??
+    (isAncient ? undefined : otherCalendar(year, label, today)) ??
     readNumber(text, label, { ...RANGES.year, max: yearOf(today) });
-  const isShortened = 'value' in reading && reading.value < 100;
+  const isShortened = 'value' in reading && reading.value < EARLIEST_GERMINATION;
   return isShortened ? questionYear(reading.value, label, yearOf(today)) : reading;
 }
 

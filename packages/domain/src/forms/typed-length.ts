@@ -11,14 +11,23 @@ import { plainText } from './typed-text';
 
 /** Each unit as a multiple of one of the two that the app shows. */
 const UNITS = {
-  mm: { times: 0.1, of: 'cm', names: 'mm millimeter millimetre мм ミリ 毫米 مم มม' },
+  mm: {
+    times: 0.1,
+    of: 'cm',
+    names: 'mm millimeter millimetre millimètre milímetro millimetri мм ミリ 毫米 مم มม',
+  },
   cm: {
     times: 1,
     of: 'cm',
-    names: 'cm centimeter centimetre zentimeter см センチ 厘米 公分 센티 سم ซม ס"מ',
+    names:
+      'cm centimeter centimetre centimètre centímetro centimetri zentimeter см センチ センチメートル 厘米 公分 센티 سم ซม ס"מ',
   },
   m: { times: 100, of: 'cm', names: 'm meter metre м メートル 米' },
-  in: { times: 1, of: 'in', names: `in inch inches " '' zoll pouce pulgada インチ 英寸 인치` },
+  in: {
+    times: 1,
+    of: 'in',
+    names: `in inch inches " '' zoll pouce pulgada polegada pollici インチ 英寸 인치`,
+  },
   ft: { times: 12, of: 'in', names: "ft foot feet '" },
 } as const;
 

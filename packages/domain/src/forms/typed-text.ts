@@ -1,5 +1,8 @@
 const DIGIT = /\p{Nd}/u;
 
+/** Between Persian digits a slash comes before decimals, so their "1/5" is 1.5 and not a fifth. */
+const PERSIAN_DECIMAL_MARK = /([\u06f0-\u06f9])\/(?=[\u06f0-\u06f9])/g;
+
 // Unicode lays out each script's digits in runs from zero to nine.
 function digitValue(digit: string): string {
   const code = digit.codePointAt(0) ?? 0;
@@ -16,6 +19,7 @@ export function plainText(typed: string): string {
   // The space keeps "12½" from becoming "121/2", and "12²" from becoming "122".
   return typed
     .replace(/(\p{Nd})(\p{No})/gu, '$1 $2')
+    .replace(PERSIAN_DECIMAL_MARK, '$1٫')
     .replace(/[‘’‚‛ʻʼ´`′׳]/g, "'")
     .replace(/[“”„‟″״]/g, '"')
     .normalize('NFKC')

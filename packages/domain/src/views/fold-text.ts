@@ -15,6 +15,11 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: 'σ',
   '×': 'x',
   '⁄': '.',
+  '\u05da': '\u05db', // Five Hebrew letters have another form at the end of a word.
+  '\u05dd': '\u05de',
+  '\u05df': '\u05e0',
+  '\u05e3': '\u05e4',
+  '\u05e5': '\u05e6',
   '\u0671': '\u0627', // Alef wasla is typed as alef.
   '\u0629': '\u0647', // Teh marbuta is typed as heh.
   '\u0649': '\u064a', // Alef maksura is typed as yeh.
