@@ -31,6 +31,14 @@ beforeAll(async () => {
 
 afterAll(() => rm(scratch, { recursive: true, force: true }));
 
+// React Native would swap left and right, and so misplace the photo viewer's pages and the tap shield.
+test('neither project mirrors its English screens on a right-to-left phone', async () => {
+  expect(await read(`${ANDROID}/res/values/strings.xml`)).toMatch(
+    /"ExpoLocalization_supportsRTL"[^>]*>false</,
+  );
+  expect(plist.parse(await read(`${IOS}/Info.plist`)).ExpoLocalization_supportsRTL).toBe(false);
+});
+
 describe('the Android project', () => {
   test('has our name, identifier, version and scheme', async () => {
     expect(await read(`${ANDROID}/res/values/strings.xml`)).toContain('>Bonsai Records<');
