@@ -54,6 +54,8 @@ test('Units: a save in inches changes and logs only what was edited', async ({
   await phone.openTree('Ash');
   await phone.tap('Edit');
   await expect(phone.field('Pot length (in)')).toHaveValue('7.87');
+  // A decimal keypad could not type a fraction.
+  await expect(phone.field('Pot length (in)')).toHaveAttribute('inputmode', 'text');
   await phone.fill({ Name: 'Old ash', 'Pot depth (in)': '200' });
   await phone.tap('Save');
   await phone.see('Pot depth must be between 0.2 and 118.11 in');

@@ -22,6 +22,7 @@ import { useCollection } from '@/stores/collection';
 import { Suggestions } from '../fields/Suggestions';
 import { pickGarden } from '../garden-picker/pick-garden';
 import { pickSubstrate } from '../substrates/pick-substrate';
+import { numberKeys } from './number-keys';
 
 interface FieldProps<Kind = Property> {
   property: Property & Kind;
@@ -64,7 +65,7 @@ function LengthProperty({
             <FormInput
               name={name}
               label={`${label} (${units})`}
-              inputMode="decimal"
+              {...numberKeys(units)}
               autoFocus={autoFocus && index === 0}
             />
             {sides.length > 1 && <Meta aria-hidden>{label}</Meta>}
@@ -183,7 +184,7 @@ export function PropertyFields({
             key={key}
             name={name}
             label={property.unit ? `${label} (${property.unit})` : label}
-            inputMode="decimal"
+            {...numberKeys(property.unit)}
             autoFocus={autoFocus}
           />
         );

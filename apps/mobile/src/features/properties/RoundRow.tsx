@@ -6,6 +6,7 @@ import { Column, Row } from '@/components/Layout';
 import { Meta, Text } from '@/components/Text';
 import { useNames } from '@/stores/collection';
 import { useFormats } from '@/stores/formats';
+import { numberKeys } from './number-keys';
 
 interface Props {
   tree: Tree;
@@ -51,7 +52,7 @@ export function RoundRow({ tree, properties, onNext }: Props): ReactNode {
                           label={hasSides ? side : label}
                           placeholder={hasSides ? unit : undefined}
                           aria-label={`${label} of ${tree.name}`}
-                          inputMode={isNumeric ? 'decimal' : 'text'}
+                          {...(isNumeric && numberKeys(unit))}
                           enterKeyHint="next"
                           submitBehavior="submit"
                           blurOnSubmit={false}
