@@ -33,7 +33,10 @@ test('80 trees and their log come in with few taps, only once, and can be undone
   await phone.signIn(account);
   expect(scripts.join()).not.toContain('ImportScreen');
 
+  await phone.page.route(/ImportScreen/, (route) => route.abort(), { times: 1 });
   await phone.tap('Import a spreadsheet');
+  await phone.see('Importing could not be loaded');
+  await phone.tap('Try again');
   await phone.chooseSheet('trees.csv', TREES);
   expect(scripts.join()).toContain('ImportScreen');
   await phone.see('Which day is “03.04.2019”?');
