@@ -12,7 +12,7 @@ import { currentCollection } from '@/stores/collection';
 import { readDay, readGroup } from '@/stores/record-groups';
 import { commit, onTrees, type MakeWrites } from '../saving/commit';
 import { whoOf } from '../tree-names/name-trees';
-import { offersAfter, workIn } from './work-offers';
+import { offersAfter, workIn } from '../todos/offers-after-work';
 
 /** "Watered · 22 trees". */
 function workLabel(changes: Changes): string {

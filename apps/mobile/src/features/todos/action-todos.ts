@@ -12,7 +12,7 @@ import { openMenu } from '@/components/overlay/overlays';
 import { count, dotted } from '@/core/format';
 import { currentCollection } from '@/stores/collection';
 import { openRecordForm } from '../navigation/destinations';
-import { offersAfter } from '../records/work-offers';
+import { offersAfter } from './offers-after-work';
 import { commit, onTrees } from '../saving/commit';
 import { whoOf } from '../tree-names/name-trees';
 import { commitAction, stillOpen } from './commit-action';

@@ -5,8 +5,8 @@ import { count } from '@/core/format';
 import { currentCollection } from '@/stores/collection';
 import { batchAddressOf, openRecordEditor } from '../navigation/destinations';
 import { openNewPots } from '../navigation/work-destinations';
-import { commitAction } from '../todos/commit-action';
-import { followUpOffers } from '../todos/follow-ups';
+import { commitAction } from './commit-action';
+import { followUpOffers } from './follow-ups';
 
 /** As many as fit on the bar's two lines with Undo. One that is left out comes after the next tap. */
 const MOST_OFFERS = 4;
