@@ -71,12 +71,11 @@ test('a database error part-way writes nothing, and its words reach neither log 
 test('a short batch that would load more than memory holds is refused', async () => {
   const { keeper, run } = await openedUp();
   const garden = aGarden();
-  await keeper.send([
-    create('gardens', garden),
-    ...times(1100, () => create('bonsai', aTree({ gardenId: garden.id }))),
-  ]);
+  const trees = times(1100, () => aTree({ gardenId: garden.id }));
+  await keeper.send([create('gardens', garden), ...trees.map((tree) => create('bonsai', tree))]);
   await run('update bonsai set story = hex(zeroblob(50000))');
-  expect(await keeper.post([remove('gardens', garden)])).toMatchObject({
+  const renames = trees.map((tree) => update('bonsai', tree, { name: 'Renamed' }));
+  expect(await keeper.post(renames)).toMatchObject({
     status: 413,
     json: { message: expect.stringContaining('100 MiB') },
   });
