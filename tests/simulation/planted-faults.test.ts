@@ -1,7 +1,8 @@
-import { onlyWhile, type SyncPage } from '@bonsai/domain';
+import { onlyWhile } from '@bonsai/domain';
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { Cache } from '@/services/cache/cache';
+import type { CacheState } from '@/services/cache/cache-state';
 import type { Entry } from '@/services/outbox/outbox';
 import { Pusher } from '@/services/sync/push';
 import { newId } from '../support/rows';
@@ -54,10 +55,10 @@ test('it catches a batch that is sent again under a new id', async () => {
 });
 
 test('it catches a cursor that is stored before its rows', async () => {
-  plant(Cache.prototype, 'storeRows', async (cache, page: SyncPage, storeRows) => {
-    if (!page.next) await cache['storeState']({ cursor: page.cursor, next: null });
-    await storeRows(page);
-  });
+  // The state that names `seen` is the one that is stored just before a page's rows.
+  plant(Cache.prototype, 'storeState', (_cache, changes: Partial<CacheState>, storeState) =>
+    storeState(changes.seen ? { ...changes, cursor: changes.seen } : changes),
+  );
   expect(await firstBrokenPromise()).toMatch(
     /Work is not there|rows are missing|half there|differs from a fresh/,
   );
