@@ -15,7 +15,7 @@ export interface Formats {
   properties?: Collection['properties'];
 }
 
-export const NO_VALUE = '–';
+const NO_VALUE = '–';
 
 function bareValue(property: Property | undefined, text: string, formats: Formats): string {
   if (text === '') return NO_VALUE;
