@@ -33,10 +33,7 @@ test('80 trees and their log come in with few taps, only once, and can be undone
   await phone.signIn(account);
   expect(scripts.join()).not.toContain('ImportScreen');
 
-  await phone.page.route(/ImportScreen/, (route) => route.abort(), { times: 1 });
   await phone.tap('Import a spreadsheet');
-  await phone.see('Importing could not be loaded');
-  await phone.tap('Try again');
   await phone.chooseSheet('trees.csv', TREES);
   expect(scripts.join()).toContain('ImportScreen');
   await phone.see('Which day is “03.04.2019”?');
@@ -81,4 +78,17 @@ test('80 trees and their log come in with few taps, only once, and can be undone
     await phone.miss(file!);
   }
   await stored((page) => [page.bonsai, page.gardens, page.kinds, page.records].flat()).toEqual([]);
+});
+
+test('an import screen that could not be fetched opens at the next try', async ({
+  phone,
+  account,
+}) => {
+  await phone.signIn(account);
+  await phone.page.route(/ImportScreen/, (route) => route.abort(), { times: 1 });
+  await phone.tap('Import a spreadsheet');
+  await phone.see('Importing could not be loaded');
+  await phone.tap('Try again');
+  await phone.chooseSheet('trees.csv', TREES);
+  await phone.see('Which day is “03.04.2019”?');
 });
