@@ -1,20 +1,16 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
-import { setFlagsFromString } from 'node:v8';
-import { runInNewContext } from 'node:vm';
 import { Refusal } from '@bonsai/domain';
 import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import { TooManyRequests } from '../accounts/quotas';
+import { releaseMemory } from '../release-memory';
 import { withTemporaryFolder } from '../temporary-folders';
 import { turnsByKey } from './turns';
 
 const MAX_WAITING_MB = 500;
 const COLLECT_ABOVE_BYTES = 64 * 2 ** 20;
-
-setFlagsFromString('--expose-gc');
-const collectGarbage = runInNewContext('gc') as () => void;
 
 const oneAtATime = pLimit(1);
 const accountTurns = turnsByKey(1);
@@ -25,7 +21,7 @@ export function oneHeavyJobAtATime<Result>(job: () => Promise<Result>): Promise<
   return oneAtATime(() => {
     // V8 cannot see what a decoder needs, and would keep the garbage of the last job beside it.
     const { heapUsed, external } = process.memoryUsage();
-    if (heapUsed + external > COLLECT_ABOVE_BYTES) collectGarbage();
+    if (heapUsed + external > COLLECT_ABOVE_BYTES) releaseMemory();
     return job();
   });
 }

@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { promisify } from 'node:util';
 import sharp, { type OutputInfo, type Sharp } from 'sharp';
+import { releaseMemory } from '../release-memory';
 
 // No other decoder ever sees an upload.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -49,6 +50,8 @@ export const convertInOwnProcess: Convert = async (from, steps, to) => {
   const job = JSON.stringify([library, READING, from, steps, to]);
   // The first keeps glibc to one heap, and the second has it return each large block at once.
   const env = { ...process.env, MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: '1048576' };
+  // That process needs half of the allowance, beside all that this one holds.
+  releaseMemory();
   const { stdout } = await promisify(execFile)(process.execPath, ['-e', PROGRAM, job], {
     env,
   }).catch((cause: unknown) => {
