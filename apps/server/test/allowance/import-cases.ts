@@ -9,7 +9,7 @@ const TREES = 50;
 /** Sends what the app sends for a log: its records, oldest first, in pieces, and then Undo. */
 function importOf(rows: number): Case['run'] {
   return async (server) => {
-    const { send, sync } = await signUp(server);
+    const { send, pages } = await signUp(server);
     const trees = times(TREES, (n) => aTree({ name: `Imported ${n}` }));
     await send(trees.map((tree) => create('bonsai', tree)));
     for (let from = 0; from < rows; from += 10_000) {
@@ -22,7 +22,7 @@ function importOf(rows: number): Case['run'] {
     }
     const [spared, ...others] = trees;
     await send(others.map((tree) => remove('bonsai', tree)));
-    const { records } = await sync();
+    const records = (await pages()).flatMap((page) => page.records);
     expect(records.filter(({ bonsaiId }) => bonsaiId === spared!.id)).toHaveLength(rows / TREES);
     expect(records).toHaveLength(rows / TREES);
   };
