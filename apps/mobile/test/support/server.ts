@@ -31,6 +31,7 @@ export async function anAccount(...trees: Partial<PropertyValues>[]) {
   return {
     email: credentials.email,
     plant,
+    send,
     async onServer() {
       tokens = await api.signIn(credentials);
       return api.sync({});
