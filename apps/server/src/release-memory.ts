@@ -2,9 +2,11 @@ import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 
 setFlagsFromString('--expose-gc');
-const collectGarbage = runInNewContext('gc') as (options: object) => void;
+const collectGarbage = runInNewContext('gc') as (options?: object) => void;
 
-/** From Node 22 on, V8 keeps the pages that an ordinary collection frees. This kind gives them back. */
+/** Collects all garbage, and gives its pages back to the system. */
 export function releaseMemory(): void {
+  collectGarbage();
+  // From Node 22 on, only this kind returns the pages. Node 20 takes it for a minor collection.
   collectGarbage({ type: 'major', execution: 'sync', flavor: 'last-resort' });
 }
