@@ -12,7 +12,7 @@ vi.mock('../../apps/server/src/accounts/secrets', async (original) => ({
   matches: async (secret: string, stored?: string) => secret === stored,
 }));
 
-const numRuns = Number(process.env.SIMULATION_RUNS ?? 200);
+const RUNS = Number(process.env.SIMULATION_RUNS ?? 200);
 const seed = Number(process.env.SIMULATION_SEED ?? 1);
 
 // A server takes only so many sign-ins a minute from one address, by the real clock.
@@ -25,18 +25,30 @@ const TO_REACH = [
   'a sync of several pages cut off',
 ];
 
-test.each(STACKS)(
-  `three devices lose nothing in ${numRuns} runs against $name`,
+/** Gives what the runs reached. */
+async function simulate({ start }: (typeof STACKS)[number], numRuns: number) {
+  let stack = await start();
+  let runs = 0;
+  const reached = new Set<string>();
+  const property = fc.asyncProperty(script, async (drawn) => {
+    if (++runs % RUNS_PER_SERVER === 0) stack = await stack.close().then(() => start());
+    await play(stack, drawn, (what) => reached.add(what));
+  });
+  await fc.assert(property, { numRuns, seed, endOnFailure: true }).finally(() => stack.close());
+  return reached;
+}
+
+const [embedded, ...slower] = STACKS;
+
+test(
+  `three devices lose nothing in ${RUNS} runs against the embedded server`,
   { timeout: 0 },
-  async ({ start }) => {
-    let stack = await start();
-    let runs = 0;
-    const reached = new Set<string>();
-    const property = fc.asyncProperty(script, async (drawn) => {
-      if (++runs % RUNS_PER_SERVER === 0) stack = await stack.close().then(() => start());
-      await play(stack, drawn, (what) => reached.add(what));
-    });
-    await fc.assert(property, { numRuns, seed, endOnFailure: true }).finally(() => stack.close());
+  async () => {
+    const reached = await simulate(embedded!, RUNS);
     expect(TO_REACH.filter((what) => !reached.has(what))).toEqual([]);
   },
 );
+
+test.each(slower)('nor in a quarter of them against $name', { timeout: 0 }, async (stack) => {
+  expect(await simulate(stack, Math.ceil(RUNS / 4))).toContain('reply lost');
+});

@@ -30,6 +30,8 @@ const OPENING: ActionName[] = [
   'record',
   'plan',
   'tag',
+  'addTree',
+  'noLongerKept',
 ];
 
 interface Undo {
