@@ -137,7 +137,7 @@ test('feeding that is limited to some months rests in January, and a yearly to-d
   await phone.tap('Add to-do');
   await phone.pick('Repot');
   await phone.fill({ 'Due date': '0026-12-20' });
-  await phone.tap(phone.control('checkbox', 'Every year on this date'));
+  await phone.tap(phone.control('checkbox', 'Every year'));
   await phone.tap('Plan for 1 tree');
   await phone.see('Due date is in the year 26. Did you mean 2026?');
   await phone.fill({ 'Due date': '2026-12-20' });

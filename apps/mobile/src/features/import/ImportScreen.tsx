@@ -97,7 +97,7 @@ function Import({ session }: Props): ReactNode {
   const isAsking = plan?.dayQuestion && !open?.choices.dayOrder;
   return (
     <Screen
-      title="Import a spreadsheet"
+      title="Import"
       actions={isEditable && <Button look="plain" label="Cancel" onPress={() => session.close()} />}
       footer={
         <>

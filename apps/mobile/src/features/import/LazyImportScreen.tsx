@@ -15,7 +15,7 @@ export function LazyImportScreen(): ReactNode {
   }, [loaded]);
   if (loaded && loaded !== 'failed') return <loaded.ImportScreen />;
   return (
-    <Screen title="Import a spreadsheet">
+    <Screen title="Import">
       {loaded && (
         <EmptyState
           heading="Importing could not be loaded"

@@ -49,7 +49,7 @@ export function RepeatFields(): ReactNode {
       <Column gap="xs">
         <Row>
           <ToggleChip
-            label="Every year on this date"
+            label="Every year"
             on={yearly.value}
             onPress={() => yearly.onChange(!yearly.value)}
           />

@@ -71,7 +71,7 @@ export function TodoRow({ todos, today, withTrees, everyTree }: Props): ReactNod
         )
       }
     >
-      {!!names && <Meta numberOfLines={2}>{names}</Meta>}
+      {!!names && <Meta>{names}</Meta>}
       <Meta {...(isOverdue && { colour: 'danger' })}>
         {isOpen
           ? dotted(capitalise(dueText(todo, today)), repeatText(todo))
