@@ -36,7 +36,7 @@ export class Keeper {
   ): Writes {
     const collection = collectionOf((table) => this.rows.of(table), this.draft.settings);
     const now = new Date(Date.parse(today) + ++this.acts).toISOString();
-    const writes = change(collection, { today, now, newId: randomUUID });
+    const writes = change(collection, { today, now, newId: () => randomUUID() });
     applyWrites(this.draft, writes);
     this.writes.push(...toWire(writes));
     return writes;

@@ -1,5 +1,6 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import {
+  freshId,
   storagePathOf,
   withDefaults,
   type WriteBatch,
@@ -9,7 +10,7 @@ import {
 } from '@bonsai/domain';
 import sharp from 'sharp';
 
-export const newId = (): string => randomUUID();
+export const newId = (table?: Table): string => freshId(randomBytes(16), Date.now(), table);
 const createdAt = '2026-05-01T08:00:00.000Z';
 
 /** A maker of valid rows, in which every field that is not given has its default. */

@@ -57,6 +57,7 @@ export * from './model/defaults';
 export * from './model/derived-id';
 export * from './model/edit-times';
 export * from './model/fields';
+export * from './model/fresh-id';
 export * from './model/group-by';
 export * from './model/kind-keys';
 export * from './model/limits';

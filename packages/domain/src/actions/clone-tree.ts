@@ -21,7 +21,8 @@ export function cloneTree(
   { photos, records, todos }: Belongings,
   moment: Moment,
 ): [Create<'bonsai'>, ...Write[]] {
-  const copies = new Map([...photos, ...records, ...todos].map(({ id }) => [id, moment.newId()]));
+  const copies = new Map([...photos, ...todos].map(({ id }) => [id, moment.newId()]));
+  for (const { id } of records) copies.set(id, moment.newId('records'));
   const copyOf = (id: string | null): string | null => copies.get(id ?? '') ?? null;
   const bonsaiId = moment.newId();
   const copy = <Owned extends { id: string }>(row: Owned): Owned => ({

@@ -7,7 +7,7 @@ export function newRecord(
   moment: Moment,
 ): TreeRecord {
   return {
-    id: values.id ?? moment.newId(),
+    id: values.id ?? moment.newId('records'),
     kindId: null,
     notes: '',
     details: {},

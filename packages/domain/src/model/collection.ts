@@ -25,7 +25,8 @@ export function collectionOf(
 export interface Moment {
   today: Day;
   now: string;
-  newId: () => string;
+  /** The table is named where it decides the kind of id. See `freshId`. */
+  newId: (table?: Table) => string;
 }
 
 /** The rules' "no" to something that the user asked for, worded for them. */
