@@ -6,7 +6,7 @@ import { kindKeyOf } from '../model/kind-keys';
 import { nextDueOn, repeatsYearly } from '../model/next-due';
 import type { Todo, TreeRecord } from '../model/rows';
 import { labelsOf } from '../model/work-types';
-import { createOnce, onlyWhile, update, type Write } from '../wire/writes';
+import { createdRows, createOnce, onlyWhile, update, type Write } from '../wire/writes';
 import { newRecord } from './new-rows';
 import { missingDetail, recordWork, type Work } from './records';
 
@@ -126,11 +126,9 @@ export function recordWorkOfTodo(
   moment: Moment,
 ): Write[] {
   const writes = recordWork(treeIds, work, collection, moment);
-  const recorded = writes
-    .flatMap((write) =>
-      write.op === 'create' && write.table === 'records' ? (write.row as TreeRecord) : [],
-    )
-    .filter((record) => kindKeyOf(record) === kindKeyOf(todo));
+  const recorded = createdRows('records', writes).filter(
+    (record) => kindKeyOf(record) === kindKeyOf(todo),
+  );
   const owners = new Set(recorded.map(({ bonsaiId }) => bonsaiId));
   const met = [...collection.openTodos.values()].filter(
     (each) => seriesOf(each) === seriesOf(todo) && owners.has(each.bonsaiId),

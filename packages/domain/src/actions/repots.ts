@@ -6,7 +6,7 @@ import type { PottingChange, Tree, TreeRecord } from '../model/rows';
 import { isChangeEntry, presentPoint, replacing } from '../model/timeline';
 import { keysIn, treeFields, valuesOfKey, type TreeValues } from '../model/tree-values';
 import { pottedValue } from '../views/potting-text';
-import { onlyWhile, remove, type Write } from '../wire/writes';
+import { createdRows, onlyWhile, remove, type Write } from '../wire/writes';
 import { correctEntry } from './change-entries';
 import { changeTrees, planChanges } from './change-trees';
 import { updateChanged } from './changed-values';
@@ -46,9 +46,7 @@ export function potTree(
 ): Potted {
   const view = { ...collection, trees: new Map([[tree.id, tree]]) };
   const writes = changeTrees([{ treeId: tree.id, values }], view, moment, { day });
-  const entries = writes.flatMap((write) =>
-    write.op === 'create' && write.table === 'records' ? [write.row as TreeRecord] : [],
-  );
+  const entries = createdRows('records', writes);
   const planned = planChanges(tree, values, view, day, moment.today);
   const potting = keysIn(values).flatMap((field): PottingChange[] => {
     const present = presentPoint(tree, field, view);

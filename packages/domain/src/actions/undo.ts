@@ -5,7 +5,15 @@ import { movesFollowGarden } from '../execute/moves';
 import type { Moment } from '../model/collection';
 import { MERGED_FIELDS } from '../model/merged-fields';
 import { isOwned } from '../model/owned';
-import { fieldValue, TABLES, type KindRow, type Row, type Table, type Tree } from '../model/rows';
+import {
+  completionIdOf,
+  fieldValue,
+  TABLES,
+  type KindRow,
+  type Row,
+  type Table,
+  type Tree,
+} from '../model/rows';
 import { builtInRowOf } from '../model/work-kinds';
 import { createOnce, onlyWhile, remove, update, type Write } from '../wire/writes';
 import { changedValues } from './changed-values';
@@ -36,11 +44,9 @@ function revertFields(table: Table, before: Row, after: Row, moment: Moment): Wr
   });
 }
 
-const actionOf = (row: Row): string | null => ('completionId' in row ? row.completionId : null);
-
 /** A row that an Action made stays once another device's Action has made it too. */
 function removeCreated(table: Table, row: Row): Write {
-  const completionId = actionOf(row);
+  const completionId = completionIdOf(row);
   return { ...remove(table, row), ...(completionId && onlyWhile(table, row.id, { completionId })) };
 }
 
@@ -59,8 +65,8 @@ function revive(table: Table, row: Row): Write[] {
 }
 
 function revertRow(table: Table, before: Row, after: Row, moment: Moment): Write[] {
-  const action = actionOf(after);
-  if (action && action !== actionOf(before)) return [revertAction(table, before, after)];
+  const action = completionIdOf(after);
+  if (action && action !== completionIdOf(before)) return [revertAction(table, before, after)];
   const values = table === 'bonsai' ? revertValues(before as Tree, after as Tree, moment) : [];
   return [...values, ...revertFields(table, before, after, moment)];
 }

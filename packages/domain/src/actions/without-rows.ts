@@ -1,6 +1,5 @@
-import { CHECKED_REFERENCES } from '../execute/apply-writes';
-import { idsIn, withoutTargets } from '../execute/references';
-import type { Write } from '../wire/writes';
+import { CHECKED_REFERENCES, withoutGoneTargets } from '../execute/references';
+import { writtenValues, type Write } from '../wire/writes';
 
 export function createdIds(writes: readonly Write[]): string[] {
   return writes.flatMap((write) => (write.op === 'create' ? [write.row.id] : []));
@@ -11,14 +10,9 @@ function withoutLinks(write: Write, lost: ReadonlySet<string>): Write | undefine
   if (write.table === 'settings') return write;
   if (write.op !== 'create' && lost.has(write.id)) return undefined;
   if (write.op === 'delete') return write;
-  let values: object = write.op === 'create' ? write.row : write.set;
-  for (const reference of CHECKED_REFERENCES[write.table]) {
-    const gone = idsIn(values, reference).filter((id) => lost.has(id));
-    if (gone.length === 0) continue;
-    if (reference.onDelete === 'cascade') return undefined;
-    values = { ...values, [reference.field]: withoutTargets(values, reference, gone) };
-  }
-  return { ...write, [write.op === 'create' ? 'row' : 'set']: values };
+  const references = CHECKED_REFERENCES[write.table];
+  const values = withoutGoneTargets(writtenValues(write), references, (id) => lost.has(id));
+  return values && { ...write, [write.op === 'create' ? 'row' : 'set']: values };
 }
 
 /**

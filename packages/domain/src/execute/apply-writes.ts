@@ -1,32 +1,22 @@
 import { dequal } from 'dequal';
 import { MERGED_FIELDS } from '../model/merged-fields';
 import { isOwned } from '../model/owned';
-import {
-  fieldValue,
-  perTable,
-  type Photo,
-  type Row,
-  type Table,
-  type Todo,
-  type Tree,
-  type TreeRecord,
-} from '../model/rows';
+import { completionIdOf, fieldValue, type Row, type Table, type Tree } from '../model/rows';
 import { Refusal } from '../wire/refusal';
 import type { Condition, Create, Update, Write } from '../wire/writes';
-import { addedOn, withDatedValues } from './dated-values';
 import type { AppliedDelete, Draft } from './draft';
-import { followRecordDay } from './follow-record-day';
 import { mergeFields } from './merge-fields';
-import { outOfGarden, withMoves } from './moves';
-import { idsIn, REFERENCES, withoutTargets, type Reference } from './references';
-import { isByAnotherAction, settleAction, settleEdit, settlePostponement } from './settle-action';
-import { settleTimelines, withReplacedValue } from './settle-timeline';
+import { outOfGarden } from './moves';
+import {
+  CHECKED_REFERENCES,
+  REFERENCES,
+  withoutGoneTargets,
+  withoutTargets,
+  type Reference,
+} from './references';
+import { settleTimelines } from './settle-timeline';
+import { rulesOf } from './table-rules';
 import { TouchedEntries } from './touched-entries';
-
-/** The references that each table's rows must have right. */
-export const CHECKED_REFERENCES = perTable((table) =>
-  REFERENCES.filter((reference) => reference.checked && reference.table === table),
-);
 
 function matches(row: object, name: string, wanted: unknown): boolean {
   const value = fieldValue(row, name);
@@ -48,62 +38,48 @@ function refuseUnknown(draft: Draft, table: Table, id: string, field: string): v
 }
 
 /** Clears links to deleted rows. Gives nothing when the row's own tree is deleted. */
-function linked<Values extends object>(
+function withoutDeletedTargets<Values extends object>(
   draft: Draft,
   table: Table,
   values: Values,
   path: string,
 ): Values | undefined {
-  let result = values;
-  for (const reference of CHECKED_REFERENCES[table]) {
-    const gone = idsIn(values, reference).filter((id) => !draft.get(reference.target, id));
-    if (gone.length === 0) continue;
-    for (const id of gone) refuseUnknown(draft, reference.target, id, `${path}.${reference.field}`);
-    if (reference.onDelete === 'cascade') return undefined;
-    result = { ...result, [reference.field]: withoutTargets(values, reference, gone) };
-  }
-  return result;
+  return withoutGoneTargets(values, CHECKED_REFERENCES[table], (id, { target, field }) => {
+    if (draft.get(target, id)) return false;
+    refuseUnknown(draft, target, id, `${path}.${field}`);
+    return true;
+  });
 }
 
-function store(draft: Draft, table: Table, row: Row): void {
-  if (table !== 'photos') return draft.put(table, row);
-  const photo = row as Photo;
-  draft.put(table, { ...photo, uploadState: draft.uploadState(photo) });
+/** Whether a second Action is making a row that exists. Neither Undo may then remove the row. */
+function isByAnotherAction(existing: Row, created: Row): boolean {
+  const [first, second] = [completionIdOf(existing), completionIdOf(created)];
+  return Boolean(first && second) && first !== second;
 }
 
 function applyCreate(draft: Draft, write: Create, path: string): void {
-  const { table, row, asOf, onTimeline } = write;
-  const existing = draft.get(table, row.id);
+  const { table } = write;
+  const existing = draft.get(table, write.row.id);
   if (existing) {
-    if (isByAnotherAction(existing, row)) draft.put(table, { ...existing, completionId: null });
+    if (isByAnotherAction(existing, write.row))
+      draft.put(table, { ...existing, completionId: null });
     return;
   }
-  if (!isOwned(table) && draft.absence(table, row.id) === 'deleted') return;
-  const values = linked(draft, table, row, `${path}.row`);
-  if (!values) return;
-  if (table === 'bonsai' && asOf) store(draft, table, addedOn(values as Tree, asOf));
-  else if (table === 'records' && onTimeline)
-    store(draft, table, withReplacedValue(draft, values as TreeRecord));
-  else store(draft, table, values);
+  if (!isOwned(table) && draft.absence(table, write.row.id) === 'deleted') return;
+  const row = withoutDeletedTargets(draft, table, write.row, `${path}.row`);
+  if (row) draft.put(table, rulesOf(table).create?.(row, write, draft) ?? row);
 }
 
 function applyUpdate(draft: Draft, write: Update, path: string): void {
-  const { table, id, set, base, done, postponed, wasDueOn, wasOn } = write;
-  if ((set.id ?? id) !== id) throw new Refusal(400, `${path}.set.id`, 'An id cannot be changed');
-  const row = draft.get(table, id);
-  if (!row) return refuseUnknown(draft, table, id, `${path}.id`);
-  const values = linked(draft, table, set, `${path}.set`);
-  if (!values) return;
-  const [todo, todoValues] = [row as Todo, values as Partial<Todo>];
-  if (done) return draft.put('todos', settleAction(todo, todoValues, done));
-  if (postponed) return draft.put('todos', settlePostponement(todo, todoValues));
-  if (wasDueOn) return draft.put('todos', settleEdit(todo, todoValues, wasDueOn));
-  const updated = { ...row, ...mergeFields(row, values, base) } as Row;
-  if (wasOn) followRecordDay(draft, updated as TreeRecord, [wasOn, (row as TreeRecord).date]);
-  if (table !== 'bonsai') return store(draft, table, updated);
-  const [tree, treeWrite] = [row as Tree, { ...write, set: values } as Update<'bonsai'>];
-  const dated = withDatedValues(tree, updated as Tree, treeWrite, draft.now());
-  store(draft, table, withMoves(tree, dated, treeWrite, draft.now()));
+  const { table, id } = write;
+  if ((write.set.id ?? id) !== id)
+    throw new Refusal(400, `${path}.set.id`, 'An id cannot be changed');
+  const stored = draft.get(table, id);
+  if (!stored) return refuseUnknown(draft, table, id, `${path}.id`);
+  const set = withoutDeletedTargets(draft, table, write.set, `${path}.set`);
+  if (!set) return;
+  const updated = { ...stored, ...mergeFields(stored, set, write.base) } as Row;
+  draft.put(table, rulesOf(table).update?.(updated, stored, { ...write, set }, draft) ?? updated);
 }
 
 /** A row as it is once the row that it named in this reference has been deleted. */

@@ -46,9 +46,12 @@ export function changesOf(draft: Draft): Changes {
   return { ...rows, treeIds: [...treeIds], isEmpty, isPartial: draft.skippedWrites > 0 };
 }
 
-const ROW_NAMES: Partial<Record<Table, string>> = {
+const ROW_NAMES: Record<Table, string> = {
   gardens: 'garden',
   substrates: 'substrate',
+  tags: 'tag',
+  properties: 'property',
+  kinds: 'kind of work',
   bonsai: 'tree',
   photos: 'photo',
   todos: 'to-do',
@@ -58,7 +61,7 @@ const ROW_NAMES: Partial<Record<Table, string>> = {
 /** The refusal of a save whose subject another device has deleted. */
 export class SubjectGone extends NotPossible {
   constructor(table: Table) {
-    super(`This ${ROW_NAMES[table] ?? 'item'} was deleted meanwhile, so nothing was saved.`);
+    super(`This ${ROW_NAMES[table]} was deleted meanwhile, so nothing was saved.`);
   }
 }
 

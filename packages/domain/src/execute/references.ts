@@ -1,5 +1,5 @@
 import type { OwnedTable } from '../model/owned';
-import { fieldValue, type Table } from '../model/rows';
+import { fieldValue, perTable, type Table } from '../model/rows';
 
 export interface Reference {
   table: Table;
@@ -22,6 +22,11 @@ export const REFERENCES: readonly Reference[] = [
   { table: 'photos', field: 'bonsaiId', target: 'bonsai', onDelete: 'cascade', checked: true },
 ];
 
+/** The references that each table's rows must have right. */
+export const CHECKED_REFERENCES = perTable((table) =>
+  REFERENCES.filter((reference) => reference.checked && reference.table === table),
+);
+
 /** The reference by which a row of this table belongs to its tree. */
 export function ownerReference(table: OwnedTable): Reference {
   return REFERENCES.find((each) => each.table === table && each.field === 'bonsaiId') as Reference;
@@ -35,6 +40,22 @@ export function withoutTargets(
 ): string[] | null {
   if (reference.onDelete !== 'unlist') return null;
   return idsIn(values, reference).filter((id) => !goneIds.includes(id));
+}
+
+/** Clears each link to a row that is gone. Gives nothing if the values would have gone with that row. */
+export function withoutGoneTargets<Values extends object>(
+  values: Values,
+  references: readonly Reference[],
+  isGone: (id: string, reference: Reference) => boolean,
+): Values | undefined {
+  let kept = values;
+  for (const reference of references) {
+    const gone = idsIn(values, reference).filter((id) => isGone(id, reference));
+    if (gone.length === 0) continue;
+    if (reference.onDelete === 'cascade') return undefined;
+    kept = { ...kept, [reference.field]: withoutTargets(values, reference, gone) };
+  }
+  return kept;
 }
 
 /** The ids that a row, or the part of one that a write sets, holds in this field. */

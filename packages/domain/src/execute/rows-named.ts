@@ -1,7 +1,6 @@
 import type { Table } from '../model/rows';
-import { targetId, type Write } from '../wire/writes';
-import { CHECKED_REFERENCES } from './apply-writes';
-import { idsIn } from './references';
+import { targetId, writtenValues, type Write } from '../wire/writes';
+import { CHECKED_REFERENCES, idsIn } from './references';
 
 export interface RowName {
   table: Table;
@@ -14,7 +13,7 @@ export function rowsNamedBy(write: Write): RowName[] {
   if (write.table === 'settings') return names;
   names.push({ table: write.table, id: targetId(write) });
   if (write.op === 'delete') return names;
-  const values = write.op === 'create' ? write.row : write.set;
+  const values = writtenValues(write);
   for (const reference of CHECKED_REFERENCES[write.table]) {
     for (const id of idsIn(values, reference)) names.push({ table: reference.target, id });
   }

@@ -228,6 +228,10 @@ export function fieldValue(row: object, name: string): unknown {
   return (row as Record<string, unknown>)[name];
 }
 
+/** The Action that alone may undo a record or a to-do. Rows of other tables have none. */
+export const completionIdOf = (row: Row): string | null =>
+  'completionId' in row ? row.completionId : null;
+
 export const DEFAULT_SETTINGS: Settings = {
   visibleProperties: HIDEABLE_PROPERTIES.map((property) => property.key),
   logPropertyChanges: true,

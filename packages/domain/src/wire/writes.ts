@@ -13,7 +13,7 @@ export interface Condition {
   equals: Record<string, unknown>;
 }
 
-interface Guarded {
+interface Conditional {
   when?: Condition;
 }
 
@@ -25,14 +25,14 @@ interface OnTimeline {
   onTimeline?: boolean;
 }
 
-interface Aimed<T extends Table> extends Guarded, OnTimeline {
+interface OfStoredRow<T extends Table> extends Conditional, OnTimeline {
   table: T;
   id: string;
   /** The row as the user saw it, so that a device need not search its history. Never sent. */
   seen?: Row<T>;
 }
 
-export interface Create<T extends Table = Table> extends Guarded, OnTimeline {
+export interface Create<T extends Table = Table> extends Conditional, OnTimeline {
   op: 'create';
   table: T;
   row: Row<T>;
@@ -50,7 +50,7 @@ export interface Done {
   wasDueOn: Day;
 }
 
-export interface Update<T extends Table = Table> extends Aimed<T> {
+export interface Update<T extends Table = Table> extends OfStoredRow<T> {
   op: 'update';
   set: Partial<Row<T>>;
   /** What the writer saw in the merged fields of `set`. */
@@ -67,13 +67,13 @@ export interface Update<T extends Table = Table> extends Aimed<T> {
   wasOn?: Day;
 }
 
-export interface Delete<T extends Table = Table> extends Aimed<T> {
+export interface Delete<T extends Table = Table> extends OfStoredRow<T> {
   op: 'delete';
   /** For a garden, the keeper's day and time, which date its trees' moves out of it. */
   made?: Known;
 }
 
-interface SettingsUpdate extends Guarded {
+interface SettingsUpdate extends Conditional {
   op: 'update';
   table: 'settings';
   set: Partial<Settings>;
@@ -93,7 +93,7 @@ export interface WriteBatch {
   seen?: string | null;
 }
 
-function aim<T extends Table>(table: T, row: Row<T>): Aimed<T> {
+function naming<T extends Table>(table: T, row: Row<T>): OfStoredRow<T> {
   return { table, id: row.id, ...(isOwned(table) && { seen: row }) };
 }
 
@@ -123,7 +123,7 @@ function dayOfPhotos(row: Row, set: Partial<TreeRecord>): Pick<Update, 'wasOn'> 
 export function update<T extends Table>(table: T, row: Row<T>, set: Partial<Row<T>>): Update<T> {
   return {
     op: 'update',
-    ...aim(table, row),
+    ...naming(table, row),
     set,
     ...baseFor(row, set),
     ...movesPoint(row, set as Partial<TreeRecord>),
@@ -132,7 +132,7 @@ export function update<T extends Table>(table: T, row: Row<T>, set: Partial<Row<
 }
 
 export function remove<T extends Table>(table: T, row: Row<T>): Delete<T> {
-  return { op: 'delete', ...aim(table, row), ...movesPoint(row) };
+  return { op: 'delete', ...naming(table, row), ...movesPoint(row) };
 }
 
 export function onlyWhile<T extends Table>(
@@ -145,6 +145,17 @@ export function onlyWhile<T extends Table>(
 
 export function targetId(write: RowWrite): string {
   return write.op === 'create' ? write.row.id : write.id;
+}
+
+/** The whole row of a create, or the fields that an update sets. */
+export function writtenValues<T extends Table>(write: Create<T> | Update<T>): Partial<Row<T>> {
+  return write.op === 'create' ? write.row : write.set;
+}
+
+export function createdRows<T extends Table>(table: T, writes: readonly Write[]): Row<T>[] {
+  return writes.flatMap((write) =>
+    write.op === 'create' && write.table === table ? [write.row as Row<T>] : [],
+  );
 }
 
 /** Deleting a photo also takes it out of the records that list it. */

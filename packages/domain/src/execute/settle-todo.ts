@@ -1,14 +1,14 @@
 import type { Day } from '../model/day';
 import { nextDueOn } from '../model/next-due';
-import { fieldValue, type Row, type Todo } from '../model/rows';
-import type { Done } from '../wire/writes';
+import type { Todo } from '../model/rows';
+import type { Done, Update } from '../wire/writes';
 
 /**
  * What an Action or a Skip makes of a to-do as it is stored by now, with any edit that came first. One
  * that does not repeat is closed. One that repeats stays open and moves on, but never back behind the
  * day that another device has meanwhile moved it to.
  */
-export function settleAction(stored: Todo, set: Partial<Todo>, { on, wasDueOn }: Done): Todo {
+function settleAction(stored: Todo, set: Partial<Todo>, { on, wasDueOn }: Done): Todo {
   const { completionId = null, doneRecordId = null, outcome = null } = set;
   const overtaken = { ...stored, completionId: null };
   if (stored.status === 'done') {
@@ -23,8 +23,7 @@ export function settleAction(stored: Todo, set: Partial<Todo>, { on, wasDueOn }:
 }
 
 /** An edit that an Action overtook leaves the to-do due as if the edit had arrived first. */
-export function settleEdit(stored: Todo, set: Partial<Todo>, wasDueOn: Day): Todo {
-  const edited = { ...stored, ...set };
+function settleEdit(edited: Todo, stored: Todo, set: Partial<Todo>, wasDueOn: Day): Todo {
   const { countedFrom, dueOn, status } = stored;
   if (status === 'done' || countedFrom === null || dueOn === wasDueOn || set.dueOn) return edited;
   const next = (todo: Todo): Day | null => nextDueOn({ ...todo, dueOn: wasDueOn }, countedFrom);
@@ -33,14 +32,16 @@ export function settleEdit(stored: Todo, set: Partial<Todo>, wasDueOn: Day): Tod
 }
 
 /** Postponing only ever moves an open to-do later, so the latest day stands in any order of arrival. */
-export function settlePostponement(stored: Todo, set: Partial<Todo>): Todo {
+function settlePostponement(stored: Todo, set: Partial<Todo>): Todo {
   const { dueOn = stored.dueOn, completionId = null } = set;
   if (stored.status === 'done' || stored.dueOn > dueOn) return stored;
   return { ...stored, dueOn, completionId: stored.dueOn === dueOn ? null : completionId };
 }
 
-/** Whether a second Action is making a row that exists. Neither Undo may then remove the row. */
-export function isByAnotherAction(existing: Row, created: Row): boolean {
-  const [first, second] = [existing, created].map((row) => fieldValue(row, 'completionId'));
-  return Boolean(first && second) && first !== second;
+/** What an update makes of a to-do: an Action or a Skip, a postponement, or an edit. */
+export function settleTodo(edited: Todo, stored: Todo, write: Update<'todos'>): Todo {
+  const { set, done, postponed, wasDueOn } = write;
+  if (done) return settleAction(stored, set, done);
+  if (postponed) return settlePostponement(stored, set);
+  return wasDueOn ? settleEdit(edited, stored, set, wasDueOn) : edited;
 }
