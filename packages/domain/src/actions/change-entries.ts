@@ -1,6 +1,6 @@
 import { NotPossible, type Collection, type Moment } from '../model/collection';
 import type { Day } from '../model/day';
-import { loggedValue, valuesToRestore } from '../model/property-log';
+import { loggedValue, oldValueOf, valuesToRestore, withNewValue } from '../model/property-log';
 import type { Tree, TreeRecord } from '../model/rows';
 import {
   isSamePoint,
@@ -30,10 +30,10 @@ export function correctEntry(
   { day = entry.date, values = {}, reason = entry.notes }: Correction,
   collection: Collection,
 ): Write[] {
-  const { toId: _, ...rest } = entry.change;
-  const { text: to, id } = loggedValue(rest.field, values, collection);
-  const isRetyped = keysIn(values).includes(rest.field);
-  const change = isRetyped ? { ...rest, to, ...(id && { toId: id }) } : entry.change;
+  const { field } = entry.change;
+  const change = keysIn(values).includes(field)
+    ? withNewValue(entry.change, loggedValue(field, values, collection))
+    : entry.change;
   return updateChanged('records', entry, { date: day, notes: reason, change });
 }
 
@@ -47,11 +47,7 @@ export function restoreOldValue(
     throw new NotPossible('This entry has no value to restore.');
   }
   if (change.field === 'name' && change.from === '') throw new NotPossible('A tree needs a name.');
-  const values = valuesToRestore(
-    change.field,
-    { text: change.from, id: change.fromId },
-    collection,
-  );
+  const values = valuesToRestore(change.field, oldValueOf(change), collection);
   const tree = collection.trees.get(treeId);
   const [planned] = tree ? planChanges(tree, values, collection, moment.today, moment.today) : [];
   return planned?.effect === 'present' ? changeTrees([{ treeId, values }], collection, moment) : [];

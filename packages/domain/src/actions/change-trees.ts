@@ -4,7 +4,7 @@ import { patchTree, putBack } from '../execute/put-back';
 import type { Collection, Moment } from '../model/collection';
 import type { Day } from '../model/day';
 import { findProperty } from '../model/properties';
-import { loggedValue } from '../model/property-log';
+import { changeTo, loggedValue } from '../model/property-log';
 import type { PropertyChange, Tree, Units } from '../model/rows';
 import { presentPoint, replacing } from '../model/timeline';
 import {
@@ -73,8 +73,7 @@ export function planChanges(
     const stored = valuesOfKey(treeValues(tree), key);
     const whole = valuesOfKey({ ...(!isPast && stored), ...builtIn, ...own }, key);
     const values = asStored(key, whole, stored, collection.settings.units);
-    const { text: to, id } = loggedValue(key, values, collection);
-    const blank = { field: key, from: '', to, ...(id && { toId: id }) };
+    const blank = changeTo(key, loggedValue(key, values, collection));
     const change = replacing(blank, isPast ? undefined : present);
     if (isPast) return [{ change, values, effect: 'past' }];
     if (!dequal(values, stored)) return [{ change, values, effect: 'present' }];

@@ -5,7 +5,7 @@ import { datedId, derivedId } from '../model/derived-id';
 import { kindKeyOf } from '../model/kind-keys';
 import { nextDueOn, repeatsYearly } from '../model/next-due';
 import type { Todo, TreeRecord } from '../model/rows';
-import { labelsOf } from '../model/work-types';
+import { ownTitleOf } from '../model/work-types';
 import { createdRows, createOnce, onlyWhile, update, type Write } from '../wire/writes';
 import { newRecord } from './new-rows';
 import { missingDetail, recordWork, type Work } from './records';
@@ -22,13 +22,9 @@ export interface CompletionOptions {
 /** To-dos that were planned together are one series, for as long as they are the same work. */
 const seriesOf = (todo: Todo): string => `${todo.batchId ?? todo.id}/${kindKeyOf(todo)}`;
 
-/** A title that says more than its type goes into the record. */
-export const notesFrom = ({ type, title }: Todo): string =>
-  title === labelsOf(type).action ? '' : title;
-
 /** Whether its record needs what only the keeper can give: a photo, or the text of a note. */
 export const needsDetail = (todo: Todo): boolean =>
-  missingDetail({ type: todo.type, kindId: todo.kindId, notes: notesFrom(todo) }) !== undefined;
+  missingDetail({ type: todo.type, kindId: todo.kindId, notes: ownTitleOf(todo) }) !== undefined;
 
 /** The row that shows one Action among the done to-dos. */
 function doneIdOf(todo: Todo, day: Day): string {
@@ -98,7 +94,7 @@ export function completeTodos(
     const isShared = todo.batchId !== null || others.length > 0;
     const values = {
       id,
-      notes: notesFrom(todo),
+      notes: ownTitleOf(todo),
       fromTodoId: bonsaiId === todo.bonsaiId ? doneIdOf(todo, date) : null,
       batchId: isShared ? derivedId('records', seriesOf(todo), date) : null,
     };

@@ -1,6 +1,6 @@
 import type { Collection, Moment } from '../model/collection';
+import { daysAfter } from '../model/day';
 import type { Some } from '../model/group-by';
-import { daysAfter } from '../model/next-due';
 import type { TreeRecord } from '../model/rows';
 import { labelsOf } from '../model/work-types';
 import type { Write } from '../wire/writes';

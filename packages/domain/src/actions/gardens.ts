@@ -1,18 +1,14 @@
 import type { Collection, Moment } from '../model/collection';
-import { bySortIndex } from '../model/row-order';
+import { orderedGardens } from '../model/row-order';
 import type { Garden, Tree } from '../model/rows';
 import { create, onlyWhile, remove, type Create, type Write } from '../wire/writes';
 import { updateChanged } from './changed-values';
-import { shiftInOrder } from './sort-index';
+import { nextSortIndex, shiftInOrder } from './sort-index';
 
 type Gardens = Collection['gardens'];
 
-export function orderedGardens(gardens: Gardens): Garden[] {
-  return [...gardens.values()].sort(bySortIndex);
-}
-
 export function addGarden(name: string, gardens: Gardens, moment: Moment): [Create<'gardens'>] {
-  const sortIndex = (orderedGardens(gardens).at(-1)?.sortIndex ?? -1) + 1;
+  const sortIndex = nextSortIndex(orderedGardens(gardens));
   return [create('gardens', { id: moment.newId(), name, sortIndex, createdAt: moment.now })];
 }
 

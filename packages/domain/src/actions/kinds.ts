@@ -6,7 +6,7 @@ import { allKinds, orderedKindRows, rowOfKind, type Kinds } from '../model/work-
 import { labelsOf } from '../model/work-types';
 import { create, createOnce, type Create, type Write } from '../wire/writes';
 import { updateChanged } from './changed-values';
-import { shiftInOrder } from './sort-index';
+import { nextSortIndex, shiftInOrder } from './sort-index';
 
 type WithKinds = Pick<Collection, 'kinds'>;
 
@@ -28,7 +28,7 @@ export function addKind(plan: KindPlan, { kinds }: WithKinds, moment: Moment): [
   if (allKinds(kinds).filter(({ kindId }) => kindId).length >= LIMITS.ownKinds) {
     throw new NotPossible(`You can have at most ${LIMITS.ownKinds} kinds of work of your own.`);
   }
-  const sortIndex = Math.max(...orderedKindRows(kinds).map((row) => row.sortIndex)) + 1;
+  const sortIndex = nextSortIndex(orderedKindRows(kinds));
   const row = { id: moment.newId(), ...plan, sortIndex, hiddenAt: null, createdAt: moment.now };
   return [create('kinds', row)];
 }

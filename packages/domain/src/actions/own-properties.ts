@@ -4,7 +4,7 @@ import { orderedOwnProperties } from '../model/own-properties';
 import type { OwnProperty } from '../model/rows';
 import { create, type Create, type Write } from '../wire/writes';
 import { updateChanged } from './changed-values';
-import { shiftInOrder } from './sort-index';
+import { nextSortIndex, shiftInOrder } from './sort-index';
 
 type Own = Pick<Collection, 'properties'>;
 
@@ -18,7 +18,7 @@ export function addOwnProperty(
   if (properties.size >= LIMITS.ownProperties) {
     throw new NotPossible(`You can have at most ${LIMITS.ownProperties} properties of your own.`);
   }
-  const sortIndex = (orderedOwnProperties(properties).at(-1)?.sortIndex ?? -1) + 1;
+  const sortIndex = nextSortIndex(orderedOwnProperties(properties));
   const row = { id: moment.newId(), ...plan, sortIndex, hiddenAt: null, createdAt: moment.now };
   return [create('properties', row)];
 }

@@ -1,11 +1,19 @@
 import { putBack } from '../execute/put-back';
 import type { Collection, Moment } from '../model/collection';
 import type { Day } from '../model/day';
-import { loggedValue, valuesFrom, type Names } from '../model/property-log';
+import { withKeysFrom } from '../model/maps';
+import {
+  changeTo,
+  loggedValue,
+  newValueOf,
+  oldValueOf,
+  valuesFrom,
+  withNewValue,
+  type Names,
+} from '../model/property-log';
 import type { PottingChange, Tree, TreeRecord } from '../model/rows';
 import { isChangeEntry, presentPoint, replacing } from '../model/timeline';
 import { keysIn, treeFields, valuesOfKey, type TreeValues } from '../model/tree-values';
-import { pottedValue } from '../views/potting-text';
 import { createdRows, onlyWhile, remove, type Write } from '../wire/writes';
 import { correctEntry } from './change-entries';
 import { changeTrees, planChanges } from './change-trees';
@@ -32,7 +40,7 @@ function joined(parts: readonly Potted[]): Potted {
 
 /** The values that these changes set. A mix that has been deleted since is left out. */
 export function pottingValues(changes: readonly PottingChange[], names: Names): TreeValues {
-  const each = changes.map((change) => valuesFrom(change.field, pottedValue(change), names));
+  const each = changes.map((change) => valuesFrom(change.field, newValueOf(change), names));
   return Object.assign({}, ...each.filter((values) => !isEmpty(values))) as TreeValues;
 }
 
@@ -50,10 +58,10 @@ export function potTree(
   const planned = planChanges(tree, values, view, day, moment.today);
   const potting = keysIn(values).flatMap((field): PottingChange[] => {
     const present = presentPoint(tree, field, view);
-    const toId = present?.id;
+
     const change =
       planned.find((each) => each.change.field === field)?.change ??
-      replacing({ field, from: '', to: present?.text ?? '', ...(toId && { toId }) }, present);
+      replacing(changeTo(field, present ?? { text: '' }), present);
     const entryId = entries.find((entry) => entry.change?.field === field)?.id;
     return change.to === '' && change.from === ''
       ? []
@@ -73,27 +81,24 @@ function takeBackUnlogged(
   names: Names,
   moment: Moment,
 ): { tree: Tree; writes: Write[] } {
-  const { field, from: text, fromId: id, fromKnown, entryId } = change;
-  const given = treeFields(valuesFrom(field, pottedValue(change), names)).builtIn;
+  const { field, fromKnown, entryId } = change;
+  const given = treeFields(valuesFrom(field, newValueOf(change), names)).builtIn;
   const isHeld =
     tree.propertyDays[field] === day &&
     Object.entries(given).every(([name, value]) => tree[name as keyof Tree] === value);
   if (entryId || !isHeld) return { tree, writes: [] };
-  const old = valuesFrom(field, { text, id }, names);
+  const old = valuesFrom(field, oldValueOf(change), names);
   const known = { day: fromKnown?.day, savedAt: fromKnown?.savedAt };
   const write = {
     ...putBack(tree.id, field, old, known, { updatedAt: moment.now }),
     ...onlyWhile('bonsai', tree.id, { ...given, propertyDays: { [field]: day } }),
   };
-  const withKey = (map: Record<string, string>, value?: string): Record<string, string> => {
-    const { [field]: _, ...others } = map;
-    return value ? { ...others, [field]: value } : others;
-  };
+
   const before = {
     ...tree,
     ...treeFields(old).builtIn,
-    propertyDays: withKey(tree.propertyDays, known.day),
-    propertyTimes: withKey(tree.propertyTimes, known.savedAt),
+    propertyDays: withKeysFrom(tree.propertyDays, { [field]: known.day }, [field]),
+    propertyTimes: withKeysFrom(tree.propertyTimes, { [field]: known.savedAt }, [field]),
   };
   return { tree: before, writes: [write] };
 }
@@ -126,10 +131,10 @@ export function reviseRepot(
     const entry = entries.filter(isChangeEntry).find(({ id }) => id === entryId);
     if (entry && isDropped) return { potting: [], writes: [remove('records', entry)] };
     if (entry) {
-      const { toId: _, ...rest } = change;
-      const { text: to, id } = loggedValue(field, wanted, collection);
       return {
-        potting: [isRetyped ? { ...rest, to, ...(id && { toId: id }) } : change],
+        potting: [
+          isRetyped ? withNewValue(change, loggedValue(field, wanted, collection)) : change,
+        ],
         writes: correctEntry(entry, { day, ...(isRetyped && { values: wanted }) }, collection),
       };
     }

@@ -1,8 +1,8 @@
 import { NotPossible, type Collection, type Moment } from '../model/collection';
 import { coveredTrees } from '../model/covered-trees';
-import type { Day } from '../model/day';
+import { daysAfter, laterDay, type Day } from '../model/day';
 import { derivedId } from '../model/derived-id';
-import { daysAfter, dueDayOf, laterDay } from '../model/next-due';
+import { dueDayOf } from '../model/next-due';
 import type { Todo } from '../model/rows';
 import { onlyWhile, remove, update, type Write } from '../wire/writes';
 import { updateChanged } from './changed-values';

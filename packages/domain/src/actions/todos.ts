@@ -1,5 +1,6 @@
 import type { Collection, Moment } from '../model/collection';
 import { coveredTrees } from '../model/covered-trees';
+import { withDefaults } from '../model/defaults';
 import type { Todo } from '../model/rows';
 import { create, remove, type Write } from '../wire/writes';
 import { updateChanged } from './changed-values';
@@ -7,23 +8,6 @@ import { batchIdFor } from './new-rows';
 
 export type Plan = Pick<Todo, 'type' | 'title' | 'dueOn' | 'repeatDays'> &
   Partial<Pick<Todo, 'kindId' | 'repeatMonths' | 'repeatYearlyOn' | 'checkDays'>>;
-
-function newTodo(values: Plan & Pick<Todo, 'id' | 'bonsaiId' | 'batchId'>, moment: Moment): Todo {
-  return {
-    kindId: null,
-    repeatMonths: [],
-    repeatYearlyOn: null,
-    checkDays: null,
-    ...values,
-    status: 'open',
-    countedFrom: null,
-    outcome: null,
-    occurrenceOf: null,
-    doneRecordId: null,
-    completionId: null,
-    createdAt: moment.now,
-  };
-}
 
 export function planWork(
   treeIds: readonly string[],
@@ -33,8 +17,9 @@ export function planWork(
 ): Write[] {
   const trees = coveredTrees(treeIds, collection);
   const batchId = batchIdFor(trees, moment);
+  const shared = { ...plan, status: 'open', batchId, createdAt: moment.now } as const;
   return trees.map((tree) =>
-    create('todos', newTodo({ ...plan, id: moment.newId(), bonsaiId: tree.id, batchId }, moment)),
+    create('todos', withDefaults('todos', { ...shared, id: moment.newId(), bonsaiId: tree.id })),
   );
 }
 

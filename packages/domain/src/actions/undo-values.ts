@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
-import { changedKeys } from '../execute/merge-fields';
 import { putBack } from '../execute/put-back';
 import type { Moment } from '../model/collection';
+import { changedKeys } from '../model/maps';
 import { PROPERTY_FIELDS } from '../model/properties';
 import type { Tree } from '../model/rows';
 import { keysIn, treeFields, treeValues, valuesOfKey } from '../model/tree-values';

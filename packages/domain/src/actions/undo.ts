@@ -1,8 +1,8 @@
 import { saysTheSame } from '../execute/changes';
 import type { Draft } from '../execute/draft';
-import { changedKeys } from '../execute/merge-fields';
 import { movesFollowGarden } from '../execute/moves';
 import type { Moment } from '../model/collection';
+import { changedKeys, withKeysFrom } from '../model/maps';
 import { MERGED_FIELDS } from '../model/merged-fields';
 import { isOwned } from '../model/owned';
 import {
@@ -14,6 +14,7 @@ import {
   type Table,
   type Tree,
 } from '../model/rows';
+import { isChangeEntry } from '../model/timeline';
 import { builtInRowOf } from '../model/work-kinds';
 import { createOnce, onlyWhile, remove, update, type Write } from '../wire/writes';
 import { changedValues } from './changed-values';
@@ -23,7 +24,7 @@ import { revertValues, VALUE_FIELDS } from './undo-values';
 function revertKeys(table: Table, name: string, before: Row, after: Row, touch: object): Write[] {
   const [was, is] = [fieldValue(before, name), fieldValue(after, name)] as [object, object];
   const only = (map: object, key: string): object => ({
-    [name]: key in map ? { [key]: fieldValue(map, key) } : {},
+    [name]: withKeysFrom({}, map, [key]),
   });
   return changedKeys(was, is).map((key) => ({
     ...update(table, after, { ...only(was, key), ...touch }),
@@ -60,8 +61,10 @@ function revertAction(table: Table, before: Row, after: Row): Write {
 
 /** A change entry that is back may be newer than a value that has arrived meanwhile. */
 function revive(table: Table, row: Row): Write[] {
-  const isEntry = 'change' in row && row.change !== null;
-  return [createOnce(table, row), ...(isEntry ? [update('records', row, { date: row.date })] : [])];
+  return [
+    createOnce(table, row),
+    ...(isChangeEntry(row) ? [update('records', row, { date: row.date })] : []),
+  ];
 }
 
 function revertRow(table: Table, before: Row, after: Row, moment: Moment): Write[] {

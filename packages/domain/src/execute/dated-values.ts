@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 import { instantOf, type Day } from '../model/day';
+import { changedKeys, withKeysFrom } from '../model/maps';
 import type { Tree } from '../model/rows';
 import {
   fieldsOfKey,
@@ -12,7 +13,6 @@ import {
   type Known,
 } from '../model/tree-values';
 import type { Update } from '../wire/writes';
-import { changedKeys } from './merge-fields';
 
 const HOUR_MS = 3_600_000;
 
@@ -60,13 +60,8 @@ function keysNamedBy(tree: Tree, { set, base }: Update<'bonsai'>): string[] {
 
 /** Copies one property's whole value between two versions of a tree. */
 export function keepValue(from: Tree, into: Tree, key: string): void {
-  if (!isOwnKey(key)) {
-    for (const name of fieldsOfKey(key)) Reflect.set(into, name, Reflect.get(from, name));
-    return;
-  }
-  const { [key]: _, ...others } = into.ownValues;
-  const kept = from.ownValues[key];
-  into.ownValues = kept === undefined ? others : { ...others, [key]: kept };
+  if (isOwnKey(key)) into.ownValues = withKeysFrom(into.ownValues, from.ownValues, [key]);
+  else for (const name of fieldsOfKey(key)) Reflect.set(into, name, Reflect.get(from, name));
 }
 
 /**

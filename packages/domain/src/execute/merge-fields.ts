@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import { changedKeys, withKeysFrom } from '../model/maps';
 import { MERGED_FIELDS, type MergeShape } from '../model/merged-fields';
 import { fieldValue } from '../model/rows';
 import { mergeStory } from './merge-story';
@@ -17,19 +18,8 @@ function mergeList(base: unknown[], stored: unknown[], written: unknown[]): unkn
   ];
 }
 
-/** The keys that two maps disagree on, including those that only one of them has. */
-export function changedKeys(before: object, after: object): string[] {
-  const keys = new Set([...Object.keys(before), ...Object.keys(after)]);
-  return [...keys].filter((key) => !dequal(fieldValue(before, key), fieldValue(after, key)));
-}
-
 function mergeMap(base: object, stored: object, written: object): object {
-  const merged = new Map<string, unknown>(Object.entries(stored));
-  for (const key of changedKeys(base, written)) {
-    if (key in written) merged.set(key, fieldValue(written, key));
-    else merged.delete(key);
-  }
-  return Object.fromEntries(merged);
+  return withKeysFrom(stored, written, changedKeys(base, written));
 }
 
 type Merge = (base: unknown, stored: unknown, written: unknown) => unknown;

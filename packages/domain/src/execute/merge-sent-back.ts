@@ -7,8 +7,9 @@ import {
   type EditedTable,
   type EditTimes,
 } from '../model/edit-times';
+import { changedKeys, withKeysFrom } from '../model/maps';
 import { fieldValue, type Tree } from '../model/rows';
-import { changedKeys, mergeFields } from './merge-fields';
+import { mergeFields } from './merge-fields';
 import { mergeValuesByDay } from './merge-values-by-day';
 
 /** One version of a row, with the times of its edits. */
@@ -28,13 +29,10 @@ function isNewer(part: string, value: unknown, stored: TimedRow, sent: TimedRow)
 
 function mergeKeys(name: string, stored: TimedRow, sent: TimedRow): object {
   const [theirs, mine] = [stored, sent].map(({ row }) => fieldValue(row, name)) as [object, object];
-  const merged = new Map<string, unknown>(Object.entries(theirs));
-  for (const key of changedKeys(theirs, mine)) {
-    if (!isNewer(`${name}.${key}`, fieldValue(mine, key), stored, sent)) continue;
-    if (key in mine) merged.set(key, fieldValue(mine, key));
-    else merged.delete(key);
-  }
-  return Object.fromEntries(merged);
+  const newer = changedKeys(theirs, mine).filter((key) =>
+    isNewer(`${name}.${key}`, fieldValue(mine, key), stored, sent),
+  );
+  return withKeysFrom(theirs, mine, newer);
 }
 
 /** Whether the sent story and the stored one were each edited without the other in sight. */

@@ -1,12 +1,10 @@
 import { instantOf } from '../model/day';
 import { datedValuePart, hasUnmetEdit, timeOf, type EditTimes } from '../model/edit-times';
+import { withKeysFrom } from '../model/maps';
 import type { Tree } from '../model/rows';
 import { fieldsOfKey, isOwnKey, knownAsOf, type Known } from '../model/tree-values';
 import { isFutureDay, keepValue } from './dated-values';
 import type { TimedRow } from './merge-sent-back';
-
-/** A device can send any number as an edit's time. */
-const LAST_INSTANT = instantOf('9999-01-01T00:00:00Z');
 
 interface Version extends Known {
   tree: Tree;
@@ -39,7 +37,7 @@ function standing(key: string, earlier: Version, later: Version): Version {
     hasUnmetEdit(datedValuePart(key), earlier.times, later.times) &&
     later.day < earlier.day &&
     instantOf(later.savedAt) > instantOf(earlier.savedAt) &&
-    !isFutureDay(earlier.day, new Date(Math.min(later.editedAt, LAST_INSTANT)).toISOString());
+    !isFutureDay(earlier.day, new Date(later.editedAt).toISOString());
   return isBackdated ? earlier : later;
 }
 
@@ -53,9 +51,7 @@ export function mergeValuesByDay(merged: Tree, stored: TimedRow<Tree>, sent: Tim
     const winner = standing(key, earlier, later).tree;
     keepValue(winner, tree, key);
     for (const map of ['propertyDays', 'propertyTimes'] as const) {
-      const { [key]: _, ...others } = tree[map];
-      const kept = winner[map][key];
-      tree[map] = kept === undefined ? others : { ...others, [key]: kept };
+      tree[map] = withKeysFrom(tree[map], winner[map], [key]);
     }
     if (key === 'garden' && winner !== later.tree) {
       Object.assign(tree, { moves: winner.moves, previousGardenId: winner.previousGardenId });

@@ -4,6 +4,7 @@ import { groupBy, type Some } from '../model/group-by';
 import {
   isLink,
   isSameValue,
+  oldValueOf,
   valuesFrom,
   type LoggedValue,
   type Names,
@@ -64,7 +65,7 @@ function fitsTree(key: string, point: LoggedValue, names: Names): boolean {
  */
 function unloggedBefore(entry: ChangeEntry | undefined, points: readonly Point[]): Point[] {
   if (!entry || !isUndated(entry) || entry.change.from === '') return [];
-  const value = { text: entry.change.from, id: entry.change.fromId };
+  const value = oldValueOf(entry.change);
   if (points.some((point) => isSameValue(point, value))) return [];
   return [{ ...value, day: entry.date, savedAt: entry.createdAt }];
 }

@@ -5,7 +5,7 @@ import { kindKeyOf } from '../model/kind-keys';
 import { RANGES } from '../model/limits';
 import { dueDayOf, firstDayInSeason, repeatsYearly } from '../model/next-due';
 import { ROW_FIELDS, type Todo } from '../model/rows';
-import { labelsOf } from '../model/work-types';
+import { labelsOf, ownTitleOf } from '../model/work-types';
 import { kindKeyField, withKindFields } from './forms';
 import { readDueDay, trimmedField, typedField, type FormSchema } from './typed-field';
 import { readNumber, type Reading } from './typed-number';
@@ -65,7 +65,7 @@ export function newTodoTexts(dueOn: Day): TodoTexts {
 export function todoTexts(todo: Todo, today: Day): TodoTexts {
   return {
     type: kindKeyOf(todo),
-    title: todo.title === labelsOf(todo.type).action ? '' : todo.title,
+    title: ownTitleOf(todo),
     dueOn: dueDayOf(todo, today),
     repeatDays: `${todo.repeatDays ?? ''}`,
     repeatMonths: todo.repeatMonths,

@@ -1,7 +1,7 @@
 import { addDays, dayFromParts, isDay, yearOf, type Day } from '../model/day';
 import { LIMITS, RANGES } from '../model/limits';
 import { monthNamed, WORD } from './calendar-words';
-import { questionYear } from './typed-field';
+import { questionYear, yearEndingIn } from './typed-field';
 import { readNumber, type Reading } from './typed-number';
 import { plainText } from './typed-text';
 
@@ -51,11 +51,14 @@ export function readYear(typed: string, label: string, today: Day): Reading<numb
   return isShortened ? questionYear(reading.value, label, yearOf(today)) : reading;
 }
 
-function dayOf(today: Day, year = '', month?: string, dayOfMonth?: string): WrittenDay | undefined {
+function writtenDayOf(
+  today: Day,
+  year = '',
+  month?: string,
+  dayOfMonth?: string,
+): WrittenDay | undefined {
   if (year.length !== 4 && year.length !== 2) return undefined;
-  // Two digits mean the latest such year, up to next year.
-  const latest = yearOf(today) + 1;
-  const fullYear = year.length === 4 ? Number(year) : latest - ((latest - Number(year)) % 100);
+  const fullYear = year.length === 4 ? Number(year) : yearEndingIn(Number(year), yearOf(today) + 1);
   const day = dayFromParts(fullYear, Number(month ?? 1), Number(dayOfMonth ?? 1));
   const precision = dayOfMonth ? 'day' : month ? 'month' : 'year';
   return isDay(day) ? { day, precision } : undefined;
@@ -85,17 +88,19 @@ function meaningsOf(typed: string, today: Day): Meanings {
   if (month) {
     // "3-4 March 2020" is more than one day.
     if (third !== undefined) return inEitherOrder();
-    if (isYearFirst) return inEitherOrder(dayOf(today, first, month, second));
+    if (isYearFirst) return inEitherOrder(writtenDayOf(today, first, month, second));
     // "March 14" has no year, and "Mar-14" could be either a day or a year.
-    return inEitherOrder(second === undefined ? undefined : dayOf(today, second, month, first));
+    return inEitherOrder(
+      second === undefined ? undefined : writtenDayOf(today, second, month, first),
+    );
   }
-  if (isYearFirst) return inEitherOrder(dayOf(today, first, second, third));
+  if (isYearFirst) return inEitherOrder(writtenDayOf(today, first, second, third));
   if (third === undefined) {
-    return inEitherOrder(second?.length === 4 ? dayOf(today, second, first) : undefined);
+    return inEitherOrder(second?.length === 4 ? writtenDayOf(today, second, first) : undefined);
   }
   return {
-    'day-first': dayOf(today, third, second, first),
-    'month-first': dayOf(today, third, first, second),
+    'day-first': writtenDayOf(today, third, second, first),
+    'month-first': writtenDayOf(today, third, first, second),
   };
 }
 

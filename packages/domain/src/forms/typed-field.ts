@@ -34,9 +34,13 @@ export function trimmedField<Value>(field: Field<Value>): FormSchema<string, Val
 const EARLIEST_LIKELY_YEAR = 1500;
 const LIKELY_YEARS_AHEAD = 100;
 
+/** The latest year, up to `latest`, that ends in these two digits. */
+export const yearEndingIn = (digits: number, latest: number): number =>
+  latest - ((latest - digits) % 100);
+
 /** Asks about a year that is surely a slip, and names the year that two digits would have meant. */
 export function questionYear(year: number, label: string, latest: number): Reading<never> {
-  const meant = latest - ((latest - year) % 100);
+  const meant = yearEndingIn(year, latest);
   const question = year < 100 ? `Did you mean ${meant}?` : 'Is a digit wrong or missing?';
   return { problem: `${label} is in the year ${year}. ${question}` };
 }

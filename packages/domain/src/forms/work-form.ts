@@ -6,7 +6,7 @@ import { textField } from '../model/fields';
 import { kindFieldsOf } from '../model/kind-keys';
 import type { Property } from '../model/properties';
 import type { TreeRecord, Units } from '../model/rows';
-import { labelsOf, WORK_TYPES, type RecordType } from '../model/work-types';
+import { detailKeysOf, labelsOf, WORK_TYPES, type RecordType } from '../model/work-types';
 import { kindKeyField, notesField, pastDayField, withKindFields } from './forms';
 import { propertyFormSchema, type PropertyTexts } from './property-form';
 import { trimmedField, type FormSchema } from './typed-field';
@@ -23,9 +23,6 @@ export interface WorkTexts {
   details: Details;
   potting: PropertyTexts;
 }
-
-const detailKeysOf = (type: RecordType): string[] =>
-  labelsOf(type).details?.map(({ key }) => key) ?? [];
 
 /** The texts that the form's details open with. */
 export function detailFormTexts(details: Details = {}): Details {

@@ -42,6 +42,13 @@ export function addDays(day: Day, count: number): Day {
   return new Date(utcMidnight(day) + count * DAY_MS).toISOString().slice(0, 10);
 }
 
+/** Counts days forward, and stops at the last day that can be stored. */
+export function daysAfter(day: Day, count: number): Day {
+  return addDays(day, Math.min(count, daysBetween(day, LAST_DAY)));
+}
+
+export const laterDay = (a: Day, b: Day): Day => (a > b ? a : b);
+
 export function daysBetween(from: Day, to: Day): number {
   return (utcMidnight(to) - utcMidnight(from)) / DAY_MS;
 }

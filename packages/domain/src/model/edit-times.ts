@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 import { withDefaults } from './defaults';
+import { changedKeys } from './maps';
 import { MERGED_FIELDS } from './merged-fields';
 import { fieldValue, perTable, ROW_FIELDS, SETTINGS_FIELDS, type Table } from './rows';
 
@@ -41,7 +42,7 @@ export interface EditedField {
   shape: 'value' | 'map' | 'lines' | 'list';
 }
 
-function fieldsOf(schema: object, defaults: object): EditedField[] {
+function editedFieldsOf(schema: object, defaults: object): EditedField[] {
   // The server works out `uploadState` from the files that it has.
   const names = Object.keys(schema).filter((name) => name !== 'id' && name !== 'uploadState');
   return names.map((name) => ({
@@ -51,8 +52,8 @@ function fieldsOf(schema: object, defaults: object): EditedField[] {
 }
 
 export const EDITED_FIELDS: Record<EditedTable, EditedField[]> = {
-  ...perTable((table) => fieldsOf(ROW_FIELDS[table], withDefaults(table, {}))),
-  settings: fieldsOf(SETTINGS_FIELDS, {}),
+  ...perTable((table) => editedFieldsOf(ROW_FIELDS[table], withDefaults(table, {}))),
+  settings: editedFieldsOf(SETTINGS_FIELDS, {}),
 };
 
 export function timeOf(times: EditTimes, part: string): number {
@@ -99,12 +100,10 @@ export function changedParts(
     if (dequal(was, is)) return [];
     if (shape === 'value') return [name];
     if (shape !== 'map') return [`${name}@${run}`];
-    return Object.keys({ ...(was as object), ...(is as object) })
-      .filter((key) => !dequal(fieldValue(was as object, key), fieldValue(is as object, key)))
-      .flatMap((key) => [
-        `${name}.${key}`,
-        ...(DATING_MAPS.includes(name) ? [`${datedValuePart(key)}@${run}`] : []),
-      ]);
+    return changedKeys(was as object, is as object).flatMap((key) => [
+      `${name}.${key}`,
+      ...(DATING_MAPS.includes(name) ? [`${datedValuePart(key)}@${run}`] : []),
+    ]);
   });
 }
 

@@ -17,9 +17,14 @@ export function sameDayIn(month: Month, day: Day): Day {
   return day.slice(8) > '28' && same > lastDayOf(month) ? lastDayOf(month) : same;
 }
 
+/** Months are numbered from January of the year 0, so that a span can run over New Year. */
+export const monthNumberOf = (day: Day): number => yearOf(day) * 12 + Number(day.slice(5, 7)) - 1;
+
+export const monthNumbered = (number: number): Month =>
+  monthOf(dayFromParts(Math.floor(number / 12), (number % 12) + 1, 1));
+
 export function addMonths(day: Day, count: number): Day {
-  const months = yearOf(day) * 12 + Number(day.slice(5, 7)) - 1 + count;
-  return sameDayIn(monthOf(dayFromParts(Math.floor(months / 12), (months % 12) + 1, 1)), day);
+  return sameDayIn(monthNumbered(monthNumberOf(day) + count), day);
 }
 
 /** The whole weeks that a month touches. `firstWeekday` is 0 for Sunday. */

@@ -1,23 +1,15 @@
-import { addDays, dayFromParts, daysBetween, isDay, LAST_DAY, yearOf, type Day } from './day';
+import { dayFromParts, daysAfter, isDay, LAST_DAY, laterDay, yearOf, type Day } from './day';
+import { firstDayOf, monthNumbered, monthNumberOf } from './month';
 import type { Todo } from './rows';
 
 type Schedule = Pick<Todo, 'dueOn' | 'repeatDays' | 'repeatMonths' | 'repeatYearlyOn'>;
-
-export const laterDay = (a: Day, b: Day): Day => (a > b ? a : b);
-
-/** Counts days forward, and stops at the last day that can be stored. */
-export const daysAfter = (day: Day, count: number): Day =>
-  addDays(day, Math.min(count, daysBetween(day, LAST_DAY)));
 
 /** Two devices can leave a to-do with both kinds of repeat. Its days then count. */
 export const repeatsYearly = (todo: Schedule): boolean =>
   todo.repeatDays === null && todo.repeatYearlyOn !== null;
 
-/** Months are counted from the year 0, so that a season can run over New Year. */
-const monthCount = (day: Day): number => yearOf(day) * 12 + Number(day.slice(5, 7)) - 1;
-
 function firstOfMonth(count: number): Day {
-  const day = dayFromParts(Math.floor(count / 12), (count % 12) + 1, 1);
+  const day = firstDayOf(monthNumbered(count));
   return isDay(day) ? day : LAST_DAY;
 }
 
@@ -26,7 +18,7 @@ const isInSeason = (count: number, months: readonly number[]): boolean =>
 
 /** The day itself if it is in one of the months, or else the first day that is. */
 export function firstDayInSeason(day: Day, months: readonly number[]): Day {
-  const own = monthCount(day);
+  const own = monthNumberOf(day);
   let count = own;
   while (!isInSeason(count, months) && count < own + 12) count++;
   return count === own ? day : firstOfMonth(count);
@@ -56,9 +48,9 @@ export function nextDueOn(todo: Schedule, doneOn: Day): Day | null {
  */
 export function dueDayOf({ dueOn, repeatDays, repeatMonths }: Schedule, today: Day): Day {
   if (dueOn >= today || repeatDays === null || repeatMonths.length === 0) return dueOn;
-  let count = monthCount(today);
+  let count = monthNumberOf(today);
   if (!isInSeason(count, repeatMonths)) return firstDayInSeason(today, repeatMonths);
-  while (count > monthCount(dueOn) && isInSeason(count - 1, repeatMonths)) count--;
+  while (count > monthNumberOf(dueOn) && isInSeason(count - 1, repeatMonths)) count--;
   return laterDay(dueOn, firstOfMonth(count));
 }
 

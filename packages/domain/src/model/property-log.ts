@@ -1,6 +1,6 @@
 import { NotPossible, type Collection } from './collection';
 import { fieldsOf, findProperty, type Property } from './properties';
-import type { Garden, Substrate, Tree } from './rows';
+import type { Garden, PropertyChange, Substrate, Tree } from './rows';
 import { fieldsOfKey, treeValues, type OwnKey, type TreeValues } from './tree-values';
 
 /** Where the names of gardens and mixes are looked up. */
@@ -46,6 +46,26 @@ export function loggedValue(key: string, values: TreeValues, names: Names): Logg
 export function loggedText({ key }: Property, tree: Tree, names: Names): string {
   return loggedValue(key, treeValues(tree), names).text;
 }
+
+/** A property's change to this value, with no old value yet. */
+export function changeTo(field: string, value: LoggedValue): PropertyChange {
+  return withNewValue({ field, from: '', to: '' }, value);
+}
+
+export function withNewValue<Change extends PropertyChange>(
+  change: Change,
+  { text, id }: LoggedValue,
+): Change {
+  const { toId: _, ...rest } = change;
+  return { ...rest, to: text, ...(id && { toId: id }) } as Change;
+}
+
+export const newValueOf = ({ to, toId }: PropertyChange): LoggedValue => ({ text: to, id: toId });
+
+export const oldValueOf = ({ from, fromId }: PropertyChange): LoggedValue => ({
+  text: from,
+  id: fromId,
+});
 
 export function isSameValue(a: LoggedValue, b: LoggedValue): boolean {
   return a.id && b.id ? a.id === b.id : a.text === b.text;

@@ -1,4 +1,5 @@
 import { dayOf, type OwnedRow, type OwnedTable } from './owned';
+import type { Garden } from './rows';
 
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : Number(a > b);
@@ -31,4 +32,8 @@ interface Sorted extends Created {
 /** The keeper's order. Two devices may have given two rows one index. */
 export function bySortIndex(a: Sorted, b: Sorted): number {
   return a.sortIndex - b.sortIndex || oldestFirst(a, b);
+}
+
+export function orderedGardens(gardens: ReadonlyMap<string, Garden>): Garden[] {
+  return [...gardens.values()].sort(bySortIndex);
 }

@@ -1,8 +1,8 @@
 import { daysBetween, instantOf } from './day';
 import { groupBy } from './group-by';
-import { isSameValue, loggedValue, type LoggedValue, type Names } from './property-log';
+import { isSameValue, loggedValue, newValueOf, type LoggedValue, type Names } from './property-log';
 import { compareText } from './row-order';
-import type { PropertyChange, Tree, TreeRecord } from './rows';
+import type { PropertyChange, Row, Tree, TreeRecord } from './rows';
 import { knownAsOf, treeValues, type Known } from './tree-values';
 
 export type ChangeEntry = TreeRecord & { change: PropertyChange };
@@ -16,14 +16,15 @@ export interface Point extends LoggedValue, Known {
   entry?: ChangeEntry;
 }
 
-export const isChangeEntry = (record: TreeRecord): record is ChangeEntry => record.change !== null;
+export const isChangeEntry = (row: Row): row is ChangeEntry =>
+  'change' in row && row.change !== null;
 
 /** An entry of the first release does not say when its old value was known. */
 export const isUndated = ({ change }: ChangeEntry): boolean => change.fromKnown === undefined;
 
 export function pointOf(entry: ChangeEntry): Point {
   const { date: day, createdAt: savedAt, change } = entry;
-  return { text: change.to, id: change.toId, day, savedAt, entry };
+  return { ...newValueOf(change), day, savedAt, entry };
 }
 
 export function presentPoint(tree: Tree, key: string, names: Names): Point | undefined {

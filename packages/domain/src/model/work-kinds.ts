@@ -3,7 +3,7 @@ import { derivedId } from './derived-id';
 import { kindFieldsOf, kindKeyOf, type KindFields, type KindKey } from './kind-keys';
 import { bySortIndex } from './row-order';
 import type { KindRow, TreeRecord } from './rows';
-import { labelsOf, WORK_TYPES, type DetailField, type WorkType } from './work-types';
+import { detailKeysOf, labelsOf, WORK_TYPES, type DetailField, type WorkType } from './work-types';
 
 export type Kinds = Collection['kinds'];
 
@@ -98,6 +98,7 @@ export function shownKinds(kinds: Kinds): WorkKind[] {
 
 /** A record's details in the order of its form, and then those that only a newer release knows. */
 export function detailTexts({ type, details }: Pick<TreeRecord, 'type' | 'details'>): string[] {
-  const known = labelsOf(type).details?.map(({ key }) => key) ?? [];
-  return [...new Set([...known, ...Object.keys(details)])].flatMap((key) => details[key] || []);
+  return [...new Set([...detailKeysOf(type), ...Object.keys(details)])].flatMap(
+    (key) => details[key] || [],
+  );
 }

@@ -103,6 +103,14 @@ const LABELS = new Map<string, TypeDescription>(
   }),
 );
 
+export const detailKeysOf = (type: RecordType): string[] =>
+  labelsOf(type).details?.map(({ key }) => key) ?? [];
+
+/** A to-do's title if it says more than its type does, and otherwise the empty text. */
+export function ownTitleOf({ type, title }: { type: RecordType; title: string }): string {
+  return title === labelsOf(type).action ? '' : title;
+}
+
 /**
  * A type that only a newer server knows goes by its own name: `airLayer` is "Air layer". Screens name
  * work through `kindOfWork`, which knows the keeper's own names.

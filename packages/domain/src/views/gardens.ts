@@ -1,11 +1,10 @@
-import { orderedGardens } from '../actions/gardens';
 import { nameKey } from '../forms/typed-text';
 import type { Collection } from '../model/collection';
 import { isKept } from '../model/covered-trees';
 import type { Day } from '../model/day';
 import { groupBy } from '../model/group-by';
 import { dueDayOf } from '../model/next-due';
-import { oldestFirst } from '../model/row-order';
+import { oldestFirst, orderedGardens } from '../model/row-order';
 import type { Garden, Photo, Todo, Tree } from '../model/rows';
 import { lastDone, type Summaries } from './summary';
 

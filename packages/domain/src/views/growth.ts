@@ -1,4 +1,4 @@
-import { yearOf, type Day } from '../model/day';
+import { dayFromParts, yearOf, type Day } from '../model/day';
 import type { Property } from '../model/properties';
 import type { TreeRecord, Units } from '../model/rows';
 import type { Point } from '../model/timeline';
@@ -46,5 +46,5 @@ export function yearTicks(from: Day, until: Day, max: number): Day[] {
   const years = Array.from({ length: Math.max(0, yearOf(until) - first + 1) }, (_, n) => first + n);
   const every = (step: number): number[] => years.filter((year) => year % step === 0);
   const step = YEAR_STEPS.find((each) => every(each).length <= max) ?? Infinity;
-  return every(step).map((year) => `${String(year).padStart(4, '0')}-01-01`);
+  return every(step).map((year) => dayFromParts(year, 1, 1));
 }

@@ -1,16 +1,14 @@
-import { isSameValue, type LoggedValue } from '../model/property-log';
+import { isSameValue, newValueOf } from '../model/property-log';
 import { findProperty } from '../model/properties';
 import type { PottingChange, TreeRecord } from '../model/rows';
 import { showValue, type Formats } from './property-text';
-
-export const pottedValue = ({ to, toId }: PottingChange): LoggedValue => ({ text: to, id: toId });
 
 /** What all of these repots put their trees into. A round shares its mix, but not its pots. */
 export function sharedPotting([first, ...others]: readonly TreeRecord[]): PottingChange[] {
   return (first?.potting ?? []).filter((change) =>
     others.every(({ potting }) =>
       potting.some(
-        (own) => own.field === change.field && isSameValue(pottedValue(own), pottedValue(change)),
+        (own) => own.field === change.field && isSameValue(newValueOf(own), newValueOf(change)),
       ),
     ),
   );

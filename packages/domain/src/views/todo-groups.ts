@@ -4,14 +4,13 @@ import { dueDayOf, isWireCheck } from '../model/next-due';
 import { compareText } from '../model/row-order';
 import type { Todo, TreeRecord } from '../model/rows';
 import { kindOfWork, type Kinds } from '../model/work-kinds';
-import { labelsOf } from '../model/work-types';
+import { ownTitleOf } from '../model/work-types';
 
-export const hasOwnTitle = ({ title, type }: KindFields & Pick<Todo, 'title'>): boolean =>
-  title !== '' && title !== labelsOf(type).action;
+export const hasOwnTitle = (todo: Pick<Todo, 'type' | 'title'>): boolean => ownTitleOf(todo) !== '';
 
 /** A title that only repeats the type stands for the name of the to-do's kind. */
 export function titleOf(todo: KindFields & Pick<Todo, 'title'>, kinds: Kinds): string {
-  return hasOwnTitle(todo) ? todo.title : kindOfWork(todo, kinds).name;
+  return ownTitleOf(todo) || kindOfWork(todo, kinds).name;
 }
 
 const SHARED_BY_A_ROW = [

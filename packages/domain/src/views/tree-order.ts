@@ -1,8 +1,7 @@
-import { orderedGardens } from '../actions/gardens';
 import type { Collection } from '../model/collection';
 import { LAST_DAY, type Day } from '../model/day';
 import { dueDayOf } from '../model/next-due';
-import { compareText } from '../model/row-order';
+import { compareText, orderedGardens } from '../model/row-order';
 import type { Todo, Tree } from '../model/rows';
 import { walkKeyOf } from '../model/tree-places';
 import { lastDone, type Summaries } from './summary';

@@ -1,7 +1,7 @@
 import {
   detailFormTexts,
   isDay,
-  notesFrom,
+  ownTitleOf,
   recordWork,
   recordWorkOfTodo,
   workSchema,
@@ -32,7 +32,7 @@ function NewRecord({ treeIds, onSaved }: Chosen): ReactNode {
     defaultValues: {
       type,
       date: isDay(day) && day < today ? day : today,
-      notes: todo ? notesFrom(todo) : '',
+      notes: todo ? ownTitleOf(todo) : '',
       pictures: [],
       details: detailFormTexts(),
       potting: potting.opened,
