@@ -14,9 +14,9 @@ import { SPACE } from '@/core/theme';
 import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
 import { useSyncState } from '@/stores/sync-status';
+import { openImport } from '../navigation/destinations';
 import { GardenRow } from './GardenRow';
 import { createGarden } from '../garden-picker/name-garden';
-import { openImport } from '../navigation/sheet-destinations';
 
 function NoGardens(): ReactNode {
   const unheard = useCollection((view) => !view.synced);

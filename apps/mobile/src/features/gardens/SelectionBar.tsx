@@ -14,10 +14,10 @@ import { askWhereToMove } from '../moves/move-trees';
 import {
   openMeasuringRound,
   openRecordForm,
+  openRepottingRound,
   openTodoForm,
   type Chosen,
 } from '../navigation/destinations';
-import { openRepottingRound } from '../navigation/work-destinations';
 import { quickRecord } from '../records/quick-record';
 import { askForTags } from '../tags/tag-sheet';
 import { whoOf } from '../tree-names/name-trees';

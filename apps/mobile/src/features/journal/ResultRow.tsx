@@ -23,8 +23,13 @@ import { useCollection, useKinds } from '@/stores/collection';
 import { useFormats } from '@/stores/formats';
 import { useOldValues } from '@/stores/old-values';
 import { iconOf } from '../kinds/kind-icons';
-import { openBatch, openTodoEditor, openTree } from '../navigation/destinations';
-import { openStory, openTreeTodos } from '../navigation/tree-destinations';
+import {
+  openBatch,
+  openStory,
+  openTodoEditor,
+  openTree,
+  openTreeTodos,
+} from '../navigation/destinations';
 import { dueText } from '../todos/due-text';
 import { useWho } from '../tree-names/name-trees';
 import type { Result } from './use-search';

@@ -16,7 +16,7 @@ import { RADIUS, themedStyles } from '@/core/theme';
 import { currentCollection, useKinds } from '@/stores/collection';
 import { commit } from '../saving/commit';
 import { KIND_ICONS } from './kind-icons';
-import { TypeField } from './TypeGrid';
+import { TypeField } from './TypeField';
 
 function IconField(): ReactNode {
   const styles = useStyles();

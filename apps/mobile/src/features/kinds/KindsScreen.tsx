@@ -22,7 +22,7 @@ import { Meta } from '@/components/Text';
 import { dotted } from '@/core/format';
 import { SPACE } from '@/core/theme';
 import { useKinds } from '@/stores/collection';
-import { openKindForm } from '../navigation/work-destinations';
+import { openKindForm } from '../navigation/destinations';
 import { commit } from '../saving/commit';
 import { iconOf } from './kind-icons';
 

@@ -1,12 +1,11 @@
 import { coveredTrees, inWalkOrder, isMeasure, shownProperties } from '@bonsai/domain';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { Meta } from '@/components/Text';
 import { currentCollection } from '@/stores/collection';
 import { chosenTreesRoute } from '../navigation/chosen-trees-route';
-import type { Chosen } from '../navigation/destinations';
+import { returnToSettings, type Chosen } from '../navigation/destinations';
 import { onTrees } from '../saving/commit';
 import { Round } from './Round';
 import { saveValues } from './save-values';
@@ -31,7 +30,7 @@ function MeasuringRound({ treeIds, onSaved }: Chosen): ReactNode {
         <EmptyState
           heading="Nothing to measure"
           line="Height and trunk width are hidden. Show one of them in Settings."
-          action={{ label: 'Open Settings', onPress: () => router.dismissTo('/settings') }}
+          action={{ label: 'Open Settings', onPress: returnToSettings }}
         />
       </Screen>
     );

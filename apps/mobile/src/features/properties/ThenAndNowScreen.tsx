@@ -26,8 +26,7 @@ import { useToday } from '@/core/use-today';
 import { useCollection, useNames } from '@/stores/collection';
 import { useFormats } from '@/stores/formats';
 import { useHistoryRows } from '@/stores/history-rows';
-import { openPhoto } from '../navigation/destinations';
-import { openTimeline } from '../navigation/property-destinations';
+import { openPhoto, openTimeline } from '../navigation/destinations';
 import { treeRoute } from '../navigation/tree-route';
 import { PhotoImage } from '../photos/PhotoImage';
 

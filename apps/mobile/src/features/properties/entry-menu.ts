@@ -10,8 +10,7 @@ import {
 } from '@bonsai/domain';
 import { openMenu } from '@/components/overlay/overlays';
 import { readDay } from '@/stores/record-groups';
-import { batchAddressOf, openRecordEditor } from '../navigation/destinations';
-import { openValueForm } from '../navigation/property-destinations';
+import { batchAddressOf, openRecordEditor, openValueForm } from '../navigation/destinations';
 import { commit, onTrees } from '../saving/commit';
 
 async function restore(entry: TreeRecord): Promise<void> {

@@ -27,6 +27,7 @@ import { useCollection, useKinds } from '@/stores/collection';
 import { useHistory } from '@/stores/history';
 import {
   batchAddressOf,
+  openNewPots,
   openRecordEditor,
   openRecordForm,
   openTree,
@@ -38,7 +39,6 @@ import { partOfBatch, readBatch, readGroup } from '@/stores/record-groups';
 import { useFormats } from '@/stores/formats';
 import { useOldValues } from '@/stores/old-values';
 import { WorkChips } from '../kinds/WorkChips';
-import { openNewPots } from '../navigation/work-destinations';
 import { PhotoStrip } from '../photos/PhotoTile';
 import { BatchTreesEditor } from './BatchTreesEditor';
 import { commitWork, deleteGroup } from './record-work';

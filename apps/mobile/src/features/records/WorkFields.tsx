@@ -6,7 +6,7 @@ import { TextField } from '@/components/form/TextField';
 import { Meta } from '@/components/Text';
 import { useKinds } from '@/stores/collection';
 import { PastDayField } from '../fields/PastDayField';
-import { TypeField } from '../kinds/TypeGrid';
+import { TypeField } from '../kinds/TypeField';
 import { PicturesField } from '../photos/PicturesField';
 import { PropertyFields } from '../properties/PropertyFields';
 import { TreeChips } from '../tree-names/TreeChips';

@@ -1,7 +1,6 @@
 import { IconButton } from '@/components/Button';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
-import type { Chosen } from '../navigation/destinations';
-import { openKinds } from '../navigation/work-destinations';
+import { openKinds, type Chosen } from '../navigation/destinations';
 import { whoOf } from '../tree-names/name-trees';
 import { newChoice } from './sheet/sheet-choice';
 import { SheetTicks } from './sheet/SheetTicks';

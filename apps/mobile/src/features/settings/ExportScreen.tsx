@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -14,6 +13,7 @@ import { exportFile } from '@/services/device/export-file';
 import { useCollection } from '@/stores/collection';
 import { currentAccount } from '@/stores/session';
 import { useWaitingPhotos } from '@/stores/waiting-photos';
+import { openUnsent } from '../navigation/destinations';
 import { runExport, type ExportState } from './run-export';
 import { unsentInWords } from './unsent-in-words';
 
@@ -42,11 +42,7 @@ function UnsentNote({ text }: { text: string }): ReactNode {
     <Card>
       <Column padded gap="m">
         <Text>{text}</Text>
-        <Button
-          look="tinted"
-          label="See unsent changes"
-          onPress={() => router.navigate('/unsent')}
-        />
+        <Button look="tinted" label="See unsent changes" onPress={openUnsent} />
       </Column>
     </Card>
   );

@@ -9,7 +9,7 @@ import { Group, GroupRow } from '@/components/Group';
 import { openMenu } from '@/components/overlay/overlays';
 import { dotted } from '@/core/format';
 import { useCollection } from '@/stores/collection';
-import { openOwnPropertyForm } from '../navigation/property-destinations';
+import { openOwnPropertyForm } from '../navigation/destinations';
 import { commit, save } from '../saving/commit';
 
 export const KIND_NAMES: Record<OwnProperty['kind'], string> = {

@@ -1,6 +1,5 @@
 import { changeSettings, HIDEABLE_PROPERTIES, showProperty, type Settings } from '@bonsai/domain';
 import { Mutex } from 'async-mutex';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Chip } from '@/components/Chip';
@@ -13,8 +12,13 @@ import { CAN_CHOOSE_SERVER } from '@/services/device/server-address';
 import { useCollection } from '@/stores/collection';
 import { useSession } from '@/stores/session';
 import { useWaitingPhotos } from '@/stores/waiting-photos';
-import { openKinds } from '../navigation/work-destinations';
-import { openExport, openImport } from '../navigation/sheet-destinations';
+import {
+  openExport,
+  openImport,
+  openKinds,
+  openServerAddress,
+  openUnsent,
+} from '../navigation/destinations';
 import { save, type MakeWrites } from '../saving/commit';
 import { confirmDeleteAccount, confirmSignOut } from './leave-account';
 import { OwnProperties } from './OwnProperties';
@@ -80,12 +84,12 @@ export function SettingsScreen(): ReactNode {
           <GroupRow
             label="Server"
             value={server}
-            {...(CAN_CHOOSE_SERVER && { onPress: () => router.navigate('/server-address') })}
+            onPress={CAN_CHOOSE_SERVER ? openServerAddress : undefined}
           />
           <GroupRow
             label="Unsent changes"
             value={unsent > 0 ? `${unsent}` : 'None'}
-            onPress={() => router.navigate('/unsent')}
+            onPress={openUnsent}
           />
           <GroupRow label="Sign out" onPress={() => attempt(confirmSignOut)} />
           <GroupRow

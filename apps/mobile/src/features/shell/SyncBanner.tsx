@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
@@ -10,6 +10,7 @@ import { awaitsServerUpdate } from '@/services/outbox/waiting';
 import type { SyncState } from '@/services/sync/syncer';
 import { useCollection } from '@/stores/collection';
 import { useSyncState } from '@/stores/sync-status';
+import { openUnsent } from '../navigation/destinations';
 
 function statusOf(sync: SyncState, progress: number | null): string | undefined {
   if (sync.kind === 'offline') return 'Offline – changes will sync';
@@ -53,7 +54,7 @@ export function SyncBanner(): ReactNode {
         </View>
       )}
       {refusals && !onList && (
-        <Touchable onPress={() => router.navigate('/unsent')} style={styles.banner}>
+        <Touchable onPress={openUnsent} style={styles.banner}>
           <Text kind="label" colour="danger" centred>
             {refusals}
           </Text>

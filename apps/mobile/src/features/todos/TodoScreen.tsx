@@ -28,7 +28,7 @@ import { chosenTreesRoute } from '../navigation/chosen-trees-route';
 import type { Chosen } from '../navigation/destinations';
 import { useListedIds } from '../navigation/listed-ids';
 import { TreeChips } from '../tree-names/TreeChips';
-import { TypeField } from '../kinds/TypeGrid';
+import { TypeField } from '../kinds/TypeField';
 import { RepeatFields } from './RepeatFields';
 
 function TodoForm({ treeIds, todos, onSaved }: Chosen & { todos?: readonly Todo[] }): ReactNode {

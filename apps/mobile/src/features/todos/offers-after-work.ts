@@ -3,8 +3,7 @@ import type { Action } from '@/components/Button';
 import { attempt } from '@/components/overlay/toast';
 import { count } from '@/core/format';
 import { currentCollection } from '@/stores/collection';
-import { batchAddressOf, openRecordEditor } from '../navigation/destinations';
-import { openNewPots } from '../navigation/work-destinations';
+import { batchAddressOf, openNewPots, openRecordEditor } from '../navigation/destinations';
 import { commitAction } from './commit-action';
 import { followUpOffers } from './follow-ups';
 

@@ -13,7 +13,7 @@ import { capitalise, count, relativeDay } from '@/core/format';
 import { useToday } from '@/core/use-today';
 import { useCollection, useKinds } from '@/stores/collection';
 import { iconOf } from '../kinds/kind-icons';
-import { openTreeTodos } from '../navigation/tree-destinations';
+import { openTreeTodos } from '../navigation/destinations';
 import { dueText } from '../todos/due-text';
 import { Fact, FactCard, SectionHeading } from './Fact';
 import { wireDuration } from './wire-duration';

@@ -11,7 +11,7 @@ import {
   type Write,
 } from '@bonsai/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
@@ -21,6 +21,7 @@ import { Meta } from '@/components/Text';
 import { useToday } from '@/core/use-today';
 import { currentCollection } from '@/stores/collection';
 import { useFormats } from '@/stores/formats';
+import { returnToTree } from '../navigation/destinations';
 import { PicturesField } from '../photos/PicturesField';
 import { PropertyFields } from '../properties/PropertyFields';
 import { commit } from '../saving/commit';
@@ -73,7 +74,7 @@ function NewTreeForm({ values: given, previous, onAnother }: Props): ReactNode {
       note={previous && <Meta role="status">{`Added ${previous.name}`}</Meta>}
       save={async ({ values, pictures }, byOtherButton) => {
         const tree = await saveNew(values, pictures);
-        return byOtherButton ? () => onAnother(tree) : () => router.dismissTo(`/tree/${tree.id}`);
+        return byOtherButton ? () => onAnother(tree) : () => returnToTree(tree.id);
       }}
     >
       <FormScroll>

@@ -9,8 +9,7 @@ import { count } from '@/core/format';
 import { SPACE, themedStyles } from '@/core/theme';
 import { useCollection } from '@/stores/collection';
 import { useFormats } from '@/stores/formats';
-import { openSubstrateEditor } from '../navigation/destinations';
-import { openTimeline } from '../navigation/property-destinations';
+import { openSubstrateEditor, openTimeline } from '../navigation/destinations';
 import { Fact, FactCard, SectionHeading } from './Fact';
 
 /** One row that opens to the properties without a value, and to the name, which the title shows. */

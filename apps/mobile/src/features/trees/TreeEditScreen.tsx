@@ -12,7 +12,7 @@ import {
   type TreeValues,
 } from '@bonsai/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
@@ -23,6 +23,7 @@ import { currentCollection } from '@/stores/collection';
 import { Gone } from '@/components/Gone';
 import { PastDayField } from '../fields/PastDayField';
 import { useFormats } from '@/stores/formats';
+import { returnToTree } from '../navigation/destinations';
 import { LogPreview } from '../properties/LogPreview';
 import { PropertyFields } from '../properties/PropertyFields';
 import { saveValues } from '../properties/save-values';
@@ -97,7 +98,7 @@ function TreeForm({ tree }: { tree: Tree }): ReactNode {
           day,
           alwaysLog,
         });
-        return () => router.dismissTo(`/tree/${id}`);
+        return () => returnToTree(id);
       }}
     >
       <FormScroll>
