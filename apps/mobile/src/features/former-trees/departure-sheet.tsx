@@ -7,11 +7,10 @@ import {
 } from '@bonsai/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { Chip } from '@/components/Chip';
-import { Field } from '@/components/form/Field';
+import { useForm } from 'react-hook-form';
+import { ChoiceField } from '@/components/form/ChoiceField';
 import { TextField } from '@/components/form/TextField';
-import { Column, Row } from '@/components/Layout';
+import { Column } from '@/components/Layout';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
 import { SheetForm } from '@/components/overlay/SheetForm';
 import { Meta } from '@/components/Text';
@@ -21,23 +20,7 @@ import type { Chosen } from '../navigation/destinations';
 import { commit, onTrees } from '../saving/commit';
 import { useWho } from '../tree-names/name-trees';
 
-function ReasonField(): ReactNode {
-  const { field, fieldState } = useController<{ reason: string }>({ name: 'reason' });
-  return (
-    <Field label="What happened" problem={fieldState.error?.message}>
-      <Row gap="s" wrap>
-        {DEPARTURE_REASONS.map((reason) => (
-          <Chip
-            key={reason}
-            label={DEPARTURE_LABELS[reason]}
-            chosen={field.value === reason}
-            onPress={() => field.onChange(reason)}
-          />
-        ))}
-      </Row>
-    </Field>
-  );
-}
+const REASONS = DEPARTURE_REASONS.map((reason) => [reason, DEPARTURE_LABELS[reason]] as const);
 
 function DepartureForm({
   treeIds,
@@ -67,7 +50,7 @@ function DepartureForm({
       <SheetForm form={form} button="Save" save={save}>
         {(submit) => (
           <>
-            <ReasonField />
+            <ChoiceField name="reason" label="What happened" choices={REASONS} />
             <PastDayField />
             <TextField
               name="note"

@@ -1,6 +1,6 @@
 import { dayFromParts, monthOf, yearOf, type Month } from '@bonsai/domain';
 import { useState, type ReactNode } from 'react';
-import { Chip } from '@/components/Chip';
+import { ChoiceChips } from '@/components/ChoiceChips';
 import { Column, Row } from '@/components/Layout';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
 import { attempt } from '@/components/overlay/toast';
@@ -24,11 +24,12 @@ function MonthPicker({ shown, years, onPick }: Props): ReactNode {
   const months = Array.from({ length: 12 }, (_, at) => monthOf(dayFromParts(year, at + 1, 1)));
   return (
     <Column gap="m" style={styles.picker}>
-      <Row wrap role="radiogroup" aria-label="Year" style={styles.years}>
-        {offered.map((each) => (
-          <Chip key={each} label={`${each}`} chosen={each === year} onPress={() => setYear(each)} />
-        ))}
-      </Row>
+      <ChoiceChips
+        label="Year"
+        choices={offered.map((each) => [each, `${each}`] as const)}
+        chosen={year}
+        onChoose={setYear}
+      />
       <Row wrap gap="s">
         {months.map((month) => (
           <Touchable
@@ -57,7 +58,6 @@ export function pickMonth(treeIds: readonly string[], { years, ...props }: Props
 
 const useStyles = themedStyles((palette) => ({
   picker: { paddingHorizontal: SPACE.l },
-  years: { columnGap: SPACE.s, rowGap: 2 },
   month: {
     flexGrow: 1,
     flexBasis: '22%',

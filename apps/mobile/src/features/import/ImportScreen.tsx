@@ -4,15 +4,16 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Group } from '@/components/Group';
+import { ProgressBar } from '@/components/ProgressBar';
 import { attempt } from '@/components/overlay/toast';
 import { Screen } from '@/components/Screen';
-import { Meta, Problem, Text } from '@/components/Text';
+import { Meta, Problem } from '@/components/Text';
 import { localDayOfTime } from '@/core/clock';
 import { count, dotted, formatDay } from '@/core/format';
 import { useHoldReload } from '@/core/reload-holds';
 import { SPACE } from '@/core/theme';
 import { useSession } from '@/stores/session';
-import { importSessionOf, type ImportSession } from './import-session';
+import { awaitsDayOrder, importSessionOf, type ImportSession } from './import-session';
 import { countsOf } from './import-words';
 import { ImportPreview, RowProblems } from './ImportPreview';
 import { NoteRow } from './NoteRow';
@@ -57,19 +58,10 @@ function NextStep({ session }: Props): ReactNode {
   const { open, plan, progress } = useStore(session.state);
   if (progress) {
     const percent = Math.floor(progress.done * 100);
-    return (
-      <Text
-        centred
-        role="progressbar"
-        aria-label={progress.doing}
-        aria-valuenow={percent}
-        style={{ paddingVertical: SPACE.l }}
-      >
-        {`${progress.doing}…${percent > 0 ? ` ${percent}%` : ''}`}
-      </Text>
-    );
+    const text = `${progress.doing}…${percent > 0 ? ` ${percent}%` : ''}`;
+    return <ProgressBar label={progress.doing} percent={percent} text={text} />;
   }
-  if (plan?.dayQuestion && !open?.choices.dayOrder) {
+  if (awaitsDayOrder({ open, plan })) {
     return <Button label="Choose the day above" disabled onPress={() => undefined} />;
   }
   if (plan && plan.steps.length > 0) {
@@ -94,7 +86,7 @@ function Import({ session }: Props): ReactNode {
   }, [session]);
   useHoldReload(!!open);
   const isEditable = open && !progress?.saving;
-  const isAsking = plan?.dayQuestion && !open?.choices.dayOrder;
+  const isAsking = awaitsDayOrder({ open, plan });
   return (
     <Screen
       title="Import"

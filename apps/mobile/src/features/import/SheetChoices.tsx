@@ -13,12 +13,12 @@ import { Column } from '@/components/Layout';
 import { openMenu } from '@/components/overlay/overlays';
 import { count, formatDay } from '@/core/format';
 import { useCollection } from '@/stores/collection';
-import type { ImportSession, OpenSheet } from './import-session';
+import type { ImportSession, ChosenSheet } from './import-session';
 import { someNames } from './import-words';
 
 interface Props {
   session: ImportSession;
-  open: OpenSheet;
+  open: ChosenSheet;
 }
 
 const KIND_LABELS = { trees: 'A list of trees', log: 'A log of work' };

@@ -22,7 +22,7 @@ import { readSheets } from '@/services/sheets/read-sheets';
 import { countsOf, sparedText, undoQuestion } from './import-words';
 
 /** The sheet on show, and how it is to be read. */
-export interface OpenSheet {
+export interface ChosenSheet {
   fileName: string;
   sheets: Sheet[];
   sheet: Sheet;
@@ -31,12 +31,17 @@ export interface OpenSheet {
 }
 
 interface ImportState {
-  open: OpenSheet | undefined;
+  open: ChosenSheet | undefined;
   plan: ImportPlan | undefined;
   problem: string | undefined;
   /** What is under way. While it is `saving`, nothing else can be started. */
   progress: { doing: string; done: number; saving: boolean } | undefined;
   past: PastImport[];
+}
+
+/** The sheet's days can be read in two ways, and the keeper has not said which is meant. */
+export function awaitsDayOrder({ open, plan }: Pick<ImportState, 'open' | 'plan'>): boolean {
+  return !!plan?.dayQuestion && !open?.choices.dayOrder;
 }
 
 const CLOSED = { open: undefined, plan: undefined, problem: undefined, progress: undefined };
@@ -78,7 +83,7 @@ export class ImportSession {
 
   /** Opens a sheet with fresh guesses, apart from those that the keeper has overruled. */
   show(
-    { fileName, sheets, sheet }: Pick<OpenSheet, 'fileName' | 'sheets' | 'sheet'>,
+    { fileName, sheets, sheet }: Pick<ChosenSheet, 'fileName' | 'sheets' | 'sheet'>,
     { hasHeader, kind }: { hasHeader?: boolean; kind?: SheetKind } = {},
   ): void {
     const table = findTable(sheet, hasHeader);
@@ -86,7 +91,7 @@ export class ImportSession {
     void this.preview({ fileName, sheets, sheet, table, choices });
   }
 
-  async preview(open: OpenSheet): Promise<ImportPlan | undefined> {
+  async preview(open: ChosenSheet): Promise<ImportPlan | undefined> {
     const turn = ++this.turn;
     const pause = async (done: number): Promise<void> => {
       if (turn !== this.turn) throw new Error('The choices have changed');

@@ -8,9 +8,9 @@ import {
   type Units,
 } from '@bonsai/domain';
 import { type ReactNode } from 'react';
-import { get, useController } from 'react-hook-form';
+import { get, useController, useFormState } from 'react-hook-form';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
+import { ChoiceField } from '@/components/form/ChoiceField';
 import { DayInput } from '@/components/form/DayInput';
 import { Field } from '@/components/form/Field';
 import { PickerBox } from '@/components/form/PickerBox';
@@ -77,22 +77,16 @@ function LengthProperty({
 }
 
 function ChoiceProperty({ property: { label, choices }, name }: FieldProps<ChoiceKind>): ReactNode {
-  const { field, fieldState, formState } = useController<Record<string, string>>({ name });
+  const { defaultValues } = useFormState({ name });
   // A tree keeps a choice that has left the list.
-  const opened = get<unknown, string>(formState.defaultValues, name, '');
+  const opened = get<unknown, string>(defaultValues, name, '');
+  const offered = [...new Set([...choices, opened, ''])];
   return (
-    <Field label={label} problem={fieldState.error?.message}>
-      <Row gap="s" wrap role="radiogroup" aria-label={label} style={{ rowGap: 0 }}>
-        {[...new Set([...choices, opened, ''])].map((choice) => (
-          <Chip
-            key={choice}
-            label={choice || 'None'}
-            chosen={field.value === choice}
-            onPress={() => field.onChange(choice)}
-          />
-        ))}
-      </Row>
-    </Field>
+    <ChoiceField
+      name={name}
+      label={label}
+      choices={offered.map((choice) => [choice, choice || 'None'])}
+    />
   );
 }
 

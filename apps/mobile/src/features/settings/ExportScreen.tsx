@@ -1,14 +1,15 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
+import { ProgressBar } from '@/components/ProgressBar';
 import { attempt } from '@/components/overlay/toast';
 import { Screen } from '@/components/Screen';
 import { Problem, Text } from '@/components/Text';
 import { useHoldReload } from '@/core/reload-holds';
-import { RADIUS, SPACE, themedStyles } from '@/core/theme';
+import { SPACE } from '@/core/theme';
 import { exportFile } from '@/services/device/export-file';
 import { useCollection } from '@/stores/collection';
 import { currentAccount } from '@/stores/session';
@@ -18,23 +19,8 @@ import { runExport, type ExportState } from './run-export';
 import { unsentInWords } from './unsent-in-words';
 
 function Progress({ percent }: { percent: number | undefined }): ReactNode {
-  const styles = useStyles();
-  return (
-    <Column
-      gap="s"
-      role="progressbar"
-      aria-label="Export"
-      aria-valuenow={percent}
-      style={styles.progress}
-    >
-      <Text centred>
-        {percent === undefined ? 'Gathering your records…' : `Downloading… ${percent}%`}
-      </Text>
-      <View style={styles.track}>
-        <View style={[styles.filled, { width: `${percent ?? 0}%` }]} />
-      </View>
-    </Column>
-  );
+  const text = percent === undefined ? 'Gathering your records…' : `Downloading… ${percent}%`;
+  return <ProgressBar label="Export" percent={percent} text={text} />;
 }
 
 function UnsentNote({ text }: { text: string }): ReactNode {
@@ -113,14 +99,3 @@ export function ExportScreen(): ReactNode {
     </Screen>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  progress: { paddingVertical: SPACE.s },
-  track: {
-    height: SPACE.s,
-    borderRadius: RADIUS.round,
-    backgroundColor: palette.border,
-    overflow: 'hidden',
-  },
-  filled: { height: '100%', backgroundColor: palette.green },
-}));

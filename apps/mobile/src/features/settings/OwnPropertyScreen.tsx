@@ -8,20 +8,17 @@ import {
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { Chip } from '@/components/Chip';
-import { Field } from '@/components/form/Field';
+import { useForm, useWatch } from 'react-hook-form';
+import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormScroll } from '@/components/form/FormScroll';
 import { TextField } from '@/components/form/TextField';
 import { Gone } from '@/components/Gone';
-import { Row } from '@/components/Layout';
 import { Meta } from '@/components/Text';
 import { currentCollection, useCollection } from '@/stores/collection';
 import { commit } from '../saving/commit';
 import { KIND_NAMES } from './OwnProperties';
 
-const KINDS = Object.keys(KIND_NAMES) as OwnProperty['kind'][];
 const EXAMPLES = { text: 'Potter', number: 'Price', choice: 'Stage' };
 
 function OwnPropertyForm({ opened }: { opened: OwnProperty | undefined }): ReactNode {
@@ -38,7 +35,7 @@ function OwnPropertyForm({ opened }: { opened: OwnProperty | undefined }): React
     resolver: valibotResolver(ownPropertySchema({ properties }, opened?.id)),
     defaultValues,
   });
-  const { field: kind } = useController({ control: form.control, name: 'kind' });
+  const kind = useWatch({ control: form.control, name: 'kind' });
   return (
     <FormScreen
       title={opened ? 'Edit property' : 'Add a property'}
@@ -54,27 +51,9 @@ function OwnPropertyForm({ opened }: { opened: OwnProperty | undefined }): React
       }}
     >
       <FormScroll>
-        <TextField
-          name="name"
-          label="Name"
-          placeholder={EXAMPLES[kind.value]}
-          autoFocus={!opened}
-        />
-        {!opened && (
-          <Field label="Kind">
-            <Row gap="s" wrap role="radiogroup" aria-label="Kind">
-              {KINDS.map((each) => (
-                <Chip
-                  key={each}
-                  label={KIND_NAMES[each]}
-                  chosen={kind.value === each}
-                  onPress={() => kind.onChange(each)}
-                />
-              ))}
-            </Row>
-          </Field>
-        )}
-        {kind.value === 'number' && (
+        <TextField name="name" label="Name" placeholder={EXAMPLES[kind]} autoFocus={!opened} />
+        {!opened && <ChoiceField name="kind" label="Kind" choices={Object.entries(KIND_NAMES)} />}
+        {kind === 'number' && (
           <TextField name="unit" label="Unit (optional)" placeholder="€" autoCapitalize="none">
             <Meta>
               {opened
@@ -83,7 +62,7 @@ function OwnPropertyForm({ opened }: { opened: OwnProperty | undefined }): React
             </Meta>
           </TextField>
         )}
-        {kind.value === 'choice' && (
+        {kind === 'choice' && (
           <TextField
             name="choices"
             label="Choices, one on each line"

@@ -2,9 +2,8 @@ import { changeSettings, HIDEABLE_PROPERTIES, showProperty, type Settings } from
 import { Mutex } from 'async-mutex';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Chip } from '@/components/Chip';
+import { ChoiceChips } from '@/components/ChoiceChips';
 import { Group, GroupRow, Toggle } from '@/components/Group';
-import { Row } from '@/components/Layout';
 import { attempt } from '@/components/overlay/toast';
 import { Screen } from '@/components/Screen';
 import { SPACE } from '@/core/theme';
@@ -22,6 +21,8 @@ import {
 import { save, type MakeWrites } from '../saving/commit';
 import { confirmDeleteAccount, confirmSignOut } from './leave-account';
 import { OwnProperties } from './OwnProperties';
+
+const UNITS = (['cm', 'in'] as const).map((units) => [units, units] as const);
 
 // The shown properties are one list, so each toggle has to start from the last one's result.
 const inTurn = new Mutex();
@@ -51,16 +52,12 @@ export function SettingsScreen(): ReactNode {
             onChange={(logPropertyChanges) => set({ logPropertyChanges })}
           />
           <GroupRow label="Units">
-            <Row gap="s" role="radiogroup" aria-label="Units">
-              {(['cm', 'in'] as const).map((units) => (
-                <Chip
-                  key={units}
-                  label={units}
-                  chosen={settings.units === units}
-                  onPress={() => set({ units })}
-                />
-              ))}
-            </Row>
+            <ChoiceChips
+              label="Units"
+              choices={UNITS}
+              chosen={settings.units}
+              onChoose={(units) => set({ units })}
+            />
           </GroupRow>
           <GroupRow label="Kinds of work" onPress={openKinds} />
         </Group>
