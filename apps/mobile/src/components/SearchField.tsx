@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
-import { SPACE, themedStyles, usePalette } from '@/core/theme';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { SPACE, usePalette } from '@/core/theme';
 import { IconButton } from './Button';
 import { useInputStyles } from './form/input-styles';
 import { Icon } from './icons/Icon';
@@ -15,7 +15,6 @@ interface Props {
 }
 
 export function SearchField({ label, text, onChange }: Props): ReactNode {
-  const styles = useStyles();
   const input = useInputStyles();
   return (
     <View style={styles.box}>
@@ -43,10 +42,10 @@ export function SearchField({ label, text, onChange }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles(() => ({
+const styles = StyleSheet.create({
   box: { flex: 1, justifyContent: 'center' },
   input: { paddingLeft: 40 },
   clearable: { paddingRight: 44 },
   lens: { position: 'absolute', left: SPACE.m, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
-}));
+});

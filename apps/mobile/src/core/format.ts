@@ -60,6 +60,18 @@ export function nameList(names: readonly string[]): string {
   return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
 }
 
+/** "Ash, Elm and 9 more". */
+export function firstNames(names: readonly string[], atMost: number): string {
+  const more = names.length - atMost;
+  return names.slice(0, atMost).join(', ') + (more > 0 ? ` and ${grouped.format(more)} more` : '');
+}
+
+/** "2 changes and 1 photo", from the counts of `change` and `photo`. Counts of zero are left out. */
+export function countList(counts: Record<string, number>): string {
+  const present = Object.entries(counts).filter(([, howMany]) => howMany > 0);
+  return nameList(present.map(([one, howMany]) => count(howMany, one)));
+}
+
 /** Joins the parts that are there with a middle dot. */
 export function dotted(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -6,7 +6,6 @@ export interface HistoryRows<T extends OwnedTable> {
   /** Newest first. Absent while the first page is being read. */
   rows: Row<T>[] | undefined;
   problem: string | undefined;
-  hasMore: boolean;
   loadMore: () => void;
 }
 
@@ -31,5 +30,5 @@ export function useHistoryRows<T extends OwnedTable>(
   const loadMore = (): void => {
     if (value?.hasMore) setLimit(Math.max(limit, 2 * value.rows.length));
   };
-  return { rows: value?.rows, problem, hasMore: value?.hasMore ?? false, loadMore };
+  return { rows: value?.rows, problem, loadMore };
 }

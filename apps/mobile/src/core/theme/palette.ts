@@ -14,7 +14,6 @@ const light = {
   border: '#D9D1BF',
   strongBorder: '#8A8274',
   scrim: 'rgba(22, 20, 15, 0.45)',
-  ink: '#16140F',
   photoShade: 'rgba(22, 20, 15, 0.66)',
   onPhoto: '#FFFFFF',
 };

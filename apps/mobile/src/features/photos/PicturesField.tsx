@@ -1,18 +1,17 @@
 import { LIMITS, type Picture } from '@bonsai/domain';
 import { use, useState, type ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { Field } from '@/components/form/Field';
 import { WaitForContext } from '@/components/form/use-preparations';
 import { Row } from '@/components/Layout';
 import { Meta } from '@/components/Text';
-import { RADIUS, themedStyles } from '@/core/theme';
+import { RADIUS } from '@/core/theme';
 import { useChoosePictures } from './choose-pictures';
 import { PhotoImage } from './PhotoImage';
 
 export function PicturesField(): ReactNode {
-  const styles = useStyles();
   const { field, fieldState } = useController<{ pictures: Picture[] }, 'pictures'>({
     name: 'pictures',
   });
@@ -67,7 +66,7 @@ export function PicturesField(): ReactNode {
   );
 }
 
-const useStyles = themedStyles(() => ({
+const styles = StyleSheet.create({
   picture: { width: 112, height: 112, borderRadius: RADIUS.input },
   corner: { position: 'absolute', top: 0, right: 0 },
-}));
+});

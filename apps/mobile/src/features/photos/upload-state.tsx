@@ -6,7 +6,7 @@ import { attempt } from '@/components/overlay/toast';
 import { Text } from '@/components/Text';
 import { count } from '@/core/format';
 import { useUploadFailures } from '@/stores/sync-status';
-import { currentAccount } from '@/stores/session';
+import { sendAgain } from '../saving/unsent';
 
 export type UploadLabel = 'Pending' | 'Uploaded' | 'Failed';
 
@@ -14,12 +14,6 @@ export function useUploadLabel({ storagePath, uploadState }: Photo): UploadLabel
   const failed = useUploadFailures((failures) => storagePath in failures);
   if (uploadState === 'uploaded') return 'Uploaded';
   return failed ? 'Failed' : 'Pending';
-}
-
-async function retry(photos: Photo[]): Promise<void> {
-  const account = currentAccount();
-  for (const { storagePath } of photos) await account.uploader.forgetFailure(storagePath);
-  await account.syncNow();
 }
 
 /** Says why those of the photos that were refused were, and offers to send them again. */
@@ -35,7 +29,7 @@ export function UploadFailures({ photos }: { photos: readonly Photo[] }): ReactN
       <Text kind="meta" colour="danger" style={{ flex: 1 }}>
         {`${count(failed.length, 'photo')} could not be uploaded. ${why}`}
       </Text>
-      <Button look="tinted" label="Retry" onPress={() => attempt(() => retry(failed))} />
+      <Button look="tinted" label="Retry" onPress={() => attempt(() => sendAgain([], failed))} />
     </Row>
   );
 }

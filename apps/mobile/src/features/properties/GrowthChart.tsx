@@ -25,7 +25,8 @@ interface Props {
   marks: Record<MarkKind, readonly Day[]>;
 }
 
-function spanText(days: number): string {
+/** In days, months or years, whichever reads best. */
+function roughDuration(days: number): string {
   if (days < 60) return count(days, 'day');
   return days < 700
     ? count(Math.round(days / 30.44), 'month')
@@ -70,7 +71,7 @@ export function GrowthChart({ label, unit, points, marks }: Props): ReactNode {
   const size = (value: number): string => `${formatNumber(value)} ${unit}`.trim();
   const gain = Number((last.value - first.value).toFixed(6));
   const change = gain === 0 ? 'No change' : `${gain > 0 ? '+' : '−'}${size(Math.abs(gain))}`;
-  const growth = days > 0 ? `${change} in ${spanText(days)}` : change;
+  const growth = days > 0 ? `${change} in ${roughDuration(days)}` : change;
   return (
     <Card>
       <Column padded gap="s">

@@ -1,9 +1,10 @@
-import { coveredTrees, inWalkOrder, isMeasure, shownProperties } from '@bonsai/domain';
+import { coveredTrees, isMeasure, shownProperties } from '@bonsai/domain';
 import { useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { Meta } from '@/components/Text';
 import { currentCollection } from '@/stores/collection';
+import { useWalkedTrees } from '@/stores/walked-trees';
 import { chosenTreesRoute } from '../navigation/chosen-trees-route';
 import { returnToSettings, type Chosen } from '../navigation/destinations';
 import { onTrees } from '../saving/commit';
@@ -13,17 +14,9 @@ import { saveValues } from './save-values';
 const TITLE = 'Measuring round';
 
 function MeasuringRound({ treeIds, onSaved }: Chosen): ReactNode {
+  const trees = useWalkedTrees(treeIds);
   // Fixed when the form opens, so that nothing arriving from another device shifts under it.
-  const [{ trees, measures }] = useState(() => {
-    const view = currentCollection();
-    return {
-      trees: inWalkOrder(
-        treeIds.flatMap((id) => view.trees.get(id) ?? []),
-        view.gardens,
-      ),
-      measures: shownProperties(view).filter(isMeasure),
-    };
-  });
+  const [measures] = useState(() => shownProperties(currentCollection()).filter(isMeasure));
   if (measures.length === 0) {
     return (
       <Screen title={TITLE}>

@@ -1,7 +1,6 @@
 import {
   detailFormTexts,
   editRecords,
-  inWalkOrder,
   kindByKey,
   picturesOf,
   recordWork,
@@ -13,15 +12,16 @@ import {
   type Work,
 } from '@bonsai/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { TextField } from '@/components/form/TextField';
 import { Gone } from '@/components/Gone';
 import { Reading } from '@/components/Reading';
 import { Meta } from '@/components/Text';
 import { count } from '@/core/format';
-import { currentCollection, useKinds } from '@/stores/collection';
+import { useKinds } from '@/stores/collection';
 import { useFirstRead } from '@/stores/history';
 import { readCorrection } from '@/stores/record-groups';
+import { useWalkedTrees } from '@/stores/walked-trees';
 import { chosenTreesRoute } from '../navigation/chosen-trees-route';
 import type { BatchAddress, Chosen } from '../navigation/destinations';
 import { useListedIds } from '../navigation/listed-ids';
@@ -46,11 +46,7 @@ const potsOf = (edits: readonly TreeEdit[]): NonNullable<Work['pots']> =>
 /** A pot for each tree, beside the one that it is in, and one mix for all. */
 function PotsRound({ treeIds, save, ...round }: Props): ReactNode {
   const { properties } = usePottingForm();
-  const [trees] = useState(() => {
-    const view = currentCollection();
-    const existing = treeIds.flatMap((id) => view.trees.get(id) ?? []);
-    return inWalkOrder(existing, view.gardens);
-  });
+  const trees = useWalkedTrees(treeIds);
   return (
     <Round
       {...round}

@@ -8,6 +8,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { attempt } from '@/components/overlay/toast';
 import { Screen } from '@/components/Screen';
 import { Problem, Text } from '@/components/Text';
+import { countList } from '@/core/format';
 import { useHoldReload } from '@/core/reload-holds';
 import { SPACE } from '@/core/theme';
 import { exportFile } from '@/services/device/export-file';
@@ -16,7 +17,6 @@ import { currentAccount } from '@/stores/session';
 import { useWaitingPhotos } from '@/stores/waiting-photos';
 import { openUnsent } from '../navigation/destinations';
 import { runExport, type ExportState } from './run-export';
-import { unsentInWords } from './unsent-in-words';
 
 function Progress({ percent }: { percent: number | undefined }): ReactNode {
   const text = percent === undefined ? 'Gathering your records…' : `Downloading… ${percent}%`;
@@ -38,7 +38,7 @@ export function ExportScreen(): ReactNode {
   const [state, setState] = useState<ExportState>({ step: 'idle' });
   const running = useRef<AbortController>(null);
   const changes = useCollection((view) => view.unsent.length);
-  const unsent = unsentInWords(changes, useWaitingPhotos()?.length ?? 0);
+  const unsent = countList({ change: changes, photo: useWaitingPhotos()?.length ?? 0 });
   const isRunning = state.step === 'preparing' || state.step === 'downloading';
   useHoldReload(isRunning);
   useEffect(() => () => running.current?.abort(), []);

@@ -16,12 +16,8 @@ import { holdBack } from '@/services/outbox/waiting';
 import { useCollection } from '@/stores/collection';
 import { currentAccount } from '@/stores/session';
 import { useWaitingPhotos } from '@/stores/waiting-photos';
+import { sendAgain } from '../saving/unsent';
 import { UnsentPhotoRow } from './UnsentPhotoRow';
-
-async function retry({ id }: Entry): Promise<void> {
-  await currentAccount().syncer.retry(id);
-  await currentAccount().syncNow();
-}
 
 async function discard(entry: Entry): Promise<void> {
   const { id, label } = entry;
@@ -45,7 +41,11 @@ function UnsentRow({ entry, held }: { entry: Entry; held: boolean }): ReactNode 
           <>
             <Text colour="danger">{refusal}</Text>
             <Row gap="s" wrap>
-              <Button look="tinted" label="Retry" onPress={() => attempt(() => retry(entry))} />
+              <Button
+                look="tinted"
+                label="Retry"
+                onPress={() => attempt(() => sendAgain([entry], []))}
+              />
               <Button look="danger" label="Discard" onPress={() => attempt(() => discard(entry))} />
             </Row>
           </>
@@ -53,13 +53,6 @@ function UnsentRow({ entry, held }: { entry: Entry; held: boolean }): ReactNode 
       </Column>
     </Card>
   );
-}
-
-async function retryAll(entries: readonly Entry[], photos: readonly Photo[]): Promise<void> {
-  const account = currentAccount();
-  for (const { id, refusal } of entries) if (refusal) await account.syncer.retry(id);
-  await account.uploader.forgetFailure(...photos.map(({ storagePath }) => storagePath));
-  await account.syncNow();
 }
 
 type Item = { entry: Entry; held: boolean } | { photo: Photo };
@@ -91,7 +84,7 @@ export function UnsentScreen(): ReactNode {
               <Button
                 look="outline"
                 label="Retry all"
-                onPress={() => attempt(() => retryAll(unsent, photos ?? []))}
+                onPress={() => attempt(() => sendAgain(unsent, photos ?? []))}
               />
             </Column>
           ) : null

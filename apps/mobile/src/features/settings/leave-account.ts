@@ -1,12 +1,9 @@
 import { ask } from '@/components/overlay/overlays';
 import { currentAccount, deleteAccount, signOut } from '@/stores/session';
-import { unsentInWords } from './unsent-in-words';
+import { unsentInWords } from '../saving/unsent';
 
 export async function confirmSignOut(): Promise<void> {
-  const { replica, uploader } = currentAccount();
-  const changes = replica.outbox.entries.length;
-  const photos = (await uploader.waitingPhotos()).length;
-  const unsent = unsentInWords(changes, photos);
+  const unsent = await unsentInWords(currentAccount());
   const question = unsent
     ? {
         message: `${unsent} did not reach the server yet, and will be lost.`,

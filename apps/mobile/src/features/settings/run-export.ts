@@ -4,7 +4,7 @@ import type { Account } from '@/services/account';
 import { Unreachable } from '@/services/api/api';
 import { exportFile } from '@/services/device/export-file';
 import { moment } from '@/services/device/moment';
-import { unsentInWords } from './unsent-in-words';
+import { unsentInWords } from '../saving/unsent';
 
 export type ExportState =
   | { step: 'idle'; failure?: string }
@@ -26,8 +26,7 @@ async function download(
   await account.syncNow();
   // Without a connection, a download on iOS would wait in silence.
   if (account.syncer.state.getState().kind === 'offline') throw new Unreachable();
-  const photos = await account.uploader.waitingPhotos();
-  const leftOut = unsentInWords(account.replica.outbox.entries.length, photos.length);
+  const leftOut = await unsentInWords(account);
   const fileName = `bonsai-records-${moment().today}.zip`;
   let shownPercent: number | undefined;
   const onProgress = (bytes: number, totalBytes: number): void => {

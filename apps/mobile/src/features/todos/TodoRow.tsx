@@ -14,7 +14,7 @@ import { Button } from '@/components/Button';
 import { EntryRow } from '@/components/EntryRow';
 import { attempt } from '@/components/overlay/toast';
 import { Meta } from '@/components/Text';
-import { capitalise, count, dotted, shortDay } from '@/core/format';
+import { capitalise, count, dotted, firstNames, shortDay } from '@/core/format';
 import { useCollection, useKinds } from '@/stores/collection';
 import { iconOf } from '../kinds/kind-icons';
 import { useWho } from '../tree-names/name-trees';
@@ -26,11 +26,12 @@ const OUTCOMES: Partial<Record<string, string>> = { skipped: 'Skipped', stillFin
 const NAMES_SHOWN = 3;
 
 /** "Ash, Beech, Cedar and 9 more". */
-function firstNames(treeIds: readonly string[], { trees }: Collection): string {
+function namesOf(treeIds: readonly string[], { trees }: Collection): string {
   const sorted = treeIds.flatMap((id) => trees.get(id) ?? []).sort(byName);
-  const names = sorted.slice(0, NAMES_SHOWN).map(({ name }) => name);
-  const more = sorted.length - names.length;
-  return names.join(', ') + (more > 0 ? ` and ${more} more` : '');
+  return firstNames(
+    sorted.map(({ name }) => name),
+    NAMES_SHOWN,
+  );
 }
 
 interface Props {
@@ -46,7 +47,7 @@ interface Props {
 export function TodoRow({ todos, today, withTrees, everyTree }: Props): ReactNode {
   const treeIds = treeIdsOf(todos);
   const who = useWho(treeIds);
-  const names = useCollection((view) => (treeIds.length > 1 ? firstNames(treeIds, view) : ''));
+  const names = useCollection((view) => (treeIds.length > 1 ? namesOf(treeIds, view) : ''));
   const kinds = useKinds();
   const [todo] = todos;
   const title = titleOf(todo, kinds);

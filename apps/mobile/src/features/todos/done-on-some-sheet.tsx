@@ -1,5 +1,5 @@
-import { inWalkOrder, titleOf, type Some, type Todo } from '@bonsai/domain';
-import { useState, type ReactNode } from 'react';
+import { titleOf, treeIdsOf, type Some, type Todo } from '@bonsai/domain';
+import type { ReactNode } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { Button } from '@/components/Button';
 import { ChoiceRow } from '@/components/ChoiceRow';
@@ -9,6 +9,7 @@ import { attempt } from '@/components/overlay/toast';
 import { count } from '@/core/format';
 import { toggled } from '@/core/toggled';
 import { currentCollection } from '@/stores/collection';
+import { useWalkedTrees } from '@/stores/walked-trees';
 import { askAndAction } from './action-todos';
 
 interface Props {
@@ -19,11 +20,7 @@ interface Props {
 
 function TreeTicks({ todos, ticks }: Props): ReactNode {
   const { treeIds } = useStore(ticks);
-  const [trees] = useState(() => {
-    const view = currentCollection();
-    const owners = todos.flatMap(({ bonsaiId }) => view.trees.get(bonsaiId) ?? []);
-    return inWalkOrder(owners, view.gardens);
-  });
+  const trees = useWalkedTrees(treeIdsOf(todos));
   return trees.map(({ id, name }) => (
     <ChoiceRow
       key={id}
