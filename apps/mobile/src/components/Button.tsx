@@ -92,7 +92,7 @@ const useStyles = themedStyles((palette) => ({
     maxWidth: '100%',
   },
   label: { flexShrink: 1 },
-  solid: { minHeight: SIZE.button, backgroundColor: palette.green },
+  solid: { minHeight: SIZE.button, paddingHorizontal: SPACE.xl, backgroundColor: palette.green },
   outline: { borderWidth: 1, borderColor: palette.strongBorder },
   tinted: { backgroundColor: palette.tint },
   small: { paddingHorizontal: SPACE.m, backgroundColor: palette.tint },

@@ -92,8 +92,9 @@ const useStyles = themedStyles((palette) => ({
   },
   indent: { width: BADGE },
   text: { alignSelf: 'center' },
-  heading: { justifyContent: 'space-between', columnGap: SPACE.s },
-  title: { flexShrink: 1, maxWidth: '100%' },
+  heading: { alignItems: 'baseline', columnGap: SPACE.s },
+  // A long title wraps beside its day. Only large text pushes the day beneath it.
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 160, maxWidth: '100%' },
   hint: { alignSelf: 'center' },
   below: {
     gap: SPACE.s,
@@ -102,6 +103,6 @@ const useStyles = themedStyles((palette) => ({
     paddingRight: SPACE.l,
   },
   withButton: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
-  shortened: { flexGrow: 1, flexBasis: 220, paddingRight: 0, columnGap: SPACE.s },
+  shortened: { flexGrow: 1, flexBasis: 220, paddingRight: SPACE.xs },
   beside: { alignSelf: 'center', paddingRight: SPACE.l, paddingVertical: SPACE.s },
 }));

@@ -32,10 +32,14 @@ export function GroupRow({ label, value, colour, onPress, children }: RowProps):
   const content = (
     <>
       <View style={styles.pair}>
-        <Text colour={colour ?? (value ? 'secondary' : 'text')} style={styles.shrink}>
+        <Text colour={colour ?? 'text'} style={styles.shrink}>
           {label}
         </Text>
-        {!!value && <Text style={styles.shrink}>{value}</Text>}
+        {!!value && (
+          <Text colour="secondary" style={styles.shrink}>
+            {value}
+          </Text>
+        )}
         {children}
       </View>
       {onPress && <Icon name="forward" size={18} colour="secondary" />}
@@ -108,7 +112,7 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'space-between',
     columnGap: SPACE.l,
   },
-  shrink: { flexShrink: 1, maxWidth: '100%' },
-  label: { flex: 1, minHeight: SIZE.touch, justifyContent: 'center' },
+  shrink: { flexShrink: 1, maxWidth: '100%', marginVertical: SPACE.xs / 2 },
+  label: { flex: 1, minHeight: SIZE.touch, paddingVertical: SPACE.s, justifyContent: 'center' },
   toggle: Platform.select({ web: { height: 26 }, default: {} }),
 }));

@@ -22,6 +22,9 @@ export function MenuView({ menu }: { menu: Menu }): null {
       cancelButtonIndex: items.length,
       destructiveButtonIndex: items.flatMap((item, index) => (item.destructive ? index : [])),
       destructiveColor: palette.danger,
+      cancelButtonTintColor: palette.secondary,
+      showSeparators: true,
+      separatorStyle: { backgroundColor: palette.border, height: 1 },
       userInterfaceStyle,
       textStyle: { ...TYPE.body, color: palette.text },
       titleTextStyle: { ...TYPE.name, color: palette.text, maxWidth: '100%' as const },
@@ -29,6 +32,9 @@ export function MenuView({ menu }: { menu: Menu }): null {
         // A long menu scrolls, and leaves room above it to tap it away.
         maxHeight: height - top - SIZE.button,
         paddingBottom: bottom,
+        // In the dark, only this line parts the menu from the dimmed screen.
+        borderTopWidth: 1,
+        borderColor: palette.strongBorder,
         borderTopLeftRadius: RADIUS.sheet,
         borderTopRightRadius: RADIUS.sheet,
         backgroundColor: palette.page,

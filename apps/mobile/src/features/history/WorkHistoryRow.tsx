@@ -110,9 +110,12 @@ export function WorkHistoryRow({ row, reach, today }: Props): ReactNode {
   const who = useWho(treeIds);
   const work = kindOfWork(record, kinds);
   const isTree = reach === 'tree';
+  // The lines of one tree's changes name their properties, so the title need not.
+  const listsChanges = !!record.change && treeIds.length === 1;
+  const what = isTree || listsChanges ? work.done : batchTitle(records, { properties, kinds });
   const common = {
     icon: iconOf(work),
-    title: isTree ? work.done : dotted(batchTitle(records, { properties, kinds }), who),
+    title: dotted(what, !isTree && who),
     when: capitalise(nearDay(day, today)),
     hint: isTree ? ('more' as const) : ('forward' as const),
     onPress: () =>
@@ -122,7 +125,7 @@ export function WorkHistoryRow({ row, reach, today }: Props): ReactNode {
   };
   if (inRun) return <ThinRow {...common} icon={undefined} />;
   if (records.every(isRoutineWatering)) return <ThinRow {...common} />;
-  if (record.change && treeIds.length === 1) return <Changes {...common} entries={records} />;
+  if (listsChanges) return <Changes {...common} entries={records} />;
 
   const withPhotos = records.filter(({ photoIds }) => photoIds.length > 0).slice(0, SHOWN_OF_BATCH);
   const standsOut = record.type === 'repot' || withPhotos.length > 0;
