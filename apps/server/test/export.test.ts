@@ -237,4 +237,6 @@ test('lists that are too large to hold in memory are refused, with the limit', a
     times(510, () => create('properties', anOwnProperty({ kind: 'choice', choices }))),
   );
   expect(await keeper.request('GET /export')).toMatchObject(refusal(413, '10 MB'));
+  await keeper.send(times(491, () => create('properties', anOwnProperty())));
+  expect(await keeper.request('GET /export')).toMatchObject(refusal(413, '1,000 properties'));
 });

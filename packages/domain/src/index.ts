@@ -37,6 +37,7 @@ export * from './execute/moves';
 export * from './execute/references';
 export * from './execute/row-set';
 export * from './execute/rows-named';
+export * from './forms/distinct-names';
 export * from './forms/forms';
 export * from './forms/garden-forms';
 export * from './forms/kind-form';

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
   addKind,
   addOwnProperty,
@@ -178,4 +178,15 @@ test('a cell that was edited in our own sheet stands over its data', async () =>
   expect(target.collection.gardens.get(tree!.gardenId!)?.name).toBe('Porch');
   expect([tree!.heightCm, target.names('tags')]).toEqual([31, ['new']]);
   expect(plan.problems).toEqual([{ row: 3, cause: expect.stringContaining('damaged') }]);
+});
+
+test('a tree’s row costs by its own tags, however many the account has', () => {
+  const world = new ImportingWorld();
+  const treeId = world.addTree('Pine');
+  world.act((all, moment) => tagTrees([treeId], { add: ['Show', 'Conifer'] }, all, moment));
+  const tags = new Map(world.collection.tags);
+  const columns = treeColumns({ ...world.collection, tags });
+  const listAllTags = vi.spyOn(tags, 'values');
+  expect(rowCells(columns, world.tree(treeId))).toContain('Show, Conifer');
+  expect(listAllTags).not.toHaveBeenCalled();
 });

@@ -1,5 +1,3 @@
-import { nameKey } from '@bonsai/domain';
-
 /** Leaves room within Windows' 260 characters a path, and within 255 bytes a name in any script. */
 const LONGEST_NAME = 60;
 
@@ -13,17 +11,4 @@ export function folderName(treeName: string): string {
   // A first dot hides a folder, and Windows drops a last one.
   const trimmed = short.join('').replace(/^[. ]+|[. ]+$/g, '');
   return trimmed.replace(WINDOWS_DEVICE, '$&_') || 'Tree';
-}
-
-/** Gives each name once, whatever its case, and numbers the repeats: "Pine", "pine (2)". */
-export function distinctNames(): (wanted: string) => string {
-  const lastNumbers = new Map<string, number>();
-  return (wanted) => {
-    const key = nameKey(wanted);
-    let name = wanted;
-    let number = lastNumbers.get(key) ?? 1;
-    while (lastNumbers.has(nameKey(name))) name = `${wanted} (${++number})`;
-    lastNumbers.set(nameKey(name), 1).set(key, number);
-    return name;
-  };
 }

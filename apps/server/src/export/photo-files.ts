@@ -1,9 +1,9 @@
 import { extname } from 'node:path';
-import type { Collection } from '@bonsai/domain';
+import { distinctNames, type Collection } from '@bonsai/domain';
 import pLimit from 'p-limit';
 import { isAmong } from '../database/database';
 import type { FileStore } from '../photos/file-store';
-import { distinctNames, folderName } from './file-names';
+import { folderName } from './file-names';
 import { pagesOf, type Snapshot } from './read-rows';
 
 const SIZES_AT_ONCE = 16;
@@ -22,7 +22,7 @@ export async function listPhotoFiles(
   trees: Collection['trees'],
   signal: AbortSignal,
 ): Promise<Map<string, PhotoFile>> {
-  const distinct = distinctNames();
+  const distinct = distinctNames([], (name, number) => `${name} (${number})`);
   const folders = new Map(
     Array.from(trees.values(), ({ id, name }) => [id, distinct(`photos/${folderName(name)}`)]),
   );

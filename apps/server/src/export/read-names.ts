@@ -17,6 +17,8 @@ import { pagesOf, type Snapshot } from './read-rows';
 /** A name for each is held in memory, as is the ZIP's list of files. */
 const MOST_TREES_AND_PHOTOS = 100_000;
 const MOST_LIST_MB = 10;
+/** Each is a column, with a cell for every tree. The app makes a tenth as many. */
+const MOST_PROPERTIES = 1000;
 
 /** Gardens, mixes, tags and the like, which are held whole. */
 const LIST_TABLES = TABLES.filter((table) => !isOwned(table) && table !== 'bonsai');
@@ -27,6 +29,10 @@ async function refuseTooLarge(snapshot: Snapshot): Promise<void> {
   if ((await extentOf('bonsai')).rows + (await extentOf('photos')).rows > MOST_TREES_AND_PHOTOS) {
     const most = MOST_TREES_AND_PHOTOS.toLocaleString('en');
     throw new Refusal(413, null, `An export holds at most ${most} trees and photos together`);
+  }
+  if ((await extentOf('properties')).rows > MOST_PROPERTIES) {
+    const most = MOST_PROPERTIES.toLocaleString('en');
+    throw new Refusal(413, null, `An export holds at most ${most} properties of your own`);
   }
   let bytes = 0;
   for (const table of LIST_TABLES) bytes += (await extentOf(table)).bytes;

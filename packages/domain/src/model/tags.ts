@@ -1,5 +1,6 @@
 import { nameKey } from '../forms/typed-text';
 import type { Collection } from './collection';
+import { groupBy } from './group-by';
 import { oldestFirst } from './row-order';
 import type { Tag } from './rows';
 
@@ -11,13 +12,18 @@ export function tagRowsNamed(name: string, tags: Tags): Tag[] {
   return [...tags.values()].filter((tag) => nameKey(tag.name) === key).sort(oldestFirst);
 }
 
+/** `distinctTags` for many lists of ids, which reads the names of the tags only once. */
+export function distinctTagsFinder(tags: Tags): (ids: Iterable<string>) => Tag[] {
+  const byName = groupBy([...tags.values()].sort(oldestFirst), ({ name }) => nameKey(name));
+  const oldestById = new Map(
+    [...byName.values()].flatMap((rows) => rows.map(({ id }) => [id, rows[0]] as const)),
+  );
+  return (ids) => [...new Set([...ids].flatMap((id) => oldestById.get(id) ?? []))];
+}
+
 /** Each tag that these ids name, once, as the oldest of its rows. */
 export function distinctTags(ids: Iterable<string>, tags: Tags): Tag[] {
-  const oldest = [...new Set(ids)].flatMap((id) => {
-    const row = tags.get(id);
-    return (row && tagRowsNamed(row.name, tags)[0]) ?? [];
-  });
-  return [...new Set(oldest)];
+  return distinctTagsFinder(tags)(ids);
 }
 
 /** Those of the trees that carry any row of this tag. */

@@ -1,6 +1,12 @@
 import { UUID_REGEX } from 'valibot';
 import type { Day } from './day';
-import { fieldsOf, findProperty, PROPERTIES, type PropertyValues } from './properties';
+import {
+  fieldsOf,
+  findProperty,
+  PROPERTIES,
+  type PropertyField,
+  type PropertyValues,
+} from './properties';
 import type { Tree } from './rows';
 
 /** An own property's key is its id. */
@@ -28,6 +34,11 @@ export function treeValues(tree: Tree): TreeValues {
   return { ...tree, ...tree.ownValues };
 }
 
+/** One field of `treeValues`, without copying the tree. */
+export function treeValue(tree: Tree, field: string): string | number | null {
+  return tree.ownValues[field] ?? tree[field as PropertyField] ?? null;
+}
+
 /** Every field of one property. */
 export function valuesOfKey(values: TreeValues, key: string): TreeValues {
   return Object.fromEntries(fieldsOfKey(key).map((name) => [name, values[name as OwnKey] ?? null]));
@@ -43,7 +54,7 @@ export function keysIn(values: TreeValues): string[] {
 }
 
 export function hasValue(tree: Tree, key: string): boolean {
-  return Object.values(valuesOfKey(treeValues(tree), key)).some((value) => value !== null);
+  return fieldsOfKey(key).some((field) => treeValue(tree, field) !== null);
 }
 
 /** A value that no write has dated is the one that the tree was added with. */

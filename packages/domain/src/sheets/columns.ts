@@ -1,12 +1,12 @@
-import { nameKey } from '../forms/typed-text';
+import { distinctNames } from '../forms/distinct-names';
 import type { Collection } from '../model/collection';
 import { propertiesOf, propertyByKey } from '../model/own-properties';
 import { fieldsOf, REPOT_PROPERTIES, type Property } from '../model/properties';
 import { isLink } from '../model/property-log';
 import { fieldValue, type Tree, type TreeRecord } from '../model/rows';
-import { distinctTags } from '../model/tags';
+import { distinctTagsFinder } from '../model/tags';
 import { DEPARTURE_LABELS } from '../model/tree-places';
-import { isOwnKey, treeValues } from '../model/tree-values';
+import { isOwnKey, treeValue } from '../model/tree-values';
 import { kindOfWork } from '../model/work-kinds';
 import { labelsOf, WORK_TYPES, type DetailField } from '../model/work-types';
 import { unitOf } from '../views/property-text';
@@ -68,7 +68,7 @@ function propertyColumns(property: Property, source: SheetSource): SheetColumn<T
   const { key, kind } = property;
   return fieldsOf(property).map((field) =>
     column(withUnit(fieldLabel(property, field), property), field, (tree) => {
-      const value = treeValues(tree)[field];
+      const value = treeValue(tree, field);
       if (isLink(key)) return source[`${key}s`].get(String(value))?.name;
       return kind === 'number' && String(Number(value)) === value ? Number(value) : value;
     }),
@@ -78,25 +78,20 @@ function propertyColumns(property: Property, source: SheetSource): SheetColumn<T
 /** An own property may be called "Story" or "ID", so its header gives way to the app's. */
 function withDistinctHeaders(columns: SheetColumn<Tree>[]): SheetColumn<Tree>[] {
   const builtIn = columns.filter(({ role }) => !isOwnKey(role)).map(({ header }) => header);
-  const taken = new Set([...builtIn, APP_DATA_HEADER].map(nameKey));
-  return columns.map((each) => {
-    if (!isOwnKey(each.role)) return each;
-    let { header } = each;
-    for (let count = 2; taken.has(nameKey(header)); count++) header = `${each.header} ${count}`;
-    taken.add(nameKey(header));
-    return { ...each, header };
-  });
+  const distinct = distinctNames([...builtIn, APP_DATA_HEADER]);
+  return columns.map((each) =>
+    isOwnKey(each.role) ? { ...each, header: distinct(each.header) } : each,
+  );
 }
 
 export const tagsCell = (names: readonly string[]): string => names.join(', ');
 
 /** The columns of trees.csv. Lengths are in centimetres, and days are `YYYY-MM-DD`. */
 export function treeColumns(source: SheetSource): SheetColumn<Tree>[] {
+  const distinctTags = distinctTagsFinder(source.tags);
   const columns = withDistinctHeaders([
     ...propertiesOf(source).flatMap((property) => propertyColumns(property, source)),
-    column('Tags', 'tags', ({ tagIds }) =>
-      tagsCell(distinctTags(tagIds, source.tags).map(({ name }) => name)),
-    ),
+    column('Tags', 'tags', ({ tagIds }) => tagsCell(distinctTags(tagIds).map(({ name }) => name))),
     column('Status', 'status', ({ departure }) => departure && DEPARTURE_LABELS[departure.reason]),
     column('Left on', 'leftOn', ({ departure }) => departure?.day),
     column('Leaving note', 'leavingNote', ({ departure }) => departure?.note),

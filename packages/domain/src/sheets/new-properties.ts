@@ -1,5 +1,5 @@
 import type { OwnPropertyPlan } from '../actions/own-properties';
-import { nameKey } from '../forms/typed-text';
+import { distinctNames } from '../forms/distinct-names';
 import { fitsLength } from '../model/fields';
 import { LIMITS } from '../model/limits';
 import { propertyByKey } from '../model/own-properties';
@@ -52,16 +52,13 @@ export function assignNewProperties(sheet: SheetReader): void {
   const { columns, named } = sheet;
   const described = adoptDescribed(sheet);
   const inUse = columns.flatMap(({ property }) => property ?? []);
-  const taken = new Set([...PROPERTIES, ...inUse].map(({ label }) => nameKey(label)));
+  const distinct = distinctNames([...PROPERTIES, ...inUse].map(({ label }) => label));
   for (const column of columns) {
     if (column.role !== 'new' || column.reader.distinctCells().length === 0) continue;
     let id = described.get(column.reader.header);
     if (!id) {
       const plan = planFor(column.reader);
-      let { name } = plan;
-      for (let count = 2; taken.has(nameKey(name)); count++) name = `${plan.name} ${count}`;
-      taken.add(nameKey(name));
-      id = named.property({ ...plan, name });
+      id = named.property({ ...plan, name: distinct(plan.name) });
     }
     column.role = id;
     column.property = propertyByKey(id, named.view.properties);

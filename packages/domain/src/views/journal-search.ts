@@ -1,10 +1,10 @@
 import type { Collection } from '../model/collection';
 import { propertyByKey, shownProperties } from '../model/own-properties';
-import type { Property, PropertyField } from '../model/properties';
+import type { Property } from '../model/properties';
 import { loggedValue, type Names } from '../model/property-log';
 import type { Tree, TreeRecord } from '../model/rows';
 import { DEPARTURE_LABELS } from '../model/tree-places';
-import { fieldsOfKey } from '../model/tree-values';
+import { fieldsOfKey, treeValue } from '../model/tree-values';
 import { detailTexts } from '../model/work-kinds';
 import { foldText, type TextRange, type TextSearch } from './fold-text';
 import { byName } from './tree-order';
@@ -51,7 +51,7 @@ function valueReader({ key, label }: Property, names: Names): (tree: Tree) => Se
   const [field = key] = fieldsOfKey(key);
   const known = new Map<unknown, SearchedValue>();
   return (tree) => {
-    const stored = tree.ownValues[field] ?? tree[field as PropertyField];
+    const stored = treeValue(tree, field);
     let value = known.get(stored);
     if (!value) {
       const { text } = loggedValue(key, { [field]: stored }, names);

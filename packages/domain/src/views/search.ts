@@ -1,5 +1,6 @@
 import type { PropertyField } from '../model/properties';
 import type { Tree } from '../model/rows';
+import { treeValue } from '../model/tree-values';
 import { textSearch } from './fold-text';
 
 /** What a search looks at besides a tree's own name. */
@@ -16,7 +17,7 @@ export function searchTrees(trees: Tree[], query: string): Tree[] {
 /** What the keeper has typed into this field on any tree. */
 export function typedBefore(trees: Iterable<Tree>, field: PropertyField): string[] {
   return [...trees]
-    .map((tree) => String(tree.ownValues[field] ?? tree[field] ?? ''))
+    .map((tree) => String(treeValue(tree, field) ?? ''))
     .filter((text) => text !== '');
 }
 
