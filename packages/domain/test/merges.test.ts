@@ -1,5 +1,16 @@
 import { expect, test } from 'vitest';
-import { cloneTree, deleteRecords, mergeFields, recordWork, showProperty, update } from '../src';
+import {
+  addTree,
+  cloneTree,
+  deleteRecords,
+  deleteTree,
+  mergeFields,
+  recordWork,
+  rescuedId,
+  rescueTree,
+  showProperty,
+  update,
+} from '../src';
 import { World } from './world';
 
 function withRecord() {
@@ -65,4 +76,19 @@ test('a record merged past six photos is still edited, put back and cloned', () 
   const belongings = { photos, records: [record()], todos: [] };
   world.apply(cloneTree(world.tree(treeId), 'Copy', belongings, world.moment));
   expect(world.rows('records').map(({ photoIds }) => photoIds.length)).toEqual([14, 14]);
+});
+
+test('a tree whose ids a client wrote in capitals is made again under new ones', () => {
+  const world = new World();
+  const inCapitals = { ...world.moment, newId: () => world.moment.newId().replace('00', 'AB') };
+  const [added] = addTree({ name: 'Pine' }, inCapitals);
+  world.apply([added]);
+  world.apply(
+    recordWork([added.row.id], { type: 'water', date: world.today }, world.collection, inCapitals),
+  );
+  const owned = { records: world.rows('records'), todos: [], photos: [] };
+  world.apply([...deleteTree(added.row), ...rescueTree(added.row, owned)]);
+  const id = rescuedId(added.row.id);
+  expect(world.rows('bonsai')).toMatchObject([{ id, name: 'Pine' }]);
+  expect(world.rows('records')).toMatchObject([{ bonsaiId: id, type: 'water' }]);
 });

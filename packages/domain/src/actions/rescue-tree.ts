@@ -1,9 +1,8 @@
 import { derivedId } from '../model/derived-id';
+import { withIdsReplaced } from '../model/ids-within';
 import { OWNED_TABLES, type OwnedTable } from '../model/owned';
 import type { Row, Tree } from '../model/rows';
 import { createOnce, type Write } from '../wire/writes';
-
-const ANY_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 /** Derived, so that a second try or a second device makes the same rows. */
 export const rescuedId = (id: string): string => derivedId('rescued', id);
@@ -20,9 +19,7 @@ export function rescueTree(tree: Tree, owned: { [T in OwnedTable]: readonly Row<
   const rows = OWNED_TABLES.flatMap((table) => owned[table].map((row) => ({ table, row })));
   const ids = new Set([tree.id, ...rows.map(({ row }) => row.id)]);
   const renamed = <Value>(value: Value): Value =>
-    JSON.parse(
-      JSON.stringify(value).replace(ANY_ID, (id) => (ids.has(id) ? rescuedId(id) : id)),
-    ) as Value;
+    withIdsReplaced(value, (id) => (ids.has(id) ? rescuedId(id) : id));
   return [
     createOnce('bonsai', renamed(tree)),
     ...rows.map(({ table, row }) => createOnce(table, renamed(row))),

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { Collection } from '../model/collection';
 import { withoutDefaults } from '../model/defaults';
+import { idsWithin } from '../model/ids-within';
 import { ROW_FIELDS, type Row } from '../model/rows';
 
 /** The tables whose rows a tree or a record points at, and which have no sheet to come back from. */
@@ -15,15 +16,6 @@ export interface AppData {
   linked: LinkedRows;
   /** The id of each own property, by the header of its column. */
   headers: Record<string, string>;
-}
-
-const ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
-
-/** Every id anywhere in a value, keys included, so that a new field needs no code here. */
-export const idsWithin = (value: unknown): string[] => JSON.stringify(value).match(ID) ?? [];
-
-export function withIdsReplaced<Value>(value: Value, replace: (id: string) => string): Value {
-  return JSON.parse(JSON.stringify(value).replace(ID, replace)) as Value;
 }
 
 /** Empty when the other columns say everything, as they do for most records. */

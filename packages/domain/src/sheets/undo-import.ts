@@ -1,11 +1,12 @@
 import { deleteTree } from '../actions/trees';
 import type { Collection } from '../model/collection';
 import { instantOf } from '../model/day';
+import { idsWithin } from '../model/ids-within';
 import type { OwnedTable } from '../model/owned';
 import { newestFirst } from '../model/row-order';
 import type { Row, Tree, TreeRecord } from '../model/rows';
 import { remove, type Write } from '../wire/writes';
-import { idsWithin, LINKED_TABLES } from './app-data';
+import { LINKED_TABLES } from './app-data';
 import { idPrefixOf } from './imported-ids';
 
 export type ReadHistory = <T extends OwnedTable>(table: T, treeId: string) => Promise<Row<T>[]>;
