@@ -1,7 +1,7 @@
 import { create, remove, update, type EditTimes, type Tree } from '@bonsai/domain';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { connectTo, tokenKeeper } from '../support/backends';
-import { aGarden, aTree, batchOf, newCredentials, newId } from '../support/rows';
+import { aGarden, anOwnProperty, aTree, batchOf, newCredentials, newId } from '../support/rows';
 import { STACKS } from '../support/stacks';
 
 const sentBack = (tree: Tree, editTimes: EditTimes) => ({ ...create('bonsai', tree), editTimes });
@@ -38,10 +38,17 @@ describe.each(STACKS)('$name', ({ start }) => {
 
     for (const [field, batch] of [
       ['writes', batchOf(sentBack(copy, {}), create('gardens', aGarden()))],
+      ['seen', { ...batchOf(), seen: '2026-02-31T00:00:00.000Z' }],
       ['writes.0.editTimes.name', batchOf(sentBack(copy, { name: -1 }))],
     ] as const) {
       await expect(api.sendBatch(batch)).rejects.toMatchObject({ status: 400, field });
     }
+    const choices = Array.from({ length: 101 }, (_, at) => `Merged ${at}`);
+    await api.sendBatch(
+      batchOf({ ...create('properties', anOwnProperty({ choices })), editTimes: {} }),
+    );
+    expect((await api.sync({})).properties).toMatchObject([{ choices }]);
+
     const batches = Array.from({ length: 51 }, newId).join();
     await expect(api.sync({ batches })).rejects.toMatchObject({ status: 400, field: 'batches' });
   });

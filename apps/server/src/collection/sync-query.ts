@@ -1,12 +1,8 @@
-import { idField, instantOf, LIMITS, listField, timeField } from '@bonsai/domain';
+import { cursorField, idField, instantOf, LIMITS, listField } from '@bonsai/domain';
 import * as v from 'valibot';
 
 const once = v.string('This must be given once');
-const cursor = v.pipe(
-  timeField,
-  v.transform(instantOf),
-  v.finite('This must be the cursor of a sync'),
-);
+const cursor = v.pipe(cursorField, v.transform(instantOf));
 
 const TOO_MANY_BATCHES = `One sync can ask about at most ${LIMITS.batchesAsked} batches`;
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { isDay, type Day } from './day';
+import { instantOf, isDay, type Day } from './day';
 import { inRange, LIMITS, rangeMessage, type Range } from './limits';
 
 export type Field<Value> = v.GenericSchema<unknown, Value>;
@@ -58,6 +58,11 @@ export function listField<Item>(item: Field<Item>, max: number, message: string)
   return v.pipe(countable, v.maxLength(max, message), v.array(item));
 }
 
+/** A list that is empty when it is left out. */
+export function optionalList<Item>(item: Field<Item>, max: number, message: string): Field<Item[]> {
+  return v.nullish(listField(item, max, message), () => []);
+}
+
 /** An object of at most `max` keys, which is empty when it is left out. */
 export function mapField<Value>(
   key: Field<string>,
@@ -72,6 +77,8 @@ export function mapField<Value>(
   );
   return v.nullish(v.pipe(countable, v.record(key as v.GenericSchema<string>, value)), () => ({}));
 }
+
+export const booleanField: Field<boolean> = v.boolean('This must be true or false');
 
 export const orderField = v.pipe(
   v.number('Order must be a number'),
@@ -96,3 +103,9 @@ export const idField: Field<string> = v.pipe(v.string(NOT_AN_ID), v.uuid(NOT_AN_
 
 const NOT_A_TIME = 'This must be an ISO 8601 time, such as 2027-01-06T09:30:00.000Z';
 export const timeField: Field<string> = v.pipe(v.string(NOT_A_TIME), v.isoTimestamp(NOT_A_TIME));
+
+/** A time that names a real instant, unlike 31 February. */
+export const cursorField: Field<string> = v.pipe(
+  timeField,
+  v.check((time) => Number.isFinite(instantOf(time)), 'This must be the cursor of a sync'),
+);

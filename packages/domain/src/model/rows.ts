@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {
+  booleanField,
   choiceField,
   dayField,
   idField,
@@ -8,6 +9,7 @@ import {
   nameField,
   numberField,
   objectMessage,
+  optionalList,
   orderField,
   orEmpty,
   orNull,
@@ -80,10 +82,10 @@ const record = {
   kindId: orNull(idField),
   date: dayField('Date'),
   notes: orEmpty(textField('Notes', LIMITS.notes)),
-  photoIds: v.nullish(listField(idField, LIMITS.recordPhotos, TOO_MANY_PHOTOS), () => []),
+  photoIds: optionalList(idField, LIMITS.recordPhotos, TOO_MANY_PHOTOS),
   details: mapField(textField('Detail'), textField('Detail'), LIMITS.recordDetails),
   /** The pot and mix that a repot put the tree into. */
-  potting: v.nullish(listField(pottingChange, LIMITS.pottingValues, TOO_MUCH_POTTING), () => []),
+  potting: optionalList(pottingChange, LIMITS.pottingValues, TOO_MUCH_POTTING),
   change: orNull(v.strictObject(changeFields, objectMessage)),
   fromTodoId: orNull(idField),
   batchId: orNull(idField),
@@ -153,12 +155,14 @@ const substrate = {
 
 const TOO_MANY_CHOICES = `A property has at most ${LIMITS.choices} choices`;
 
+export const choiceNameField = nameField('Choice');
+
 const ownProperty = {
   id: idField,
   name: nameField('Name', LIMITS.propertyName),
   kind: choiceField('Kind', ['text', 'number', 'choice']),
   unit: orEmpty(textField('Unit', LIMITS.unit)),
-  choices: v.nullish(listField(nameField('Choice'), LIMITS.choices, TOO_MANY_CHOICES), () => []),
+  choices: optionalList(choiceNameField, LIMITS.choices, TOO_MANY_CHOICES),
   sortIndex: orderField,
   hiddenAt: orNull(timeField),
   createdAt: timeField,
@@ -177,8 +181,8 @@ const kind = {
 
 export const SETTINGS_FIELDS = {
   visibleProperties: listField(textField('Property'), 100, 'At most 100 properties are listed'),
-  logPropertyChanges: v.boolean('This must be true or false'),
-  showAllGarden: v.boolean('This must be true or false'),
+  logPropertyChanges: booleanField,
+  showAllGarden: booleanField,
   units: choiceField('Units', ['cm', 'in']),
 };
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { isDay } from './day';
-import { choiceField, dayField, idField, listField, numberField, orNull } from './fields';
+import { choiceField, dayField, idField, numberField, optionalList, orNull } from './fields';
 import { RANGES } from './limits';
 
 const NOT_A_YEARLY_DATE = 'A yearly date is a month and a day, such as 03-15';
@@ -10,13 +10,12 @@ const monthAndDay = v.pipe(
   v.string(NOT_A_YEARLY_DATE),
   v.check((text) => isDay(`${LEAP_YEAR}-${text}`), NOT_A_YEARLY_DATE),
 );
-const months = listField(numberField('Month', RANGES.month), 12, 'A year has 12 months');
 
 /** How a to-do comes round again, and what became of one that was closed with no record. */
 export const TODO_PLAN_FIELDS = {
   repeatDays: orNull(numberField('Repeat', RANGES.repeatDays, 'days')),
   /** The months, 1 to 12, to which `repeatDays` is limited. None means all year. */
-  repeatMonths: v.nullish(months, () => []),
+  repeatMonths: optionalList(numberField('Month', RANGES.month), 12, 'A year has 12 months'),
   /** `MM-DD`. It is kept apart from `dueOn`, so that postponing one year does not move the next. */
   repeatYearlyOn: orNull(monthAndDay),
   /** The day of the Action or Skip that last moved it on. */

@@ -4,9 +4,9 @@ import {
   choiceField,
   dayField,
   idField,
-  listField,
   mapField,
   objectMessage,
+  optionalList,
   orderField,
   orEmpty,
   orNull,
@@ -49,8 +49,8 @@ const TOO_MANY_TAGS = `A tree takes at most ${LIMITS.treeTags} tags`;
 /** The fields that place a tree within the collection, now and in the past. */
 export const TREE_PLACE_FIELDS = {
   /** Oldest first. The tree's `gardenId` covers the time since the last one. */
-  moves: v.nullish(listField(move, LIMITS.moves, TOO_MANY_MOVES), () => []),
-  tagIds: v.nullish(listField(idField, LIMITS.treeTags, TOO_MANY_TAGS), () => []),
+  moves: optionalList(move, LIMITS.moves, TOO_MANY_MOVES),
+  tagIds: optionalList(idField, LIMITS.treeTags, TOO_MANY_TAGS),
   /** Set while the tree is no longer kept. */
   departure: orNull(departure),
   /** Its place in the order in which the keeper walks each garden, by `walkKeyOf`. */

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import {
   anyTextField,
+  booleanField,
+  cursorField,
   dayField,
   idField,
   listField,
@@ -23,19 +25,19 @@ import { editTimesField, sentBackFields } from './sent-back-fields';
 import type { WriteBatch } from './writes';
 
 // A field that this release does not know is refused: dropping it would lose what a newer app saved.
-function whole(fields: v.ObjectEntries): Field<object> {
+function allOf(fields: v.ObjectEntries): Field<object> {
   return v.strictObject(fields, objectMessage);
 }
 
-function some(fields: v.ObjectEntries, each = (field: Field<unknown>) => field): Field<object> {
+function someOf(fields: v.ObjectEntries, each = (field: Field<unknown>) => field): Field<object> {
   const optional = Object.entries(fields).map(([name, field]) => [
     name,
     v.exactOptional(each(field)),
   ]);
-  return whole(Object.fromEntries(optional) as v.ObjectEntries);
+  return allOf(Object.fromEntries(optional) as v.ObjectEntries);
 }
 
-function maybe<Value>(field: Field<Value>): Field<Value | undefined> {
+function omittable<Value>(field: Field<Value>): Field<Value | undefined> {
   return v.optional(
     v.pipe(
       v.nullable(field),
@@ -66,8 +68,8 @@ function byTable(
   return chosenBy('table', Object.fromEntries(choices) as Choices, NOT_A_TABLE);
 }
 
-const when = maybe(
-  byTable((table) => ({ id: idField, equals: some(ROW_FIELDS[table], () => v.unknown()) })),
+const when = omittable(
+  byTable((table) => ({ id: idField, equals: someOf(ROW_FIELDS[table], () => v.unknown()) })),
 );
 
 // A merged value can be past its field's limit, and is still the base of the next edit.
@@ -79,23 +81,23 @@ const BASE_SHAPES = {
 const baseFields = Object.entries(MERGED_FIELDS).flatMap(([name, shape]) =>
   shape ? [[name, v.exactOptional(BASE_SHAPES[shape])] as const] : [],
 );
-const base = maybe(v.object(Object.fromEntries(baseFields), objectMessage));
+const base = omittable(v.object(Object.fromEntries(baseFields), objectMessage));
 
-const asOf = maybe(dayField('Day'));
-const flag = maybe(v.boolean('This must be true or false'));
+const asOf = omittable(dayField('Day'));
+const flag = omittable(booleanField);
 const [onTimeline, postponed] = [flag, flag];
-const wasDueOn = maybe(dayField('Due date'));
-const wasOn = maybe(dayField('Date'));
-const done = maybe(
+const wasDueOn = omittable(dayField('Due date'));
+const wasOn = omittable(dayField('Date'));
+const done = omittable(
   v.object({ on: dayField('Day done'), wasDueOn: dayField('Due date') }, objectMessage),
 );
-const made = maybe(v.object({ day: dayField('Day'), savedAt: timeField }, objectMessage));
+const made = omittable(v.object({ day: dayField('Day'), savedAt: timeField }, objectMessage));
 
 const op = v.any();
-const create = byTable((table) => ({ op, when, asOf, onTimeline, row: whole(ROW_FIELDS[table]) }));
+const create = byTable((table) => ({ op, when, asOf, onTimeline, row: allOf(ROW_FIELDS[table]) }));
 const sentBack = byTable((table) => ({
   op,
-  row: whole(sentBackFields(table)),
+  row: allOf(sentBackFields(table)),
   editTimes: editTimesField,
 }));
 const write = chosenBy(
@@ -109,13 +111,19 @@ const write = chosenBy(
         asOf,
         onTimeline,
         id: idField,
-        set: some(ROW_FIELDS[table]),
+        set: someOf(ROW_FIELDS[table]),
         base,
         ...(table === 'todos' && { done, postponed, wasDueOn }),
         ...(table === 'records' && { wasOn }),
       }),
       {
-        settings: { op, when, set: some(SETTINGS_FIELDS), base, editTimes: maybe(editTimesField) },
+        settings: {
+          op,
+          when,
+          set: someOf(SETTINGS_FIELDS),
+          base,
+          editTimes: omittable(editTimesField),
+        },
       },
     ),
     delete: byTable((table) => ({
@@ -135,8 +143,8 @@ export const batchSchema = v.object(
   {
     id: idField,
     writes: listField(write, LIMITS.batchWrites, TOO_MANY_WRITES),
-    epoch: maybe(idField),
-    seen: maybe(timeField),
+    epoch: omittable(idField),
+    seen: omittable(cursorField),
   },
   objectMessage,
 );
