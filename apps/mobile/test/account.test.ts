@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { afterEach, expect, test } from '@jest/globals';
+import { afterEach, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { Unreachable } from '@/services/api/api';
 import { MemoryServer } from '@/services/api/memory-api';
 import { NO_TOKENS } from '@/services/api/tokens';
+import { currentAccount } from '@/stores/session';
 import {
   after,
   control,
@@ -17,6 +19,7 @@ import {
   tap,
   tapText,
 } from './support/app';
+import { secureStore } from './support/native-storage';
 import { phone } from './support/phone';
 import { ADDRESS, anAccount, network, newEmail, PASSWORD, server } from './support/server';
 
@@ -137,6 +140,27 @@ test('unsent work follows its server to a new address, and goes to no other serv
   await launch();
   await openTree('Juniper 1', 'History');
   expect(control('Watered')).toHaveTextContent(/Today/);
+});
+
+test('a sync that is still waiting for the old address does not end the new sign-in', async () => {
+  const keeper = await startWith({ name: 'Juniper 1' });
+  let giveUp = () => {};
+  const unanswered = new Promise<void>((_, reject) => (giveUp = () => reject(new Unreachable())));
+  jest.spyOn(currentAccount().api, 'sendBatch').mockReturnValueOnce(unanswered);
+  await waterAll();
+  const store = secureStore.setValueWithKeyAsync;
+  jest.spyOn(secureStore, 'setValueWithKeyAsync').mockImplementationOnce(async (...entry) => {
+    await store(...entry);
+    giveUp();
+    await new Promise((resolve) => setTimeout(resolve, 50));
+  });
+  network.set('shed.local', server);
+  await tap('Settings', 'tab');
+  await tapText('Server');
+  await fill({ Server: 'shed.local', Password: PASSWORD });
+  await tap('Use this address');
+  expect(shown('Now syncing with http://shed.local')).toHaveLength(1);
+  expect((await keeper.onServer()).records).toMatchObject([{ type: 'water' }]);
 });
 
 test('what the first release stored under an address is found from Sign in at another', async () => {

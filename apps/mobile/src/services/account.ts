@@ -59,6 +59,11 @@ export class Account {
     await this.loop?.syncNow();
   }
 
+  /** A sync that was under way may still end afterwards, and then says nothing of the sign-in. */
+  get isClosed(): boolean {
+    return this.closed;
+  }
+
   close(): void {
     this.closed = true;
     this.loop?.stop();

@@ -72,7 +72,7 @@ async function expire(account: Account): Promise<void> {
 /** Only a sync shows that the address is the account's own server, so its id is taken after one. */
 async function learnServerId(account: Account): Promise<void> {
   const serverId = await account.api.serverId();
-  if (serverId === account.identity.serverId || useSession.getState().account !== account) return;
+  if (serverId === account.identity.serverId || account.isClosed) return;
   account.identity.serverId = serverId;
   await keepAccount(account.identity);
 }
@@ -82,7 +82,7 @@ async function enter(identity: Identity): Promise<void> {
   await account.open((indexed) => useSession.setState({ indexed }));
   let learning: Promise<unknown> | undefined;
   account.syncer.state.subscribe(({ kind }) => {
-    if (useSession.getState().account !== account) return;
+    if (account.isClosed) return;
     if (kind === 'expired') void expire(account);
     if (kind === 'ok') learning ??= learnServerId(account).catch(() => undefined);
   });
