@@ -1,8 +1,12 @@
+import { create, TREE_ORDERS } from '@bonsai/domain';
 import { describe, expect, jest, test } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform, ScrollView, TextInput } from 'react-native';
 import { currentDay, localDay, localNoon } from '@/core/clock';
 import { formatDay } from '@/core/format';
+import { usePreferences } from '@/stores/preferences';
+import { currentAccount } from '@/stores/session';
+import { aTag } from '../../../tests/support/rows';
 import {
   after,
   chooseFromMenu,
@@ -43,6 +47,33 @@ test('a full device keeps the form’s input, and a second try saves it once', a
   await quit();
   await launch();
   expect((await account.onServer()).records).toMatchObject([{ notes: 'Thinned the apex' }]);
+});
+
+test('a full device says so when a tag is renamed or joined, and still sorts a list', async () => {
+  const tags = [aTag({ name: 'Pines' }), aTag({ name: 'Shohin' })];
+  const account = await startWith(JUNIPER);
+  await account.send(tags.map((tag) => create('tags', tag)));
+  await after(() => currentAccount().syncNow());
+  await tapText('All My Bonsai');
+  await tap('List menu');
+  await chooseFromMenu('Edit tags');
+  await tap(/^Pines/);
+  await chooseFromMenu('Rename');
+  await fill({ Name: 'Conifers' });
+  phone.full = true;
+  await tap('Rename');
+  expect(shown(/^This device could not store it/)).toHaveLength(1);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Conifers');
+
+  await fill({ Name: 'Shohin' });
+  await tap('Rename');
+  await tap('Join the tags');
+  expect(shown(/^This device could not store it/)).toHaveLength(1);
+
+  // No caller waits for a preference to be stored, so a rejection would go unhandled.
+  await act(async () => usePreferences.setState({ treeOrder: 'due' }));
+  await tap('Sort and view');
+  expect(control(TREE_ORDERS.due, 'radio')).toBeChecked();
 });
 
 test('a form scrolls its focused field into the room that the keyboard leaves', async () => {

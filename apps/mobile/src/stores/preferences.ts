@@ -16,7 +16,8 @@ export const usePreferences = create<Preferences>()(
     name: 'preferences',
     storage: createJSONStorage(() => ({
       getItem: async (key) => (await deviceStorage.get([key]))[0] ?? null,
-      setItem: (key, value) => deviceStorage.set([[key, value]]),
+      // On a full device the choice still holds until the app is closed.
+      setItem: (key, value) => deviceStorage.set([[key, value]]).catch(() => undefined),
       removeItem: (key) => deviceStorage.remove([key]),
     })),
   }),

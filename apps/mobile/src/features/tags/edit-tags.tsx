@@ -9,6 +9,7 @@ import {
 } from '@bonsai/domain';
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { ask, closeSheet, openMenu, openSheet } from '@/components/overlay/overlays';
+import { attempt } from '@/components/overlay/toast';
 import { count } from '@/core/format';
 import { currentCollection } from '@/stores/collection';
 import { NameForm } from '../fields/NameForm';
@@ -19,17 +20,19 @@ function treesWith(tag: Tag): string {
   return count(treesTagged([...trees.values()], tag, tags).length, 'tree');
 }
 
+async function confirmJoin(tag: Tag, namesake: Tag, name: string): Promise<void> {
+  const title = `Join ${tag.name} to ${namesake.name}?`;
+  const message = 'That name is taken, so the two tags would become one.';
+  if (!(await ask({ title, message, confirm: 'Join the tags' }))) return;
+  await commit(`Joined to ${namesake.name}`, ({ tags }) => renameTag(tag, name, tags));
+}
+
 async function rename(tag: Tag, name: string): Promise<void> {
   const namesake = namesakeOf(tag, name, currentCollection().tags);
+  // The question outlasts the sheet, so its failure goes to the bar.
+  if (namesake) attempt(() => confirmJoin(tag, namesake, name));
+  else await commit(`Renamed to ${name}`, ({ tags }) => renameTag(tag, name, tags));
   closeSheet();
-  if (namesake) {
-    const title = `Join ${tag.name} to ${namesake.name}?`;
-    const message = 'That name is taken, so the two tags would become one.';
-    if (!(await ask({ title, message, confirm: 'Join the tags' }))) return;
-  }
-  await commit(namesake ? `Joined to ${namesake.name}` : `Renamed to ${name}`, ({ tags }) =>
-    renameTag(tag, name, tags),
-  );
 }
 
 function askNewName(tag: Tag): void {
