@@ -172,6 +172,28 @@ test('Search and Order: accents and case are ignored, numbers count, and the sor
   await listed().toEqual(['Juniper 10', 'juniper 2', 'Érable', 'Juniper 1']);
 });
 
+test('Escape closes a sheet or a menu, and only then ends the selection beneath', async ({
+  phone,
+  account,
+}) => {
+  await account.plant({ Bench: ['Ash', 'Elm'] });
+  await phone.signIn(account);
+  await phone.open('Bench');
+  await phone.tick('Ash');
+  for (const [button, choice] of [
+    ['Record', 'Add details'],
+    ['More', 'Repotting round'],
+  ] as const) {
+    await phone.tap(button);
+    await phone.see(choice);
+    await phone.page.keyboard.press('Escape');
+    await phone.miss(choice);
+    await phone.see('1 tree selected');
+  }
+  await phone.page.keyboard.press('Escape');
+  await phone.miss('1 tree selected');
+});
+
 test('a tree is added by name in three taps', async ({ phone, account, stored }) => {
   await account.plant({ Bench: [] });
   await phone.signIn(account);

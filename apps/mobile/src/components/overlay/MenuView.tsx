@@ -6,6 +6,9 @@ import { RADIUS, SchemeContext, SIZE, TYPE, usePalette } from '@/core/theme';
 import { shieldFromSecondTap } from '../tap-shield';
 import { useOverlays, type Menu } from './overlays';
 import { attempt } from './toast';
+import { useDismissKey } from './use-dismiss-key';
+
+const closeMenu = (): void => useOverlays.setState({ menu: null });
 
 /** Shows a menu as the platform's action sheet. */
 export function MenuView({ menu }: { menu: Menu }): null {
@@ -14,6 +17,7 @@ export function MenuView({ menu }: { menu: Menu }): null {
   const userInterfaceStyle = use(SchemeContext);
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  useDismissKey(closeMenu);
 
   const show = useEffectEvent(({ title, items }: Menu) => {
     const options = {
@@ -44,7 +48,7 @@ export function MenuView({ menu }: { menu: Menu }): null {
     };
     showActionSheetWithOptions(options, (index) => {
       shieldFromSecondTap();
-      useOverlays.setState({ menu: null });
+      closeMenu();
       attempt(() => items[index ?? items.length]?.onPress());
     });
   });

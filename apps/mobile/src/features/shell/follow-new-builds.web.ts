@@ -1,4 +1,3 @@
-import { useOverlays } from '@/components/overlay/overlays';
 import { useToast } from '@/components/overlay/toast';
 import { isReloadHeld } from '@/core/reload-holds';
 
@@ -29,7 +28,7 @@ async function keepNewestBuild(): Promise<void> {
 /** Whether a reload would take away text, a selection, a menu or an Undo. */
 function isInUse(): boolean {
   const typing = document.activeElement?.matches('input:not([type=checkbox]), textarea');
-  return !!typing || isReloadHeld() || !!useOverlays.getState().menu || !!useToast.getState();
+  return !!typing || isReloadHeld() || !!useToast.getState();
 }
 
 /**
