@@ -10,7 +10,7 @@ import { openMenu } from '@/components/overlay/overlays';
 import { dotted } from '@/core/format';
 import { useCollection } from '@/stores/collection';
 import { openOwnPropertyForm } from '../navigation/destinations';
-import { commit, save } from '../saving/commit';
+import { commit } from '../saving/commit';
 
 export const KIND_NAMES: Record<OwnProperty['kind'], string> = {
   text: 'Text',
@@ -21,7 +21,7 @@ export const KIND_NAMES: Record<OwnProperty['kind'], string> = {
 function openOwnPropertyMenu(property: OwnProperty, isFirst: boolean, isLast: boolean): void {
   const { id, name, hiddenAt } = property;
   const shift = (step: -1 | 1): unknown =>
-    save('Settings', (view) => shiftOwnProperty(id, step, view));
+    commit(`Reordered ${name}`, (view) => shiftOwnProperty(id, step, view));
   const toggle = (): unknown =>
     commit(
       hiddenAt ? `${name} is shown` : `${name} is hidden, and its values are kept`,
