@@ -4,6 +4,7 @@ export * from './actions/change-trees';
 export * from './actions/changed-values';
 export * from './actions/clone-tree';
 export * from './actions/complete-todos';
+export * from './actions/entered-values';
 export * from './actions/follow-ups';
 export * from './actions/former-trees';
 export * from './actions/gardens';

@@ -2,7 +2,9 @@ import { expect, test } from 'vitest';
 import {
   completeTodos,
   deleteGarden,
+  enterValues,
   gardenOverviews,
+  measureTrees,
   planWork,
   recordWork,
   setDeparture,
@@ -65,6 +67,19 @@ test('by itself it takes a record on its last day, and later work and plans are 
     'no longer kept',
   );
   expect(recorded()).toEqual(['Elm']);
+});
+
+test('a measuring round leaves it out, and its own form still corrects it', () => {
+  const { world, ash, elm } = scene();
+  const edits = (heightCm: number) =>
+    [ash, elm].map((treeId) => ({ treeId, values: { heightCm } }));
+  const heights = () => [ash, elm].map((id) => world.tree(id).heightCm);
+  world.act((all, moment) => measureTrees(edits(41), all, moment, {}));
+  expect(heights()).toEqual([41, null]);
+  world.act((all, moment) => enterValues(edits(42), all, moment, {}));
+  expect(heights()).toEqual([42, 42]);
+  const ofDeleted = [{ treeId: 'deleted', values: { heightCm: 1 } }];
+  expect(() => enterValues(ofDeleted, world.collection, world.moment, {})).toThrow('deleted');
 });
 
 test('an Action on every tree leaves it out', () => {

@@ -4,6 +4,7 @@ import {
   addOwnProperty,
   changeTrees,
   cloneTree,
+  compareDays,
   deleteRecords,
   editOwnProperty,
   knownSpan,
@@ -18,7 +19,6 @@ import {
   showOwnProperty,
   timelineOf,
   treeValues,
-  valueOn,
   type OwnKey,
   type OwnPropertyTexts,
   type Photo,
@@ -140,10 +140,13 @@ test('Then and now opens on the first and the latest day, with the nearest photo
     '2015-01-01',
     world.today,
   ]);
-  expect(['2015-12-31', '2016-01-01', world.today].map((day) => valueOn(points, day))).toEqual([
-    '',
-    '40',
-    '100',
+  const compared = (then: string, now: string) => compareDays([{ property, points }], then, now);
+  expect(compared('2014-01-01', '2015-12-31')).toEqual([]);
+  expect(compared('2015-12-31', '2016-01-01')).toMatchObject([
+    { was: '', is: '40', hasChanged: false },
+  ]);
+  expect(compared('2016-01-01', world.today)).toMatchObject([
+    { was: '40', is: '100', hasChanged: true },
   ]);
   expect(nearestPhoto(photos, '2018-06-01', 'oldest')).toBe(photos[1]);
 });

@@ -24,8 +24,30 @@ export function knownSpan(
 }
 
 /** The value at the end of a day, as `loggedText` words it. It is empty before the first one known. */
-export function valueOn(points: readonly Point[], day: Day): string {
+function valueOn(points: readonly Point[], day: Day): string {
   return points.filter((point) => point.day <= day).at(-1)?.text ?? '';
+}
+
+export interface Comparison {
+  property: Property;
+  was: string;
+  is: string;
+  hasChanged: boolean;
+}
+
+/** Each property that is known on either day, with those that have changed first. */
+export function compareDays(
+  timelines: readonly PropertyTimeline[],
+  then: Day,
+  now: Day,
+): Comparison[] {
+  return timelines
+    .map(({ property, points }) => {
+      const [was, is] = [valueOn(points, then), valueOn(points, now)];
+      return { property, was, is, hasChanged: was !== '' && was !== is };
+    })
+    .filter(({ was, is }) => was !== '' || is !== '')
+    .sort((a, b) => Number(b.hasChanged) - Number(a.hasChanged));
 }
 
 /** `photos` are newest first. Of equally near ones, "then" takes the oldest and "now" the newest. */

@@ -1,4 +1,4 @@
-import { coveredTrees, isMeasure, shownProperties } from '@bonsai/domain';
+import { isMeasure, measureTrees, shownProperties } from '@bonsai/domain';
 import { useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
@@ -35,10 +35,7 @@ function MeasuringRound({ treeIds, onSaved }: Chosen): ReactNode {
       trees={trees}
       properties={measures}
       save={async (edits, options) => {
-        const ids = edits.map(({ treeId }) => treeId);
-        const covered = ids.length > 0 ? coveredTrees(ids, currentCollection(), options.day) : [];
-        const kept = edits.filter(({ treeId }) => covered.some(({ id }) => id === treeId));
-        await saveValues(onTrees('Measured'), kept, options);
+        await saveValues(onTrees('Measured'), edits, options, measureTrees);
         onSaved?.();
       }}
     >

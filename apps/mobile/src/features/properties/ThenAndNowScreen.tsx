@@ -1,11 +1,11 @@
 import {
+  compareDays,
   isDay,
   knownSpan,
   nearestPhoto,
   shownProperties,
   showValue,
   timelineOf,
-  valueOn,
   type Day,
   type Photo,
   type Tree,
@@ -82,15 +82,7 @@ function ThenAndNow({ tree }: { tree: Tree }): ReactNode {
   const dayOr = (typed: string | undefined, usual: Day): Day =>
     typed && isDay(typed) ? typed : usual;
   const [then, now] = [dayOr(chosen.then, first), dayOr(chosen.now, latest)];
-  const rows = timelines
-    .map(({ property, points }) => ({
-      property,
-      was: valueOn(points, then),
-      is: valueOn(points, now),
-    }))
-    .filter(({ was, is }) => was !== '' || is !== '')
-    .map((row) => ({ ...row, hasChanged: row.was !== '' && row.was !== row.is }))
-    .sort((a, b) => Number(b.hasChanged) - Number(a.hasChanged));
+  const rows = compareDays(timelines, then, now);
   const known = rows.filter(({ was }) => was !== '');
   const listed = showsAll || known.length === 0 ? rows : known;
   const folded = rows.length - listed.length;

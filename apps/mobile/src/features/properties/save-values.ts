@@ -1,4 +1,4 @@
-import { changeTrees, existingTrees, type EditOptions, type TreeEdit } from '@bonsai/domain';
+import { enterValues, type EditOptions, type TreeEdit } from '@bonsai/domain';
 import type { Label } from '@/services/sync/replica';
 import { currentDay } from '@/core/clock';
 import { currentCollection } from '@/stores/collection';
@@ -9,6 +9,7 @@ export async function saveValues(
   label: Label,
   edits: readonly TreeEdit[],
   options: EditOptions,
+  change = enterValues,
 ): Promise<void> {
   const { day = currentDay(), alwaysLog } = options;
   const isUnlogged = !alwaysLog && !currentCollection().settings.logPropertyChanges;
@@ -16,16 +17,5 @@ export async function saveValues(
     isUnlogged && day < currentDay()
       ? 'Nothing was kept, because logging is off.'
       : 'Nothing changed.';
-  await commit(
-    label,
-    (view, moment) => {
-      if (edits.length > 0)
-        existingTrees(
-          edits.map(({ treeId }) => treeId),
-          view,
-        );
-      return changeTrees(edits, view, moment, options);
-    },
-    { unchanged },
-  );
+  await commit(label, (view, moment) => change(edits, view, moment, options), { unchanged });
 }
