@@ -48,14 +48,16 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
     await use(new Phone(page));
     expect(faults).toEqual([]);
   },
-  secondPhone: async ({ browser, account }, use) => {
+  secondPhone: async ({ browser, account, baseURL }, use) => {
     const context = await browser.newContext();
+    const faults = watch(context, baseURL!);
     await use(async () => {
       const phone = new Phone(await context.newPage());
       await phone.signIn(account);
       return phone;
     });
     await context.close();
+    expect(faults).toEqual([]);
   },
   stored: ({ account }, use) =>
     use((read) => expect.poll(async () => read(await account.stored()))),
