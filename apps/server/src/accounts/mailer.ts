@@ -9,11 +9,14 @@ export interface Mailer {
   close(): Promise<void>;
 }
 
+/** How long a reset code is good for. */
+export const CODE_MINUTES = 30;
+
 const TIMEOUTS = { connectionTimeout: 15_000, greetingTimeout: 15_000, socketTimeout: 30_000 };
 
 const letter = (code: string): string =>
   `Your code is ${code}\n\n` +
-  'Enter it in Bonsai Records within 30 minutes to choose a new password.\n' +
+  `Enter it in Bonsai Records within ${CODE_MINUTES} minutes to choose a new password.\n` +
   'If you did not ask for it, ignore this message. Your password is unchanged.\n';
 
 export function createMailer({ mail }: Config, log: Log): Mailer {

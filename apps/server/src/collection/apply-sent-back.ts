@@ -1,28 +1,30 @@
 import {
   applyWrites,
+  CLEARED_REFERENCES,
   editsKey,
   hasLaterTime,
-  idsIn,
   latestTimes,
   mergeSentBack,
-  REFERENCES,
   Refusal,
   SETTINGS_ROW,
   storiesConflict,
   targetId,
   timeOf,
   WHOLE_ROW,
+  withoutGoneTargets,
   type Create,
   type Draft,
+  type Reference,
   type Row,
   type RowEdits,
   type Table,
+  type TimedRow,
   type Tree,
   type Write,
 } from '@bonsai/domain';
 import { STAMPS_PER_MS, type AccountTransaction } from './account-transaction';
 import { loadEditTimes, namesOneOf, storeEditTimes, type RowName } from './store-edit-times';
-import { refuseTooLong, refuseTooMany } from './story-limits';
+import { refuseLongStory, refuseManyMerges } from './story-limits';
 
 type SentBack = Write & { editTimes: RowEdits['times'] };
 
@@ -49,16 +51,24 @@ async function deletionTimes(
 
 /** A newer value may name a row that this server has seen deleted. */
 function withoutDeletedLinks(draft: Draft, table: Table, row: Row): Row {
-  const cleared = REFERENCES.filter(
-    (reference) => reference.table === table && reference.onDelete !== 'cascade',
-  ).map((reference) => {
-    const { field, target, onDelete } = reference;
-    const kept = idsIn(row, reference).filter(
-      (id) => draft.get(target, id) ?? draft.absence(target, id) !== 'deleted',
-    );
-    return [field, onDelete === 'unlist' ? kept : (kept[0] ?? null)];
-  });
-  return { ...row, ...Object.fromEntries(cleared) } as Row;
+  const links = CLEARED_REFERENCES.filter((reference) => reference.table === table);
+  const isDeleted = (id: string, { target }: Reference): boolean =>
+    !draft.get(target, id) && draft.absence(target, id) === 'deleted';
+  return withoutGoneTargets(row, links, isDeleted) ?? row;
+}
+
+/** Gives the function that joins a sent row with the stored one, within one batch's limits on stories. */
+function boundedMerger(): (table: Table, stored: TimedRow<Row>, sent: TimedRow<Row>) => Row {
+  let storyMerges = 0;
+  return (table, stored, sent) => {
+    const trees = [stored, sent] as [TimedRow<Tree>, TimedRow<Tree>];
+    if (table !== 'bonsai' || !storiesConflict(...trees)) return mergeSentBack(table, stored, sent);
+    refuseLongStory(trees[0].row.story);
+    refuseManyMerges(++storyMerges);
+    const merged = mergeSentBack(table, ...trees);
+    refuseLongStory(merged.story);
+    return merged;
+  };
 }
 
 /**
@@ -77,7 +87,7 @@ export async function applySentBack(
   const known = await loadEditTimes(transaction, names);
   const deletedAt = await deletionTimes(transaction, names);
   const edits: RowEdits[] = [];
-  let storyMerges = 0;
+  const merge = boundedMerger();
   for (const write of writes) {
     const { table, id } = nameOf(write);
     const [times, sentTimes] = [known.of(table, id), write.editTimes];
@@ -88,15 +98,7 @@ export async function applySentBack(
       const stored = draft.get(write.table, id);
       if (stored) {
         const sent = { row: (write as Create).row, times: sentTimes };
-        const isConflict =
-          table === 'bonsai' &&
-          storiesConflict({ row: stored as Tree, times }, { ...sent, row: sent.row as Tree });
-        if (isConflict) {
-          refuseTooLong((stored as Tree).story);
-          refuseTooMany(++storyMerges);
-        }
-        const merged = mergeSentBack(table, { row: stored, times }, sent);
-        if (isConflict) refuseTooLong((merged as Tree).story);
+        const merged = merge(write.table, { row: stored, times }, sent);
         draft.put(write.table, withoutDeletedLinks(draft, write.table, merged));
       } else if (timeOf(sentTimes, WHOLE_ROW) > (deletedAt.get(editsKey({ table, id })) ?? -1)) {
         applyWrites(draft, [write]);

@@ -3,7 +3,7 @@ import type { IncomingMessage } from 'node:http';
 import { finished } from 'node:stream/promises';
 import { LIMITS, parseBatch, Refusal, type WriteBatch } from '@bonsai/domain';
 import type { FastifyRequest } from 'fastify';
-import { oneHeavyJobAtATime, spooled } from '../http/heavy-work';
+import { oneHeavyJobAtATime, withSpooledBody } from '../http/heavy-work';
 import { refuseIntricate } from '../http/intricate-json';
 
 // A tiny batch costs about what its connection does. Small ones share a budget of memory.
@@ -39,8 +39,10 @@ export async function withBatch(
   if (length > LIMITS.batchBytes) throw tooLarge();
   const isSmall = length <= SMALL_BYTES && smallBytesHeld + length <= ALL_SMALL_BYTES;
   if (!isSmall && !(length <= TINY_BYTES)) {
-    return spooled(request, { body: request.raw, maxBytes: LIMITS.batchBytes, tooLarge }, (path) =>
-      oneHeavyJobAtATime(async () => use(parse(await readFile(path)))),
+    return withSpooledBody(
+      request,
+      { body: request.raw, maxBytes: LIMITS.batchBytes, tooLarge },
+      (path) => oneHeavyJobAtATime(async () => use(parse(await readFile(path)))),
     );
   }
   smallBytesHeld += length;

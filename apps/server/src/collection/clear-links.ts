@@ -1,7 +1,7 @@
 import {
+  CLEARED_REFERENCES,
   Draft,
   idsIn,
-  REFERENCES,
   RowSet,
   withoutLink,
   type AppliedDelete,
@@ -15,8 +15,6 @@ import { storeRows } from './store-draft';
 import { noteEdits } from './store-edit-times';
 
 const ROWS_AT_A_TIME = 32;
-
-const LINKS = REFERENCES.filter(({ onDelete }) => onDelete !== 'cascade');
 
 function unlinked(
   batch: Draft,
@@ -48,7 +46,7 @@ export async function clearLinks(
   batch: Draft,
   run: string,
 ): Promise<void> {
-  for (const reference of LINKS) {
+  for (const reference of CLEARED_REFERENCES) {
     const { table, target } = reference;
     const applied = batch.appliedDeletes.filter((gone) => gone.table === target);
     if (applied.length === 0) continue;

@@ -68,8 +68,8 @@ function store(
     const run = derivedId(services.runId, state.epoch).slice(-8);
     if (batch.writes.some(isSentBack)) await applySentBack(transaction, draft, batch.writes);
     else {
-      const refuseLongStories = limitStoryMerges(source, batch.writes);
-      refuseLongStories(applyWrites(draft, batch.writes));
+      const checkMergedStories = limitStoryMerges(source, batch.writes);
+      checkMergedStories(applyWrites(draft, batch.writes));
       await noteEdits(transaction, draft, run);
     }
     await storeDraft(transaction, draft, source);

@@ -43,10 +43,11 @@ export async function rowsById<T extends Table>(
   table: T,
   ids: string[],
 ): Promise<Row<T>[]> {
-  const isDoomed = (id: string): boolean => table === 'bonsai' && transaction.treesToDelete.has(id);
-  const doomed = await readRows<T>(transaction, treesWithoutStories, ids.filter(isDoomed));
-  const rest = ids.filter((id) => !isDoomed(id));
-  return doomed.concat(await readRows<T>(transaction, BY_ID[table].rows, rest));
+  const isToBeDeleted = (id: string): boolean =>
+    table === 'bonsai' && transaction.treesToDelete.has(id);
+  const storyless = await readRows<T>(transaction, treesWithoutStories, ids.filter(isToBeDeleted));
+  const rest = ids.filter((id) => !isToBeDeleted(id));
+  return storyless.concat(await readRows<T>(transaction, BY_ID[table].rows, rest));
 }
 
 async function readRows<T extends Table>(

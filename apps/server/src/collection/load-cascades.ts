@@ -5,6 +5,7 @@ import {
   ownerReference,
   REFERENCES,
   targetId,
+  writtenValues,
   type Reference,
   type RowSet,
   type Table,
@@ -41,8 +42,9 @@ function pointedAtBy(writes: readonly Write[], reference: Reference, ids: string
   const targets = new Set(ids);
   return writes.flatMap((write) => {
     if (write.table !== reference.table || write.op === 'delete') return [];
-    const values = write.op === 'create' ? write.row : write.set;
-    return idsIn(values, reference).some((id) => targets.has(id)) ? [targetId(write)] : [];
+    return idsIn(writtenValues(write), reference).some((id) => targets.has(id))
+      ? [targetId(write)]
+      : [];
   });
 }
 

@@ -1,4 +1,4 @@
-import { targetId, type RowSet, type TreeRecord, type Write } from '@bonsai/domain';
+import { targetId, writtenValues, type RowSet, type TreeRecord, type Write } from '@bonsai/domain';
 import type { AccountTransaction } from './account-transaction';
 import { rowsById } from './find-rows';
 
@@ -14,7 +14,7 @@ export async function loadRecordPhotos(
   const photoIds = writes.flatMap((write) => {
     if (write.table !== 'records' || write.op === 'delete') return [];
     if (!recordIds.has(targetId(write))) return [];
-    const values = (write.op === 'create' ? write.row : write.set) as Partial<TreeRecord>;
+    const values = writtenValues(write) as Partial<TreeRecord>;
     return [values, into.get('records', targetId(write))].flatMap((row) => row?.photoIds ?? []);
   });
   for (const photo of await rowsById(transaction, 'photos', [...new Set(photoIds)])) {

@@ -3,6 +3,7 @@ import {
   rowsNamedBy,
   sourceOver,
   targetId,
+  writtenValues,
   type Deletion,
   type Photo,
   type Row,
@@ -46,7 +47,7 @@ function storagePathsIn(writes: readonly Write[], rows: RowSet): string[] {
   const photos: Partial<Photo>[] = [...rows.of('photos').values()];
   for (const write of writes) {
     if (write.table !== 'photos' || write.op === 'delete') continue;
-    photos.push(write.op === 'create' ? write.row : write.set);
+    photos.push(writtenValues(write));
   }
   return photos.flatMap((photo) => photo.storagePath ?? []);
 }

@@ -3,6 +3,7 @@ import {
   LIMITS,
   Refusal,
   targetId,
+  writtenValues,
   type Draft,
   type Source,
   type Tree,
@@ -13,7 +14,7 @@ const MAX_MERGES = 20;
 
 const storyIn = (values: object = {}): string | undefined => (values as Partial<Tree>).story;
 
-export function refuseTooLong(story: string): void {
+export function refuseLongStory(story: string): void {
   if (fitsLength(story, LIMITS.mergedStory)) return;
   const limit = LIMITS.mergedStory.toLocaleString('en');
   throw new Refusal(
@@ -23,7 +24,7 @@ export function refuseTooLong(story: string): void {
   );
 }
 
-export function refuseTooMany(merges: number): void {
+export function refuseManyMerges(merges: number): void {
   if (merges <= MAX_MERGES) return;
   throw new Refusal(413, 'writes', `One batch can merge at most ${MAX_MERGES} edits of stories`);
 }
@@ -39,7 +40,7 @@ export function limitStoryMerges(source: Source, writes: readonly Write[]): (dra
   for (const write of writes) {
     if (write.table !== 'bonsai' || write.op === 'delete') continue;
     const id = targetId(write);
-    const story = storyIn(write.op === 'create' ? write.row : write.set);
+    const story = storyIn(writtenValues(write));
     const current = expected.get(id) ?? source.get('bonsai', id)?.story;
     const base = write.op === 'update' ? storyIn(write.base) : undefined;
     if (story === undefined) continue;
@@ -49,11 +50,11 @@ export function limitStoryMerges(source: Source, writes: readonly Write[]): (dra
     if (write.when || (write.op === 'create' && current !== undefined)) uncertain.add(id);
     if (base === undefined || current === undefined || (isKnown && base === current)) continue;
     uncertain.add(id);
-    [base, current].forEach(refuseTooLong);
-    refuseTooMany(++merges);
+    [base, current].forEach(refuseLongStory);
+    refuseManyMerges(++merges);
   }
   return (draft) => {
     for (const id of merges > 0 ? uncertain : [])
-      refuseTooLong(draft.get('bonsai', id)?.story ?? '');
+      refuseLongStory(draft.get('bonsai', id)?.story ?? '');
   };
 }

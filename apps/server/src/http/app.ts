@@ -5,7 +5,7 @@ import { batchRoute, syncRoute } from '../collection/routes';
 import { exportRoute } from '../export/routes';
 import { photoRoutes } from '../photos/routes';
 import type { Services } from '../services';
-import { hasRoomFor, useSpareRoomIfFull } from '../storage/disk-reserve';
+import { hasRoomFor, giveUpSpareRoomIfFull } from '../storage/disk-reserve';
 import { MINUTE } from '../time';
 import { limitEachAddress } from './address-rate';
 import { answerErrors, BODY_BYTES } from './errors';
@@ -61,7 +61,7 @@ export function buildApp(services: Services): FastifyInstance {
   });
   answerErrors(app, services.log);
   app.addHook('onRequest', ({ method }, reply, done) => {
-    if (method !== 'GET') useSpareRoomIfFull(services);
+    if (method !== 'GET') giveUpSpareRoomIfFull(services);
     reply.header('Cache-Control', 'no-store').header('X-Content-Type-Options', 'nosniff');
     done();
   });

@@ -43,7 +43,7 @@ export interface Upload {
  * Receives a body into a temporary folder, so that many slow uploads at once cost no memory. An
  * account's uploads are then used one by one, so that others' uploads get in between.
  */
-export async function spooled<Result>(
+export async function withSpooledBody<Result>(
   { uid, socket }: FastifyRequest,
   { body, maxBytes, tooLarge }: Upload,
   use: (path: string) => Promise<Result>,

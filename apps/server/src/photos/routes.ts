@@ -2,7 +2,7 @@ import { idField, LIMITS, parseOrRefuse, Refusal, storagePathOf } from '@bonsai/
 import multipart, { type MultipartFile } from '@fastify/multipart';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
-import { oneHeavyJobAtATime, spooled } from '../http/heavy-work';
+import { oneHeavyJobAtATime, withSpooledBody } from '../http/heavy-work';
 import type { Services } from '../services';
 import { makeRoomForPhoto } from '../storage/photo-room';
 import { addFile, findPhoto } from './add-file';
@@ -45,7 +45,7 @@ export async function photoRoutes(app: FastifyInstance, services: Services): Pro
     const { storagePath, uploadState } = await findPhoto(services, request.uid, idIn(request));
     const file = await fileIn(request);
     const upload = { body: file, maxBytes: LIMITS.photoBytes, tooLarge };
-    await spooled(request, upload, async (path) => {
+    await withSpooledBody(request, upload, async (path) => {
       if (uploadState !== 'uploaded') await makeRoomForPhoto(services, request.uid);
       const image = await oneHeavyJobAtATime(() => cleanImage(path));
       await addFile(services, request.uid, storagePath, image);

@@ -45,7 +45,7 @@ export async function refuseWithoutRoom(
   if (!(await hasRoomFor(services, kind))) throw diskFull();
 }
 
-export function useSpareRoomIfFull({ config: { dataDir, databaseUrl } }: Services): void {
+export function giveUpSpareRoomIfFull({ config: { dataDir, databaseUrl } }: Services): void {
   if (!databaseUrl && freeBytes(dataDir) < SPARE_BYTES) rmSync(spareIn(dataDir), { force: true });
 }
 

@@ -8,7 +8,7 @@ import { diskFull, hasRoomFor } from './disk-reserve';
 const ownedBy = (uid: string) =>
   sql<boolean>`files.account = (select id from accounts where uid = ${uid})`;
 
-async function obstacle(services: Services, uid: string): Promise<Refusal | undefined> {
+async function whyNoRoom(services: Services, uid: string): Promise<Refusal | undefined> {
   const { photoQuotaBytes } = services.config;
   const { rows } = await sql<{ bytes: number }>`
     select coalesce(sum(bytes), 0) as bytes from files where ${ownedBy(uid)}
@@ -23,7 +23,7 @@ async function obstacle(services: Services, uid: string): Promise<Refusal | unde
 
 /** Refuses unless one more photo fits. Where none does, the account's deleted photos go early. */
 export async function makeRoomForPhoto(services: Services, uid: string): Promise<void> {
-  if (!(await obstacle(services, uid))) return;
+  if (!(await whyNoRoom(services, uid))) return;
   const unused = await services.database.queries
     .updateTable('files')
     .set({ account: null, eraseAt: 0 })
@@ -32,6 +32,6 @@ export async function makeRoomForPhoto(services: Services, uid: string): Promise
     .returning('key')
     .execute();
   await eraseFiles(services, unused);
-  const refusal = await obstacle(services, uid);
+  const refusal = await whyNoRoom(services, uid);
   if (refusal) throw refusal;
 }

@@ -27,6 +27,9 @@ export const CHECKED_REFERENCES = perTable((table) =>
   REFERENCES.filter((reference) => reference.checked && reference.table === table),
 );
 
+/** The references whose rows outlive their target, and only lose the link. */
+export const CLEARED_REFERENCES = REFERENCES.filter(({ onDelete }) => onDelete !== 'cascade');
+
 /** The reference by which a row of this table belongs to its tree. */
 export function ownerReference(table: OwnedTable): Reference {
   return REFERENCES.find((each) => each.table === table && each.field === 'bonsaiId') as Reference;

@@ -85,3 +85,7 @@ export async function changeRows(
     return (await found.executeTakeFirst())?.cursor ?? 0;
   }
 }
+
+export async function accountIds({ queries }: Scope): Promise<number[]> {
+  return (await queries.selectFrom('accounts').select('id').execute()).map(({ id }) => id);
+}

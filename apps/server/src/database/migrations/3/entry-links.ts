@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Scope } from '../../database';
-import { changeRows, type RowChange } from '../change-tables';
+import { accountIds, changeRows, type RowChange } from '../change-tables';
 
 interface Named {
   id: string;
@@ -22,7 +22,7 @@ function onlyIdFor(field: string, text: string, rows: Named[]): string | undefin
 /** Gives entries the id of the garden or mix that they name, where only one has that name. */
 export async function entryLinks(scope: Scope): Promise<void> {
   const { queries } = scope;
-  for (const { id: account } of await queries.selectFrom('accounts').select('id').execute()) {
+  for (const account of await accountIds(scope)) {
     const namesIn = async (table: string): Promise<Named[]> =>
       (
         await sql<Named>`select id, name from ${sql.table(table)} where account = ${account}`.execute(

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Scope } from '../../database';
-import { addColumns, addRowTable, changeRows } from '../change-tables';
+import { accountIds, addColumns, addRowTable, changeRows } from '../change-tables';
 
 /** The columns of each property in format 2. */
 const PROPERTIES = {
@@ -74,8 +74,7 @@ export async function propertyDays(scope: Scope): Promise<void> {
       (name) => `"${name}" text not null default '{}'`,
     ),
   );
-  const accounts = await scope.queries.selectFrom('accounts').select('id').execute();
-  for (const { id: account } of accounts) {
+  for (const account of await accountIds(scope)) {
     const { rows: trees } = await sql<StoredTree>`
       select t.id, t."updatedAt", t.name, t.species, t."commonName", t.style, t.source,
         t."acquiredOn", t."estGermYear", t."heightCm", t."trunkWidthCm", t."potLengthCm",

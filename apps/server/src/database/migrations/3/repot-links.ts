@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Scope } from '../../database';
-import { changeRows } from '../change-tables';
+import { accountIds, changeRows } from '../change-tables';
 
 const POTTING_FIELDS = ['potSize', 'potDescription', 'substrate'];
 
@@ -15,7 +15,7 @@ interface Saved {
 /** The first release tied a repot to its change entries only by equal times. This stores the link. */
 export async function repotLinks(scope: Scope): Promise<void> {
   const { queries } = scope;
-  for (const { id: account } of await queries.selectFrom('accounts').select('id').execute()) {
+  for (const account of await accountIds(scope)) {
     const { rows } = await sql<Saved>`
       select id, type, change, "bonsaiId" || date || "createdAt" as save from records
       where account = ${account} and type in ('repot', 'propertyChange')

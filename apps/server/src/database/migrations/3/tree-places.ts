@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Scope } from '../../database';
-import { addColumns, addRowTable, changeRows, type RowChange } from '../change-tables';
+import { accountIds, addColumns, addRowTable, changeRows, type RowChange } from '../change-tables';
 
 interface StoredTree {
   id: string;
@@ -76,6 +76,5 @@ export async function treePlaces(scope: Scope): Promise<void> {
     'departure text',
     `"walkIndexes" text not null default '{}'`,
   ]);
-  const accounts = await scope.queries.selectFrom('accounts').select('id').execute();
-  for (const { id } of accounts) await deriveMoves(scope, id);
+  for (const account of await accountIds(scope)) await deriveMoves(scope, account);
 }
