@@ -22,7 +22,7 @@ test('an export says what is unsent, can be stopped, and saves one ZIP', async (
   await phone.tap('Water');
   await phone.tab('Settings');
   await phone.open('Export everything');
-  await phone.see('1 change did not reach the server yet');
+  await phone.see('An export now would lack 1 change');
 
   await phone.setOffline(true);
   await phone.tap('Export');

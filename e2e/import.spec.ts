@@ -44,10 +44,11 @@ test('80 trees and their log come in with few taps, only once, and can be undone
   await phone.choose('Leave out');
   await phone.see('1 new own property');
   await phone.tap('Import 81 trees');
+  await phone.see('Your trees are in');
   await phone.chooseSheet('log.xlsx', log);
   await phone.see('1 new own kind of work');
   await phone.tap('Import 802 records');
-  await phone.see('Imported 802 records');
+  await phone.see('Imported 802 records', 'Your log is in');
   expect(phone.taps).toBe(8);
 
   await stored(({ records }) => records.length).toBe(802);

@@ -94,7 +94,7 @@ const useStyles = themedStyles((palette) => ({
   text: { alignSelf: 'center' },
   heading: { alignItems: 'baseline', columnGap: SPACE.s },
   // A long title wraps beside its day. Only large text pushes the day beneath it.
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 160, maxWidth: '100%' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 128, maxWidth: '100%' },
   hint: { alignSelf: 'center' },
   below: {
     gap: SPACE.s,

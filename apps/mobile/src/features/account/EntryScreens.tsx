@@ -70,7 +70,7 @@ export function SignInScreen(): ReactNode {
 
 export function SignUpScreen(): ReactNode {
   return (
-    <AccountPage title="Sign up" line="One account keeps your collection on all your devices.">
+    <AccountPage title="Sign up" line="One collection, on all of your devices.">
       <EntryForm way="signUp" />
     </AccountPage>
   );

@@ -124,13 +124,13 @@ const useStyles = themedStyles((palette) => ({
   card: { flexDirection: 'row', minHeight: COVER_WIDTH, marginTop: SPACE.s },
   cover: { flex: 1, width: COVER_WIDTH },
   text: { justifyContent: 'center' },
-  main: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACE.m, paddingTop: SPACE.xs },
+  main: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACE.m, paddingVertical: SPACE.s },
   name: { lineHeight: 24 },
-  todos: { alignItems: 'flex-end', paddingLeft: SPACE.s, paddingTop: SPACE.xs },
+  todos: { alignItems: 'flex-end', paddingLeft: SPACE.s },
   noMenu: { width: SPACE.m },
   // With a long name or large text, the controls drop below the words in place of squeezing them.
   line: { justifyContent: 'flex-end' },
-  watering: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACE.m, paddingRight: SPACE.xs },
+  watering: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingLeft: SPACE.m, paddingRight: SPACE.xs },
   link: { textDecorationLine: 'underline' },
   record: {
     flexDirection: 'row',

@@ -1,5 +1,6 @@
 import {
   detailTexts,
+  isKept,
   kindOfWork,
   loggedText,
   pottingTexts,
@@ -56,6 +57,7 @@ export function ImportPreview({ plan }: { plan: ImportPlan }): ReactNode {
   const { made, view, alreadyHere, namesHere, roughDays, treesGivenValues, steps } = plan;
   const formats = { ...useFormats(), properties: view.properties };
   const isLog = made.records.length > 0;
+  const former = made.bonsai.filter((tree) => !isKept(tree)).map(({ name }) => name);
   return (
     <Group heading={steps.length > 0 ? `Will be added: ${countsOf(plan)}` : 'Nothing to add'}>
       {(isLog ? [] : made.bonsai).slice(0, EXAMPLES).map((tree) => (
@@ -75,6 +77,9 @@ export function ImportPreview({ plan }: { plan: ImportPlan }): ReactNode {
           note={someNames(made[table].map(({ name }) => name))}
         />
       ))}
+      {former.length > 0 && (
+        <NoteRow label={count(former.length, 'former tree')} note={someNames(former)} />
+      )}
       {roughDays > 0 && steps.length > 0 && (
         <NoteRow
           label={`${count(roughDays, 'date')} with only a year or a month`}

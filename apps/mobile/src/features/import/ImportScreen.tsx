@@ -13,6 +13,7 @@ import { count, dotted, formatDay } from '@/core/format';
 import { useHoldReload } from '@/core/reload-holds';
 import { SPACE } from '@/core/theme';
 import { useSession } from '@/stores/session';
+import { returnToGardens } from '../navigation/destinations';
 import { awaitsDayOrder, importSessionOf, type ImportSession } from './import-session';
 import { countsOf } from './import-words';
 import { ImportPreview, RowProblems } from './ImportPreview';
@@ -24,6 +25,21 @@ interface Props {
 }
 
 const CUT_OFF = 'Cut off. Choose the file again to finish it.';
+
+const GUIDANCE = {
+  nothing: {
+    heading: 'Bring your records along',
+    line: 'Choose a CSV, TSV or .xlsx file: first your list of trees, then your log of work. You see what it makes before anything is saved.',
+  },
+  trees: {
+    heading: 'Your trees are in',
+    line: 'If you also keep a log of your work, choose that file next.',
+  },
+  records: {
+    heading: 'Your log is in',
+    line: 'Read it in each tree’s history, or in the Journal.',
+  },
+};
 
 function PastImports({ session }: Props): ReactNode {
   const { past, progress } = useStore(session.state);
@@ -79,7 +95,7 @@ function NextStep({ session }: Props): ReactNode {
 }
 
 function Import({ session }: Props): ReactNode {
-  const { open, plan, problem, progress } = useStore(session.state);
+  const { open, plan, problem, progress, imported } = useStore(session.state);
   useEffect(() => {
     attempt(() => session.listPast());
     return () => session.close();
@@ -101,8 +117,10 @@ function Import({ session }: Props): ReactNode {
       {!open && (
         <ScrollView>
           <EmptyState
-            heading="Bring your records along"
-            line="Choose a CSV, TSV or .xlsx file: first your list of trees, then your log of work. You see what it makes before anything is saved."
+            {...GUIDANCE[imported ?? 'nothing']}
+            {...(imported && {
+              otherAction: { label: 'Go to your gardens', onPress: returnToGardens },
+            })}
           />
           <PastImports session={session} />
         </ScrollView>

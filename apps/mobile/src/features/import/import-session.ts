@@ -37,6 +37,8 @@ interface ImportState {
   /** What is under way. While it is `saving`, nothing else can be started. */
   progress: { doing: string; done: number; saving: boolean } | undefined;
   past: PastImport[];
+  /** What has just come in, which decides what the screen suggests next. */
+  imported: 'trees' | 'records' | undefined;
 }
 
 /** The sheet's days can be read in two ways, and the keeper has not said which is meant. */
@@ -44,7 +46,13 @@ export function awaitsDayOrder({ open, plan }: Pick<ImportState, 'open' | 'plan'
   return !!plan?.dayQuestion && !open?.choices.dayOrder;
 }
 
-const CLOSED = { open: undefined, plan: undefined, problem: undefined, progress: undefined };
+const CLOSED = {
+  open: undefined,
+  plan: undefined,
+  problem: undefined,
+  progress: undefined,
+  imported: undefined,
+};
 const WAITS_FOR_SERVER = 'The rest waits until the server has taken the unsent changes.';
 
 const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
@@ -136,11 +144,13 @@ export class ImportSession {
     const next = tables.includes(sheet) && tables[tables.indexOf(sheet) + 1];
     this.close();
     if (next) this.show({ fileName, sheets, sheet: next });
+    else this.state.setState({ imported: plan.made.records.length > 0 ? 'records' : 'trees' });
   }
 
   async undo(past: PastImport): Promise<void> {
     const undo = await this.saving('Finding its rows', () => this.importer.planUndo(past));
     if (undo.steps.length > 0 && !(await ask(undoQuestion(past, undo)))) return;
+    this.close();
     const isSaved = await this.saving('Undoing', (show) => this.importer.undo(past, undo, show));
     const outcome = undo.steps.length > 0 ? 'Undone.' : 'There is nothing to undo.';
     if (isSaved) showToast({ message: `${outcome} ${sparedText(undo)}`.trim() });

@@ -55,9 +55,14 @@ interface TextsProps {
   search: TextSearch;
 }
 
+/** What only some trees of a batch have, such as a pot, is left out unless it was found. */
 function RecordTexts({ records, search }: TextsProps): ReactNode {
   const formats = useFormats();
-  return <Found texts={records.flatMap((record) => textsOf(record, formats))} search={search} />;
+  const byRecord = records.map((record) => textsOf(record, formats));
+  const isOneTree = treeIdsOf(records).length === 1;
+  const isShown = (text: string): boolean =>
+    isOneTree || byRecord.every((texts) => texts.includes(text)) || search.ranges(text).length > 0;
+  return <Found texts={byRecord.flat().filter(isShown)} search={search} />;
 }
 
 /** Old values are read from the history, which the rows of other records are spared. */

@@ -12,15 +12,14 @@ import {
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
+import { ChipRow } from '@/components/Chip';
 import { EntryRow } from '@/components/EntryRow';
 import { Group } from '@/components/Group';
-import { Row } from '@/components/Layout';
 import { openMenu } from '@/components/overlay/overlays';
 import { attempt } from '@/components/overlay/toast';
 import { Screen } from '@/components/Screen';
 import { Meta } from '@/components/Text';
 import { dotted } from '@/core/format';
-import { SPACE } from '@/core/theme';
 import { useKinds } from '@/stores/collection';
 import { openKindForm } from '../navigation/destinations';
 import { commit } from '../saving/commit';
@@ -61,18 +60,18 @@ export function KindsScreen(): ReactNode {
         {suggested.length > 0 && (
           <>
             <Group heading="Add with one tap" />
-            <Row wrap gap="s" style={{ paddingHorizontal: SPACE.l }}>
+            <ChipRow gutter>
               {suggested.map((plan) => (
                 <Button
                   key={plan.name}
-                  look="outline"
+                  look="small"
                   icon={iconOf(plan)}
                   label={plan.name}
                   spoken={`Add ${plan.name}`}
                   onPress={() => attempt(() => add(plan))}
                 />
               ))}
-            </Row>
+            </ChipRow>
           </>
         )}
         <Group heading="Tiles">

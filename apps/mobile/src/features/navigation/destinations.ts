@@ -170,6 +170,10 @@ export function returnToTree(id: string): void {
   router.dismissTo(`/tree/${id}`);
 }
 
+export function returnToGardens(): void {
+  router.dismissTo('/');
+}
+
 export function returnToSettings(): void {
   router.dismissTo('/settings');
 }

@@ -1,17 +1,20 @@
 import { LIMITS, type Picture } from '@bonsai/domain';
 import { use, useState, type ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '@/components/Button';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
 import { Field } from '@/components/form/Field';
 import { WaitForContext } from '@/components/form/use-preparations';
+import { Icon } from '@/components/icons/Icon';
 import { Row } from '@/components/Layout';
 import { Meta } from '@/components/Text';
-import { RADIUS } from '@/core/theme';
+import { Touchable } from '@/components/Touchable';
+import { RADIUS, SPACE, themedStyles } from '@/core/theme';
 import { useChoosePictures } from './choose-pictures';
 import { PhotoImage } from './PhotoImage';
 
 export function PicturesField(): ReactNode {
+  const styles = useStyles();
   const { field, fieldState } = useController<{ pictures: Picture[] }, 'pictures'>({
     name: 'pictures',
   });
@@ -41,14 +44,15 @@ export function PicturesField(): ReactNode {
         {pictures.map((picture, index) => (
           <View key={picture.storagePath}>
             <PhotoImage photo={{ uploadState: 'pending', ...picture }} style={styles.picture} />
-            <View style={styles.corner}>
-              <IconButton
-                look="tinted"
-                icon="close"
-                label={`Remove photo ${index + 1}`}
-                onPress={() => onChange(pictures.filter((other) => other !== picture))}
-              />
-            </View>
+            <Touchable
+              aria-label={`Remove photo ${index + 1}`}
+              onPress={() => onChange(pictures.filter((other) => other !== picture))}
+              style={styles.corner}
+            >
+              <View style={styles.cross}>
+                <Icon name="close" size={16} colour="onPhoto" />
+              </View>
+            </Touchable>
           </View>
         ))}
         {room > 0 && (
@@ -66,7 +70,15 @@ export function PicturesField(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   picture: { width: 112, height: 112, borderRadius: RADIUS.input },
-  corner: { position: 'absolute', top: 0, right: 0 },
-});
+  corner: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-start',
+    padding: SPACE.xs,
+  },
+  cross: { padding: SPACE.xs, borderRadius: RADIUS.round, backgroundColor: palette.photoShade },
+}));

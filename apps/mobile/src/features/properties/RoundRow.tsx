@@ -32,6 +32,7 @@ export function RoundRow({ tree, properties, onNext }: Props): ReactNode {
             // Side by side, labels with a unit would wrap, so the fields show it instead.
             const hasSides = fieldsOf(property).length > 1;
             const isNarrow = isNumeric && !hasSides;
+            const last = loggedText(property, tree, names);
             return (
               <Column
                 key={property.key}
@@ -62,7 +63,7 @@ export function RoundRow({ tree, properties, onNext }: Props): ReactNode {
                     );
                   })}
                 </Row>
-                <Meta>{`Last: ${showValue(property, loggedText(property, tree, names), formats)}`}</Meta>
+                {last !== '' && <Meta>{`Last: ${showValue(property, last, formats)}`}</Meta>}
               </Column>
             );
           })}

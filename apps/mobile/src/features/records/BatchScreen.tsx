@@ -14,9 +14,9 @@ import {
 } from '@bonsai/domain';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Button, type Action } from '@/components/Button';
+import { Button, IconButton, type Action } from '@/components/Button';
 import { Group, GroupRow } from '@/components/Group';
-import { Column, Row } from '@/components/Layout';
+import { Column } from '@/components/Layout';
 import { List } from '@/components/List';
 import { Reading } from '@/components/Reading';
 import { attempt } from '@/components/overlay/toast';
@@ -86,6 +86,16 @@ function BatchView({ group, whole, onEditTrees }: Props): ReactNode {
   return (
     <Screen
       title={batchTitle(records, { ...formats, kinds })}
+      actions={
+        <>
+          {isWork && <IconButton icon="pen" label="Edit" onPress={edit} />}
+          <IconButton
+            icon="bin"
+            label={isWork ? 'Delete' : 'Delete these entries'}
+            onPress={andLeave(() => deleteGroup(records))}
+          />
+        </>
+      }
       footer={isWork && <Button label="Repeat today" onPress={() => attempt(() => repeat(type))} />}
     >
       <List
@@ -100,32 +110,27 @@ function BatchView({ group, whole, onEditTrees }: Props): ReactNode {
         )}
         ListHeaderComponent={
           <>
-            <Column padded gap="m">
-              <Text kind="strong">{formatDay(date)}</Text>
+            <Column padded gap="s" style={{ paddingBottom: 0 }}>
+              <Text kind="name">{formatDay(date)}</Text>
               <WorkChips records={records} />
               {notes !== '' && <Text>{notes}</Text>}
               {pictures.length > 0 && <PhotoStrip photos={pictures} />}
-              <Row gap="s" wrap>
-                {isWork && <Button look="outline" label="Edit" onPress={edit} />}
+            </Column>
+            <Group heading={count(treeIds.length, 'tree')}>
+              <>
+                {whole && <GroupRow colour="green" {...whole} />}
+                {isWork && !whole && (
+                  <GroupRow colour="green" label="Add or drop trees" onPress={onEditTrees} />
+                )}
                 {type === 'repot' && records.length > 1 && (
-                  <Button
-                    look="outline"
+                  <GroupRow
+                    colour="green"
                     label="A pot for each tree"
                     onPress={() => openNewPots(records[0], whole && treeIds)}
                   />
                 )}
-                {isWork && !whole && (
-                  <Button look="outline" label="Add or drop trees" onPress={onEditTrees} />
-                )}
-                <Button
-                  look="danger"
-                  label={isWork ? 'Delete' : 'Delete these entries'}
-                  onPress={andLeave(() => deleteGroup(records))}
-                />
-              </Row>
-              {whole && <Button look="tinted" {...whole} />}
-            </Column>
-            <Group heading={count(treeIds.length, 'tree')} />
+              </>
+            </Group>
           </>
         }
       />

@@ -9,7 +9,7 @@ import { PastDayField } from '../fields/PastDayField';
 import { TypeField } from '../kinds/TypeField';
 import { PicturesField } from '../photos/PicturesField';
 import { PropertyFields } from '../properties/PropertyFields';
-import { TreeChips } from '../tree-names/TreeChips';
+import { TreeNames } from '../tree-names/TreeNames';
 import { DetailFields } from './DetailFields';
 import { PottingPreview } from './PottingPreview';
 
@@ -36,7 +36,7 @@ export function WorkFields({ treeIds, potting, notesFirst, recordedOn }: Props):
   );
   return (
     <FormScroll>
-      <TreeChips treeIds={treeIds} />
+      <TreeNames treeIds={treeIds} />
       {notesFirst && notesAndPhotos}
       <TypeField />
       <PastDayField />

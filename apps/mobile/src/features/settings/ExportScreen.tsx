@@ -92,7 +92,7 @@ export function ExportScreen(): ReactNode {
         )}
         {state.step !== 'ready' && !!unsent && (
           <UnsentNote
-            text={`${unsent} did not reach the server yet. What is still unsent is left out.`}
+            text={`An export now would lack ${unsent} that the server does not have yet.`}
           />
         )}
       </ScrollView>

@@ -6,7 +6,7 @@ import { Tag, ToggleChip } from '@/components/Chip';
 import { Field } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
 import { Column, Row } from '@/components/Layout';
-import { Meta } from '@/components/Text';
+import { Meta, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SPACE } from '@/core/theme';
 import { toggled } from '@/core/toggled';
@@ -46,15 +46,12 @@ export function RepeatFields(): ReactNode {
   const repeatDays = useWatch<TodoTexts, 'repeatDays'>({ name: 'repeatDays' });
   return (
     <>
-      <Column gap="xs">
-        <Row>
-          <ToggleChip
-            label="Every year"
-            on={yearly.value}
-            onPress={() => yearly.onChange(!yearly.value)}
-          />
-        </Row>
-        {!yearly.value && (
+      <Column>
+        {yearly.value ? (
+          <Text kind="label" colour="secondary">
+            Repeat
+          </Text>
+        ) : (
           <TextField
             name="repeatDays"
             label="Repeat every (days)"
@@ -62,6 +59,13 @@ export function RepeatFields(): ReactNode {
             inputMode="numeric"
           />
         )}
+        <Row>
+          <ToggleChip
+            label="Every year"
+            on={yearly.value}
+            onPress={() => yearly.onChange(!yearly.value)}
+          />
+        </Row>
       </Column>
       {!yearly.value && repeatDays.trim() !== '' && <MonthsField />}
     </>

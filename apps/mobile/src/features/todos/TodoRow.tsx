@@ -1,10 +1,8 @@
 import {
-  byName,
   dueDayOf,
   kindOfWork,
   titleOf,
   treeIdsOf,
-  type Collection,
   type Day,
   type Some,
   type Todo,
@@ -14,25 +12,15 @@ import { Button } from '@/components/Button';
 import { EntryRow } from '@/components/EntryRow';
 import { attempt } from '@/components/overlay/toast';
 import { Meta } from '@/components/Text';
-import { capitalise, count, dotted, firstNames, shortDay } from '@/core/format';
+import { capitalise, count, dotted, shortDay } from '@/core/format';
 import { useCollection, useKinds } from '@/stores/collection';
 import { iconOf } from '../kinds/kind-icons';
-import { useWho } from '../tree-names/name-trees';
+import { firstTreeNames, useWho } from '../tree-names/name-trees';
 import { askAndAction } from './action-todos';
 import { dueText, repeatText } from './due-text';
 import { openTodoMenu } from './todo-menu';
 
 const OUTCOMES: Partial<Record<string, string>> = { skipped: 'Skipped', stillFine: 'Still fine' };
-const NAMES_SHOWN = 3;
-
-/** "Ash, Beech, Cedar and 9 more". */
-function namesOf(treeIds: readonly string[], { trees }: Collection): string {
-  const sorted = treeIds.flatMap((id) => trees.get(id) ?? []).sort(byName);
-  return firstNames(
-    sorted.map(({ name }) => name),
-    NAMES_SHOWN,
-  );
-}
 
 interface Props {
   /** To-dos that were made together. */
@@ -47,7 +35,7 @@ interface Props {
 export function TodoRow({ todos, today, withTrees, everyTree }: Props): ReactNode {
   const treeIds = treeIdsOf(todos);
   const who = useWho(treeIds);
-  const names = useCollection((view) => (treeIds.length > 1 ? namesOf(treeIds, view) : ''));
+  const names = useCollection((view) => (treeIds.length > 1 ? firstTreeNames(treeIds, view) : ''));
   const kinds = useKinds();
   const [todo] = todos;
   const title = titleOf(todo, kinds);
@@ -72,7 +60,7 @@ export function TodoRow({ todos, today, withTrees, everyTree }: Props): ReactNod
         )
       }
     >
-      {!!names && <Meta>{names}</Meta>}
+      {!!names && <Meta numberOfLines={1}>{names}</Meta>}
       <Meta {...(isOverdue && { colour: 'danger' })}>
         {isOpen
           ? dotted(capitalise(dueText(todo, today)), repeatText(todo))

@@ -27,7 +27,7 @@ import { commit, onTrees } from '../saving/commit';
 import { chosenTreesRoute } from '../navigation/chosen-trees-route';
 import type { Chosen } from '../navigation/destinations';
 import { useListedIds } from '../navigation/listed-ids';
-import { TreeChips } from '../tree-names/TreeChips';
+import { TreeNames } from '../tree-names/TreeNames';
 import { TypeField } from '../kinds/TypeField';
 import { RepeatFields } from './RepeatFields';
 
@@ -56,7 +56,7 @@ function TodoForm({ treeIds, todos, onSaved }: Chosen & { todos?: readonly Todo[
       }}
     >
       <FormScroll>
-        <TreeChips treeIds={treeIds} />
+        <TreeNames treeIds={treeIds} />
         <TypeField />
         <TextField
           name="title"

@@ -1,6 +1,17 @@
-import type { Collection } from '@bonsai/domain';
-import { count } from '@/core/format';
+import { byName, type Collection } from '@bonsai/domain';
+import { count, firstNames } from '@/core/format';
 import { currentCollection, useCollection } from '@/stores/collection';
+
+const NAMES_SHOWN = 3;
+
+/** "Ash, Beech, Cedar and 9 more". */
+export function firstTreeNames(treeIds: readonly string[], { trees }: Collection): string {
+  const sorted = treeIds.flatMap((id) => trees.get(id) ?? []).sort(byName);
+  return firstNames(
+    sorted.map(({ name }) => name),
+    NAMES_SHOWN,
+  );
+}
 
 function nameTrees(treeIds: readonly string[], { trees }: Collection): string {
   const only = treeIds.length === 1 ? trees.get(treeIds[0] ?? '') : undefined;
