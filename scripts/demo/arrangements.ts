@@ -61,7 +61,7 @@ export function arrange(keeper: Keeper, day: Day, gardenIds: ReadonlyMap<string,
 }
 
 /** What happens a set time before today, so that the sample shows it in any season. */
-export function happenings(keeper: Keeper, day: Day, today: Day): void {
+export function addRecentEvents(keeper: Keeper, day: Day, today: Day): void {
   for (const [name, , , ago, how] of FORMER) {
     if (day !== addDays(today, -ago)) continue;
     keeper.act(day, (all, moment) =>

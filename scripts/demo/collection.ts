@@ -18,7 +18,7 @@ import {
   type Tree,
   type WorkType,
 } from '@bonsai/domain';
-import { arrange, happenings, idsNamed } from './arrangements';
+import { arrange, addRecentEvents, idsNamed } from './arrangements';
 import { Keeper } from './keeper';
 import { writeUpNotebook } from './own-properties';
 import { checkWireAndSkipOnce, samplePlans } from './plans';
@@ -61,7 +61,7 @@ class SampleCollection {
     this.plant(first);
     for (let day = first; day < today; day = addDays(day, 1)) {
       this.tend(day, (yearOf(day) - yearOf(first)) / YEARS);
-      happenings(this.keeper, day, today);
+      addRecentEvents(this.keeper, day, today);
     }
     writeUpNotebook(this.keeper, today);
     this.plan(today);

@@ -6,7 +6,7 @@ import { LIMITS } from '../model/limits';
 import { ROW_FIELDS } from '../model/rows';
 import { DEPARTURE_FIELDS, DEPARTURE_REASONS, type Departure } from '../model/tree-places';
 import { gardenNameProblem } from '../views/gardens';
-import { pastDayField, type NameSchema } from './forms';
+import { pastDayField, type NameSchema } from './shared-fields';
 import { readBy, trimmedField, typedField, type FormSchema } from './typed-field';
 import type { Reading } from './typed-number';
 

@@ -3,9 +3,9 @@ import type { OwnPropertyPlan } from '../actions/own-properties';
 import type { Collection } from '../model/collection';
 import { propertiesOf } from '../model/own-properties';
 import { ROW_FIELDS } from '../model/rows';
-import { nameKey } from '../forms/typed-text';
-import { readBy, trimmedField, typedField, type FormSchema } from './typed-field';
+import { checkedBy, readBy, trimmedField, typedField, type FormSchema } from './typed-field';
 import type { Reading } from './typed-number';
+import { nameKey } from './typed-text';
 
 export interface OwnPropertyTexts {
   name: string;
@@ -22,8 +22,7 @@ function readChoices(typed: string): Reading<string[]> {
   const distinct = lines.filter(
     (line, index) => lines.findIndex((other) => nameKey(other) === nameKey(line)) === index,
   );
-  const result = v.safeParse(FIELDS.choices, distinct);
-  return result.success ? { value: result.output } : { problem: result.issues[0].message };
+  return checkedBy(FIELDS.choices, distinct);
 }
 
 /** `editedId` is the property that the form opened with, which may keep its own name. */

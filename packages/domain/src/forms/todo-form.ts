@@ -6,7 +6,7 @@ import { RANGES } from '../model/limits';
 import { dueDayOf, firstDayInSeason, repeatsYearly } from '../model/next-due';
 import { ROW_FIELDS, type Todo } from '../model/rows';
 import { labelsOf, ownTitleOf } from '../model/work-types';
-import { kindKeyField, withKindFields } from './forms';
+import { kindKeyField, withKindFields } from './shared-fields';
 import { readDueDay, trimmedField, typedField, type FormSchema } from './typed-field';
 import { readNumber, type Reading } from './typed-number';
 

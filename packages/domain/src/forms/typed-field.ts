@@ -20,10 +20,14 @@ export function typedField<Value>(
   );
 }
 
+export function checkedBy<Value>(field: Field<Value>, input: unknown): Reading<Value> {
+  const result = v.safeParse(field, input);
+  return result.success ? { value: result.output } : { problem: result.issues[0].message };
+}
+
 /** Reads a text by the rule that the server holds it to. */
 export function readBy<Value>(field: Field<Value>, typed: string): Reading<Value> {
-  const result = v.safeParse(field, typed.trim());
-  return result.success ? { value: result.output } : { problem: result.issues[0].message };
+  return checkedBy(field, typed.trim());
 }
 
 export function trimmedField<Value>(field: Field<Value>): FormSchema<string, Value> {

@@ -7,7 +7,7 @@ import { kindFieldsOf } from '../model/kind-keys';
 import type { Property } from '../model/properties';
 import type { TreeRecord, Units } from '../model/rows';
 import { detailKeysOf, labelsOf, WORK_TYPES, type RecordType } from '../model/work-types';
-import { kindKeyField, notesField, pastDayField, withKindFields } from './forms';
+import { kindKeyField, notesField, pastDayField, withKindFields } from './shared-fields';
 import { propertyFormSchema, type PropertyTexts } from './property-form';
 import { trimmedField, type FormSchema } from './typed-field';
 

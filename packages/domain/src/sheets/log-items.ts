@@ -5,7 +5,7 @@ import { fitsLength } from '../model/fields';
 import { kindKeyOf } from '../model/kind-keys';
 import { LIMITS } from '../model/limits';
 import { REPOT_PROPERTIES } from '../model/properties';
-import { loggedValue } from '../model/property-log';
+import { changeTo, loggedValue } from '../model/property-log';
 import { ROW_FIELDS, type Tree, type TreeRecord } from '../model/rows';
 import { keysIn, valuesOfKey, type TreeValues } from '../model/tree-values';
 import { labelsOf } from '../model/work-types';
@@ -104,8 +104,7 @@ export function itemsOf(
     ...keys
       .filter((key) => !potted.includes(key))
       .map((field) => {
-        const { text: to, id } = loggedValue(field, values, sheet.named.view);
-        const change = { field, from: '', to, ...(id && { toId: id }) };
+        const change = changeTo(field, loggedValue(field, values, sheet.named.view));
         const entry = { id: '', bonsaiId, type: 'propertyChange', date, change } as const;
         return {
           number,

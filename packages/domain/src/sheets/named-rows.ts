@@ -3,6 +3,8 @@ import { addKind, type KindPlan } from '../actions/kinds';
 import { addOwnProperty, type OwnPropertyPlan } from '../actions/own-properties';
 import { addSubstrate } from '../actions/substrates';
 import { addTree } from '../actions/trees';
+import { checkedBy } from '../forms/typed-field';
+import type { Reading } from '../forms/typed-number';
 import { nameKey } from '../forms/typed-text';
 import { collectionOf, type Collection, type Moment } from '../model/collection';
 import { perTable, ROW_FIELDS, type Row, type Table } from '../model/rows';
@@ -131,12 +133,6 @@ export class NamedRows {
 const SCHEMAS = { bonsai: v.object(ROW_FIELDS.bonsai), records: v.object(ROW_FIELDS.records) };
 
 /** Holds a row of our own sheet to the server's rules, since its data may have been edited. */
-export function checkedRow<T extends keyof typeof SCHEMAS>(
-  table: T,
-  row: object,
-): { value: Row<T> } | { problem: string } {
-  const result = v.safeParse(SCHEMAS[table], row);
-  return result.success
-    ? { value: result.output as Row<T> }
-    : { problem: result.issues[0].message };
+export function checkedRow<T extends keyof typeof SCHEMAS>(table: T, row: object): Reading<Row<T>> {
+  return checkedBy<object>(SCHEMAS[table], row) as Reading<Row<T>>;
 }

@@ -100,10 +100,11 @@ export async function planLog(
   const [findKind, identify] = [kindFinder(sheet.named), identifier()];
   const items = await sheet.each(rows, [0.25, 0.75], (row) => {
     const [ofRow, work] = [trees.of(row), () => findKind(row.work)];
-    const isOwn = row.stored?.id && ofRow[0];
-    return (isOwn ? [ownItem(row, isOwn, work, sheet)] : itemsOf(row, ofRow, work(), sheet)).map(
-      identify,
-    );
+    const ownTree = row.stored?.id && ofRow[0];
+    const asked = ownTree
+      ? [ownItem(row, ownTree, work, sheet)]
+      : itemsOf(row, ofRow, work(), sheet);
+    return asked.map(identify);
   });
 
   const treeIds = new Set(items.map(({ record }) => record.bonsaiId));

@@ -3,7 +3,7 @@ import type { Day } from '../model/day';
 import type { KindKey } from '../model/kind-keys';
 import type { Tag, Tree } from '../model/rows';
 import { distinctTags, treesTagged } from '../model/tags';
-import { searchTrees } from './search';
+import { searchTrees } from './tree-search';
 import { lastDone, wiredSince, type Summaries } from './summary';
 import { byName, earliestFirst } from './tree-order';
 
