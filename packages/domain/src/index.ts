@@ -74,6 +74,7 @@ export * from './model/property-kinds';
 export * from './model/property-log';
 export * from './model/row-order';
 export * from './model/rows';
+export * from './model/storage-paths';
 export * from './model/suggestions';
 export { treesTagged } from './model/tags';
 export * from './model/timeline';

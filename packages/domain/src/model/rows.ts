@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { changeField, pottingChangeField } from './change-fields';
 import {
   booleanField,
   choiceField,
@@ -18,6 +19,7 @@ import {
 } from './fields';
 import { LIMITS, RANGES } from './limits';
 import { HIDEABLE_PROPERTIES, PROPERTY_FIELDS } from './properties';
+import { storagePathField } from './storage-paths';
 import { TODO_PLAN_FIELDS } from './todo-fields';
 import { TREE_PLACE_FIELDS } from './tree-places';
 import { RECORD_TYPES, WORK_TYPES } from './work-types';
@@ -52,25 +54,6 @@ const bonsai = {
   updatedAt: timeField,
 };
 
-const changeFields = {
-  field: textField('Field'),
-  from: textField('Old value', LIMITS.notes),
-  to: textField('New value', LIMITS.notes),
-  /** The garden or mix that `from` or `to` names. */
-  fromId: v.exactOptional(idField),
-  toId: v.exactOptional(idField),
-  /** When `from` was known, or null if the entry replaced nothing. The first release left it out. */
-  fromKnown: v.exactOptional(
-    v.nullable(v.strictObject({ day: dayField('Day'), savedAt: timeField }, objectMessage)),
-  ),
-};
-
-/** One property that a repot set. With logging on, it names its change entry. */
-const pottingChange = v.strictObject(
-  { ...changeFields, entryId: v.exactOptional(idField) },
-  objectMessage,
-);
-
 const TOO_MANY_PHOTOS = `A record takes at most ${LIMITS.recordPhotos} photos`;
 const TOO_MUCH_POTTING = `A repot sets at most ${LIMITS.pottingValues} properties`;
 
@@ -85,8 +68,8 @@ const record = {
   photoIds: optionalList(idField, LIMITS.recordPhotos, TOO_MANY_PHOTOS),
   details: mapField(textField('Detail'), textField('Detail'), LIMITS.recordDetails),
   /** The pot and mix that a repot put the tree into. */
-  potting: optionalList(pottingChange, LIMITS.pottingValues, TOO_MUCH_POTTING),
-  change: orNull(v.strictObject(changeFields, objectMessage)),
+  potting: optionalList(pottingChangeField, LIMITS.pottingValues, TOO_MUCH_POTTING),
+  change: orNull(changeField),
   fromTodoId: orNull(idField),
   batchId: orNull(idField),
   /** With a derived id: names the save that made it, for as long as that save alone may undo it. */
@@ -110,19 +93,10 @@ const todo = {
   createdAt: timeField,
 };
 
-const FILES = '/files/';
-const NOT_A_PATH = `A storage path is ${FILES} and a UUID`;
-
-export const storagePathOf = (fileId: string): string => FILES + fileId;
-export const fileIdOf = (storagePath: string): string => storagePath.slice(FILES.length);
-
 const photo = {
   id: idField,
   bonsaiId: idField,
-  storagePath: v.pipe(
-    v.string(NOT_A_PATH),
-    v.check((path) => path.startsWith(FILES) && v.is(idField, fileIdOf(path)), NOT_A_PATH),
-  ),
+  storagePath: storagePathField,
   width: numberField('Width', RANGES.pixels),
   height: numberField('Height', RANGES.pixels),
   takenOn: dayField('Photo date'),
