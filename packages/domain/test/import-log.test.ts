@@ -136,6 +136,26 @@ test('like rows are separate records, like work on one day is a batch, and none 
   expect(await world.plan(rows)).toMatchObject({ steps: [], alreadyHere: 4 });
 });
 
+test('a day’s measurements come in as one round, with no kind of work made for them', async () => {
+  const rows = `Date|Tree|Work|Height|Notes
+    2020-10-28|Juniper|Measured|40
+    2020-10-28|Maple|Measured|25|From the rim
+    2021-10-28|Maple|Measured|28`;
+  await world.import(rows);
+  expect(lines().sort()).toEqual([
+    '2020-10-28 · Juniper · 40',
+    '2020-10-28 · Maple · 25',
+    '2020-10-28 · Maple · Note · From the rim',
+    '2021-10-28 · Maple · 28',
+  ]);
+  expect(world.rows('kinds')).toEqual([]);
+  const batchOf = (height: string) =>
+    world.history().find(({ change }) => change?.to === height)!.batchId;
+  expect(batchOf('40')).not.toBeNull();
+  expect([batchOf('25'), batchOf('28')]).toEqual([batchOf('40'), null]);
+  expect(await world.plan(rows)).toMatchObject({ steps: [] });
+});
+
 test('a log that lacks its tree or date column says which to choose', async () => {
   const rows = 'Date|Tree|Work\n2020-01-01|Maple|Water';
   await expect(world.plan(rows, { roles: ['date', 'notes', 'kind'] })).rejects.toThrow('the tree');

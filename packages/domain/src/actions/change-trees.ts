@@ -32,6 +32,8 @@ export interface EditOptions {
   reason?: string;
   /** Logs this edit even though logging is off. */
   alwaysLog?: boolean;
+  /** Joins the entries to those of other calls. */
+  batchId?: string | null;
 }
 
 export interface PlannedChange {
@@ -122,10 +124,10 @@ export function changeTrees(
   edits: readonly TreeEdit[],
   collection: Collection,
   moment: Moment,
-  { day = moment.today, reason: notes = '', alwaysLog = false }: EditOptions = {},
+  { day = moment.today, reason: notes = '', alwaysLog = false, ...options }: EditOptions = {},
 ): Write[] {
   const logs = alwaysLog || collection.settings.logPropertyChanges;
-  const batchId = batchIdFor(edits, moment);
+  const batchId = options.batchId ?? batchIdFor(edits, moment);
   return edits.flatMap(({ treeId: bonsaiId, values }) => {
     const tree = collection.trees.get(bonsaiId);
     if (!tree) return [];

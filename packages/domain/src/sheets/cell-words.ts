@@ -35,6 +35,11 @@ export const workTypeNamed = meaningsIn<WorkType>({
   note: 'note,notes,noted,observation,notiz,nota,notitie,notatka,заметка,メモ,备注,메모',
 });
 
+export const measuringNamed = meaningsIn({
+  measuring:
+    'measure,measured,measuring,measurement,measurements,messen,gemessen,messung,mesure,mesuré,medición,medida,medição,misura,meting,pomiar,mätning,замер,измерение,計測,測定,测量,측정',
+});
+
 /** What a status, or a word in place of a garden, says of whether the tree is still kept. */
 const statusNamed = meaningsIn<DepartureReason | 'kept'>({
   kept: 'alive,living,kept,active,owned,lebt,vivant,vivo,levend,жив,生存',

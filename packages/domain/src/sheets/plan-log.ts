@@ -6,6 +6,7 @@ import { groupBy } from '../model/group-by';
 import { withIdsReplaced } from '../model/ids-within';
 import { compareText } from '../model/row-order';
 import type { Tree, TreeRecord } from '../model/rows';
+import { treeIdsOf } from '../views/history';
 import { create, type Write } from '../wire/writes';
 import { kindFinder } from './find-kinds';
 import { idPrefixOf, originFrom, originOf, repeatCounter, withoutStored } from './imported-ids';
@@ -31,14 +32,18 @@ function identifier(): (item: LogItem) => Identified {
     const content = isOwn ? record.id : contentOf(record);
     const count = repeat(content);
     const origin = isOwn && count === '0' ? originOf(content) : originFrom(content, count);
-    return Object.assign(item, { origin, batchKey: isOwn ? '' : `${count}\n${workKey(record)}` });
+    // The values of one day go together whatever they are, as those of a measuring round do.
+    const shared = record.change ? record.date : workKey(record);
+    return Object.assign(item, { origin, batchKey: isOwn ? '' : `${count}\n${shared}` });
   };
 }
 
 /** Like work on one day on several trees is one batch, as if it had been recorded in the app. */
 function batchIdsOf(items: readonly Identified[]): Map<string, string> {
-  const work = items.filter(({ record, isOwn }) => !isOwn && !record.change);
-  const batches = [...groupBy(work, ({ batchKey }) => batchKey)].filter(([, all]) => all[1]);
+  const work = items.filter(({ isOwn }) => !isOwn);
+  const batches = [...groupBy(work, ({ batchKey }) => batchKey)].filter(
+    ([, all]) => treeIdsOf(all.map(({ record }) => record)).length > 1,
+  );
   return new Map(batches.map(([key]) => [key, derivedId('imported batch', key)]));
 }
 
@@ -68,13 +73,14 @@ function itemWriter(
         create('records', { ...(pointsAtRows ? withIdsReplaced(record, here) : record), id }),
       ];
     }
+    const batchId = batchIds.get(batchKey) ?? null;
     if (record.change && values) {
       const edit = { treeId: record.bonsaiId, values };
       const writes = changeTrees(
         [edit],
         view,
         { ...moment, newId: () => id },
-        { day: record.date },
+        { day: record.date, batchId },
       );
       return writes.some(({ op }) => op === 'create') ? writes : [];
     }
@@ -86,7 +92,6 @@ function itemWriter(
       : {};
     // The work of one day keeps the order of its rows.
     const createdAt = new Date(firstSavedAt + number).toISOString();
-    const batchId = batchIds.get(batchKey) ?? null;
     return [create('records', { ...record, id, potting, batchId, createdAt }), ...writes];
   };
 }

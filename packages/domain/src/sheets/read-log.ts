@@ -5,6 +5,7 @@ import type { Day } from '../model/day';
 import { ROW_FIELDS, type Tree } from '../model/rows';
 import type { TreeValues } from '../model/tree-values';
 import type { AppData } from './app-data';
+import { measuringNamed } from './cell-words';
 import type { Cell, SheetRow } from './find-table';
 import { treeFinder } from './find-trees';
 import { valueOf } from './read-cells';
@@ -47,6 +48,8 @@ export function readLogRow(sheetRow: SheetRow, sheet: SheetReader): LogRow {
   sheet.eachCell(sheetRow, row.notes, (column, cell) => readCell(row, column, cell));
   if (row.date === '') throw new NotPossible('It has no date');
   if (row.tree + row.treeNumber === '') throw new NotPossible('It names no tree');
+  // The values are the whole of a measuring, so it needs no record or kind of work beside them.
+  if (row.values && !row.stored && measuringNamed(row.work)) row.work = '';
   return row;
 }
 

@@ -130,7 +130,13 @@ const useStyles = themedStyles((palette) => ({
   noMenu: { width: SPACE.m },
   // With a long name or large text, the controls drop below the words in place of squeezing them.
   line: { justifyContent: 'flex-end' },
-  watering: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingLeft: SPACE.m, paddingRight: SPACE.xs },
+  watering: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 120,
+    paddingLeft: SPACE.m,
+    paddingRight: SPACE.xs,
+  },
   link: { textDecorationLine: 'underline' },
   record: {
     flexDirection: 'row',
