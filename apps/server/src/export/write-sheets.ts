@@ -1,100 +1,73 @@
-import { stat, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import {
-  groupBy,
-  headerCells,
-  rowCells,
-  settingsWithDefaults,
-  TABLES,
-  type Row,
-  type Settings,
-  type Table,
-  type TreeRecord,
-} from '@bonsai/domain';
-import { stringify } from 'csv-stringify/sync';
-import { accountState } from '../collection/account-state';
-import { STAMPS_PER_MS } from '../collection/account-transaction';
+import { once } from 'node:events';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { WriteStream } from 'fs-capacitor';
+import pLimit from 'p-limit';
 import type { Services } from '../services';
-import { linesByDay, type DatedLines } from './lines-by-day';
-import { listPhotoFiles, type PhotoFile } from './photo-files';
-import { readNames } from './read-names';
-import { pagesOf, pagesOfTrees } from './read-rows';
-import { SETTINGS_SHEET, sheetsOf, type Sheet } from './sheets';
+import { readAccount } from './read-account';
 
-/** A photo in the file store or, without a `key`, a sheet in the export's folder. */
-export type ExportFile = Omit<PhotoFile, 'key'> & { key?: string };
-
-type Pages<Item> = AsyncIterable<Item[]> | Item[][];
-
-// Every cell is quoted, since a program that also splits at ";" or a tab could find a formula after one.
-const CSV = { quoted: true, record_delimiter: 'windows' } as const;
-
-// Without the byte-order mark, Excel does not take the text for UTF-8.
-const headerLine = <Item>({ columns }: Sheet<Item>): string =>
-  stringify([headerCells(columns)], { ...CSV, bom: true });
-
-const linesFor = <Item>({ columns }: Sheet<Item>, items: Item[]): string =>
-  stringify(
-    items.map((item) => rowCells(columns, item)),
-    CSV,
-  );
-
-async function* linesOf<Item>(sheet: Sheet<Item>, pages: Pages<Item>): AsyncGenerator<string> {
-  for await (const page of pages) yield linesFor(sheet, page);
+export interface ExportFile {
+  /** Its path within the ZIP. */
+  name: string;
+  /** Of a sheet, as much as is written so far. */
+  size: number;
+  open(): Promise<Readable | undefined> | Readable;
 }
 
-async function* datedLinesOf(
-  sheet: Sheet<TreeRecord>,
-  pages: Pages<TreeRecord>,
-): AsyncGenerator<DatedLines[]> {
-  for await (const page of pages) {
-    yield Array.from(
-      groupBy(page, ({ date }) => date),
-      ([day, records]) => ({ day, text: linesFor(sheet, records) }),
-    );
+export interface Contents {
+  files: ExportFile[];
+  /** Settles once the sheets are whole, and the snapshot is let go. */
+  written: Promise<void>;
+}
+
+/** Each holds a connection to the database while it is written. */
+const writing = pLimit(2);
+
+// An error reaches the download through `written`, and through the reading of the sheet.
+const ignore = (): void => undefined;
+
+/** A file that can be read while it grows. It is closed and erased at the signal. */
+async function growingSheet(name: string, folder: string, signal: AbortSignal) {
+  signal.throwIfAborted();
+  const stream = new WriteStream({ tmpdir: () => folder }).on('error', ignore);
+  signal.addEventListener('abort', () => stream.destroy());
+  await once(stream, 'ready');
+  const file = { name, size: 0, open: () => stream.createReadStream().on('error', ignore) };
+  async function* counted(text: AsyncIterable<string>): AsyncGenerator<string> {
+    for await (const part of text) {
+      file.size += Buffer.byteLength(part);
+      yield part;
+    }
   }
+  return { file, fill: (text: AsyncIterable<string>) => pipeline(counted(text), stream) };
 }
 
 /**
- * Writes an account's sheets from one snapshot, which is thus held for seconds however slow the
- * download is. The photos need none: a file never changes, and outlives its last row by days.
+ * Starts writing an account's sheets into a folder, so that its snapshot is held for seconds however
+ * slow the download is. It resolves as soon as the files are known, and they can be read from then on.
  */
-export function writeSheets(
-  { database, files }: Services,
+export function startSheets(
+  services: Services,
   uid: string,
   folder: string,
   signal: AbortSignal,
-): Promise<ExportFile[]> {
-  return database.readLong(async (queries) => {
-    const scope = { queries, dialect: database.dialect };
-    const account = await accountState(scope, uid, 'read');
-    const everyRow = { account: account.id, after: 0, upTo: account.cursor * STAMPS_PER_MS };
-    const snapshot = { ...scope, everyRow };
-    const settings = settingsWithDefaults(JSON.parse(account.settings) as Partial<Settings>);
-    const names = await readNames(snapshot, settings);
-    const photos = await listPhotoFiles(snapshot, files, names.trees, signal);
-    const tableSheets = sheetsOf({ ...names, photoPath: (id) => photos.get(id)?.name });
-
-    const sheets: ExportFile[] = [];
-    async function write<Item>(
-      sheet: Sheet<Item>,
-      lines: AsyncIterable<string | Buffer>,
-    ): Promise<void> {
-      const path = join(folder, sheet.file);
-      await writeFile(path, headerLine(sheet));
-      await writeFile(path, lines, { flag: 'a', signal });
-      sheets.push({ name: sheet.file, size: (await stat(path)).size });
-    }
-    const writeTable = <T extends Table>(table: T): Promise<void> =>
-      write<Row<T>>(tableSheets[table], linesOf(tableSheets[table], pagesOf(snapshot, table)));
-
-    const { bonsai, records } = tableSheets;
-    await write(bonsai, linesOf(bonsai, pagesOfTrees(snapshot, [...names.trees.keys()])));
-    const asSaved = datedLinesOf(records, pagesOf(snapshot, 'records'));
-    await write(records, linesByDay(asSaved, join(folder, 'unsorted'), signal));
-    for (const table of TABLES)
-      if (table !== 'bonsai' && table !== 'records') await writeTable(table);
-    await write(SETTINGS_SHEET, linesOf(SETTINGS_SHEET, [[settings]]));
-    return [...sheets, ...photos.values()];
+): Promise<Contents> {
+  return new Promise((resolve, reject) => {
+    const written: Promise<void> = writing(() =>
+      readAccount(services, uid, signal, async (texts, photos) => {
+        const sheets = [];
+        for (const { name, text } of texts) {
+          sheets.push({ text, ...(await growingSheet(name, folder, signal)) });
+        }
+        const pictures = photos.map(({ name, size, key }) => ({
+          name,
+          size,
+          open: () => services.files.get(key),
+        }));
+        resolve({ files: [...sheets.map(({ file }) => file), ...pictures], written });
+        for (const { text, fill } of sheets) await fill(text);
+      }),
+    );
+    written.catch(reject);
   });
 }

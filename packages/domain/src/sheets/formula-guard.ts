@@ -15,12 +15,12 @@ const SURVIVES = /^(?:\d{4}-\d\d-\d\d|(?:0|[1-9]\d{0,10})(?:\.\d*[1-9])?)$/;
 
 function needsGuard(text: string): boolean {
   const bare = text.replace(/^'+/, '');
-  return MAY_RUN.test(bare) || (!SURVIVES.test(bare) && MAY_CONVERT.test(bare));
+  return MAY_RUN.test(bare) || (MAY_CONVERT.test(bare) && !SURVIVES.test(bare));
 }
 
 /** Puts an apostrophe before a text that a spreadsheet would run as a formula, or would rewrite. */
 export function guardText(text: string): string {
-  return needsGuard(text) ? `'${text}` : text;
+  return text && needsGuard(text) ? `'${text}` : text;
 }
 
 /** The reverse of `guardText`. A cultivar such as 'Deshojo' keeps its apostrophe. */
