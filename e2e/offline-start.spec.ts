@@ -119,11 +119,14 @@ test('a new release replaces the kept one only when it is whole and nothing is b
   await phone.tap('Add record');
   await phone.fill({ Notes: 'Half a thought' });
   await writeFile(script, whole);
-  const keptPage = () => page.evaluate(`fetch('/').then((reply) => reply.text())`);
+  await page.evaluate(`void (window.oldWorker = navigator.serviceWorker.controller)`);
+  // A worker gives way only once it is idle, so nothing is fetched while the next one is on its way.
+  const isOnItsWay = `navigator.serviceWorker.ready.then((kept) => !!(kept.installing ?? kept.waiting))`;
   await expect(async () => {
-    await phone.sync();
-    expect(await keptPage()).toContain(newEntry);
+    if (!(await page.evaluate(isOnItsWay))) await phone.sync();
+    expect(await page.evaluate('navigator.serviceWorker.controller === oldWorker')).toBe(false);
   }).toPass();
+  expect(await page.evaluate(`fetch('/').then((reply) => reply.text())`)).toContain(newEntry);
   await host.stop();
   await phone.pick('Prune');
   await expect(phone.field('Notes')).toHaveValue('Half a thought');
