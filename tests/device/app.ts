@@ -165,6 +165,7 @@ export class App {
         [...files.keys()].flatMap((key) =>
           key.startsWith(prefix) ? key.slice(prefix.length) : [],
         ),
+      held: async (names) => new Set(names.filter((name) => files.has(prefix + name))),
       write: async (name, bytes) => void files.set(prefix + name, bytes),
       keep: () => Promise.reject(new Error('There is no picker here')),
       uri: async (name) => (files.has(prefix + name) ? `file:${name}` : undefined),

@@ -5,6 +5,8 @@ import type { KeyValueStore } from '../storage/storage';
 /** One account's photo files on the device, by name. */
 export interface PhotoFiles {
   names(): Promise<string[]>;
+  /** Those of these files that are here. */
+  held(names: string[]): Promise<Set<string>>;
   write(name: string, bytes: Uint8Array): Promise<void>;
   /** Moves a picture that the picker made into the app's own storage. */
   keep(name: string, pickedUri: string): Promise<void>;

@@ -11,6 +11,8 @@ export function photoFilesOf(scope: string): PhotoFiles {
 
   return {
     names: () => Promise.resolve(folder.list().map(({ name }) => name.slice(0, -EXTENSION.length))),
+    // Listing a folder of thousands would freeze the app for a second.
+    held: (names) => Promise.resolve(new Set(names.filter(existing))),
     async write(name, bytes) {
       // Written beside its place and then moved, so that no half of a file is ever shown.
       const partial = fileOf(`${name}.partial`);

@@ -6,9 +6,15 @@ export function photoFilesOf(scope: string): PhotoFiles {
   const prefix = `photos/${scope}/`;
   const urls = new Map<string, string>();
   const read = (name: string): Promise<Blob | undefined> => get<Blob>(prefix + name, indexedDb);
+  const names = async (): Promise<string[]> =>
+    (await indexedKeys(prefix)).map((key) => key.slice(prefix.length));
 
   return {
-    names: async () => (await indexedKeys(prefix)).map((key) => key.slice(prefix.length)),
+    names,
+    async held(wanted) {
+      const here = new Set(await names());
+      return new Set(wanted.filter((name) => here.has(name)));
+    },
     write: (name, bytes) => set(prefix + name, new Blob([bytes as BlobPart]), indexedDb),
     async keep(name, pickedUri) {
       await set(prefix + name, await (await fetch(pickedUri)).blob(), indexedDb);

@@ -30,6 +30,7 @@ export class Uploader {
   /** The files that sending again would not help. Only these wait for the keeper's Retry. */
   private final = new Set<string>();
   private readonly sent = new WeakSet<Photo>();
+  private readonly elsewhere = new WeakSet<Photo>();
   private readonly tries = new Map<string, Tries>();
   private busy = false;
 
@@ -47,12 +48,8 @@ export class Uploader {
   }
 
   /** One photo for each file that exists on this device alone. Others wait for their own device. */
-  async waitingPhotos(): Promise<Photo[]> {
-    const waiting: Photo[] = [];
-    for (const [path, [photo]] of groupBy(this.replica.pendingPhotos(), pathOf)) {
-      if (await this.replica.device.files.uploadPart(fileIdOf(path))) waiting.push(photo);
-    }
-    return waiting;
+  waitingPhotos(): Promise<Photo[]> {
+    return this.heldHere(this.replica.pendingPhotos());
   }
 
   /** Rejects when the server cannot be reached. The files then stay pending. */
@@ -61,7 +58,7 @@ export class Uploader {
     this.busy = true;
     try {
       const tried = new Set<string>();
-      for (let due; (due = this.duePhotos(tried)).length > 0;) {
+      for (let due; (due = await this.duePhotos(tried)).length > 0;) {
         for (const photo of due) {
           tried.add(photo.storagePath);
           if (!(await this.upload(photo))) return;
@@ -84,12 +81,24 @@ export class Uploader {
     return this.keepFailures(Object.fromEntries(kept));
   }
 
+  /** A file is kept before its row is saved, so one that is missing need not be looked for again. */
+  private async heldHere(photos: Iterable<Photo>): Promise<Photo[]> {
+    const asked = [...photos].filter((photo) => !this.elsewhere.has(photo));
+    if (asked.length === 0) return [];
+    const fileOf = (photo: Photo): string => fileIdOf(photo.storagePath);
+    const held = await this.replica.device.files.held(asked.map(fileOf));
+    for (const photo of asked) if (!held.has(fileOf(photo))) this.elsewhere.add(photo);
+    const here = asked.filter((photo) => held.has(fileOf(photo)));
+    return [...groupBy(here, pathOf).values()].map(([photo]) => photo);
+  }
+
   /** A file that never gets through goes last, so that it holds up no other. */
-  private duePhotos(tried: Set<string>): Photo[] {
+  private async duePhotos(tried: Set<string>): Promise<Photo[]> {
     const triesOf = (photo: Photo): number => this.tries.get(photo.storagePath)?.count ?? 0;
-    return [...groupBy(this.replica.cache.current.rows.of('photos').values(), pathOf)]
-      .filter(([path, [photo]]) => !tried.has(path) && !this.sent.has(photo) && this.isDue(path))
-      .map(([, [photo]]) => photo)
+    return (await this.heldHere(this.replica.cache.current.rows.of('photos').values()))
+      .filter(
+        (photo) => !tried.has(pathOf(photo)) && !this.sent.has(photo) && this.isDue(pathOf(photo)),
+      )
       .sort((a, b) => triesOf(a) - triesOf(b));
   }
 
