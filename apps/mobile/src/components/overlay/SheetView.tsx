@@ -1,32 +1,25 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  useBottomSheetTimingConfigs,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MOTION_MS, RADIUS, SPACE, themedStyles } from '@/core/theme';
+import { MOTION_MS, SPACE, themedStyles } from '@/core/theme';
 import { IconButton } from '../Button';
-import { InputContext } from '../form/input-context';
 import { Row } from '../Layout';
 import { shieldFromSecondTap } from '../tap-shield';
 import { Text } from '../Text';
 import { closeSheet, type Sheet } from './overlays';
-import { SheetInput } from './sheet-input';
-import { SheetWithFooter } from './SheetWithFooter';
+import { SheetPanel } from './SheetPanel';
 import { useDismissKey } from './use-dismiss-key';
 
-const GRIP_HEIGHT = 4;
-const HANDLE_HEIGHT = GRIP_HEIGHT + 2 * SPACE.s;
+/** With large text, the footer scrolls by itself rather than cover the whole sheet. */
+const FOOTERS_MOST = 0.62;
 
-// The library's own background and handle announce themselves as sliders.
-function Background({ style }: BottomSheetBackgroundProps): ReactNode {
-  return <View style={[style, useStyles().background]} />;
-}
-
-function Handle(): ReactNode {
-  return <View style={useStyles().handle} />;
+function useRisen(): [boolean, () => void] {
+  const [risen, setRisen] = useState(false);
+  useEffect(() => {
+    const atTheLatest = setTimeout(() => setRisen(true), 3 * MOTION_MS);
+    return () => clearTimeout(atTheLatest);
+  }, []);
+  return [risen, () => setRisen(true)];
 }
 
 interface Props extends Sheet {
@@ -43,34 +36,17 @@ export function SheetView({
   onClosed,
 }: Props): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const sheet = useRef<BottomSheet>(null);
-  const timing = useBottomSheetTimingConfigs({ duration: MOTION_MS });
+  const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const [risen, onRisen] = useRisen();
   useDismissKey(closeSheet);
-  // A touch that begins on a rising tile would end on the one below it.
-  const [risen, setRisen] = useState(false);
-  useEffect(() => {
-    const atTheLatest = setTimeout(() => setRisen(true), 3 * MOTION_MS);
-    return () => clearTimeout(atTheLatest);
-  }, []);
   useEffect(() => {
     if (!closing) return;
-    sheet.current?.close();
     // A sheet that is closed before it has been laid out never reports it.
     const timer = setTimeout(onClosed, MOTION_MS);
     return () => clearTimeout(timer);
   }, [closing, onClosed]);
 
-  const topInset = insets.top + SPACE.xl;
-  const header = (
-    <Row style={styles.header}>
-      <Text kind="title" level={1} numberOfLines={3} style={styles.title}>
-        {title}
-      </Text>
-      {headerButton}
-      <IconButton icon="close" label="Close" onPress={closeSheet} />
-    </Row>
-  );
   return (
     <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
       <Pressable
@@ -82,57 +58,37 @@ export function SheetView({
         }}
         style={[StyleSheet.absoluteFill, !closing && styles.scrim]}
       />
-      <BottomSheet
-        ref={sheet}
-        enablePanDownToClose
-        // Room to drag further up would let a browser scroll the title out of sight.
-        enableOverDrag={false}
-        overDragResistanceFactor={0}
-        onChange={() => setRisen(true)}
-        onClose={closeSheet}
-        animationConfigs={timing}
-        topInset={topInset}
-        enableContentPanningGesture={!footer}
-        keyboardBlurBehavior="restore"
-        backgroundComponent={Background}
-        handleComponent={Handle}
-        accessible={null}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-      >
+      <SheetPanel closing={closing} onRisen={onRisen} scrolls={!footer}>
+        <Row style={styles.header}>
+          <Text kind="title" level={1} numberOfLines={3} style={styles.title}>
+            {title}
+          </Text>
+          {headerButton}
+          <IconButton icon="close" label="Close" onPress={closeSheet} />
+        </Row>
         {footer ? (
-          <SheetWithFooter {...{ header, content, footer, risen }} top={topInset + HANDLE_HEIGHT} />
+          <>
+            {content && <ScrollView>{content}</ScrollView>}
+            <ScrollView
+              style={[styles.footer, { maxHeight: height * FOOTERS_MOST }]}
+              contentContainerStyle={{ paddingBottom: bottom + SPACE.s }}
+            >
+              {footer}
+            </ScrollView>
+          </>
         ) : (
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.l }}
-          >
-            {header}
-            <View style={{ pointerEvents: risen ? 'auto' : 'none' }}>
-              <InputContext value={SheetInput}>{content}</InputContext>
-            </View>
-          </BottomSheetScrollView>
+          <View style={{ paddingBottom: bottom + SPACE.l }}>{content}</View>
         )}
-      </BottomSheet>
+      </SheetPanel>
+      {/* A touch that began on a rising tile would end on the one below it. */}
+      {!risen && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   scrim: { backgroundColor: palette.scrim },
-  background: {
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: palette.page,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: GRIP_HEIGHT,
-    marginVertical: SPACE.s,
-    borderRadius: RADIUS.round,
-    backgroundColor: palette.strongBorder,
-  },
   header: { paddingLeft: SPACE.l, paddingRight: SPACE.xs },
   title: { flex: 1 },
+  footer: { flexShrink: 0, borderTopWidth: 1, borderColor: palette.border },
 }));

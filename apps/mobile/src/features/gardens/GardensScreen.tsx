@@ -1,12 +1,11 @@
-import { gardenOverviews, type GardenOverview } from '@bonsai/domain';
-import type { FlashListRef } from '@shopify/flash-list';
+import { gardenOverviews } from '@bonsai/domain';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 import { IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Column, Row } from '@/components/Layout';
-import { List } from '@/components/List';
+import { List, type ListHandle } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { Meta } from '@/components/Text';
 import { count } from '@/core/format';
@@ -48,7 +47,7 @@ export function GardensScreen(): ReactNode {
   );
   const overviews = gardenOverviews(view, view.summaries, view.openTodos.values(), today);
 
-  const listRef = useRef<FlashListRef<GardenOverview>>(null);
+  const listRef = useRef<ListHandle>(null);
   const [createdId, setCreatedId] = useState<string>();
   useEffect(() => {
     // A new garden comes last, but for the built-in rows.
@@ -75,7 +74,7 @@ export function GardensScreen(): ReactNode {
         data={overviews}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <GardenRow overview={item} today={today} />}
-        ListFooterComponent={view.gardens.size === 0 ? NoGardens : null}
+        ListFooterComponent={view.gardens.size === 0 ? <NoGardens /> : null}
         contentContainerStyle={styles.list}
       />
     </Screen>

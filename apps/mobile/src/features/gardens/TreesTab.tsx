@@ -1,18 +1,10 @@
-import {
-  ALL_TREES,
-  FORMER_TREES,
-  NO_FILTER,
-  treesEverIn,
-  type Tree,
-  type TreeFilter,
-} from '@bonsai/domain';
-import type { FlashListRef } from '@shopify/flash-list';
+import { ALL_TREES, FORMER_TREES, NO_FILTER, treesEverIn, type TreeFilter } from '@bonsai/domain';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton, type Action } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Layout';
-import { List } from '@/components/List';
+import { List, type ListHandle } from '@/components/List';
 import { SearchField } from '@/components/SearchField';
 import { SPACE } from '@/core/theme';
 import { useToday } from '@/core/use-today';
@@ -90,10 +82,10 @@ export function TreesTab(props: Props): ReactNode {
   const photoCards = usePreferences((preferences) => preferences.photoCards);
   const isFormer = gardenId === FORMER_TREES;
 
-  const listRef = useRef<FlashListRef<Tree>>(null);
+  const listRef = useRef<ListHandle>(null);
   const question = JSON.stringify([order, photoCards, { ...filter, text: query }]);
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    listRef.current?.scrollToTop();
   }, [question]);
 
   const allTicked = shown.length > 0 && shown.every(({ id }) => ids?.has(id));

@@ -7,14 +7,13 @@ import {
   withMonthHeadings,
   yearOf,
   type Day,
-  type HistoryRow,
   type Month,
   type Todo,
   type Tree,
 } from '@bonsai/domain';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Column } from '@/components/Layout';
+import type { ListHandle } from '@/components/List';
 import { Problem } from '@/components/Text';
 import { useToday } from '@/core/use-today';
 import { HistoryList } from '../history/HistoryList';
@@ -37,14 +36,14 @@ interface Props {
 /** The calendar, the chosen day's rows, and below them the history before that day. */
 export function JournalDays({ trees, narrowed, filter, openTodos, day, onDay }: Props): ReactNode {
   const today = useToday();
-  const list = useRef<FlashListRef<HistoryRow>>(null);
+  const list = useRef<ListHandle>(null);
   const history = useHistoryList({ trees, gardenId: ALL_TREES, filter, until: day });
   const { rows = [], entries, passages, isCurrent } = history;
   const ofDay = rows.filter((row) => row.day === day);
   const due = openTodos.filter((todo) => dueDayOf(todo, today) === day);
   const dueDays = openTodos.map((todo) => dueDayOf(todo, today));
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    list.current?.scrollToTop();
   }, [day]);
 
   const jump = (shown: Month): void =>

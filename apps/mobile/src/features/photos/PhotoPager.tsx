@@ -1,8 +1,8 @@
 import type { Photo } from '@bonsai/domain';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { MOTION_MS } from '@/core/theme';
+import { useDrag } from '@/core/use-drag';
 import { PhotoImage } from './PhotoImage';
 
 interface Props {
@@ -13,9 +13,8 @@ interface Props {
 
 const SLIDE = { duration: MOTION_MS, useNativeDriver: Platform.OS !== 'web' };
 
-/** A swipe turns the page if it would travel this share of the width, coasting for a moment. */
+/** A swipe turns the page if it would travel this share of the width. */
 const TURNING_SHARE = 0.25;
-const COASTING_SECONDS = 0.15;
 
 function slide(position: Animated.Value, toValue: number): void {
   Animated.timing(position, { ...SLIDE, toValue }).start();
@@ -27,45 +26,43 @@ export function PhotoPager({ photos, index, onShow }: Props): ReactNode {
   const [position] = useState(() => new Animated.Value(index));
   useEffect(() => slide(position, index), [position, index]);
   const sliding = { transform: [{ translateX: Animated.multiply(position, -width) }] };
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-10, 10])
-    .onUpdate(({ translationX }) => position.setValue(index - translationX / width))
-    .onEnd(({ translationX, velocityX }) => {
-      const travel = (translationX + velocityX * COASTING_SECONDS) / width;
-      const next = Math.abs(travel) > TURNING_SHARE && photos[index - Math.sign(travel)];
+  const swipe = useDrag('x', {
+    onMove: (distance) => position.setValue(index - distance / width),
+    onEnd: (travel) => {
+      const next = Math.abs(travel) > TURNING_SHARE * width && photos[index - Math.sign(travel)];
       if (next) onShow(next);
       else slide(position, index);
-    });
+    },
+  });
   const first = Math.max(0, index - 1);
   return (
-    <GestureDetector gesture={swipe}>
-      <View
-        style={styles.window}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
-        <Animated.View style={[styles.strip, sliding]}>
-          {width > 0 &&
-            photos
-              .slice(first, index + 2)
-              .map((photo, offset) => (
-                <PhotoImage
-                  key={photo.id}
-                  photo={photo}
-                  size="full"
-                  whole
-                  drawing={160}
-                  style={[styles.page, { width, left: (first + offset) * width }]}
-                />
-              ))}
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <View
+      {...swipe}
+      style={styles.window}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <Animated.View style={[styles.strip, sliding]}>
+        {width > 0 &&
+          photos
+            .slice(first, index + 2)
+            .map((photo, offset) => (
+              <PhotoImage
+                key={photo.id}
+                photo={photo}
+                size="full"
+                whole
+                drawing={160}
+                style={[styles.page, { width, left: (first + offset) * width }]}
+              />
+            ))}
+      </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1, overflow: 'hidden' },
+  // A browser would otherwise take the swipe for itself.
+  window: { flex: 1, overflow: 'hidden', ...Platform.select({ web: { touchAction: 'none' } }) },
   // A mouse would otherwise drag the picture out of the page.
   strip: { flex: 1, pointerEvents: 'none' },
   page: { position: 'absolute', top: 0, bottom: 0, backgroundColor: 'transparent' },

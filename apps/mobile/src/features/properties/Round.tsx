@@ -14,13 +14,12 @@ import {
   type TreeValues,
 } from '@bonsai/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Column } from '@/components/Layout';
-import { List } from '@/components/List';
+import { List, type ListHandle } from '@/components/List';
 import { useToday } from '@/core/use-today';
 import { useFormats } from '@/stores/formats';
 import { PastDayField } from '../fields/PastDayField';
@@ -93,7 +92,7 @@ export function Round({
   save,
 }: Props): ReactNode {
   const [today, formats] = [useToday(), useFormats()];
-  const list = useRef<FlashListRef<Tree>>(null);
+  const list = useRef<ListHandle>(null);
   const reader = { units: formats.units, today };
   const byTree = v.record(v.string(), propertyFormSchema(properties, {}, reader));
   const forAll = propertyFormSchema(shared, {}, reader);
@@ -133,7 +132,7 @@ export function Round({
   const showFirstProblem = (): void => {
     const isInHeader = form.getFieldState('date').invalid || form.getFieldState('shared').invalid;
     const first = fields.find(({ name }) => form.getFieldState(name).invalid);
-    if (isInHeader) list.current?.scrollToOffset({ offset: 0 });
+    if (isInHeader) list.current?.scrollToTop();
     else if (first) void list.current?.scrollToIndex({ index: first.index, viewPosition: 0.3 });
     else list.current?.scrollToEnd();
   };

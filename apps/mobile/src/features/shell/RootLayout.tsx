@@ -3,9 +3,9 @@ import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'exp
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import '@/components/form/browser-guards';
-import { RefreshContext } from '@/components/List';
+import { RefreshContext } from '@/components/list/refresh-context';
+import { GestureRoot } from '@/components/overlay/gesture-root';
 import { OverlayHost } from '@/components/overlay/OverlayHost';
 import { dropOverlays } from '@/components/overlay/overlays';
 import { showToast } from '@/components/overlay/toast';
@@ -40,7 +40,7 @@ function Routes(): ReactNode {
     if (signedIn) askToKeepStorage();
   }, [signedIn]);
   return (
-    <GestureHandlerRootView>
+    <GestureRoot style={styles.root}>
       {signedIn && <SyncAnnouncer />}
       <TapShieldHost style={styles.window}>
         <View role="main" style={styles.column}>
@@ -62,7 +62,7 @@ function Routes(): ReactNode {
           </OverlayHost>
         </View>
       </TapShieldHost>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 
@@ -91,6 +91,7 @@ export function RootLayout(): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
+  root: { flex: 1 },
   window: { flex: 1, alignItems: 'center', overflow: 'hidden', backgroundColor: palette.inset },
   column: { flex: 1, width: '100%', maxWidth: SIZE.column, overflow: 'hidden' },
 }));

@@ -1,0 +1,115 @@
+import {
+  defaultRangeExtractor,
+  measureElement,
+  observeElementRect,
+  useVirtualizer,
+  type VirtualizerOptions,
+} from '@tanstack/react-virtual';
+import { memo, useCallback, useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
+import { Dimensions, ScrollView } from 'react-native';
+import type { ListProps } from './list-props';
+
+const USUAL_ROW_HEIGHT = 130;
+/** The share of the window that a list is taken to fill, until it has been laid out. */
+const USUAL_SHARE = 0.7;
+const LINES_AHEAD_WHILE_SCROLLING = 6;
+
+/** A covered screen has no size, and its list must stay as it is for the way back. */
+const WHILE_ON_SHOW: Partial<VirtualizerOptions<HTMLElement, HTMLElement>> = {
+  observeElementRect: (list, report) =>
+    observeElementRect(list, (size) => size.width > 0 && report(size)),
+  measureElement: (line, entry, list) =>
+    entry?.contentRect.width === 0
+      ? (list.measurementsCache[list.indexFromElement(line)]?.size ?? 0)
+      : measureElement(line, entry, list),
+  // The header is line 0. It may hold a form's fields, so it is never taken away.
+  rangeExtractor: (range) => [...new Set([0, ...defaultRangeExtractor(range)])],
+};
+
+const Row = memo(function Row<Item>({
+  item,
+  renderItem,
+}: Pick<ListProps<Item>, 'renderItem'> & { item: Item }): ReactNode {
+  return renderItem({ item });
+}) as <Item>(props: Pick<ListProps<Item>, 'renderItem'> & { item: Item }) => ReactNode;
+
+/**
+ * Draws the rows that are in view, and leaves their layout to the browser. FlashList measures each
+ * row by script, which in a browser costs more than drawing it.
+ */
+export function Rows<Item>({
+  ref,
+  data = [],
+  keyExtractor,
+  renderItem,
+  numColumns = 1,
+  onEndReached,
+  ListHeaderComponent,
+  ListFooterComponent,
+  ListEmptyComponent,
+  contentContainerStyle,
+  keyboardDismissMode,
+}: ListProps<Item>): ReactNode {
+  'use no memo';
+  const scroller = useRef<ScrollView>(null);
+  const hasScrolled = useRef(false);
+  const count = 1 + Math.ceil(data.length / numColumns);
+  const getItemKey = useCallback(
+    (line: number) => {
+      const first = data[(line - 1) * numColumns];
+      return first === undefined ? line : keyExtractor(first);
+    },
+    [data, numColumns, keyExtractor],
+  );
+  // eslint-disable-next-line react-hooks/incompatible-library -- Hence the directive above.
+  const list = useVirtualizer({
+    ...WHILE_ON_SHOW,
+    count,
+    getItemKey,
+    getScrollElement: () => scroller.current as HTMLElement | null,
+    estimateSize: (line) => (line > 0 || ListHeaderComponent ? USUAL_ROW_HEIGHT : 0),
+    initialRect: { width: 0, height: USUAL_SHARE * Dimensions.get('window').height },
+    // Rows ahead would only delay the tap that opens the list.
+    overscan: hasScrolled.current ? LINES_AHEAD_WHILE_SCROLLING : 0,
+    onChange: ({ isScrolling }) => void (hasScrolled.current ||= isScrolling),
+  });
+  const lines = list.getVirtualItems();
+  const last = lines.at(-1);
+  const isAtEnd = data.length > 0 && last?.index === count - 1;
+  useEffect(() => {
+    if (isAtEnd) onEndReached?.();
+  }, [isAtEnd, onEndReached]);
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => list.scrollOffset && list.scrollToOffset(0),
+    scrollToEnd: () => list.scrollToEnd(),
+    scrollToIndex: ({ index }) => list.scrollToIndex(index + 1, { align: 'center' }),
+  }));
+
+  const columns = numColumns > 1 && {
+    gridTemplateColumns: `repeat(${numColumns}, minmax(0, 1fr))`,
+  };
+  return (
+    <ScrollView ref={scroller} {...{ contentContainerStyle, keyboardDismissMode }}>
+      {lines.map(({ key, index, start }, place) => (
+        <div
+          key={key}
+          ref={list.measureElement}
+          data-index={index}
+          style={{
+            marginTop: start - (lines[place - 1]?.end ?? 0),
+            ...(index > 0 && columns && { display: 'grid', ...columns }),
+          }}
+        >
+          {index === 0
+            ? ListHeaderComponent
+            : data
+                .slice((index - 1) * numColumns, index * numColumns)
+                .map((item) => <Row key={keyExtractor(item)} {...{ item, renderItem }} />)}
+        </div>
+      ))}
+      <div style={{ height: list.getTotalSize() - (last?.end ?? 0) }} />
+      {data.length === 0 && ListEmptyComponent}
+      {ListFooterComponent}
+    </ScrollView>
+  );
+}
