@@ -2,8 +2,10 @@ import { perTable } from '@bonsai/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
 
-// Other accounts' requests get their turn between two steps.
-const ROWS_PER_STEP = 5000;
+// Other accounts' requests get their turn between two steps. With random ids, each step rewrites most
+// of the index of ids, so the number of steps must not grow with the rows.
+const STEPS = 10;
+const ROWS_PER_STEP = { least: 5000, most: 25_000 };
 
 /** An index of each table. `batches` goes last: while it names an account, rows may be left. */
 const KEYS = {
@@ -27,11 +29,17 @@ async function eraseTable(
   columns: string,
 ): Promise<void> {
   const key = sql.raw(columns);
+  const { rows } = await sql<{ n: number }>`select count(*) n from ${sql.table(table)}
+    where account = ${account}`.execute(database.queries);
+  const count = rows[0]?.n ?? 0;
+  if (count === 0) return;
+  const { least, most } = ROWS_PER_STEP;
+  const rowsPerStep = Math.min(Math.max(Math.ceil(count / STEPS), least), most);
   let isAfter = sql`true`;
   for (;;) {
     const rest = sql`from ${sql.table(table)} where account = ${account} and ${isAfter}`;
     const found = await sql<object>`select ${key} ${rest}
-      order by ${key} limit 1 offset ${ROWS_PER_STEP - 1}`.execute(database.queries);
+      order by ${key} limit 1 offset ${rowsPerStep - 1}`.execute(database.queries);
     const last = found.rows[0] && sql.join(Object.values(found.rows[0]));
     const step = last ? sql`delete ${rest} and (${key}) <= (${last})` : sql`delete ${rest}`;
     await database.write((queries) => step.execute(queries));

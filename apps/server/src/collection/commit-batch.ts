@@ -1,6 +1,6 @@
+import { hash } from 'node:crypto';
 import {
   applyWrites,
-  derivedId,
   Draft,
   instantOf,
   onlyDeletes,
@@ -65,7 +65,7 @@ function store(
     transaction.treesToDelete = treesSureToGo(batch.writes);
     const source = await loadSource(transaction, batch.writes);
     const draft = new Draft(source);
-    const run = derivedId(services.runId, state.epoch).slice(-8);
+    const run = hash('sha1', services.runId + state.epoch).slice(-8);
     if (batch.writes.some(isSentBack)) await applySentBack(transaction, draft, batch.writes);
     else {
       const checkMergedStories = limitStoryMerges(source, batch.writes);

@@ -25,7 +25,12 @@ const PLACE_COLUMNS = ['account', 'stamp', 'bytes', 'table', 'id', 'bonsaiId', '
 const PLACE_BYTES = 140;
 
 const insertRows = perTable((table) =>
-  inserter(table, [...COLUMNS[table], 'bytes', 'account', 'stamp', 'era'], ['account', 'id']),
+  inserter(
+    table,
+    [...COLUMNS[table], 'bytes', 'account', 'stamp', 'era'],
+    ['account', 'id'],
+    ['id', 'stamp', 'era', ...(isOwned(table) ? ['bonsaiId'] : [])],
+  ),
 );
 const insertTombstones = inserter('deleted', PLACE_COLUMNS, ['account', 'table', 'id']);
 const insertMoves = inserter('moved', PLACE_COLUMNS);

@@ -16,6 +16,8 @@ export interface Dialect {
   forUpdate: RawBuilder<unknown>;
   /** The placeholder of a statement's parameter, counted from 1. */
   parameter(position: number): string;
+  /** The rows of an insert, each with its own placeholders and then the `shared` ones, which are bound first. */
+  rowsEndingIn(shared: string, rows: readonly string[]): string;
   /** Makes one parameter of a list, whatever its length. */
   list(values: readonly (string | number)[]): List;
   among(column: string, list: List): RawBuilder<boolean>;

@@ -10,6 +10,7 @@ const dialect: Dialect = {
   lockSchema: sql`select pg_advisory_xact_lock(hashtext('bonsai-records'))`,
   forUpdate: sql`for update`,
   parameter: (position) => `$${position}`,
+  rowsEndingIn: (shared, rows) => `values ${rows.map((own) => `(${own},${shared})`).join()}`,
   list: (values) => values,
   among: (column, list) => sql`${sql.ref(column)} = any(${list})`,
   jsonValues: (column) => sql`coalesce(json_agg(${sql.ref(column)})::text, '[]')`,

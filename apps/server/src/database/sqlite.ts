@@ -11,6 +11,8 @@ const dialect: Dialect = {
   lockSchema: sql`select 1`,
   forUpdate: sql``,
   parameter: () => '?',
+  rowsEndingIn: (shared, rows) =>
+    `select *, ${shared} from (values (${rows.join('),(')})) where true`,
   list: (values) => JSON.stringify(values),
   among: (column, list) => sql`${sql.ref(column)} in (select value from json_each(${list}))`,
   jsonValues: (column) => sql`json_group_array(${sql.ref(column)})`,

@@ -21,6 +21,13 @@ function hashed(start: number, json: Buffer, from: number, to: number): number {
   return hash;
 }
 
+function endOfText(json: Buffer, start: number): number {
+  const { length } = json;
+  let index = start + 1;
+  while (index < length && json[index] !== QUOTE) index += json[index] === BACKSLASH ? 2 : 1;
+  return index;
+}
+
 function tooManyValues(): Refusal {
   const writes = LIMITS.batchWrites.toLocaleString('en');
   const message = `This holds more values or field names than a batch of ${writes} writes can`;
@@ -33,17 +40,16 @@ export function refuseIntricate(json: Buffer): void {
   const open: number[] = [];
   const keyRuns = new Set<number>();
   let [commas, containers, textStart] = [0, 0, 0];
-  let inText = false;
+  // A key takes at least the four bytes of `"":0`, so a short body cannot have too many.
+  const countsKeys = json.length > 4 * MAX_KEY_RUNS;
   for (let index = 0; index < json.length; index++) {
     const byte = json[index];
     if (byte === QUOTE) {
-      inText = !inText;
-      if (inText) textStart = index;
-    } else if (byte === BACKSLASH) index++;
-    else if (inText) continue;
-    else if (byte === COMMA) commas++;
+      textStart = index;
+      index = endOfText(json, index);
+    } else if (byte === COMMA) commas++;
     else if (byte === BRACKET_END || byte === BRACE_END) open.pop();
-    else if (byte === COLON) {
+    else if (byte === COLON && countsKeys) {
       const run = hashed(open.pop() ?? HASH_SEED, json, textStart, index);
       open.push(run);
       textStart = index;
