@@ -194,6 +194,27 @@ test('Escape closes a sheet or a menu, and only then ends the selection beneath'
   await phone.miss('1 tree selected');
 });
 
+test('the browser’s Back takes a page’s menu or question away with it', async ({
+  phone,
+  account,
+}) => {
+  await account.plant({ Bench: ['Ash'] });
+  await phone.signIn(account);
+  await phone.open('Bench');
+  await phone.open('Ash');
+  await phone.tap('Menu for Ash');
+  await phone.menuAtRest();
+  await phone.page.goBack();
+  await phone.miss('Move to garden');
+  await phone.open('Ash');
+  await phone.tap('Menu for Ash');
+  await phone.choose('Delete');
+  await phone.see('Delete Ash?');
+  await phone.page.goBack();
+  await phone.miss('Delete Ash?');
+  await expect(phone.row('Ash')).toBeVisible();
+});
+
 test('a tree is added by name in three taps', async ({ phone, account, stored }) => {
   await account.plant({ Bench: [] });
   await phone.signIn(account);

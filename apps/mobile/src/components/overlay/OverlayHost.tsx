@@ -4,7 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { DialogView } from './DialogView';
 import { MenuView } from './MenuView';
-import { closeSheet, useOverlays } from './overlays';
+import { closeSheet, dismissMenuAndDialog, useOverlays } from './overlays';
 import { SheetView } from './SheetView';
 
 const dropSheet = (): void => useOverlays.setState({ sheet: null });
@@ -16,6 +16,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   // A browser's own Back button changes the screen underneath. So does the sign-in that reopens one.
   useEffect(() => {
     if (!useOverlays.getState().sheet?.typed) closeSheet();
+    dismissMenuAndDialog();
   }, [path]);
   const covered = (!!sheet && !sheet.closing) || !!dialog || !!menu;
   // `inert` also keeps a browser's keyboard focus out.

@@ -66,10 +66,19 @@ export function openMenu(title: string, items: (MenuItem | false | undefined)[])
   useOverlays.setState({ menu: { title, items: items.filter((item) => !!item) } });
 }
 
+/** Closes the menu with nothing chosen, and answers the question with no. */
+export function dismissMenuAndDialog(): void {
+  const { menu, dialog } = useOverlays.getState();
+  dialog?.answer(false);
+  if (!menu) return;
+  if (Platform.OS === 'ios') ActionSheetIOS.dismissActionSheet();
+  useOverlays.setState({ menu: null });
+}
+
 /** Takes away all that lies over the screens, at once and with nothing chosen. */
 export function dropOverlays(): void {
-  if (Platform.OS === 'ios' && useOverlays.getState().menu) ActionSheetIOS.dismissActionSheet();
-  useOverlays.setState({ sheet: null, dialog: null, menu: null });
+  dismissMenuAndDialog();
+  useOverlays.setState({ sheet: null });
 }
 
 export function ask(question: Question): Promise<boolean> {
