@@ -5,7 +5,7 @@ import { Platform, ScrollView, TextInput } from 'react-native';
 import { currentDay, localDay, localNoon } from '@/core/clock';
 import { formatDay } from '@/core/format';
 import { usePreferences } from '@/stores/preferences';
-import { currentAccount } from '@/stores/session';
+import { currentAccount, signOut } from '@/stores/session';
 import { aTag } from '../../../tests/support/rows';
 import {
   after,
@@ -74,6 +74,14 @@ test('a full device says so when a tag is renamed or joined, and still sorts a l
   await act(async () => usePreferences.setState({ treeOrder: 'due' }));
   await tap('Sort and view');
   expect(control(TREE_ORDERS.due, 'radio')).toBeChecked();
+});
+
+test('a full device still signs out, and keeps nothing of the account', async () => {
+  const { email } = await startWith(JUNIPER);
+  phone.full = true;
+  await after(signOut);
+  expect(control('Sign in')).toBeOnTheScreen();
+  expect([...phone.storage.values()].join()).not.toMatch(new RegExp(`Juniper|${email}`));
 });
 
 test('a form scrolls its focused field into the room that the keyboard leaves', async () => {

@@ -123,7 +123,10 @@ export async function startSession(server: string, { user, ...tokens }: SignedIn
 }
 
 async function forget(account: Account): Promise<void> {
-  await store.set([[LAST_SIGN_IN, { server: useSession.getState().server }]]);
+  // A device that is too full to note the server's address must still be able to sign out.
+  await store
+    .set([[LAST_SIGN_IN, { server: useSession.getState().server }]])
+    .catch(() => store.remove([LAST_SIGN_IN]));
   account.close();
   await account.tokens.erase();
   await account.replica.erase();
