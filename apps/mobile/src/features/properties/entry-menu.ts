@@ -1,5 +1,4 @@
 import {
-  deleteEntries,
   fieldsOfKey,
   repotOf,
   restoreOldValue,
@@ -12,6 +11,7 @@ import { openMenu } from '@/components/overlay/overlays';
 import { readDay } from '@/stores/record-groups';
 import { batchAddressOf, openRecordEditor, openValueForm } from '../navigation/destinations';
 import { commit, onTrees } from '../saving/commit';
+import { commitEntryDeletion } from './delete-entries';
 
 async function restore(entry: TreeRecord): Promise<void> {
   await commit(
@@ -26,11 +26,6 @@ async function edit(entry: TreeRecord, field: string): Promise<void> {
   const repot = repotOf(entry, await readDay(entry.date, [entry.bonsaiId]));
   if (repot) openRecordEditor({ ...batchAddressOf(repot), only: repot.id });
   else openValueForm(entry.bonsaiId, field, entry.id);
-}
-
-async function deleteEntry(entry: TreeRecord): Promise<void> {
-  const ofTheDay = await readDay(entry.date, [entry.bonsaiId]);
-  await commit(onTrees('Entry deleted'), () => deleteEntries([entry], ofTheDay));
 }
 
 /** For the entries of one save, it first asks which. Pass them with their old values as shown. */
@@ -56,7 +51,7 @@ export function openEntryMenu(entries: Some<TreeRecord>, formats: Formats): void
     {
       label: 'Delete entry',
       destructive: true,
-      onPress: () => deleteEntry(entry),
+      onPress: () => commitEntryDeletion('Entry deleted', [entry]),
     },
   ]);
 }

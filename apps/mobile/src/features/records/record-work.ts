@@ -1,15 +1,8 @@
-import {
-  deleteEntries,
-  deleteWork,
-  kindOfWork,
-  treeIdsOf,
-  type Changes,
-  type Some,
-  type TreeRecord,
-} from '@bonsai/domain';
+import { deleteWork, kindOfWork, type Changes, type Some, type TreeRecord } from '@bonsai/domain';
 import { dotted } from '@/core/format';
 import { currentCollection } from '@/stores/collection';
-import { readDay, readGroup } from '@/stores/record-groups';
+import { readGroup } from '@/stores/record-groups';
+import { commitEntryDeletion } from '../properties/delete-entries';
 import { commit, onTrees, type MakeWrites } from '../saving/commit';
 import { whoOf } from '../tree-names/name-trees';
 import { offersAfter, workIn } from '../todos/offers-after-work';
@@ -27,12 +20,8 @@ export async function commitWork(change: MakeWrites): Promise<void> {
 }
 
 export async function deleteGroup(records: Some<TreeRecord>): Promise<void> {
-  const label = onTrees('Record deleted');
-  if (records[0].type === 'propertyChange') {
-    const ofTheDay = await readDay(records[0].date, treeIdsOf(records));
-    await commit(label, () => deleteEntries(records, ofTheDay));
-    return;
-  }
+  const label = 'Record deleted';
+  if (records[0].type === 'propertyChange') return commitEntryDeletion(label, records);
   const group = await readGroup(records);
-  await commit(label, (view, moment) => deleteWork(group, view, moment));
+  await commit(onTrees(label), (view, moment) => deleteWork(group, view, moment));
 }
