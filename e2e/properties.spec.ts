@@ -281,4 +281,6 @@ test('a measuring round moves down the list with Next, and saves only what chang
     ...[35, 40, 45, 50].map((cm) => `heightCm: 30 > ${cm}`),
     'trunkWidthCm:  > 2.5',
   ]);
+  await phone.tab('History');
+  await expect(phone.row('Measured · 5 trees')).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { Icon, type IconName } from './icons/Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { RADIUS, SPACE, themedStyles } from '@/core/theme';
+import { RADIUS, roomForText, SPACE, themedStyles } from '@/core/theme';
 
 interface Props {
   icon: IconName | undefined;
@@ -94,7 +94,7 @@ const useStyles = themedStyles((palette) => ({
   text: { alignSelf: 'center' },
   heading: { alignItems: 'baseline', columnGap: SPACE.s },
   // A long title wraps beside its day. Only large text pushes the day beneath it.
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 128, maxWidth: '100%' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: roomForText(120), maxWidth: '100%' },
   hint: { alignSelf: 'center' },
   below: {
     gap: SPACE.s,

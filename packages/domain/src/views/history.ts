@@ -1,6 +1,7 @@
 import type { Collection } from '../model/collection';
 import type { Some } from '../model/group-by';
 import { propertyByKey } from '../model/own-properties';
+import { isMeasure } from '../model/properties';
 import type { TreeRecord } from '../model/rows';
 import { kindOfWork } from '../model/work-kinds';
 
@@ -14,13 +15,14 @@ export function treeIdsOf(rows: readonly { bonsaiId: string }[]): string[] {
   return [...new Set(rows.map((row) => row.bonsaiId))];
 }
 
-/** "Fertilised", or for change entries "Garden changed". */
+/** "Fertilised", or for change entries "Garden changed". Several measurements are "Measured". */
 export function batchTitle(
   records: Some<TreeRecord>,
   { properties, kinds }: Pick<Collection, 'kinds'> & Partial<Pick<Collection, 'properties'>>,
 ): string {
-  const [{ change }] = records;
-  const property = propertyByKey(change?.field ?? '', properties);
-  const onlyOne = property && records.every((record) => record.change?.field === property.key);
-  return onlyOne ? `${property.label} changed` : kindOfWork(records[0], kinds).done;
+  const fields = new Set(records.map(({ change }) => change?.field ?? ''));
+  const changed = [...fields].map((field) => propertyByKey(field, properties));
+  if (changed.length === 1 && changed[0]) return `${changed[0].label} changed`;
+  const isMeasuring = changed.every((property) => property && isMeasure(property));
+  return isMeasuring ? 'Measured' : kindOfWork(records[0], kinds).done;
 }

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { PALETTES, type Palette } from './palette';
 
 export type { Colour } from './palette';
@@ -11,6 +11,11 @@ export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 };
 export const RADIUS = { chip: 8, input: 12, card: 14, sheet: 20, round: 999 };
 export const SIZE = { touch: 48, button: 56, column: 640 };
 export const MOTION_MS = 200;
+
+/** A width that grows with the phone's text size. */
+export function roomForText(points: number): number {
+  return points * PixelRatio.getFontScale();
+}
 
 /** One listener at the root follows the system, in place of one in every piece of text. */
 export const SchemeContext = createContext<Scheme>('light');

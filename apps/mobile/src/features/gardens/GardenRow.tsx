@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/Layout';
 import { Meta, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { capitalise, count, dotted, formatNumber, relativeDay } from '@/core/format';
-import { RADIUS, SPACE, themedStyles } from '@/core/theme';
+import { RADIUS, roomForText, SPACE, themedStyles } from '@/core/theme';
 import { openGarden, openUnwatered } from '../navigation/destinations';
 import { PhotoImage } from '../photos/PhotoImage';
 import { openGardenMenu } from './garden-menu';
@@ -124,16 +124,22 @@ const useStyles = themedStyles((palette) => ({
   card: { flexDirection: 'row', minHeight: COVER_WIDTH, marginTop: SPACE.s },
   cover: { flex: 1, width: COVER_WIDTH },
   text: { justifyContent: 'center' },
-  main: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACE.m, paddingVertical: SPACE.s },
+  main: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: roomForText(136),
+    paddingLeft: SPACE.m,
+    paddingVertical: SPACE.s,
+  },
   name: { lineHeight: 24 },
   todos: { alignItems: 'flex-end', paddingLeft: SPACE.s },
   noMenu: { width: SPACE.m },
-  // With a long name or large text, the controls drop below the words in place of squeezing them.
+  // Long words wrap beside the controls, which drop below only where large text needs the room.
   line: { justifyContent: 'flex-end' },
   watering: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 120,
+    flexBasis: roomForText(120),
     paddingLeft: SPACE.m,
     paddingRight: SPACE.xs,
   },

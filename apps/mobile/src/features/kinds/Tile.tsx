@@ -1,10 +1,10 @@
 import { useId, type ReactNode } from 'react';
-import { PixelRatio, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { Icon, type IconName } from '@/components/icons/Icon';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { RADIUS, SPACE, themedStyles } from '@/core/theme';
+import { RADIUS, roomForText, SPACE, themedStyles } from '@/core/theme';
 
 // Each cell holds its own share of the gaps, so that the columns are exact at any width.
 const HALF_GAP = 3;
@@ -79,7 +79,7 @@ const useStyles = themedStyles((palette) => ({
   small: { minWidth: '20%', minHeight: 70 },
   large: { minWidth: '25%', minHeight: 78 },
   // It takes what is left of its line, and its label wraps rather than start another.
-  growing: { flexGrow: 1, flexBasis: 70 * PixelRatio.getFontScale(), maxWidth: '100%' },
+  growing: { flexGrow: 1, flexBasis: roomForText(70), maxWidth: '100%' },
   // The note takes no width of its own, so that it never moves another tile.
   noteLine: { alignSelf: 'stretch' },
   note: { flexGrow: 1, width: 0, fontSize: 11, lineHeight: 14 },

@@ -126,7 +126,7 @@ function ThenAndNow({ tree }: { tree: Tree }): ReactNode {
                 onPress={() => openTimeline(tree.id, property.key)}
               >
                 <Meta>{property.label}</Meta>
-                <Row gap="m" style={styles.sides}>
+                <Row gap="m" style={styles.values}>
                   <Text colour="secondary" style={styles.half}>
                     {old}
                   </Text>
@@ -160,6 +160,7 @@ export const ThenAndNowScreen = treeRoute(ThenAndNow);
 
 const useStyles = themedStyles((palette) => ({
   sides: { alignItems: 'flex-start' },
+  values: { alignItems: 'baseline' },
   half: { flex: 1 },
   photo: { width: '100%', borderRadius: RADIUS.input, marginBottom: SPACE.xs },
   table: { borderTopWidth: 1, borderColor: palette.border },

@@ -60,7 +60,7 @@ export function TodoRow({ todos, today, withTrees, everyTree }: Props): ReactNod
         )
       }
     >
-      {!!names && <Meta numberOfLines={1}>{names}</Meta>}
+      {!!names && <Meta>{names}</Meta>}
       <Meta {...(isOverdue && { colour: 'danger' })}>
         {isOpen
           ? dotted(capitalise(dueText(todo, today)), repeatText(todo))
