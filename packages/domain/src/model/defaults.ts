@@ -2,7 +2,6 @@ import { dequal } from 'dequal';
 import * as v from 'valibot';
 import {
   DEFAULT_SETTINGS,
-  fieldValue,
   perTable,
   ROW_FIELDS,
   type Row,
@@ -23,9 +22,10 @@ const DEFAULTS = perTable((table) =>
  * migration on a device. Fields that this release does not know are kept.
  */
 export function withDefaults<T extends Table>(table: T, row: Partial<Row<T>>): Row<T> {
+  const values: Record<string, unknown> = row;
   let whole: Record<string, unknown> | undefined;
   for (const { name, value } of DEFAULTS[table]) {
-    if (fieldValue(row, name) === undefined) (whole ??= { ...row })[name] = value;
+    if (values[name] === undefined) (whole ??= { ...row })[name] = value;
   }
   return (whole ?? row) as Row<T>;
 }

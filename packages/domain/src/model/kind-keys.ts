@@ -15,8 +15,11 @@ export const kindKeyOf = ({ type, kindId }: KindFields): KindKey =>
 
 const WITH_DETAILS = '+';
 
-export const hasDetails = ({ details }: Pick<TreeRecord, 'details'>): boolean =>
-  Object.keys(details).length > 0;
+export function hasDetails({ details }: Pick<TreeRecord, 'details'>): boolean {
+  // A sync asks this of every record, so no list of the keys is made.
+  for (const _ in details) return true;
+  return false;
+}
 
 /** Records are counted by kind. Those with details are counted apart, so they are found without a search. */
 export const tallyKeyOf = (record: TreeRecord): string =>

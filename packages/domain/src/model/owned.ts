@@ -1,5 +1,5 @@
 import type { Day } from './day';
-import { fieldValue, type Row, type Table } from './rows';
+import type { Row, Table } from './rows';
 
 /** The tables whose rows belong to a tree, each with the field that dates a row. */
 export const DAY_FIELD = { photos: 'takenOn', todos: 'dueOn', records: 'date' } as const;
@@ -14,7 +14,7 @@ export function isOwned(table: Table): table is OwnedTable {
 }
 
 export function dayOf(table: OwnedTable, row: OwnedRow): Day {
-  return fieldValue(row, DAY_FIELD[table]) as Day;
+  return (row as unknown as Record<(typeof DAY_FIELD)[OwnedTable], Day>)[DAY_FIELD[table]];
 }
 
 /** Where a device files a row: under its tree, by its day. */

@@ -12,7 +12,9 @@ export function batchKey({ id, batchId, bonsaiId, createdAt, type, date }: TreeR
 }
 
 export function treeIdsOf(rows: readonly { bonsaiId: string }[]): string[] {
-  return [...new Set(rows.map((row) => row.bonsaiId))];
+  const ids = new Set<string>();
+  for (const row of rows) ids.add(row.bonsaiId);
+  return [...ids];
 }
 
 /** "Fertilised", or for change entries "Garden changed". Several measurements are "Measured". */

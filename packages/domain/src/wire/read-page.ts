@@ -20,3 +20,17 @@ export function readPage(page: ReceivedPage): SyncPage {
     moved: page.moved.filter(isKnown),
   };
 }
+
+/** Two pages in a row, as the one page that a server with more room would have sent. */
+export function joinPages(first: SyncPage, second: SyncPage): SyncPage {
+  const lists = perTable((table) => (first[table] as Row[]).concat(second[table]));
+  return {
+    ...second,
+    ...(lists as RowLists),
+    settings: second.settings ?? first.settings,
+    total: first.total,
+    deleted: first.deleted.concat(second.deleted),
+    moved: first.moved.concat(second.moved),
+    edits: (first.edits ?? []).concat(second.edits ?? []),
+  };
+}

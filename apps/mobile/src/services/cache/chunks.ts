@@ -1,7 +1,6 @@
 import {
   dayInId,
   dayOf,
-  groupBy,
   instantOf,
   newestFirst,
   tallyKeyOf,
@@ -26,11 +25,12 @@ export interface Chunk {
 }
 
 export function redatedFrom(table: OwnedTable, rows: OwnedRow[]): Pick<Chunk, 'redatedFrom'> {
-  const days = rows.flatMap((row) => {
+  const days = new Set<Day>();
+  for (const row of rows) {
     const day = dayInId(row.id);
-    return day === undefined || day === dayOf(table, row) ? [] : day;
-  });
-  return days.length > 0 ? { redatedFrom: [...new Set(days)] } : {};
+    if (day !== undefined && day !== dayOf(table, row)) days.add(day);
+  }
+  return days.size > 0 ? { redatedFrom: [...days] } : {};
 }
 
 /** What rows are counted and filtered by: a record's kind, or a to-do's status. */
@@ -41,10 +41,19 @@ export function kindOf(table: OwnedTable, row: OwnedRow): string {
 
 export function tally(table: OwnedTable, rows: Iterable<OwnedRow>): Tallies {
   const order = newestFirst(table);
+  const kinds = new Map<string, { count: number; newest: OwnedRow }>();
+  for (const row of rows) {
+    const kind = kindOf(table, row);
+    const seen = kinds.get(kind);
+    if (!seen) kinds.set(kind, { count: 1, newest: row });
+    else {
+      seen.count++;
+      if (order(seen.newest, row) > 0) seen.newest = row;
+    }
+  }
   const tallies: Tallies = {};
-  for (const [kind, own] of groupBy(rows, (row) => kindOf(table, row))) {
-    const newest = own.reduce((a, b) => (order(a, b) <= 0 ? a : b));
-    const counted: Tally = [own.length, dayOf(table, newest)];
+  for (const [kind, { count, newest }] of kinds) {
+    const counted: Tally = [count, dayOf(table, newest)];
     // The time tells which of a day's work came last, as when a tree is unwired and wired again.
     if (table === 'records') counted.push(instantOf((newest as TreeRecord).createdAt));
     tallies[kind] = counted;
@@ -65,7 +74,11 @@ export function untimedChunks(chunks: readonly Chunk[]): Chunk[] {
 
 /** `chunks` are one tree's, oldest first. */
 export function chunkFor(chunks: readonly Chunk[], table: OwnedTable, day: Day): Chunk | undefined {
-  return chunks.filter((chunk) => chunk.table === table && chunk.from <= day).at(-1);
+  // Most rows are recent, so the search starts at the end.
+  for (let at = chunks.length - 1; at >= 0; at--) {
+    const chunk = chunks[at] as Chunk;
+    if (chunk.table === table && chunk.from <= day) return chunk;
+  }
 }
 
 /** Cuts rows into runs that fit a chunk, oldest first. One day's rows stay together. */

@@ -12,11 +12,11 @@ import { readIntact } from './damage';
 
 type Kind = Table | 'summaries';
 
-/** Records, finished to-dos and uploaded photos are history, which start-up never reads. */
+/** Finished to-dos and uploaded photos are history like all records, which start-up never reads. */
 function isCurrent(table: Table, row: Row): boolean {
   if (table === 'todos') return (row as Todo).status === 'open';
   if (table === 'photos') return (row as Photo).uploadState === 'pending';
-  return table !== 'records';
+  return true;
 }
 
 const keyOf = (kind: Kind, id: string): string => `${kind}/${id.charAt(0).toLowerCase()}`;
@@ -53,10 +53,14 @@ export class CurrentRows {
     return current;
   }
 
-  put(table: Table, row: Row): void {
-    if (!isCurrent(table, row)) return this.delete(table, row.id);
-    this.rows.put(table, row);
-    this.changedKeys.add(keyOf(table, row.id));
+  putAll(table: Table, rows: readonly Row[]): void {
+    if (table === 'records') return;
+    for (const row of rows) {
+      if (isCurrent(table, row)) {
+        this.rows.put(table, row);
+        this.changedKeys.add(keyOf(table, row.id));
+      } else this.delete(table, row.id);
+    }
   }
 
   delete(table: Table, id: string): void {

@@ -1,6 +1,7 @@
 import {
   batchKey,
   groupBy,
+  hasDetails,
   hasOwnTitle,
   hasText,
   isPlain,
@@ -57,7 +58,8 @@ export function indexedRecords(
 }
 
 /** A change entry keeps its id, by which its old value is looked up. */
-const sharedId = ({ id, batchId, change }: TreeRecord): string => (change ? id : (batchId ?? id));
+export const sharedId = ({ id, batchId, change }: TreeRecord): string =>
+  change ? id : (batchId ?? id);
 
 function lineKey(record: TreeRecord): string {
   const { date, createdAt, notes, details, photoIds, potting } = record;
@@ -65,13 +67,22 @@ function lineKey(record: TreeRecord): string {
   return sharedId(record) + date + createdAt + kindKeyOf(record) + said;
 }
 
+const hasOnlyNotes = (record: TreeRecord): boolean =>
+  record.photoIds.length === 0 && record.potting.length === 0 && !hasDetails(record);
+
+/** A quick test that two records with one `sharedId` have one line. They may also if it fails. */
+export const surelyShareLine = (a: TreeRecord, b: TreeRecord): boolean =>
+  a.date === b.date &&
+  a.createdAt === b.createdAt &&
+  a.type === b.type &&
+  a.kindId === b.kindId &&
+  a.notes === b.notes &&
+  hasOnlyNotes(a) &&
+  hasOnlyNotes(b);
+
 /** Lines that are being put together. */
 export class LineBuilder {
   private readonly lines = new Map<string, { record: TreeRecord; numbers: number[] }>();
-
-  add(record: TreeRecord, treeNumber: number): void {
-    this.numbersOf(record).push(treeNumber);
-  }
 
   /** Takes over a stored line, without the trees that `isReplaced`. */
   keep({ record, trees }: Line, isReplaced: (treeNumber: number) => boolean): void {
@@ -85,7 +96,8 @@ export class LineBuilder {
     );
   }
 
-  private numbersOf(record: TreeRecord): number[] {
+  /** The numbers of the trees on this record's line, to be added to. */
+  numbersOf(record: TreeRecord): number[] {
     const key = lineKey(record);
     let line = this.lines.get(key);
     if (!line) {

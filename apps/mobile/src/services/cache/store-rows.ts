@@ -2,6 +2,7 @@ import {
   OWNED_TABLES,
   ownerReference,
   TABLES,
+  treeIdsOf,
   type OwnedTable,
   type Place,
   type Summaries,
@@ -27,9 +28,9 @@ function outdatedBy(page: SyncPage, left: Place[], current: CurrentRows): Outdat
   const treeOf = (id: string): Tree | undefined =>
     arrived.get(id) ?? current.rows.get('bonsai', id);
   const treesTouchedIn = (table: OwnedTable): Tree[] => {
-    const owners = [...page[table], ...left.filter((place) => place.table === table)];
+    const owners = [page[table], left.filter((place) => place.table === table)].flatMap(treeIdsOf);
     // A tree's history may have been stored before the tree, if that changed between two pages.
-    return treesAmong([...arrived.keys(), ...owners.map(({ bonsaiId }) => bonsaiId)], treeOf);
+    return treesAmong([...arrived.keys(), ...owners], treeOf);
   };
   return { records: treesTouchedIn('records'), covers: treesTouchedIn('photos') };
 }
@@ -54,7 +55,7 @@ export async function storeRows(
   const summaries = await summariseStored(outdatedBy(page, left, current), current, logs);
 
   // From here to the flush nothing waits, so a screen never sees half of a page.
-  for (const table of TABLES) for (const row of page[table]) current.put(table, row);
+  for (const table of TABLES) current.putAll(table, page[table]);
   for (const { table, id } of page.deleted) current.delete(table, id);
   for (const [treeId, summary] of summaries) current.setSummary(treeId, summary);
   // The server does not list the rows of a deleted tree.

@@ -1,9 +1,8 @@
 import {
   compareText,
   dayOf,
-  groupBy,
   OWNED_TABLES,
-  placeOf,
+  treeIdsOf,
   withDefaults,
   type Day,
   type OwnedRow,
@@ -13,7 +12,8 @@ import {
 } from '@bonsai/domain';
 import QuickLRU from 'quick-lru';
 import type { JsonStore } from '../storage/json-store';
-import { chunkFor, redatedFrom, splitByDay, tally, untimedChunks, type Chunk } from './chunks';
+import { changedRows, groupByChunk, nextNumber } from './chunk-changes';
+import { redatedFrom, splitByDay, tally, untimedChunks, type Chunk } from './chunks';
 import { readIntact } from './damage';
 
 export interface TreeChunk {
@@ -27,11 +27,6 @@ export interface ChangedDays {
   treeId: string;
   days: ReadonlySet<Day>;
   rows: OwnedRow[];
-}
-
-interface RowPlacement extends Place {
-  /** Absent when the row leaves this place. */
-  row?: OwnedRow;
 }
 
 const keyOf = ({ treeId, chunk }: TreeChunk): string => `${treeId}/${chunk.number}`;
@@ -86,23 +81,13 @@ export class TreeLogs {
 
   /** Safe to repeat after a crash at any point. */
   async apply(left: readonly Place[], arrived: RowLists): Promise<ChangedDays[]> {
-    const changes: RowPlacement[] = [...left];
-    for (const table of OWNED_TABLES) {
-      for (const row of arrived[table]) changes.push({ ...placeOf(table, row), row });
-    }
-    const byTree = groupBy(changes, (change) => change.bonsaiId);
-    const newTrees = arrived.bonsai.map(({ id }) => id).filter((id) => !this.isCached(id));
-    const treeIds = [...new Set([...byTree.keys(), ...newTrees])];
+    const newTrees = new Set(arrived.bonsai.map(({ id }) => id).filter((id) => !this.isCached(id)));
+    const owners = [left, ...OWNED_TABLES.map((table) => arrived[table])].flatMap(treeIdsOf);
+    const treeIds = [...new Set([...owners, ...newTrees])];
     this.noteChanged(treeIds);
     const before = await this.chunkLists(treeIds);
     const lists = new Map([...before].map(([treeId, chunks]) => [treeId, [...chunks]]));
-    const touched = [...byTree].flatMap(([treeId, ofTree]) =>
-      [...groupByChunk(lists.get(treeId) ?? [], ofTree)].map(([chunk, own]) => ({
-        treeId,
-        chunk,
-        own,
-      })),
-    );
+    const touched = groupByChunk(lists, left, arrived);
     const stored = touched.filter(({ treeId, chunk }) => before.get(treeId)?.includes(chunk));
     const held = await this.rowsOf(stored);
     const heldBy = new Map(stored.map(({ chunk }, index) => [chunk, held[index]]));
@@ -110,11 +95,11 @@ export class TreeLogs {
     const written: [string, OwnedRow[]][] = [];
     const outdated: string[] = [];
     const changedDays: ChangedDays[] = [];
-    for (const { treeId, chunk, own } of touched) {
+    for (const change of touched) {
+      const { treeId, chunk, days } = change;
       const list = lists.get(treeId) ?? [];
       const { table } = chunk;
-      const all = changed(heldBy.get(chunk) ?? [], own, chunk);
-      const days = new Set(own.map(({ date }) => date));
+      const all = changedRows(table, heldBy.get(chunk) ?? [], change);
       const ofDays = all.filter((row) => days.has(dayOf(table, row)));
       changedDays.push({ table, treeId, days, rows: ofDays });
       const runs = splitByDay(table, all);
@@ -137,9 +122,7 @@ export class TreeLogs {
     }
 
     await this.store.set(written);
-    await this.store.set(
-      [...lists].filter(([id, list]) => list.length > 0 || newTrees.includes(id)),
-    );
+    await this.store.set([...lists].filter(([id, list]) => list.length > 0 || newTrees.has(id)));
     for (const [key, rows] of written) this.recent.set(key, rows);
     for (const [treeId, list] of lists) this.lists.set(treeId, list);
     await this.store.remove(outdated);
@@ -173,34 +156,4 @@ export class TreeLogs {
     await this.store.remove(treeIds);
     for (const treeId of treeIds) this.lists.delete(treeId);
   }
-}
-
-const nextNumber = (list: Chunk[]): number => Math.max(-1, ...list.map(({ number }) => number)) + 1;
-
-/** Adds a table's first chunk to the list when a row arrives and it has none. */
-function groupByChunk(list: Chunk[], changes: RowPlacement[]): Map<Chunk, RowPlacement[]> {
-  const groups = new Map<Chunk, RowPlacement[]>();
-  for (const change of changes) {
-    let chunk = chunkFor(list, change.table, change.date);
-    if (!chunk) {
-      if (!change.row) continue;
-      chunk = { table: change.table, number: nextNumber(list), from: '', tallies: {} };
-      list.unshift(chunk);
-    }
-    const group = groups.get(chunk) ?? [];
-    group.push(change);
-    groups.set(chunk, group);
-  }
-  return groups;
-}
-
-function changed(held: OwnedRow[], changes: RowPlacement[], { table }: Chunk): OwnedRow[] {
-  const rows = new Map(held.map((row) => [row.id, row]));
-  for (const { id, date, row } of changes) {
-    const present = rows.get(id);
-    if (row) rows.set(id, row);
-    // An earlier page may already have brought the row to another day of this chunk.
-    else if (present && dayOf(table, present) === date) rows.delete(id);
-  }
-  return [...rows.values()];
 }

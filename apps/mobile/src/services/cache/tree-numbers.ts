@@ -1,14 +1,16 @@
 /** A set of trees by their numbers in the month index, such as `0-49,52`. */
 export type TreeSet = string;
 
-export function packTrees(numbers: Iterable<number>): TreeSet {
-  const runs: [first: number, last: number][] = [];
-  for (const number of [...new Set(numbers)].sort((a, b) => a - b)) {
-    const run = runs.at(-1);
-    if (run?.[1] === number - 1) run[1] = number;
-    else runs.push([number, number]);
+export function packTrees(numbers: readonly number[]): TreeSet {
+  const sorted = new Uint32Array(numbers).sort();
+  const runs: string[] = [];
+  for (let at = 0; at < sorted.length;) {
+    const first = sorted[at] as number;
+    let last = first;
+    while ((sorted[at] ?? Infinity) <= last + 1) last = sorted[at++] as number;
+    runs.push(first === last ? `${first}` : `${first}-${last}`);
   }
-  return runs.map(([first, last]) => (first === last ? first : `${first}-${last}`)).join();
+  return runs.join();
 }
 
 export function unpackTrees(set: TreeSet): number[] {

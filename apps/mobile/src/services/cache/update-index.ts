@@ -1,4 +1,4 @@
-import { monthOf, type Day, type Todo, type TreeRecord } from '@bonsai/domain';
+import { groupBy, monthOf, type Day, type Todo, type TreeRecord } from '@bonsai/domain';
 import type { MonthIndex, PartKey } from './month-index';
 import {
   INDEXED_TABLES,
@@ -6,6 +6,8 @@ import {
   LineBuilder,
   partOf,
   PARTS_OF,
+  sharedId,
+  surelyShareLine,
   type IndexedTable,
   type Line,
 } from './month-lines';
@@ -18,10 +20,20 @@ const CHUNKS_AT_A_TIME = 200;
 /** Hears the share of a long piece of work that is done. */
 export type OnProgress = (share: number) => void;
 
+interface OpenLine {
+  record: TreeRecord;
+  numbers: number[];
+}
+
 /** New lines, by the part of the month that they go to. */
 class NewLines {
   readonly builders = new Map<PartKey, LineBuilder>();
   readonly numbers: Map<string, number>;
+  /** The line that each batch was last added to, which spares most records the making of a key. */
+  private readonly lastLines = {
+    records: new Map<string, OpenLine>(),
+    todos: new Map<string, OpenLine>(),
+  };
 
   constructor(treeIds: readonly string[]) {
     this.numbers = new Map(treeIds.map((id, number) => [id, number]));
@@ -41,8 +53,15 @@ class NewLines {
 
   add(table: IndexedTable, treeId: string, rows: readonly unknown[]): void {
     const number = this.numberOf(treeId);
+    const lastLines = this.lastLines[table];
     for (const record of indexedRecords(table, rows as (TreeRecord | Todo)[])) {
-      this.builderOf(`${monthOf(record.date)}/${partOf(table, record)}`).add(record, number);
+      let line = lastLines.get(sharedId(record));
+      if (!line || !surelyShareLine(line.record, record)) {
+        const builder = this.builderOf(`${monthOf(record.date)}/${partOf(table, record)}`);
+        line = { record, numbers: builder.numbersOf(record) };
+        lastLines.set(sharedId(record), line);
+      }
+      line.numbers.push(number);
     }
   }
 }
@@ -50,12 +69,14 @@ class NewLines {
 /** Replaces what the index says of each of these trees' days. Repeating it changes nothing. */
 export async function updateIndex(index: MonthIndex, changes: ChangedDays[]): Promise<void> {
   const added = new NewLines((await index.root()).treeIds);
-  const replaced = { records: new Map<Day, Set<number>>(), todos: new Map<Day, Set<number>>() };
+  const replaced = { records: new Map<Day, number[]>(), todos: new Map<Day, number[]>() };
   for (const { table, treeId, days, rows } of changes) {
     if (table === 'photos') continue;
     added.add(table, treeId, rows);
     const [byDay, number] = [replaced[table], added.numberOf(treeId)];
-    for (const day of days) byDay.set(day, (byDay.get(day) ?? new Set<number>()).add(number));
+    for (const day of days) {
+      if (!byDay.get(day)?.push(number)) byDay.set(day, [number]);
+    }
   }
   const touched = INDEXED_TABLES.flatMap((table) =>
     [...new Set([...replaced[table].keys()].map(monthOf))].flatMap((month) =>
@@ -65,11 +86,13 @@ export async function updateIndex(index: MonthIndex, changes: ChangedDays[]): Pr
   const before = await index.lines(touched.map(({ key }) => key));
   const after = touched.map(({ key, byDay }): [PartKey, Line[]] => {
     const builder = added.builderOf(key);
-    const untouched = (before.get(key) ?? []).filter((line) => {
-      const numbers = byDay.get(line.record.date);
-      if (numbers) builder.keep(line, (number) => numbers.has(number));
-      return !numbers;
-    });
+    const lines = before.get(key) ?? [];
+    const touchedLines = lines.filter(({ record }) => byDay.has(record.date));
+    for (const [day, ofDay] of groupBy(touchedLines, ({ record }) => record.date)) {
+      const numbers = new Set(byDay.get(day));
+      for (const line of ofDay) builder.keep(line, (number) => numbers.has(number));
+    }
+    const untouched = lines.filter(({ record }) => !byDay.has(record.date));
     return [key, [...untouched, ...builder.finish()]];
   });
   await index.write([...added.numbers.keys()], before, new Map(after));

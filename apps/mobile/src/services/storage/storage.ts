@@ -17,4 +17,6 @@ export const STORED_SIZES = {
   pieceLength: 170_000,
   /** Few enough to rewrite at each watering, enough to keep iOS's one list of keys short. */
   chunkRows: 64,
+  /** A page is at most 5 MB. This many are held while as many again are fetched. */
+  pagesAtOnce: 5,
 };

@@ -5,6 +5,7 @@ import { nextQuery } from '../cache/cache-state';
 import { CacheDamaged } from '../cache/damage';
 import { joinableAutosaves, joinAutosaves } from '../outbox/autosaves';
 import { StorageFailed } from '../storage/storage';
+import { PageFetcher } from './page-fetcher';
 import { Pusher } from './push';
 import { recover } from './recover';
 import type { Replica } from './replica';
@@ -12,6 +13,11 @@ import { rescueMovedTrees } from './rescue';
 
 export type SyncState =
   { kind: 'ok' | 'offline' | 'expired' } | { kind: 'failing'; message: string };
+
+interface Pulled {
+  arrived: string[];
+  recovered: boolean;
+}
 
 /** Whether the server is in reach, so that photo files can go even while a batch is stuck. */
 export const isAnswering = ({ kind }: SyncState): boolean => kind === 'ok' || kind === 'failing';
@@ -31,6 +37,7 @@ function unlessSendingCanGoOn(error: unknown): void {
 export class Syncer {
   readonly state = createStore<SyncState>(() => ({ kind: 'ok' }));
   private readonly pusher: Pusher;
+  private readonly pages: PageFetcher;
   private running: Promise<unknown> = Promise.resolve();
   private queued: Promise<SyncState> | undefined;
   private stopped = false;
@@ -40,6 +47,7 @@ export class Syncer {
     private readonly api: Api,
   ) {
     this.pusher = new Pusher(replica, api);
+    this.pages = new PageFetcher(api);
   }
 
   /** Never rejects. Calls made during a sync share the one that follows it. */
@@ -60,6 +68,7 @@ export class Syncer {
   /** From here on nothing that the server answers is stored. */
   stop(): void {
     this.stopped = true;
+    this.pages.stop();
   }
 
   retry(id: string): Promise<void> {
@@ -112,16 +121,26 @@ export class Syncer {
   }
 
   /** Brings the cache up to date, and takes the batches that it then holds out of the outbox. */
-  private async pull(): Promise<{ arrived: string[]; recovered: boolean }> {
+  private pull(): Promise<Pulled> {
+    return this.storePages().finally(() => this.pages.stop());
+  }
+
+  private async storePages(): Promise<Pulled> {
     const { replica, pusher } = this;
     const { cache, outbox } = replica;
     for (let recovered = false; ;) {
       const { next, epoch, seen } = cache.state;
       const asked = pusher.round().map(({ id }) => id);
       const batches = asked.join() || null;
-      const page = await this.api.sync({ ...nextQuery(cache.state), seen, batches, edits: true });
+      const page = await this.pages.fetch({
+        ...nextQuery(cache.state),
+        seen,
+        batches,
+        edits: true,
+      });
       if (this.stopped) return { arrived: [], recovered };
       if (epoch && (page.epoch !== epoch || page.lost)) {
+        this.pages.stop();
         pusher.confirm([], []);
         await recover(replica, this.api);
         recovered = true;
