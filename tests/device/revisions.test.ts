@@ -20,7 +20,8 @@ test('a history is out of date only after a change to its own tree, wherever tha
   }
 
   expect(await outdatedBy(() => phone.save(watering(0)))).toEqual([true, false]);
-  expect((await outdatedBy(() => syncAll(phone)))[1]).toBe(false);
+  // Its own change comes back as it is already shown.
+  expect(await outdatedBy(() => syncAll(phone))).toEqual([false, false]);
   expect(await outdatedBy(() => syncAll(phone))).toEqual([false, false]);
   await other.save(watering(1));
   expect(await outdatedBy(() => syncAll(other, phone))).toEqual([false, true]);

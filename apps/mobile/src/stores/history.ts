@@ -24,6 +24,11 @@ export function readHistory<T extends OwnedTable>(query: LogQuery<T>): Promise<L
   return fromReplica((replica) => replica.read(query));
 }
 
+/** How many rows a tree has, without reading them. */
+export function countHistory(table: OwnedTable, treeId: string): Promise<number> {
+  return fromReplica((replica) => replica.count(table, treeId));
+}
+
 /** The work of whole months, with a batch as one entry. */
 export function readMonths(query: MonthsQuery): Promise<MonthsPage> {
   return fromReplica((replica) => replica.readMonths(query));

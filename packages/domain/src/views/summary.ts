@@ -17,22 +17,21 @@ export type Summaries = ReadonlyMap<string, Summary>;
 
 export const EMPTY_SUMMARY: Summary = { records: {}, cover: null };
 
-function isLater([, day, savedAt = 0]: Tally, [, otherDay, otherSavedAt = 0]: Tally): boolean {
-  return day === otherDay ? savedAt > otherSavedAt : day > otherDay;
+function isLater(one: Tally, other: Tally): boolean {
+  return one[1] === other[1] ? (one[2] ?? 0) > (other[2] ?? 0) : one[1] > other[1];
 }
 
 function added(before: Tally | undefined, tally: Tally): Tally {
   if (!before) return tally;
-  const [, ...newest] = isLater(tally, before) ? tally : before;
-  return [before[0] + tally[0], ...newest];
+  const sum = (isLater(tally, before) ? tally : before).slice() as Tally;
+  sum[0] = before[0] + tally[0];
+  return sum;
 }
 
 export function sumTallies(all: Iterable<Tallies>): Tallies {
   const sum: Tallies = {};
   for (const tallies of all) {
-    for (const [kind, tally] of Object.entries(tallies) as [string, Tally][]) {
-      sum[kind] = added(sum[kind], tally);
-    }
+    for (const kind in tallies) sum[kind] = added(sum[kind], tallies[kind] as Tally);
   }
   return sum;
 }

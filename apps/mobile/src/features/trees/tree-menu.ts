@@ -2,7 +2,7 @@ import { countOf, deleteTree, isKept, type Tree } from '@bonsai/domain';
 import { ask, openMenu } from '@/components/overlay/overlays';
 import { count } from '@/core/format';
 import { currentCollection } from '@/stores/collection';
-import { readHistory } from '@/stores/history';
+import { countHistory } from '@/stores/history';
 import { commit } from '../saving/commit';
 import { openRecordForm, openTreeEditor } from '../navigation/destinations';
 import { askWhereToMove } from '../moves/move-trees';
@@ -13,8 +13,8 @@ import { askHowToClone } from './clone-sheet';
 async function confirmDelete(tree: Tree, leave?: () => void): Promise<void> {
   const treeIds = [tree.id];
   const records = countOf(currentCollection().summaries.get(tree.id)?.records ?? {});
-  const todos = (await readHistory({ table: 'todos', treeIds })).rows.length;
-  const photos = (await readHistory({ table: 'photos', treeIds })).rows.length;
+  const todos = await countHistory('todos', tree.id);
+  const photos = await countHistory('photos', tree.id);
   const belongings = `${count(records, 'record')}, ${count(todos, 'to-do')} and ${count(photos, 'photo')}`;
   const instead = isKept(tree)
     ? { label: 'No longer kept', onPress: () => askHowTreesLeft({ treeIds }) }

@@ -13,7 +13,7 @@ import { CurrentRows } from './current-rows';
 import { CacheDamaged, readIntact } from './damage';
 import { EditLog } from './edit-log';
 import { MonthIndex } from './month-index';
-import { readLog, type LogPage, type LogQuery } from './read-log';
+import { countLog, readLog, type LogPage, type LogQuery } from './read-log';
 import { readMonths, type MonthsPage, type MonthsQuery } from './read-months';
 import { storeRows, summariseStored } from './store-rows';
 import { TreeLogs } from './tree-logs';
@@ -74,6 +74,11 @@ export class Cache {
       const treeIds = query.treeIds.filter((id) => (unsent ?? this.current.rows).get('bonsai', id));
       return readLog(logs, { ...query, treeIds }, unsent);
     });
+  }
+
+  /** How many rows a tree has, from its list of chunks alone. */
+  count(table: OwnedTable, treeId: string, unsent: Draft): Promise<number> {
+    return this.withLogs((logs) => countLog(logs, table, treeId, unsent));
   }
 
   readMonths(query: MonthsQuery, unsent: Draft): Promise<MonthsPage> {

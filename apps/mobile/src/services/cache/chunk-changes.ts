@@ -7,7 +7,8 @@ import {
   type Place,
   type RowLists,
 } from '@bonsai/domain';
-import { chunkFor, type Chunk } from './chunks';
+import { STORED_SIZES } from '../storage/storage';
+import { chunkFor, splitByDay, type Chunk, type Run } from './chunks';
 
 /** What a sync brings to one chunk. */
 export interface ChunkChange {
@@ -57,12 +58,8 @@ export function groupByChunk(
   return [...changes.values()];
 }
 
-/** A chunk's rows after the change. */
-export function changedRows(
-  table: OwnedTable,
-  held: readonly OwnedRow[],
-  { left, arrived }: ChunkChange,
-): OwnedRow[] {
+function changedRows(held: readonly OwnedRow[], { chunk, left, arrived }: ChunkChange): OwnedRow[] {
+  const { table } = chunk;
   const rows = new Map<string, OwnedRow>();
   for (const row of held) rows.set(row.id, row);
   for (const { id, date } of left) {
@@ -72,4 +69,24 @@ export function changedRows(
   }
   for (const row of arrived) rows.set(row.id, row);
   return [...rows.values()];
+}
+
+/** Whether enough rows arrive to fill a chunk of their own, and all come after the held ones. */
+function onlyFollows(
+  held: readonly OwnedRow[],
+  { chunk, left, arrived, days }: ChunkChange,
+): boolean {
+  if (held.length === 0 || left.length > 0 || arrived.length < STORED_SIZES.chunkRows) return false;
+  const firstDay = [...days].reduce((a, b) => (a < b ? a : b));
+  return held.every((row) => dayOf(chunk.table, row) < firstDay);
+}
+
+/** The runs that replace a chunk, or that follow it if it `stays` as it is stored. */
+export function runsAfter(
+  held: readonly OwnedRow[],
+  change: ChunkChange,
+): { stays: boolean; runs: Run[] } {
+  const stays = onlyFollows(held, change);
+  const runs = splitByDay(change.chunk.table, changedRows(stays ? [] : held, change));
+  return { stays, runs };
 }

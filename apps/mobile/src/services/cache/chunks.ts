@@ -1,4 +1,5 @@
 import {
+  compareText,
   dayInId,
   dayOf,
   instantOf,
@@ -81,18 +82,22 @@ export function chunkFor(chunks: readonly Chunk[], table: OwnedTable, day: Day):
   }
 }
 
+export interface Run {
+  /** The day of its oldest row. */
+  from: Day;
+  rows: OwnedRow[];
+}
+
 /** Cuts rows into runs that fit a chunk, oldest first. One day's rows stay together. */
-export function splitByDay(table: OwnedTable, rows: OwnedRow[]): { from: Day; rows: OwnedRow[] }[] {
-  const { chunkRows } = STORED_SIZES;
-  if (rows.length <= chunkRows) return [{ from: '', rows }];
-  const runs: { from: Day; rows: OwnedRow[] }[] = [];
+export function splitByDay(table: OwnedTable, rows: OwnedRow[]): Run[] {
+  const runs: Run[] = [];
+  let run: Run | undefined;
   let lastDay: Day | undefined;
-  for (const row of rows.sort(newestFirst(table)).reverse()) {
+  for (const row of rows.sort((a, b) => compareText(dayOf(table, a), dayOf(table, b)))) {
     const day = dayOf(table, row);
-    const run = runs.at(-1);
-    if (run && (run.rows.length < chunkRows || day === lastDay)) run.rows.push(row);
-    else runs.push({ from: day, rows: [row] });
+    if (run && (run.rows.length < STORED_SIZES.chunkRows || day === lastDay)) run.rows.push(row);
+    else runs.push((run = { from: day, rows: [row] }));
     lastDay = day;
   }
-  return runs;
+  return run ? runs : [{ from: '', rows }];
 }

@@ -1,5 +1,6 @@
 import {
   compareText,
+  countOf,
   countsAs,
   dayInId,
   dayOf,
@@ -105,4 +106,22 @@ export async function readLog<T extends OwnedTable>(
   }
   const page = rows.filter((row) => dayOf(table, row) >= (oldest ?? '')).sort(newestFirst(table));
   return { rows: page as Row<T>[], hasMore: unread.length > 0 || page.length < rows.length };
+}
+
+export async function countLog(
+  logs: TreeLogs,
+  table: OwnedTable,
+  treeId: string,
+  { written, removed, source }: Draft,
+): Promise<number> {
+  const chunks = (await logs.chunkLists([treeId])).get(treeId) ?? [];
+  const stored = chunks.reduce(
+    (sum, each) => sum + (each.table === table ? countOf(each.tallies) : 0),
+    0,
+  );
+  const own = (rows: Draft['written'], areStored: boolean): number =>
+    [...rows.of(table).values()].filter(
+      ({ id, bonsaiId }) => bonsaiId === treeId && !!source.get(table, id) === areStored,
+    ).length;
+  return stored + own(written, false) - own(removed, true);
 }

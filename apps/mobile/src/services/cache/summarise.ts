@@ -31,6 +31,8 @@ export interface SummarySource {
     summaries: Summaries;
     /** The stored records that the draft edits or deletes. */
     shadowed: Iterable<TreeRecord>;
+    /** Given if these records are all that the summaries so far lack. */
+    added?: readonly TreeRecord[] | undefined;
   };
 }
 
@@ -68,6 +70,12 @@ async function countRecords(
   source: SummarySource,
 ): Promise<[string, Partial<Summary>][]> {
   const { stored, unsent } = source;
+  if (unsent?.added) {
+    return [...groupBy(unsent.added, (record) => record.bonsaiId)].map(([id, added]) => {
+      const soFar = (unsent.summaries.get(id) ?? stored.get(id))?.records ?? {};
+      return [id, { records: sumTallies([soFar, tally('records', added)]) }];
+    });
+  }
   const shadowed = groupBy(unsent?.shadowed ?? [], (record) => record.bonsaiId);
   // Unsent records that are only added leave the stored counts as they are.
   const toRead = trees.map(({ id }) => id).filter((id) => !unsent || shadowed.has(id));

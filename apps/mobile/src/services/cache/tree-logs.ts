@@ -12,8 +12,8 @@ import {
 } from '@bonsai/domain';
 import QuickLRU from 'quick-lru';
 import type { JsonStore } from '../storage/json-store';
-import { changedRows, groupByChunk, nextNumber } from './chunk-changes';
-import { redatedFrom, splitByDay, tally, untimedChunks, type Chunk } from './chunks';
+import { groupByChunk, nextNumber, runsAfter } from './chunk-changes';
+import { redatedFrom, tally, untimedChunks, type Chunk } from './chunks';
 import { readIntact } from './damage';
 
 export interface TreeChunk {
@@ -38,8 +38,6 @@ const keyOf = ({ treeId, chunk }: TreeChunk): string => `${treeId}/${chunk.numbe
 export class TreeLogs {
   private readonly lists = new Map<string, Chunk[]>();
   private readonly recent = new QuickLRU<string, OwnedRow[]>({ maxSize: 600 });
-  /** A new reader of the store knows nothing of what came before it. */
-  private changedTrees: string[] | 'all' = 'all';
 
   /** Every tree that `isCached` has a list, if only an empty one, so that a lost list shows. */
   constructor(
@@ -68,23 +66,11 @@ export class TreeLogs {
     return keys.map((key) => found.get(key) ?? []);
   }
 
-  /** The trees whose rows have changed since the last call. */
-  takeChangedTrees(): string[] | 'all' {
-    const { changedTrees } = this;
-    this.changedTrees = [];
-    return changedTrees;
-  }
-
-  private noteChanged(treeIds: readonly string[]): void {
-    if (this.changedTrees !== 'all') this.changedTrees = this.changedTrees.concat(treeIds);
-  }
-
   /** Safe to repeat after a crash at any point. */
   async apply(left: readonly Place[], arrived: RowLists): Promise<ChangedDays[]> {
     const newTrees = new Set(arrived.bonsai.map(({ id }) => id).filter((id) => !this.isCached(id)));
     const owners = [left, ...OWNED_TABLES.map((table) => arrived[table])].flatMap(treeIdsOf);
     const treeIds = [...new Set([...owners, ...newTrees])];
-    this.noteChanged(treeIds);
     const before = await this.chunkLists(treeIds);
     const lists = new Map([...before].map(([treeId, chunks]) => [treeId, [...chunks]]));
     const touched = groupByChunk(lists, left, arrived);
@@ -93,37 +79,44 @@ export class TreeLogs {
     const heldBy = new Map(stored.map(({ chunk }, index) => [chunk, held[index]]));
 
     const written: [string, OwnedRow[]][] = [];
+    const newest = new Set<string>();
     const outdated: string[] = [];
     const changedDays: ChangedDays[] = [];
     for (const change of touched) {
       const { treeId, chunk, days } = change;
       const list = lists.get(treeId) ?? [];
       const { table } = chunk;
-      const all = changedRows(table, heldBy.get(chunk) ?? [], change);
-      const ofDays = all.filter((row) => days.has(dayOf(table, row)));
-      changedDays.push({ table, treeId, days, rows: ofDays });
-      const runs = splitByDay(table, all);
+      const { stays, runs } = runsAfter(heldBy.get(chunk) ?? [], change);
       // A split goes to new keys, so the old chunk stays whole until the list stops naming it.
-      const firstNumber = runs.length === 1 ? chunk.number : nextNumber(list);
-      if (runs.length > 1) outdated.push(keyOf({ treeId, chunk }));
+      const isSplit = !stays && runs.length > 1 && heldBy.has(chunk);
+      const firstNumber = stays || runs.length > 1 ? nextNumber(list) : chunk.number;
+      if (isSplit) outdated.push(keyOf({ treeId, chunk }));
       const replacements = runs.map(({ from, rows }, index): Chunk => {
         const replacement = {
           table,
           number: firstNumber + index,
-          from: index === 0 ? chunk.from : from,
+          from: index === 0 && !stays ? chunk.from : from,
           tallies: tally(table, rows),
           ...redatedFrom(table, rows),
         };
-        written.push([keyOf({ treeId, chunk: replacement }), rows]);
+        const key = keyOf({ treeId, chunk: replacement });
+        written.push([key, rows]);
+        if (index === runs.length - 1) newest.add(key);
         return replacement;
       });
-      list.splice(list.indexOf(chunk), 1, ...replacements);
+      const ofDays = runs.map(({ rows }) => rows.filter((row) => days.has(dayOf(table, row))));
+      changedDays.push({ table, treeId, days, rows: ([] as OwnedRow[]).concat(...ofDays) });
+      list.splice(list.indexOf(chunk), stays ? 0 : 1, ...replacements);
       list.sort((a, b) => compareText(a.from, b.from));
     }
 
     await this.store.set(written);
     await this.store.set([...lists].filter(([id, list]) => list.length > 0 || newTrees.has(id)));
-    for (const [key, rows] of written) this.recent.set(key, rows);
+    // A long sync goes on with each tree's newest chunk, which the others must not push out.
+    for (const [key, rows] of written) {
+      if (newest.has(key)) this.recent.set(key, rows);
+      else this.recent.delete(key);
+    }
     for (const [treeId, list] of lists) this.lists.set(treeId, list);
     await this.store.remove(outdated);
     return changedDays;
@@ -147,7 +140,6 @@ export class TreeLogs {
   }
 
   async drop(treeIds: string[]): Promise<void> {
-    this.noteChanged(treeIds);
     const lists = await this.chunkLists(treeIds);
     const keys = [...lists].flatMap(([treeId, list]) =>
       list.map((chunk) => keyOf({ treeId, chunk })),

@@ -60,14 +60,17 @@ export class Outbox {
     return stored.join() !== this.entries.map(({ key }) => key).join();
   }
 
-  async add(unsent: Unsent, lane: Lane = 'behind'): Promise<void> {
-    const number = this.entries.reduce((last, { key }) => Math.max(last, numberOf(key)), 0) + 1;
-    const key = `${lane}/${String(number).padStart(9, '0')}/${unsent.id}`;
-    await this.store.set([[key, unsent]]);
-    const at = this.entries.findIndex((entry) => entry.key > key);
-    const entries = [...this.entries];
-    entries.splice(at < 0 ? entries.length : at, 0, { ...unsent, key });
+  async add(unsent: Unsent, lane: Lane = 'behind'): Promise<Entry> {
+    const endOfLane = (): number =>
+      lane === 'behind' ? this.entries.length : this.entries.filter(isSentBack).length;
+    const last = this.entries[endOfLane() - 1];
+    const number = String(last ? numberOf(last.key) + 1 : 1).padStart(9, '0');
+    const entry = { ...unsent, key: `${lane}/${number}/${unsent.id}` };
+    await this.store.set([[entry.key, unsent]]);
+    const entries = this.entries.slice();
+    entries.splice(endOfLane(), 0, entry);
     this.entries = entries;
+    return entry;
   }
 
   /** Puts smaller batches in an entry's place. After a crash, both it and they may be there. */

@@ -5,6 +5,7 @@ import {
   placeOf,
   RowSet,
   treeIdsOf,
+  type Changes,
   type OwnedRow,
   type OwnedTable,
   type Place,
@@ -25,6 +26,8 @@ export class Overlay {
   readonly summaries = new Map<string, Summary>();
   /** The stored rows of history that those batches name. */
   private readonly seen = new RowSet();
+  private readonly laidOver: { current: Cache['current']; revision: string | null };
+  isEmpty = true;
 
   constructor(
     private readonly cache: Cache,
@@ -32,6 +35,7 @@ export class Overlay {
   ) {
     const { seen } = this;
     const { rows } = cache.current;
+    this.laidOver = { current: cache.current, revision: cache.state.revision };
     this.draft = new Draft({
       settings: cache.state.settings,
       get: (table, id) => rows.get(table, id) ?? seen.get(table, id),
@@ -43,6 +47,16 @@ export class Overlay {
       absence: () => 'unknown',
       uploadState: (photo) => photo.uploadState,
     });
+  }
+
+  /** Whether the cache has changed since this was laid over it. */
+  get isBehind(): boolean {
+    return this.isOverOldCache || this.cache.state.revision !== this.laidOver.revision;
+  }
+
+  /** Whether the cache has since been read afresh or emptied, so that any row may differ. */
+  get isOverOldCache(): boolean {
+    return this.cache.current !== this.laidOver.current;
   }
 
   /** Reads the stored rows that these writes change. It comes before `preview` and `add`. */
@@ -90,6 +104,7 @@ export class Overlay {
   }
 
   add(writes: readonly Write[]): void {
+    this.isEmpty = false;
     applyWrites(this.draft, writes);
   }
 
@@ -101,8 +116,11 @@ export class Overlay {
     return rows;
   }
 
-  /** Brings up to date the summaries of the trees that `changes` touches. */
-  async summarise(changes: Draft): Promise<void> {
+  /**
+   * Brings up to date the summaries of the trees that `changes` touches. A save tells what it
+   * `made`, so that new records are added to the counts without counting the other unsent ones.
+   */
+  async summarise(changes: Draft, made?: Changes): Promise<void> {
     const { cache, draft, summaries } = this;
     const stored = cache.current.summaries;
     const treeOf = (id: string): Tree | undefined => draft.get('bonsai', id);
@@ -116,6 +134,8 @@ export class Overlay {
           coverPhotoId !== ((summaries.get(id) ?? stored.get(id))?.cover?.id ?? null),
       )
       .map(({ id }) => id);
+    const added = made?.created.records ?? [];
+    const onlyAdds = added.length === owners('records').length;
     const updated = await summarise(
       {
         records: treesAmong(owners('records'), treeOf),
@@ -124,7 +144,12 @@ export class Overlay {
       {
         withLogs: (use) => cache.withLogs(use),
         stored,
-        unsent: { draft, summaries, shadowed: this.seen.of('records').values() },
+        unsent: {
+          draft,
+          summaries,
+          shadowed: this.seen.of('records').values(),
+          added: onlyAdds ? added : undefined,
+        },
       },
     );
     for (const [treeId, summary] of updated) summaries.set(treeId, summary);

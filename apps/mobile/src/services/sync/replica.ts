@@ -1,20 +1,16 @@
 import {
   checkKnownParts,
-  collectionOf,
   changesOf,
   refuseGoneSubject,
   undoOf,
   type Changes,
-  type Collection,
+  type Draft,
   type OwnedTable,
   type Photo,
-  type Summaries,
-  type Todo,
+  type SyncPage,
   type Write,
 } from '@bonsai/domain';
 import { Mutex } from 'async-mutex';
-import { shallow } from 'zustand/shallow';
-import { createStore } from 'zustand/vanilla';
 import { Cache } from '../cache/cache';
 import { surviveDamage } from '../cache/damage';
 import type { LogPage, LogQuery } from '../cache/read-log';
@@ -27,19 +23,10 @@ import { Overlay } from '../outbox/overlay';
 import { refuseOversized, toSend } from '../outbox/to-send';
 import { JsonStore } from '../storage/json-store';
 import { StorageFailed, type KeyValueStore } from '../storage/storage';
-import { FIRST_REVISIONS, revised, treesTouchedBy, type Revisions } from './revisions';
+import { Arrivals } from './arrivals';
+import { CollectionView, type CollectionState } from './collection-view';
 
-/** What the screens show: the cache, with the outbox applied in order. */
-export interface CollectionState extends Collection {
-  openTodos: ReadonlyMap<string, Todo>;
-  summaries: Summaries;
-  unsent: readonly Entry[];
-  /** Whether the server has been heard from, so that an empty list really is empty. */
-  synced: boolean;
-  /** The share that has arrived of a sync of several pages. */
-  progress: number | null;
-  revisions: Revisions;
-}
+export type { CollectionState };
 
 /** What the keeper did, in their words, or a function that words it from what really changed. */
 export type Label = string | ((changes: Changes) => string);
@@ -57,9 +44,10 @@ export class Replica {
   readonly cache: Cache;
   readonly outbox: Outbox;
   readonly view;
+  private readonly shown: CollectionView;
   private overlay: Overlay;
+  private arrivals = new Arrivals();
   private readonly lock = new Mutex();
-  private revisions = FIRST_REVISIONS;
   private erased = false;
   private indexing: { revision: string | null; done: Promise<void> } | undefined;
 
@@ -76,7 +64,8 @@ export class Replica {
     this.cache = new Cache(this.store.within('cache'), newId);
     this.outbox = new Outbox(this.store.within('outbox'));
     this.overlay = this.newOverlay();
-    this.view = createStore<CollectionState>(() => this.compose());
+    this.shown = new CollectionView(this.cache, this.overlay);
+    this.view = this.shown.store;
   }
 
   /** Whether a read has found damage, which the next sync repairs. */
@@ -113,11 +102,10 @@ export class Replica {
       const label = typeof wording === 'string' ? wording : wording(changes);
       const saved = { label, changes, undo: undoOf(draft, moment) };
       if (writes.length === 0) return saved;
-      await this.outbox.add({ id, label, savedAt: moment.now, writes });
+      const entry = await this.outbox.add({ id, label, savedAt: moment.now, writes });
       this.overlay.add(writes);
-      await surviveDamage(this.overlay.summarise(draft));
-      this.revisions = revised(this.revisions, treesTouchedBy(draft));
-      this.publish();
+      await surviveDamage(this.overlay.summarise(draft, changes));
+      this.shown.showSave(this.overlay, entry, draft);
       this.device.tabs.announce();
       return saved;
     });
@@ -130,7 +118,11 @@ export class Replica {
   async readMonths(query: MonthsQuery): Promise<MonthsPage> {
     // An open tab of an earlier release may have synced, which leaves the index behind.
     await this.ensureIndexed();
-    return this.cache.readMonths(query, this.overlay.draft);
+    return this.readCounted((unsent) => this.cache.readMonths(query, unsent));
+  }
+
+  count(table: OwnedTable, treeId: string): Promise<number> {
+    return this.readCounted((unsent) => this.cache.count(table, treeId, unsent));
   }
 
   pendingPhotos(): Photo[] {
@@ -145,12 +137,51 @@ export class Replica {
     this.device.tabs.announce();
   }
 
+  /**
+   * Stores a sync page, and takes the batches that the cache then `holds` out of the outbox. While
+   * only those come back, the rest is not laid over the cache again, or sending a long queue would
+   * cost by its square. So a sync ends with `catchUp`.
+   */
+  async storePage(page: SyncPage, holds?: string[]): Promise<void> {
+    const { cache, outbox } = this;
+    this.arrivals.note(page, this.overlay.draft);
+    const { arrivals } = this;
+    if (!(await cache.storePage(page, holds))) return;
+    await this.lock.runExclusive(async () => {
+      // The overlay may have been laid afresh while only part of the page was stored.
+      if (arrivals !== this.arrivals) this.arrivals.note(page, this.overlay.draft);
+      await outbox.remove(holds ?? []).finally(async () => {
+        const unsent = this.unsent();
+        const isOnlyOwn =
+          unsent.length > 0 && !this.arrivals.hasNews && !this.overlay.isOverOldCache;
+        if (isOnlyOwn) this.shown.showSent(unsent);
+        else await this.layOverlay();
+      });
+    });
+    this.device.tabs.announce();
+  }
+
+  /** Shows all that the cache holds by now. */
+  catchUp(): Promise<void> {
+    return this.lock.runExclusive(() => (this.overlay.isBehind ? this.layOverlay() : undefined));
+  }
+
   async erase(): Promise<void> {
     await this.lock.runExclusive(() => {
       this.erased = true;
       return this.store.clear();
     });
     await this.device.files.remove(await this.device.files.names());
+  }
+
+  /** Counts and the index name no row, so a batch that has come back must not also lie over them. */
+  private async readCounted<Result>(read: (unsent: Draft) => Promise<Result>): Promise<Result> {
+    for (;;) {
+      const { overlay } = this;
+      const result = await read(overlay.draft);
+      if (overlay.isEmpty || !overlay.isBehind) return result;
+      await this.catchUp();
+    }
   }
 
   private async readStored(): Promise<void> {
@@ -174,23 +205,23 @@ export class Replica {
 
   /** Even a change that fails part-way is followed by laying the outbox over the cache afresh. */
   private rebuild(change: () => Promise<void>): Promise<void> {
-    return this.lock.runExclusive(() =>
-      change().finally(async () => {
-        const overlay = this.newOverlay();
-        for (const { writes } of this.unsent()) {
-          await surviveDamage(overlay.prepare(writes));
-          overlay.add(writes);
-        }
-        await surviveDamage(overlay.summarise(overlay.draft));
-        const stored = await this.cache.withLogs((logs) =>
-          Promise.resolve(logs.takeChangedTrees()),
-        );
-        const unsent = [this.overlay.draft, overlay.draft].flatMap(treesTouchedBy);
-        this.revisions = revised(revised(this.revisions, stored), unsent);
-        this.overlay = overlay;
-        this.publish();
-      }),
-    );
+    return this.lock.runExclusive(() => change().finally(() => this.layOverlay()));
+  }
+
+  private async layOverlay(): Promise<void> {
+    const [before, overlay, unsent] = [this.overlay, this.newOverlay(), this.unsent()];
+    const { arrivals } = this;
+    this.arrivals = new Arrivals();
+    for (const { writes } of unsent) {
+      await surviveDamage(overlay.prepare(writes));
+      overlay.add(writes);
+    }
+    await surviveDamage(overlay.summarise(overlay.draft));
+    this.overlay = overlay;
+    const changedTrees = before.isOverOldCache
+      ? 'all'
+      : arrivals.changedTrees(before.draft, overlay.draft);
+    this.shown.showAll(overlay, unsent, changedTrees);
   }
 
   private unsent(): Entry[] {
@@ -200,29 +231,5 @@ export class Replica {
 
   private newOverlay(): Overlay {
     return new Overlay(this.cache, () => this.device.moment().now);
-  }
-
-  private compose(): CollectionState {
-    const { overlay, cache } = this;
-    const { epoch, next, fetched, total } = cache.state;
-    const todos = [...overlay.current('todos')];
-    return {
-      ...collectionOf((table) => overlay.current(table), overlay.draft.settings),
-      openTodos: new Map(todos.filter(([, todo]) => todo.status === 'open')),
-      summaries: new Map([...cache.current.summaries, ...overlay.summaries]),
-      unsent: this.unsent(),
-      synced: epoch !== null,
-      progress: next === null ? null : Math.min(1, fetched / Math.max(total, 1)),
-      revisions: this.revisions,
-    };
-  }
-
-  /** What did not change keeps its identity, so that only the screens concerned draw again. */
-  private publish(): void {
-    const shown = this.view.getState();
-    const changed = Object.entries(this.compose()).filter(
-      ([name, value]) => !shallow(shown[name as keyof CollectionState], value),
-    );
-    this.view.setState(Object.fromEntries(changed));
   }
 }

@@ -29,6 +29,8 @@ function deletedBeforeTheirMove({ cache, view }: Replica, { deleted }: SyncPage)
  * part-way repeats this, which is harmless.
  */
 export async function rescueMovedTrees(replica: Replica, page: SyncPage): Promise<void> {
+  if (!page.deleted.some(({ table }) => table === 'bonsai')) return;
+  await replica.catchUp();
   const trees = deletedBeforeTheirMove(replica, page);
   if (trees.length === 0) return;
   await replica.settle(async () => {

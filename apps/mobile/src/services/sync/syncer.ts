@@ -100,6 +100,8 @@ export class Syncer {
       if (!(await this.api.isHealthy())) throw new Unreachable();
       await replica.settle(() => cache.reset());
       await this.pushAndPull();
+    } finally {
+      await replica.catchUp();
     }
   }
 
@@ -127,7 +129,7 @@ export class Syncer {
 
   private async storePages(): Promise<Pulled> {
     const { replica, pusher } = this;
-    const { cache, outbox } = replica;
+    const { cache } = replica;
     for (let recovered = false; ;) {
       const { next, epoch, seen } = cache.state;
       const asked = pusher.round().map(({ id }) => id);
@@ -150,8 +152,7 @@ export class Syncer {
       const arrived = pusher.confirm(asked, page.arrived);
       // Several pages lack the rows that changed between them, so a sync ends with a single one.
       const holds = !next && !page.next ? arrived : undefined;
-      if (await cache.storePage(page, holds))
-        await replica.settle(() => outbox.remove(holds ?? []));
+      await replica.storePage(page, holds);
       if (holds) return { arrived, recovered };
     }
   }

@@ -1,0 +1,98 @@
+import { create, remove } from '@bonsai/domain';
+import { expect, test, vi } from 'vitest';
+import { Unreachable } from '@/services/api/api';
+import { Overlay } from '@/services/outbox/overlay';
+import { aRecord, aTodo } from '../support/rows';
+import { App, Disk } from './app';
+import { expectIndexed } from './indexed';
+import { dailyWaterings, syncAll, withServer } from './keeper';
+import { useSizes } from './sizes';
+
+const newKeeper = withServer();
+
+/** An account with a round a day, oldest first, and a device that has yet to fetch it. */
+async function beforeFirstSync(days: number) {
+  const keeper = await newKeeper(4);
+  const ofTrees = keeper.treeIds.map((id) => dailyWaterings(id, days).reverse());
+  await keeper.phone.save(ofTrees[0]!.flatMap((_, day) => ofTrees.map((writes) => writes[day]!)));
+  await syncAll(keeper.phone);
+  return { ...keeper, tablet: await new App(new Disk(), keeper.phone.api).open() };
+}
+
+test('a first sync shows the trees after one page, and writes little more than it keeps', async () => {
+  const { tablet, agreed } = await beforeFirstSync(500);
+  useSizes({ pageRows: 80 });
+  const shares: number[] = [];
+  tablet.replica.view.subscribe(({ trees, progress }) => trees.size && shares.push(progress ?? 1));
+
+  await syncAll(tablet);
+  expect(shares[0]).toBeLessThan(0.05);
+  expect(tablet.traffic.characters).toBeLessThan(1.3 * tablet.disk.used);
+  await agreed(tablet);
+  await expectIndexed(tablet);
+});
+
+test('the pages that came before a break are kept', async () => {
+  const { tablet, agreed } = await beforeFirstSync(20);
+  useSizes({ pageRows: 10 });
+  const { sync } = tablet.api;
+  let pages = 0;
+  vi.spyOn(tablet.api, 'sync').mockImplementation((query) =>
+    ++pages === 4 ? Promise.reject(new Unreachable()) : sync(query),
+  );
+
+  expect(await tablet.sync()).toEqual({ kind: 'offline' });
+  expect([pages, tablet.replica.cache.state.fetched]).toEqual([4, 29]);
+  await agreed(tablet);
+});
+
+test('a long queue is not laid over the cache again for each round, and shows once throughout', async () => {
+  const { phone, tree, agreed } = await newKeeper();
+  for (const write of dailyWaterings(tree.id, 160)) await phone.save([write]);
+  const laid = vi.spyOn(Overlay.prototype, 'add');
+  await syncAll(phone);
+  expect(laid).not.toHaveBeenCalled();
+
+  for (const write of dailyWaterings(tree.id, 110)) await phone.save([write]);
+  const { sync } = phone.api;
+  const shown = new Set<number>();
+  vi.spyOn(phone.api, 'sync').mockImplementation(async (query) => {
+    shown
+      .add((await expectIndexed(phone)).length)
+      .add(await phone.replica.count('records', tree.id));
+    return sync(query);
+  });
+  await agreed(phone);
+  expect([...shown]).toEqual([270]);
+});
+
+test('the sync of a save replaces nothing that the screens hold', async () => {
+  const { phone, treeIds } = await newKeeper(3);
+  await phone.save([
+    ...treeIds.map((bonsaiId) => create('records', aRecord({ bonsaiId }))),
+    create('todos', aTodo({ bonsaiId: treeIds[0]! })),
+    { op: 'update', table: 'bonsai', id: treeIds[1]!, set: { name: 'Pine' } },
+  ]);
+  const before = new Map(Object.entries(phone.view));
+  await syncAll(phone);
+  const replaced = Object.entries(phone.view).filter(([name, part]) => part !== before.get(name));
+  expect(replaced).toEqual([['unsent', []]]);
+});
+
+test('a tree’s to-dos are counted unread, with the unsent changes', async () => {
+  const { phone, tree } = await newKeeper();
+  const done = () => aTodo({ bonsaiId: tree.id, status: 'done' });
+  const stored = [done(), done(), done()];
+  await phone.save(stored.map((todo) => create('todos', todo)));
+  await syncAll(phone);
+  const restarted = await phone.restart();
+  expect(await restarted.replica.count('todos', tree.id)).toBe(3);
+  expect(restarted.traffic.read.filter((key) => key.includes(`${tree.id}/`))).toEqual([]);
+
+  await restarted.save([
+    remove('todos', stored[0]!),
+    create('todos', done()),
+    create('todos', done()),
+  ]);
+  expect(await restarted.replica.count('todos', tree.id)).toBe(4);
+});
