@@ -1,4 +1,4 @@
-import { create, remove } from '@bonsai/domain';
+import { changeTrees, create, remove } from '@bonsai/domain';
 import { expect, test, vi } from 'vitest';
 import { Unreachable } from '@/services/api/api';
 import { Overlay } from '@/services/outbox/overlay';
@@ -68,10 +68,10 @@ test('a long queue is not laid over the cache again for each round, and shows on
 
 test('the sync of a save replaces nothing that the screens hold', async () => {
   const { phone, treeIds } = await newKeeper(3);
-  await phone.save([
+  await phone.save((view, moment) => [
     ...treeIds.map((bonsaiId) => create('records', aRecord({ bonsaiId }))),
     create('todos', aTodo({ bonsaiId: treeIds[0]! })),
-    { op: 'update', table: 'bonsai', id: treeIds[1]!, set: { name: 'Pine' } },
+    ...changeTrees([{ treeId: treeIds[1]!, values: { heightCm: 31 } }], view, moment),
   ]);
   const before = new Map(Object.entries(phone.view));
   await syncAll(phone);

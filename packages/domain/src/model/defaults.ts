@@ -17,6 +17,10 @@ const DEFAULTS = perTable((table) =>
   }),
 );
 
+const DEFAULT_BY_NAME = perTable(
+  (table) => new Map(DEFAULTS[table].map(({ name, value }) => [name, value])),
+);
+
 /**
  * Completes a row from an older cache, queue or server, so that a new optional field needs no
  * migration on a device. Fields that this release does not know are kept.
@@ -32,9 +36,13 @@ export function withDefaults<T extends Table>(table: T, row: Partial<Row<T>>): R
 
 /** Leaves out the fields that hold their default, so that a server which lacks them takes the row. */
 export function withoutDefaults<T extends Table>(table: T, row: Row<T>): Partial<Row<T>> {
-  const rest: Record<string, unknown> = { ...row };
-  for (const { name, value } of DEFAULTS[table]) {
-    if (dequal(rest[name], value)) Reflect.deleteProperty(rest, name);
+  const values: Record<string, unknown> = row;
+  const defaults = DEFAULT_BY_NAME[table];
+  // Deleting fields from a copy would make it slow to read and to turn into JSON.
+  const rest: Record<string, unknown> = {};
+  for (const name in values) {
+    const byDefault = defaults.get(name);
+    if (byDefault === undefined || !dequal(values[name], byDefault)) rest[name] = values[name];
   }
   return rest as Partial<Row<T>>;
 }

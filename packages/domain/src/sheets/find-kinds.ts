@@ -2,6 +2,7 @@ import { SUGGESTED_KINDS } from '../actions/kinds';
 import { fitsLength } from '../model/fields';
 import type { KindFields } from '../model/kind-keys';
 import { LIMITS } from '../model/limits';
+import { remembered } from '../model/remembered';
 import { allKinds } from '../model/work-kinds';
 import type { WorkType } from '../model/work-types';
 import { wordKey, workTypeNamed } from './cell-words';
@@ -45,10 +46,5 @@ export function kindFinder(named: NamedRows): (text: string) => NamedWork {
     const kindId = named.kind(plan);
     return { kinds: [{ type: named.view.kinds.get(kindId)?.type ?? plan.type, kindId }] };
   };
-  const found = new Map<string, NamedWork>();
-  return (text) => {
-    const work = found.get(text) ?? find(text);
-    found.set(text, work);
-    return work;
-  };
+  return remembered(find);
 }

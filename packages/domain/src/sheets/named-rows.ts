@@ -10,6 +10,7 @@ import { collectionOf, type Collection, type Moment } from '../model/collection'
 import { perTable, ROW_FIELDS, type Row, type Table } from '../model/rows';
 import { create, type Create } from '../wire/writes';
 import { LINKED_TABLES, type LinkedRows, type LinkedTable } from './app-data';
+import { remembered } from '../model/remembered';
 import { idPrefixOf, originFrom, originOf } from './imported-ids';
 
 type NamedTable = LinkedTable | 'bonsai';
@@ -22,6 +23,7 @@ export class NamedRows {
   private readonly rows = perTable(() => new Map<string, Row>());
   private readonly byName = new Map<string, string>();
   private readonly byOrigin = new Map<string, string>();
+  private readonly keyOf = remembered(nameKey);
   private readonly prefix: string;
   private nextGardenIndex = 0;
 
@@ -73,7 +75,7 @@ export class NamedRows {
   }
 
   idByName(table: NamedTable, name: string): string | undefined {
-    return this.byName.get(`${table}/${nameKey(name)}`);
+    return this.byName.get(`${table}/${this.keyOf(name)}`);
   }
 
   /** What an import made for this name, even if the keeper has renamed it since. */

@@ -22,6 +22,7 @@ import { RANGES } from '../model/limits';
 import { fieldsOf, type Property } from '../model/properties';
 import type { Units } from '../model/rows';
 import type { TreeValues } from '../model/tree-values';
+import { remembered } from '../model/remembered';
 import { fieldLabel } from './columns';
 import type { Cell, SheetTable } from './find-table';
 import { unguardText } from './formula-guard';
@@ -48,7 +49,8 @@ export class ColumnReader {
   roughDays = 0;
   private mark: DecimalMark | undefined;
   private order: ReturnType<typeof dayOrderOf> | undefined;
-  // A log names each day many times.
+  // A log names each day, tree and kind of work many times.
+  private readonly cleanLine = remembered((cell?: Cell) => this.text(cell).replace(/\s+/g, ' '));
   private readonly days = new Map<Cell, Reading<WrittenDay> | null>();
 
   constructor(
@@ -83,7 +85,7 @@ export class ColumnReader {
 
   /** A name or another short text, on one line. */
   line(cell?: Cell): string {
-    return this.table.isOwn ? this.text(cell) : this.text(cell).replace(/\s+/g, ' ');
+    return this.table.isOwn ? this.text(cell) : this.cleanLine(cell);
   }
 
   /** The same, but a keeper's "?" or dash for "not sure" names nothing. */

@@ -7,6 +7,7 @@ import {
   type ImportUndo,
   type SheetTable,
 } from '@bonsai/domain/importing';
+import type { OnProgress } from '../cache/update-index';
 import type { CollectionState } from '../sync/replica';
 import { saveInPieces, type Sender } from './save-in-pieces';
 
@@ -20,8 +21,6 @@ export interface PastImport {
 }
 
 const KEY = 'imports';
-
-type OnProgress = (done: number) => void;
 
 /** Plans, saves and undoes the imports of one account. */
 export class Importer {

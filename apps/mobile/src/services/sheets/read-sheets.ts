@@ -23,16 +23,17 @@ function toCell(value: unknown): Cell {
   return typeof value === 'boolean' ? String(value) : '';
 }
 
+const isFilled = (cell: Cell): boolean => /\S/.test(String(cell));
+
 function toSheet(name: string, values: Iterable<unknown[]>): Sheet {
   const rows: SheetRow[] = [];
   let number = 0;
   for (const ofRow of values) {
     number++;
     const cells = ofRow.map(toCell);
-    const isFilled = (cell: Cell): boolean => /\S/.test(String(cell));
     if (!cells.some(isFilled)) continue;
-    if (cells.slice(IMPORT_LIMITS.columns).some(isFilled)) throw new NotPossible(TOO_WIDE);
-    if (rows.push({ number, cells: cells.slice(0, IMPORT_LIMITS.columns) }) > MOST_ROWS) {
+    if (cells.splice(IMPORT_LIMITS.columns).some(isFilled)) throw new NotPossible(TOO_WIDE);
+    if (rows.push({ number, cells }) > MOST_ROWS) {
       throw new NotPossible(TOO_LONG);
     }
   }
