@@ -136,6 +136,21 @@ test('like rows are separate records, like work on one day is a batch, and none 
   expect(await world.plan(rows)).toMatchObject({ steps: [], alreadyHere: 4 });
 });
 
+test('a batch is saved at one time, unless that would change the order of a tree’s work', async () => {
+  await world.import(`Date|Tree|Action
+    2020-06-01|Juniper|Water
+    2020-06-01|Maple|Water
+    2020-06-01|Juniper|Wire
+    2020-06-01|Maple|Unwire
+    2020-06-01|Juniper|Unwire
+    2020-06-01|Maple|Wire`);
+  const of = (name: string) => world.history().filter((r) => r.bonsaiId === world.named(name).id);
+  const [juniper, maple] = [of('Juniper'), of('Maple')];
+  expect(juniper.map(({ type }) => type)).toEqual(['unwire', 'wire', 'water']);
+  expect(maple.map(({ type }) => type)).toEqual(['wire', 'unwire', 'water']);
+  expect(maple[2]!.createdAt).toBe(juniper[2]!.createdAt);
+});
+
 test('a day’s measurements come in as one round, with no kind of work made for them', async () => {
   const rows = `Date|Tree|Work|Height|Notes
     2020-10-28|Juniper|Measured|40

@@ -2,7 +2,7 @@ import { newRecord } from '../actions/new-rows';
 import { readBy } from '../forms/typed-field';
 import { NotPossible } from '../model/collection';
 import { fitsLength } from '../model/fields';
-import { kindKeyOf } from '../model/kind-keys';
+import { hasDetails, kindKeyOf } from '../model/kind-keys';
 import { LIMITS } from '../model/limits';
 import { REPOT_PROPERTIES } from '../model/properties';
 import { changeTo, loggedValue } from '../model/property-log';
@@ -30,7 +30,8 @@ export interface LogItem {
 export function workKey(record: TreeRecord): string {
   const { date, change, notes, details } = record;
   if (change) return [date, change.field, change.toId ?? change.to].join('\n');
-  return [date, kindKeyOf(record), notes, ...Object.entries(details).sort().flat()].join('\n');
+  const said = hasDetails(record) ? Object.entries(details).sort().flat() : [];
+  return [date, kindKeyOf(record), notes, ...said].join('\n');
 }
 
 export function ownItem(
@@ -54,6 +55,9 @@ export function ownItem(
   return { number: row.number, record: valueOf(checkedRow('records', record)), isOwn: true };
 }
 
+/** Rows are never changed in place, so those of a long log can share their empty values. */
+const NOTHING = { details: {}, potting: [], photoIds: [] };
+
 /** A detail that none of the row's kinds of work has is told in the notes. */
 function workRecords(row: LogRow, { kinds, note }: NamedWork): Omit<TreeRecord, 'bonsaiId'>[] {
   const given = Object.entries(row.details ?? {});
@@ -72,8 +76,12 @@ function workRecords(row: LogRow, { kinds, note }: NamedWork): Omit<TreeRecord, 
   if (row.work === '' && notes === '') return [];
   const unsaved = { today: row.date, now: '', newId: () => '' };
   return kinds.map(({ type, kindId = null }) => {
-    const details = Object.fromEntries(detailsOf(type));
-    return newRecord({ bonsaiId: '', type, kindId, date: row.date, notes, details }, unsaved);
+    const details = given.length > 0 ? Object.fromEntries(detailsOf(type)) : NOTHING.details;
+    const { potting, photoIds } = NOTHING;
+    return newRecord(
+      { bonsaiId: '', type, kindId, date: row.date, notes, details, potting, photoIds },
+      unsaved,
+    );
   });
 }
 

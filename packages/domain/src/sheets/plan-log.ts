@@ -1,51 +1,18 @@
 import { changeTrees } from '../actions/change-trees';
 import { potTree } from '../actions/repots';
-import { instantOf } from '../model/day';
-import { derivedId } from '../model/derived-id';
-import { groupBy } from '../model/group-by';
 import { withIdsReplaced } from '../model/ids-within';
 import { compareText } from '../model/row-order';
 import type { Tree, TreeRecord } from '../model/rows';
-import { treeIdsOf } from '../views/history';
 import { create, type Write } from '../wire/writes';
 import { kindFinder } from './find-kinds';
-import { idPrefixOf, originFrom, originOf, repeatCounter, withoutStored } from './imported-ids';
-import { itemsOf, ownItem, workKey, type LogItem } from './log-items';
+import { contentOf, identifier, savingTimes, type Identified } from './identify-items';
+import { idPrefixOf, originFrom, originOf, withoutStored } from './imported-ids';
+import { itemsOf, ownItem, type LogItem } from './log-items';
 import { logTrees, readLogRow, type LogTrees } from './read-log';
 import type { PlannedRows, SheetReader } from './sheet-reader';
 
 /** Every record that these trees have. */
 export type ReadRecords = (treeIds: string[]) => Promise<readonly TreeRecord[]>;
-
-interface Identified extends LogItem {
-  origin: string;
-  /** Shared by the same work on other trees. */
-  batchKey: string;
-}
-
-const contentOf = (record: TreeRecord): string => `${record.bonsaiId}\n${workKey(record)}`;
-
-function identifier(): (item: LogItem) => Identified {
-  const repeat = repeatCounter();
-  return (item) => {
-    const { record, isOwn } = item;
-    const content = isOwn ? record.id : contentOf(record);
-    const count = repeat(content);
-    const origin = isOwn && count === '0' ? originOf(content) : originFrom(content, count);
-    // The values of one day go together whatever they are, as those of a measuring round do.
-    const shared = record.change ? record.date : workKey(record);
-    return Object.assign(item, { origin, batchKey: isOwn ? '' : `${count}\n${shared}` });
-  };
-}
-
-/** Like work on one day on several trees is one batch, as if it had been recorded in the app. */
-function batchIdsOf(items: readonly Identified[]): Map<string, string> {
-  const work = items.filter(({ isOwn }) => !isOwn);
-  const batches = [...groupBy(work, ({ batchKey }) => batchKey)].filter(
-    ([, all]) => treeIdsOf(all.map(({ record }) => record)).length > 1,
-  );
-  return new Map(batches.map(([key]) => [key, derivedId('imported batch', key)]));
-}
 
 /** Gives what makes the writes of each item. Values on a day are logged even with logging off. */
 function itemWriter(
@@ -55,7 +22,6 @@ function itemWriter(
 ): (item: Identified) => Write[] {
   const prefix = idPrefixOf(moment.now);
   const view = { ...named.view, settings: { ...named.view.settings, logPropertyChanges: true } };
-  const batchIds = batchIdsOf(all);
   const entryIds = new Map([
     ...all
       .filter(({ record }) => record.change)
@@ -63,9 +29,10 @@ function itemWriter(
     ...stored.filter(({ change }) => change).map(({ id }) => [originOf(id), id] as const),
   ]);
   const here = (id: string): string => named.idByOrigin(id) ?? entryIds.get(originOf(id)) ?? id;
-  const firstSavedAt = instantOf(moment.now) - (table.rows.at(-1)?.number ?? 0);
+  const savedAt = savingTimes(moment.now, table.rows.at(-1)?.number ?? 0);
 
-  return ({ number, record, values, origin, batchKey, isOwn }) => {
+  return (item) => {
+    const { record, values, origin, batch, isOwn } = item;
     const id = prefix + origin;
     if (isOwn) {
       const pointsAtRows = record.kindId ?? record.change ?? record.potting[0];
@@ -73,7 +40,7 @@ function itemWriter(
         create('records', { ...(pointsAtRows ? withIdsReplaced(record, here) : record), id }),
       ];
     }
-    const batchId = batchIds.get(batchKey) ?? null;
+    const batchId = batch?.id ?? null;
     if (record.change && values) {
       const edit = { treeId: record.bonsaiId, values };
       const writes = changeTrees(
@@ -84,15 +51,14 @@ function itemWriter(
       );
       return writes.some(({ op }) => op === 'create') ? writes : [];
     }
+    // The item is done with, and a copy of each record would double the memory of a long log.
+    const saved = Object.assign(record, { id, batchId, createdAt: savedAt(item) });
+    if (!values) return [create('records', saved)];
     let entries = 0;
     const newId = (): string => prefix + originFrom(origin, String(entries++));
     const tree = view.trees.get(record.bonsaiId) as Tree;
-    const { potting = [], writes = [] } = values
-      ? potTree(tree, values, record.date, view, { ...moment, newId })
-      : {};
-    // The work of one day keeps the order of its rows.
-    const createdAt = new Date(firstSavedAt + number).toISOString();
-    return [create('records', { ...record, id, potting, batchId, createdAt }), ...writes];
+    const { potting, writes } = potTree(tree, values, record.date, view, { ...moment, newId });
+    return [create('records', { ...saved, potting }), ...writes];
   };
 }
 
