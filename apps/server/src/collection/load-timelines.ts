@@ -1,5 +1,6 @@
 import { targetId, type RowSet, type TreeRecord, type Write } from '@bonsai/domain';
 import { sql } from 'kysely';
+import { isAmong } from '../database/database';
 import type { AccountTransaction } from './account-transaction';
 import { rowsById, rowsWhere } from './find-rows';
 
@@ -34,6 +35,6 @@ export async function loadTimelines(
     for (const row of await rowsWhere(transaction, table, sql`true`)) into.put(table, row);
   }
   if (changed.length === 0) return;
-  const ofTrees = sql<boolean>`change is not null and ${transaction.ownedBy('bonsaiId', treesOf(changed))}`;
+  const ofTrees = sql<boolean>`change is not null and ${isAmong(transaction, 'bonsaiId', treesOf(changed))}`;
   for (const entry of await rowsWhere(transaction, 'records', ofTrees)) into.put('records', entry);
 }

@@ -1,6 +1,7 @@
 import type { Scope } from '../../database';
 import { actionRecords } from './action-records';
 import { editTimes } from './edit-times';
+import { entryIndex } from './entry-index';
 import { entryLinks } from './entry-links';
 import { plansAndPhotoDates } from './plans-and-photo-dates';
 import { propertyDays } from './property-days';
@@ -20,6 +21,7 @@ const STEPS: ((scope: Scope) => Promise<void>)[] = [
   repotLinks,
   plansAndPhotoDates,
   storageCounts,
+  entryIndex,
 ];
 
 export async function format3(scope: Scope): Promise<void> {
