@@ -92,3 +92,10 @@ test('a tree whose ids a client wrote in capitals is made again under new ones',
   expect(world.rows('bonsai')).toMatchObject([{ id, name: 'Pine' }]);
   expect(world.rows('records')).toMatchObject([{ bonsaiId: id, type: 'water' }]);
 });
+
+test('a key of a base that names no property gives the tree no day', () => {
+  const { world, treeId } = withRecord();
+  const tree = { ...world.tree(treeId), ownValues: { stray: 'text' } };
+  world.apply([{ ...update('bonsai', tree, { ownValues: {} }), asOf: world.today }]);
+  expect(world.tree(treeId).propertyDays).toEqual({ name: world.today });
+});

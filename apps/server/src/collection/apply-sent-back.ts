@@ -23,6 +23,7 @@ import {
   type Write,
 } from '@bonsai/domain';
 import { STAMPS_PER_MS, type AccountTransaction } from './account-transaction';
+import { limitMembers } from './member-limits';
 import { loadEditTimes, namesOneOf, storeEditTimes, type RowName } from './store-edit-times';
 import { refuseLongStory, refuseManyMerges } from './story-limits';
 
@@ -87,18 +88,21 @@ export async function applySentBack(
   const known = await loadEditTimes(transaction, names);
   const deletedAt = await deletionTimes(transaction, names);
   const edits: RowEdits[] = [];
-  const merge = boundedMerger();
+  const [merge, checkMembers] = [boundedMerger(), limitMembers()];
   for (const write of writes) {
     const { table, id } = nameOf(write);
     const [times, sentTimes] = [known.of(table, id), write.editTimes];
     if (write.table === SETTINGS_ROW) {
       const sent = { row: write.set, times: sentTimes };
-      draft.settings = mergeSentBack(table, { row: draft.settings, times }, sent);
+      const merged = mergeSentBack(table, { row: draft.settings, times }, sent);
+      checkMembers(draft.settings, merged);
+      draft.settings = merged;
     } else {
       const stored = draft.get(write.table, id);
       if (stored) {
         const sent = { row: (write as Create).row, times: sentTimes };
         const merged = merge(write.table, { row: stored, times }, sent);
+        checkMembers(stored, merged);
         draft.put(write.table, withoutDeletedLinks(draft, write.table, merged));
       } else if (timeOf(sentTimes, WHOLE_ROW) > (deletedAt.get(editsKey({ table, id })) ?? -1)) {
         applyWrites(draft, [write]);

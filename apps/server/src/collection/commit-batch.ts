@@ -18,6 +18,7 @@ import { inAccountTransaction } from './account-transaction';
 import { applySentBack, isSentBack } from './apply-sent-back';
 import { clearLinks } from './clear-links';
 import { loadSource } from './load-source';
+import { limitMembers } from './member-limits';
 import { storeDraft } from './store-draft';
 import { noteEdits } from './store-edit-times';
 import { limitStoryMerges } from './story-limits';
@@ -69,7 +70,7 @@ function store(
     if (batch.writes.some(isSentBack)) await applySentBack(transaction, draft, batch.writes);
     else {
       const checkMergedStories = limitStoryMerges(source, batch.writes);
-      checkMergedStories(applyWrites(draft, batch.writes));
+      checkMergedStories(applyWrites(draft, batch.writes, limitMembers()));
       await noteEdits(transaction, draft, run);
     }
     await storeDraft(transaction, draft, source);

@@ -59,6 +59,23 @@ export const REQUEST_CASES: Case[] = [
     },
   },
   {
+    name: 'edits take a list up to its limit, and one batch rewrites only so much of it',
+    async run(server) {
+      const { send, post, sync, bonsaiId } = await signUp(server);
+      const record = aRecord({ bonsaiId });
+      const adding = (photoIds = times(5, newId)) => update('records', record, { photoIds });
+      await send([create('records', record), ...times(200, () => adding())]);
+
+      expect(await post(times(10_000, () => adding()))).toMatchObject(
+        refusal(413, '1,000 members'),
+      );
+      expect(await post(times(10_000, () => adding([])))).toMatchObject(
+        refusal(413, '5,000,000 members'),
+      );
+      expect((await sync()).records[0]!.photoIds).toHaveLength(1000);
+    },
+  },
+  {
     name: 'a garden and a mix are deleted, though their trees hold more than a batch may load',
     async run(server) {
       const { send, pages, sync } = await signUp(server);

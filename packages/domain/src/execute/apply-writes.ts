@@ -18,6 +18,9 @@ import { settleTimelines } from './settle-timeline';
 import { rulesOf } from './table-rules';
 import { TouchedEntries } from './touched-entries';
 
+/** Sees the result of each update, and may refuse the batch. A device shows its own without one. */
+export type UpdateCheck = (stored: object, updated: object) => void;
+
 function matches(row: object, name: string, wanted: unknown): boolean {
   const value = fieldValue(row, name);
   if (MERGED_FIELDS[name] !== 'map' || !value || !wanted) return dequal(value, wanted);
@@ -70,7 +73,7 @@ function applyCreate(draft: Draft, write: Create, path: string): void {
   if (row) draft.put(table, rulesOf(table).create?.(row, write, draft) ?? row);
 }
 
-function applyUpdate(draft: Draft, write: Update, path: string): void {
+function applyUpdate(draft: Draft, write: Update, path: string, check: UpdateCheck): void {
   const { table, id } = write;
   if ((write.set.id ?? id) !== id)
     throw new Refusal(400, `${path}.set.id`, 'An id cannot be changed');
@@ -79,7 +82,9 @@ function applyUpdate(draft: Draft, write: Update, path: string): void {
   const set = withoutDeletedTargets(draft, table, write.set, `${path}.set`);
   if (!set) return;
   const updated = { ...stored, ...mergeFields(stored, set, write.base) } as Row;
-  draft.put(table, rulesOf(table).update?.(updated, stored, { ...write, set }, draft) ?? updated);
+  const settled = rulesOf(table).update?.(updated, stored, { ...write, set }, draft) ?? updated;
+  check(stored, settled);
+  draft.put(table, settled);
 }
 
 /** A row as it is once the row that it named in this reference has been deleted. */
@@ -107,18 +112,25 @@ function applyDelete(draft: Draft, gone: AppliedDelete): void {
  * The rules of `POST /batch`. The server, the app's view of its outbox and the in-memory API all
  * run this one function. It throws a `Refusal` part-way, so the caller then drops the draft.
  */
-export function applyWrites(draft: Draft, writes: readonly Write[]): Draft {
+export function applyWrites(
+  draft: Draft,
+  writes: readonly Write[],
+  check: UpdateCheck = () => undefined,
+): Draft {
   const touched = new TouchedEntries();
+
   writes.forEach((write, index) => {
     const path = `writes.${index}`;
     touched.note(draft, write);
     if (write.when && !holds(draft, write.when)) draft.skippedWrites++;
     else if (write.table === 'settings') {
-      draft.settings = { ...draft.settings, ...mergeFields(draft.settings, write.set, write.base) };
+      const { settings } = draft;
+      draft.settings = { ...settings, ...mergeFields(settings, write.set, write.base) };
+      check(settings, draft.settings);
     } else if (write.op === 'create') applyCreate(draft, write, path);
-    else if (write.op === 'update') applyUpdate(draft, write, path);
+    else if (write.op === 'update') applyUpdate(draft, write, path, check);
     else applyDelete(draft, write);
   });
-  for (const write of settleTimelines(draft, touched)) applyUpdate(draft, write, 'writes');
+  for (const write of settleTimelines(draft, touched)) applyUpdate(draft, write, 'writes', check);
   return draft;
 }

@@ -1,4 +1,3 @@
-import { dequal } from 'dequal';
 import { instantOf, type Day } from '../model/day';
 import { changedKeys, withKeysFrom } from '../model/maps';
 import type { Tree } from '../model/rows';
@@ -8,8 +7,8 @@ import {
   isOwnKey,
   keysIn,
   knownAsOf,
+  treeValue,
   treeValues,
-  valuesOfKey,
   type Known,
 } from '../model/tree-values';
 import type { Update } from '../wire/writes';
@@ -55,13 +54,15 @@ export function knownBy(tree: Tree, key: string, write: Update<'bonsai'>, now: s
 
 function keysNamedBy(tree: Tree, { set, base }: Update<'bonsai'>): string[] {
   const own = set.ownValues ? changedKeys(base?.ownValues ?? tree.ownValues, set.ownValues) : [];
-  return [...keysIn(set), ...own];
+  return [...keysIn(set), ...own.filter(isOwnKey)];
 }
 
-/** Copies one property's whole value between two versions of a tree. */
-export function keepValue(from: Tree, into: Tree, key: string): void {
-  if (isOwnKey(key)) into.ownValues = withKeysFrom(into.ownValues, from.ownValues, [key]);
-  else for (const name of fieldsOfKey(key)) Reflect.set(into, name, Reflect.get(from, name));
+/** A tree with the whole values of these properties taken from another version of it. */
+export function withValuesFrom(tree: Tree, source: Tree, keys: readonly string[]): Tree {
+  if (keys.length === 0) return tree;
+  const fields = keys.filter((key) => !isOwnKey(key)).flatMap(fieldsOfKey);
+  const ownValues = withKeysFrom(tree.ownValues, source.ownValues, keys.filter(isOwnKey));
+  return { ...withKeysFrom(tree, source, fields), ownValues };
 }
 
 /**
@@ -75,17 +76,23 @@ export function withDatedValues(
   now: string,
 ): Tree {
   if (write.set.propertyDays) return after;
-  const tree = { ...after };
-  const [was, is] = [treeValues(before), treeValues(after)];
+  const superseded: string[] = [];
+  const [days, times]: [Record<string, string>, Record<string, string>] = [{}, {}];
+  const isChanged = (field: string): boolean =>
+    treeValue(before, field) !== treeValue(after, field);
   for (const key of keysNamedBy(before, write)) {
-    if (supersededOn(before, key, write, now)) keepValue(before, tree, key);
-    else if (write.asOf ?? !dequal(valuesOfKey(was, key), valuesOfKey(is, key))) {
-      const { day, savedAt } = knownBy(before, key, write, now);
-      tree.propertyDays = { ...tree.propertyDays, [key]: day };
-      tree.propertyTimes = { ...tree.propertyTimes, [key]: savedAt };
+    if (supersededOn(before, key, write, now)) superseded.push(key);
+    else if (write.asOf ?? fieldsOfKey(key).some(isChanged)) {
+      ({ day: days[key], savedAt: times[key] } = knownBy(before, key, write, now));
     }
   }
-  return tree;
+  const tree = withValuesFrom(after, before, superseded);
+  if (Object.keys(days).length === 0) return tree;
+  return {
+    ...tree,
+    propertyDays: { ...tree.propertyDays, ...days },
+    propertyTimes: { ...tree.propertyTimes, ...times },
+  };
 }
 
 /** A new tree, with each value that has no day of its own known as of `asOf`. */

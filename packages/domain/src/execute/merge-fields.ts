@@ -4,17 +4,12 @@ import { MERGED_FIELDS, type MergeShape } from '../model/merged-fields';
 import { fieldValue } from '../model/rows';
 import { mergeStory } from './merge-story';
 
-const memberKeys = (list: readonly unknown[]): Set<string> =>
-  new Set(list.map((member) => JSON.stringify(member)));
-
 /** The stored list, less the members that the writer dropped, plus those that the writer added. */
-function mergeList(base: unknown[], stored: unknown[], written: unknown[]): unknown[] {
-  const [inBase, inStored, inWritten] = [memberKeys(base), memberKeys(stored), memberKeys(written)];
-  const isKept = (key: string): boolean => inWritten.has(key) || !inBase.has(key);
-  const isAdded = (key: string): boolean => !inBase.has(key) && !inStored.has(key);
+function mergeList(base: string[], stored: string[], written: string[]): string[] {
+  const [inBase, inStored, inWritten] = [new Set(base), new Set(stored), new Set(written)];
   return [
-    ...stored.filter((member) => isKept(JSON.stringify(member))),
-    ...written.filter((member) => isAdded(JSON.stringify(member))),
+    ...stored.filter((member) => inWritten.has(member) || !inBase.has(member)),
+    ...written.filter((member) => !inBase.has(member) && !inStored.has(member)),
   ];
 }
 

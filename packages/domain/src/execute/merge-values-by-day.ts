@@ -3,7 +3,7 @@ import { datedValuePart, hasUnmetEdit, timeOf, type EditTimes } from '../model/e
 import { withKeysFrom } from '../model/maps';
 import type { Tree } from '../model/rows';
 import { fieldsOfKey, isOwnKey, knownAsOf, type Known } from '../model/tree-values';
-import { isFutureDay, keepValue } from './dated-values';
+import { isFutureDay, withValuesFrom } from './dated-values';
 import type { TimedRow } from './merge-sent-back';
 
 interface Version extends Known {
@@ -43,19 +43,28 @@ function standing(key: string, earlier: Version, later: Version): Version {
 
 /** Gives each property of `merged` the whole value and the day of one of the two versions. */
 export function mergeValuesByDay(merged: Tree, stored: TimedRow<Tree>, sent: TimedRow<Tree>): Tree {
-  const tree = { ...merged };
+  let tree = merged;
+  const keysWon = new Map<Tree, string[]>([
+    [stored.row, []],
+    [sent.row, []],
+  ]);
   for (const key of Object.keys({ ...stored.row.propertyDays, ...sent.row.propertyDays })) {
     const [theirs, mine] = [versionOf(stored, key), versionOf(sent, key)];
     if (!theirs || !mine) continue;
     const [earlier, later] = mine.editedAt > theirs.editedAt ? [theirs, mine] : [mine, theirs];
     const winner = standing(key, earlier, later).tree;
-    keepValue(winner, tree, key);
-    for (const map of ['propertyDays', 'propertyTimes'] as const) {
-      tree[map] = withKeysFrom(tree[map], winner[map], [key]);
-    }
+    keysWon.get(winner)?.push(key);
     if (key === 'garden' && winner !== later.tree) {
-      Object.assign(tree, { moves: winner.moves, previousGardenId: winner.previousGardenId });
+      tree = { ...tree, moves: winner.moves, previousGardenId: winner.previousGardenId };
     }
+  }
+  for (const [winner, keys] of keysWon) {
+    if (keys.length === 0) continue;
+    tree = {
+      ...withValuesFrom(tree, winner, keys),
+      propertyDays: withKeysFrom(tree.propertyDays, winner.propertyDays, keys),
+      propertyTimes: withKeysFrom(tree.propertyTimes, winner.propertyTimes, keys),
+    };
   }
   return tree;
 }

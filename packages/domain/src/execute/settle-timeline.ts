@@ -95,13 +95,12 @@ function oldValueUpdates(old: Point[], points: Point[], moved: ChangeEntry[]): U
 function settle(
   draft: Draft,
   tree: Tree,
+  entries: ChangeEntry[],
   moved: Some<ChangeEntry>,
   touched: TouchedEntries,
 ): Update[] {
   const [key, names] = [moved[0].change.field, namesIn(draft)];
-  const entries = (draft.referrers(ownerReference('records'), tree.id) as TreeRecord[])
-    .filter(isChangeEntry)
-    .filter(({ change }) => change.field === key);
+
   const others = entries.filter(({ id }) => !touched.moved.has(id));
   const formerEntries = [...others.map((entry) => touched.before.get(entry.id) ?? entry), ...moved];
   const old = timelineOf(tree, key, formerEntries, names);
@@ -136,10 +135,20 @@ function settle(
 
 /** The updates that make trees agree with their logs again, once entries have moved on them. */
 export function settleTimelines(draft: Draft, touched: TouchedEntries): Update[] {
-  const timelines = groupBy(touched.moved.values(), (entry) => entry.bonsaiId + entry.change.field);
-  return [...timelines.values()].flatMap((moved) => {
-    const [{ bonsaiId, change }] = moved;
-    const tree = draft.get('bonsai', bonsaiId);
-    return tree && fieldsOfKey(change.field).length > 0 ? settle(draft, tree, moved, touched) : [];
-  });
+  const byProperty = (entries: ChangeEntry[]): Map<string, Some<ChangeEntry>> =>
+    groupBy(entries, ({ change }) => change.field);
+  return [...groupBy(touched.moved.values(), ({ bonsaiId }) => bonsaiId)].flatMap(
+    ([id, ofTree]) => {
+      const tree = draft.get('bonsai', id);
+      if (!tree) return [];
+      const entries = byProperty(
+        draft.referrers(ownerReference('records'), id).filter(isChangeEntry),
+      );
+      return [...byProperty(ofTree)].flatMap(([key, moved]) =>
+        fieldsOfKey(key).length > 0
+          ? settle(draft, tree, entries.get(key) ?? [], moved, touched)
+          : [],
+      );
+    },
+  );
 }

@@ -12,6 +12,9 @@ export const LIMITS = {
   story: 100_000,
   /** Two stories of full length fit, so two devices can never pass it by themselves. */
   mergedStory: 250_000,
+  /** Of a list or a map, however many devices have added to it. */
+  mergedMembers: 1000,
+
   recordPhotos: 6,
   recordDetails: 12,
   pottingValues: 12,

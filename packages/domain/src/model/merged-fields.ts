@@ -4,7 +4,7 @@ export type MergeShape = 'lines' | 'list' | 'map';
 
 /**
  * The fields, of any table, that two devices can change at once with both changes standing. Text is
- * merged by its lines, a list by its members and a map by its keys. None of them is ever null.
+ * merged by its lines, a list of texts by its members and a map by its keys. None of them is ever null.
  */
 export const MERGED_FIELDS: Readonly<Partial<Record<string, MergeShape>>> = {
   story: 'lines',

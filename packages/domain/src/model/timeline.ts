@@ -3,7 +3,7 @@ import { groupBy } from './group-by';
 import { isSameValue, loggedValue, newValueOf, type LoggedValue, type Names } from './property-log';
 import { compareText } from './row-order';
 import type { PropertyChange, Row, Tree, TreeRecord } from './rows';
-import { knownAsOf, treeValues, type Known } from './tree-values';
+import { fieldsOfKey, knownAsOf, treeValue, type Known } from './tree-values';
 
 export type ChangeEntry = TreeRecord & { change: PropertyChange };
 
@@ -29,7 +29,10 @@ export function pointOf(entry: ChangeEntry): Point {
 
 export function presentPoint(tree: Tree, key: string, names: Names): Point | undefined {
   const known = knownAsOf(tree, key);
-  return known && { ...loggedValue(key, treeValues(tree), names), ...known };
+  const values = Object.fromEntries(
+    fieldsOfKey(key).map((field) => [field, treeValue(tree, field)]),
+  );
+  return known && { ...loggedValue(key, values, names), ...known };
 }
 
 /** The day of a write that named none is a guess, which can be out by a time zone. */

@@ -21,7 +21,7 @@ import {
   type Table,
 } from '../model/rows';
 import { parseOrRefuse } from './refusal';
-import { editTimesField, sentBackFields } from './sent-back-fields';
+import { editTimesField, sentBackFields, TOO_MANY_MEMBERS } from './sent-back-fields';
 import type { WriteBatch } from './writes';
 
 // A field that this release does not know is refused: dropping it would lose what a newer app saved.
@@ -75,8 +75,11 @@ const when = omittable(
 // A merged value can be past its field's limit, and is still the base of the next edit.
 const BASE_SHAPES = {
   lines: anyTextField('Story'),
-  list: v.custom(Array.isArray, 'This must be a list'),
-  map: v.record(v.string(), v.unknown(), 'This must be an object'),
+  list: listField(v.unknown(), LIMITS.mergedMembers, TOO_MANY_MEMBERS),
+  map: v.pipe(
+    v.record(v.string(), v.unknown(), 'This must be an object'),
+    v.maxEntries(LIMITS.mergedMembers, TOO_MANY_MEMBERS),
+  ),
 };
 const baseFields = Object.entries(MERGED_FIELDS).flatMap(([name, shape]) =>
   shape ? [[name, v.exactOptional(BASE_SHAPES[shape])] as const] : [],

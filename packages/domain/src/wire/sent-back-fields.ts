@@ -6,7 +6,7 @@ import { choiceNameField, ROW_FIELDS, type Table } from '../model/rows';
 
 const NOT_TIMES = `These must be at most ${MAX_EDIT_TIMES} times in milliseconds, as a sync gave them`;
 const LAST_TIME = Date.UTC(9999, 0);
-const MERGED_MEMBERS = 1000;
+export const TOO_MANY_MEMBERS = `A merged list or map holds at most ${LIMITS.mergedMembers.toLocaleString('en')} members`;
 
 export const editTimesField: Field<EditTimes> = v.pipe(
   v.record(
@@ -21,7 +21,7 @@ export const editTimesField: Field<EditTimes> = v.pipe(
 );
 
 const mergedList = (member: Field<string>): Field<string[]> =>
-  optionalList(member, MERGED_MEMBERS, `A merged list holds at most ${MERGED_MEMBERS} members`);
+  optionalList(member, LIMITS.mergedMembers, TOO_MANY_MEMBERS);
 
 /** A row goes back whole, though a merge may have taken its story or a list past one edit's limit. */
 const AFTER_MERGES: v.ObjectEntries = {
