@@ -1,3 +1,4 @@
+import { LIMITS } from '@bonsai/domain';
 import { createTransport } from 'nodemailer';
 import type { Config } from '../config';
 import { withoutMessage, type Log } from '../log';
@@ -9,14 +10,11 @@ export interface Mailer {
   close(): Promise<void>;
 }
 
-/** How long a reset code is good for. */
-export const CODE_MINUTES = 30;
-
 const TIMEOUTS = { connectionTimeout: 15_000, greetingTimeout: 15_000, socketTimeout: 30_000 };
 
 const letter = (code: string): string =>
   `Your code is ${code}\n\n` +
-  `Enter it in Bonsai Records within ${CODE_MINUTES} minutes to choose a new password.\n` +
+  `Enter it in Bonsai Records within ${LIMITS.resetCodeMinutes} minutes to choose a new password.\n` +
   'If you did not ask for it, ignore this message. Your password is unchanged.\n';
 
 export function createMailer({ mail }: Config, log: Log): Mailer {

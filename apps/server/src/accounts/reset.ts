@@ -3,14 +3,13 @@ import { LIMITS, Refusal, type ResetConfirmation } from '@bonsai/domain';
 import { sql } from 'kysely';
 import type { Services } from '../services';
 import { DAY, MINUTE } from '../time';
-import { CODE_MINUTES } from './mailer';
 import { spend, TooManyRequests, type Quota } from './quotas';
 import { matches, slowHash } from './secrets';
 
 // Ten of these are 50 bits. Those that look alike are left out.
 const CODE_CHARACTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 const CODE_LENGTH = 10;
-const CODE_MS = CODE_MINUTES * MINUTE;
+const CODE_MS = LIMITS.resetCodeMinutes * MINUTE;
 const MAX_TRIES = 5;
 const CODES: Quota = {
   max: LIMITS.resetCodesADay,

@@ -32,6 +32,7 @@ export const LIMITS = {
   pageRows: 10_000,
   batchesAsked: 50,
   resetCodesADay: 5,
+  resetCodeMinutes: 30,
   photoBytes: 30_000_000,
   photoPixels: 50_000_000,
 } as const;

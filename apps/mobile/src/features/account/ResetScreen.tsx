@@ -59,7 +59,7 @@ function ConfirmForm({ server, email }: Asked): ReactNode {
 export function ResetScreen(): ReactNode {
   const [asked, setAsked] = useState<Asked>();
   const line = asked
-    ? `If ${asked.email} has an account, a code is on its way, unless it has had its ${LIMITS.resetCodesADay} codes for the day. The latest code works for 30 minutes. A server that sends no mail writes it to its log.`
+    ? `If ${asked.email} has an account, a code is on its way, unless it has had its ${LIMITS.resetCodesADay} codes for the day. The latest code works for ${LIMITS.resetCodeMinutes} minutes. A server that sends no mail writes it to its log.`
     : `We will send a code to your e-mail address. An account is sent at most ${LIMITS.resetCodesADay} codes in 24 hours.`;
   return (
     <AccountPage title="Reset password" line={line}>
