@@ -4,7 +4,7 @@ import {
   correctEntry,
   create,
   DEFAULT_SETTINGS,
-  deleteRecords,
+  deleteEntries,
   isChangeEntry,
   update,
   type Row,
@@ -62,7 +62,7 @@ onEveryBackend((newKeeper) => {
       ...put(blank, { heightCm: 32, substrateId: mix.id, [price.id]: '50' }, '2026-07-01'),
     );
     await send(
-      ...deleteRecords([entryOf(stale, '340'), entryOf(stale, '90')], []),
+      ...deleteEntries([entryOf(stale, '340'), entryOf(stale, '90')], []),
       ...correctEntry(entryOf(stale, 'New'), { day: '2026-06-01' }, collectionIn(stale)),
     );
     const page = await all();

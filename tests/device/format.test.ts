@@ -4,8 +4,8 @@ import {
   changeSettings,
   changeTrees,
   create,
-  deleteRecords,
   recordWork,
+  remove,
   type Tree,
 } from '@bonsai/domain';
 import { expect, test } from 'vitest';
@@ -43,7 +43,7 @@ async function makeFixture() {
   await phone.save([create('bonsai', aTree({ name: '真柏 🌲', gardenId: newId() }))], 'Refused');
   await syncAll(phone);
   const waterings = (await shownBy(phone)).records.filter(({ type }) => type === 'water');
-  await phone.save(deleteRecords(waterings.slice(0, 1), []), 'Record deleted');
+  await phone.save([remove('records', waterings[0]!)], 'Record deleted');
   await phone.save((view, moment) => recordWork([tree.id], WATERING, view, moment), 'Watered');
   return { stored: Object.fromEntries(phone.disk.values), contents: await contentsOf(phone) };
 }

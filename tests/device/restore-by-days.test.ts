@@ -1,4 +1,4 @@
-import { addDays, changeTrees, deleteRecords, type TreeValues } from '@bonsai/domain';
+import { addDays, changeTrees, deleteEntries, type TreeValues } from '@bonsai/domain';
 import { expect, test } from 'vitest';
 import type { App } from './app';
 import { backUp, edit } from './backups';
@@ -57,7 +57,7 @@ test('a stale device does not bring back a value that was deleted in favour of o
   await syncAll(phone, tablet);
   await editYesterday(phone, tree.id, { heightCm: 32 }, '09:00');
   const slip = (await shownBy(phone)).records.filter(({ change }) => change?.to === '340');
-  await phone.save(deleteRecords(slip, []));
+  await phone.save(deleteEntries(slip, []));
   await syncAll(phone);
   await goBack();
   await edit(tablet, tree.id, { style: 'Broom' });
@@ -70,7 +70,7 @@ test('a value that was put back by deleting its entry stays put back', async () 
   await syncAll(phone, tablet);
   const { records } = await shownBy(phone);
   await phone.save(
-    deleteRecords(
+    deleteEntries(
       records.filter(({ change }) => change?.to === '340'),
       [],
     ),

@@ -4,7 +4,6 @@ import {
   changeTrees,
   create,
   deleteGarden,
-  deleteRecords,
   deleteTree,
   editRecords,
   moveEach,
@@ -136,7 +135,7 @@ describe('what a save reports', () => {
     const { phone, tree } = await newKeeper();
     const [mix, record] = [aMix(), aRecord({ bonsaiId: tree.id })];
     await phone.save([create('substrates', mix), create('records', record)]);
-    await phone.save([remove('substrates', mix), ...deleteRecords([record], [])]);
+    await phone.save([remove('substrates', mix), remove('records', record)]);
     await syncAll(phone);
     const work = { ...WATERING, pictures: [await phone.takePicture()] };
     for (const writes of [

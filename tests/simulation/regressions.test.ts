@@ -3,13 +3,13 @@ import {
   addTree,
   completeTodos,
   deleteGarden,
-  deleteRecords,
   deleteTodos,
-  editTodos,
   deleteTree,
+  editTodos,
   moveTrees,
   planWork,
   recordWork,
+  remove,
 } from '@bonsai/domain';
 import { afterAll, beforeAll, test } from 'vitest';
 import { startEmbedded, type Stack } from '../support/stacks';
@@ -61,7 +61,7 @@ test('an Undo reopens no to-do of a tree whose delete is unsent', () =>
 test('a kill at any key of dropping a tree is no damage', async () => {
   for (let killAfter = 0; killAfter < 16; killAfter++) {
     await run(
-      { app: 0, deed: (s) => deleteRecords(s.records, []) },
+      { app: 0, deed: (s) => s.records.map((record) => remove('records', record)) },
       { app: 0, deed: removeTree },
       { app: 0, deed: plant },
       { app: 0, sync: [], mishap: { killAfter } },

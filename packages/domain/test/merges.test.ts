@@ -2,10 +2,10 @@ import { expect, test } from 'vitest';
 import {
   addTree,
   cloneTree,
-  deleteRecords,
   deleteTree,
   mergeFields,
   recordWork,
+  remove,
   rescuedId,
   rescueTree,
   showProperty,
@@ -62,7 +62,7 @@ test('a record merged past six photos is still edited, put back and cloned', () 
   }
   world.apply([update('records', record(), { photoIds: all.slice(1) })]);
   expect(record().photoIds).toEqual(all.slice(1));
-  world.apply(world.apply(deleteRecords([record()], [])));
+  world.apply(world.apply([remove('records', record())]));
   expect(record().photoIds).toEqual(all.slice(1));
 
   const photos = all.map((id) => ({

@@ -5,7 +5,7 @@ import {
   changeTrees,
   cloneTree,
   compareDays,
-  deleteRecords,
+  deleteEntries,
   editOwnProperty,
   knownSpan,
   nearestPhoto,
@@ -101,7 +101,7 @@ test('an own value follows the timeline’s rules, and clearing it has Undo', ()
   expect(world.tree(id).ownValues).toEqual({});
   world.apply(undo);
   world.apply(edit({ [price]: '900' }));
-  world.apply(deleteRecords(world.history().slice(0, 1), []));
+  world.apply(deleteEntries(world.history().slice(0, 1), []));
   expect(world.tree(id).ownValues).toEqual({ [price]: '100' });
 });
 

@@ -6,8 +6,8 @@ import {
   completeTodos,
   copyName,
   daysBetween,
-  deleteRecords,
   deleteTree,
+  deleteWork,
   editRecords,
   exifDay,
   isDay,
@@ -136,7 +136,7 @@ test('repeating is a new batch for today, and a deleted batch comes back whole',
     ['2026-06-20', 0],
     ['2026-06-06', 1],
   ]);
-  const undo = world.act(() => deleteRecords(old.records, old.photos));
+  const undo = world.act((all, moment) => deleteWork(old, all, moment));
   expect([world.history().length, world.rows('photos').length]).toEqual([2, 0]);
   world.apply(undo);
   expect([world.history(), world.rows('photos').length]).toEqual([both, 2]);

@@ -5,7 +5,7 @@ import {
   addTree,
   changeTrees,
   correctEntry,
-  deleteRecords,
+  deleteEntries,
   isChangeEntry,
   planChanges,
   shownChanges,
@@ -168,7 +168,7 @@ test('three devices that add, correct, redate and delete while offline end with 
         const entryId = writes.find((write) => write.op === 'create')?.row.id;
         save(writes, () => notebook.add({ day, value, entryId }));
       } else if (entry && act === 'delete') {
-        save(deleteRecords([entry], []), () => notebook.change(entry.id, null));
+        save(deleteEntries([entry], []), () => notebook.change(entry.id, null));
       } else if (entry) {
         const correction = act === 'redate' ? { day } : { values: { heightCm: value } };
         const noted = act === 'redate' ? { day } : { value };
@@ -195,7 +195,7 @@ test('three devices that add, correct, redate and delete while offline end with 
     server.apply(put(server, treeId, 999, day));
     expect(server.tree(treeId).heightCm === 999).toBe(planned?.effect === 'present');
     server.apply(
-      deleteRecords(
+      deleteEntries(
         entriesOf(server).filter(({ change }) => change.to === '999'),
         [],
       ),
@@ -203,7 +203,7 @@ test('three devices that add, correct, redate and delete while offline end with 
     expect(seen(server, treeId)).toEqual(before);
     for (const { id } of entriesOf(server)) {
       const entry = () => entriesOf(server).find((each) => each.id === id)!;
-      server.apply(server.apply(deleteRecords([entry()], [])));
+      server.apply(server.apply(deleteEntries([entry()], [])));
       expect(seen(server, treeId)).toEqual(before);
       server.apply(server.apply(correctEntry(entry(), { day }, server.collection)));
       expect(seen(server, treeId)).toEqual(before);

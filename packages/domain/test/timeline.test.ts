@@ -7,7 +7,7 @@ import {
   changeTrees,
   correctEntry,
   create,
-  deleteRecords,
+  deleteEntries,
   editRecords,
   editSubstrate,
   findProperty,
@@ -65,7 +65,7 @@ function keeperOf(values: TreeValues, addedOn?: string) {
     timeline,
     tree: () => world.tree(id),
     put: (entered: TreeValues, day?: string) => world.apply(writesFor(entered, day)),
-    remove: (to: string) => world.apply(deleteRecords([entry(to)], [])),
+    remove: (to: string) => world.apply(deleteEntries([entry(to)], [])),
     redate: (to: string, day: string) => world.act((all) => correctEntry(entry(to), { day }, all)),
     log: () => shown().map(({ change }) => showChange(change, formats)),
     chart: () =>

@@ -154,13 +154,6 @@ export function editRecords(
   ];
 }
 
-export function deleteRecords(records: readonly TreeRecord[], photos: readonly Photo[]): Write[] {
-  return [
-    ...records.map((record) => remove('records', record)),
-    ...photosOf(records, photos).map((photo) => remove('photos', photo)),
-  ];
-}
-
 /** Deletes work with its photos. A repot takes back the pot and mix that it gave. */
 export function deleteWork(
   { records, photos, entries }: Omit<RecordGroup, 'records'> & { records: readonly TreeRecord[] },
@@ -168,7 +161,8 @@ export function deleteWork(
   moment: Moment,
 ): Write[] {
   return [
-    ...deleteRecords(records, photos),
+    ...records.map((record) => remove('records', record)),
+    ...photosOf(records, photos).map((photo) => remove('photos', photo)),
     ...records.flatMap((record) => reviseRepot(record, null, entries, collection, moment).writes),
   ];
 }
