@@ -1,5 +1,6 @@
 import { DAY_FIELD, isOwned, OWNED_TABLES, TABLES, type Table } from '@bonsai/domain';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { compiledOnce } from '../database/compiled-once';
 import { perDialect, type Scope } from '../database/database';
 import { rowsAsJson } from './columns';
 
@@ -59,19 +60,24 @@ export async function countRows({ queries }: Scope, list: ListName, span: Span):
   return (await query.execute(queries)).rows[0]?.n ?? 0;
 }
 
+// Every sync measures every list, and most of them are empty.
+const extentOf = (list: ListName) =>
+  compiledOnce(
+    (_, account: number, after: number, upTo: number, limit: number) => sql<Extent>`
+    select count(*) "rows", coalesce(sum(bytes), 0) bytes, coalesce(max(stamp), ${after}) "last"
+    from (select stamp, bytes ${within(list, { account, after, upTo })}
+      order by stamp limit ${limit}) page`,
+  );
+const EXTENTS = new Map(LISTS.map((list) => [list, extentOf(list)]));
+
 /** Measures the first `limit` rows of the span, from an index alone. */
 export async function measure(
-  { queries }: Scope,
+  scope: Scope,
   list: ListName,
-  span: Span,
+  { account, after, upTo }: Span,
   limit: number,
 ): Promise<Extent> {
-  const { rows } = await sql<Extent>`
-    select count(*) "rows", coalesce(sum(bytes), 0) bytes, coalesce(max(stamp), ${span.after}) "last"
-    from (select stamp, bytes ${within(list, span)} order by stamp limit ${limit}) page`.execute(
-    queries,
-  );
-  return rows[0] as Extent;
+  return (await EXTENTS.get(list)?.(scope, account, after, upTo, limit))?.rows[0] as Extent;
 }
 
 /** The database builds the JSON, which spares making an object of each row. */
