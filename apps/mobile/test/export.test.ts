@@ -85,6 +85,8 @@ test('an export shows its progress, goes to the share sheet, and leaves with the
   await openExport();
   await tap('Export');
   expect(shown('Gathering your records…')).toHaveLength(1);
+  await after(() => downloads[0]!.receive(300, -1));
+  expect(shown('Downloading… 1 MB')).toHaveLength(1);
   await after(() => downloads[0]!.receive(400, 1000));
   expect(shown('Downloading… 40%')).toHaveLength(1);
   await after(() => downloads[0]!.receive(1000, 1000));

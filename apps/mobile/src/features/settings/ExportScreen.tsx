@@ -18,8 +18,9 @@ import { useWaitingPhotos } from '@/stores/waiting-photos';
 import { openUnsent } from '../navigation/destinations';
 import { runExport, type ExportState } from './run-export';
 
-function Progress({ percent }: { percent: number | undefined }): ReactNode {
-  const text = percent === undefined ? 'Gathering your records…' : `Downloading… ${percent}%`;
+function Progress({ state }: { state: ExportState }): ReactNode {
+  const { amount, percent } = state.step === 'downloading' ? state : {};
+  const text = amount ? `Downloading… ${amount}` : 'Gathering your records…';
   return <ProgressBar label="Export" percent={percent} text={text} />;
 }
 
@@ -56,7 +57,7 @@ export function ExportScreen(): ReactNode {
 
   const footer = isRunning ? (
     <>
-      <Progress percent={state.step === 'downloading' ? state.percent : undefined} />
+      <Progress state={state} />
       <Button look="outline" label="Stop" onPress={stop} />
     </>
   ) : state.step === 'ready' ? (

@@ -9,7 +9,7 @@ import { unsentInWords } from '../saving/unsent';
 export type ExportState =
   | { step: 'idle'; failure?: string }
   | { step: 'preparing' }
-  | { step: 'downloading'; percent: number }
+  | { step: 'downloading'; amount: string; percent: number | undefined }
   | { step: 'ready'; fileName: string; leftOut: string };
 
 // A phone's download does not pass the server's own words on.
@@ -28,11 +28,13 @@ async function download(
   if (account.syncer.state.getState().kind === 'offline') throw new Unreachable();
   const leftOut = await unsentInWords(account);
   const fileName = `bonsai-records-${moment().today}.zip`;
-  let shownPercent: number | undefined;
+  let shownAmount = '';
   const onProgress = (bytes: number, totalBytes: number): void => {
-    const percent = totalBytes > 0 ? Math.floor((100 * bytes) / totalBytes) : 0;
-    if (percent !== shownPercent) show({ step: 'downloading', percent });
-    shownPercent = percent;
+    // A very large export starts before its length is known.
+    const percent = totalBytes > 0 ? Math.floor((100 * bytes) / totalBytes) : undefined;
+    const amount = percent === undefined ? `${Math.ceil(bytes / 1e6)} MB` : `${percent}%`;
+    if (amount !== shownAmount) show({ step: 'downloading', amount, percent });
+    shownAmount = amount;
   };
   if (signal.aborted) return { step: 'idle' };
   await account.api.fetchExport((url, headers) =>
