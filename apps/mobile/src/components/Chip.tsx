@@ -10,11 +10,9 @@ import { Touchable } from './Touchable';
 export function Tag({ label, chosen }: { label: string; chosen?: boolean | undefined }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.tag, chosen && styles.chosen]}>
-      <Text kind="chip" colour={chosen ? 'onGreen' : 'secondary'} numberOfLines={1}>
-        {label}
-      </Text>
-    </View>
+    <Text kind="chip" colour={chosen ? 'onGreen' : 'secondary'} numberOfLines={1} centred style={[styles.tag, chosen && styles.chosen]}>
+      {label}
+    </Text>
   );
 }
 
@@ -74,7 +72,6 @@ export function ChipRow({
 const useStyles = themedStyles((palette) => ({
   tag: {
     maxWidth: 260,
-    alignItems: 'center',
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.s,
     borderRadius: RADIUS.chip,
@@ -83,7 +80,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   chosen: { borderColor: palette.green, backgroundColor: palette.green },
-  withIcons: { flexDirection: 'row', gap: SPACE.xs },
+  withIcons: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   shrink: { flexShrink: 1 },
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { gap: SPACE.s, alignItems: 'center' },

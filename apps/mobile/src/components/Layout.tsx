@@ -10,18 +10,23 @@ interface Props extends ViewProps {
   padded?: boolean;
 }
 
+function styleOf({ gap, grow, padded, style }: Props): ViewProps['style'] {
+  return [gap && gaps[gap], grow && styles.grow, padded && styles.padded, style];
+}
+
 export function Column({ gap, grow, padded, style, ...rest }: Props): ReactNode {
+  return <View style={styleOf({ gap, grow, padded, style })} {...rest} />;
+}
+
+export function Row({ gap, grow, padded, wrap, style, ...rest }: Props & { wrap?: boolean }): ReactNode {
   return (
-    <View
-      style={[gap && { gap: SPACE[gap] }, grow && styles.grow, padded && styles.padded, style]}
-      {...rest}
-    />
+    <View style={[styles.row, wrap && styles.wrap, styleOf({ gap, grow, padded, style })]} {...rest} />
   );
 }
 
-export function Row({ wrap, style, ...rest }: Props & { wrap?: boolean }): ReactNode {
-  return <Column style={[styles.row, wrap && styles.wrap, style]} {...rest} />;
-}
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

@@ -9,7 +9,6 @@ import { memo, useCallback, useEffect, useImperativeHandle, useRef, type ReactNo
 import { Dimensions, ScrollView } from 'react-native';
 import type { ListProps } from './list-props';
 
-const USUAL_ROW_HEIGHT = 130;
 /** The share of the window that a list is taken to fill, until it has been laid out. */
 const USUAL_SHARE = 0.7;
 const LINES_AHEAD_WHILE_SCROLLING = 6;
@@ -43,6 +42,7 @@ export function Rows<Item>({
   keyExtractor,
   renderItem,
   numColumns = 1,
+  usualRowHeight = 120,
   onEndReached,
   ListHeaderComponent,
   ListFooterComponent,
@@ -67,7 +67,7 @@ export function Rows<Item>({
     count,
     getItemKey,
     getScrollElement: () => scroller.current as HTMLElement | null,
-    estimateSize: (line) => (line > 0 || ListHeaderComponent ? USUAL_ROW_HEIGHT : 0),
+    estimateSize: (line) => (line > 0 || ListHeaderComponent ? usualRowHeight : 0),
     initialRect: { width: 0, height: USUAL_SHARE * Dimensions.get('window').height },
     // Rows ahead would only delay the tap that opens the list.
     overscan: hasScrolled.current ? LINES_AHEAD_WHILE_SCROLLING : 0,

@@ -16,6 +16,8 @@ export interface ListProps<Item> extends Pick<
   data: readonly Item[] | undefined;
   keyExtractor: (item: Item) => string;
   renderItem: (row: { item: Item }) => ReactElement | null;
+  /** A browser draws as many rows at first as would fill the screen at this height. */
+  usualRowHeight?: number;
   ListHeaderComponent?: ReactElement | null;
   ListFooterComponent?: ReactElement | null;
   ListEmptyComponent?: ReactElement | null;

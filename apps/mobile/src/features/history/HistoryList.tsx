@@ -90,6 +90,7 @@ export function HistoryList({ rows, history, reach, onJump, ...list }: Props): R
       getItemType={(row) => (row.kind === 'work' ? row.records[0].type : row.kind)}
       renderItem={renderItem}
       onEndReached={loadMore}
+      usualRowHeight={56}
       {...list}
     />
   );

@@ -1,6 +1,5 @@
 import { detailTexts, pottingTexts, type TreeRecord } from '@bonsai/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { RADIUS, SPACE, themedStyles } from '@/core/theme';
@@ -16,9 +15,7 @@ export function WorkChips({ records }: { records: readonly TreeRecord[] }): Reac
   return (
     <Row gap="xs" wrap style={styles.chips}>
       {texts.map((text, index) => (
-        <View key={index} style={styles.chip}>
-          <Text kind="chip">{text}</Text>
-        </View>
+        <Text key={index} kind="chip" style={styles.chip}>{text}</Text>
       ))}
     </Row>
   );

@@ -15,12 +15,12 @@ function usePhotoUri(photo: Shown | null | undefined, size: PhotoSize): string |
   const source = useSession((session) => session.account?.photos);
   // What could not be fetched is tried again when the connection is back.
   const connection = useSyncState((sync) => sync.kind);
-  const [found, setFound] = useState<{ storagePath: string; uri: string | undefined }>();
+  const [found, setFound] = useState<{ storagePath: string; uri: string }>();
   useEffect(() => {
     if (!storagePath || !uploadState) return;
     let wanted = true;
     source?.uri({ storagePath, uploadState }, size).then(
-      (uri) => wanted && setFound({ storagePath, uri }),
+      (uri) => wanted && uri && setFound({ storagePath, uri }),
       () => undefined,
     );
     return () => {

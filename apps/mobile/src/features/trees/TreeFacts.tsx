@@ -20,7 +20,6 @@ import {
   type Tree,
 } from '@bonsai/domain';
 import type { ReactNode } from 'react';
-import { Column } from '@/components/Layout';
 import { MarkedText } from '@/components/MarkedText';
 import { Meta, Text } from '@/components/Text';
 import { count, dotted, relativeDay } from '@/core/format';
@@ -87,7 +86,7 @@ export function TreeFacts(facts: Facts): ReactNode {
   );
   const work = tree.departure ? departureWords(tree.departure) : workWords(facts, summary, kinds);
   return (
-    <Column grow>
+    <>
       <Text kind="name" numberOfLines={3}>
         <MarkedText text={tree.name} ranges={rangesIn(tree.name)} />
       </Text>
@@ -108,6 +107,6 @@ export function TreeFacts(facts: Facts): ReactNode {
           {`${titleOf(nextTodo, kinds)}, ${dueText(nextTodo, today)}`}
         </Meta>
       )}
-    </Column>
+    </>
   );
 }

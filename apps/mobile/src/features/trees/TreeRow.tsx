@@ -1,8 +1,8 @@
 import { isKept } from '@bonsai/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/icons/Icon';
 import { Column, Row } from '@/components/Layout';
 import { Tick } from '@/components/Tick';
 import { Touchable } from '@/components/Touchable';
@@ -63,13 +63,13 @@ export function TreeRow({ large, ticked, onTick, ...facts }: Props): ReactNode {
         ) : (
           <Column style={styles.controls}>
             {isKept(tree) && (
-              <View style={styles.record}>
-                <IconButton
-                  icon="record"
-                  label={`Record on ${tree.name}`}
-                  onPress={() => quickRecord({ treeIds: [tree.id] })}
-                />
-              </View>
+              <Touchable
+                aria-label={`Record on ${tree.name}`}
+                onPress={() => quickRecord({ treeIds: [tree.id] })}
+                style={styles.record}
+              >
+                <Icon name="record" />
+              </Touchable>
             )}
             <IconButton icon="more" label={`Menu for ${tree.name}`} onPress={menu} />
           </Column>
@@ -87,8 +87,8 @@ const useStyles = themedStyles((palette) => ({
   noPhoto: { width: '100%', height: 120 },
   thumbTarget: { padding: SPACE.s, paddingRight: SPACE.m },
   thumb: { width: 72, height: 80, borderRadius: RADIUS.chip },
-  main: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.s },
+  main: { flex: 1, paddingVertical: SPACE.s },
   underPhoto: { paddingLeft: SPACE.l, paddingVertical: SPACE.m },
   controls: { width: SIZE.touch, alignItems: 'center' },
-  record: { borderBottomLeftRadius: RADIUS.input, backgroundColor: palette.tint },
+  record: { alignItems: 'center', borderBottomLeftRadius: RADIUS.input, backgroundColor: palette.tint },
 }));

@@ -1,6 +1,5 @@
 import { lastPartOf, NO_FILTER } from '@bonsai/domain';
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, useState, type ReactNode } from 'react';
 import { Chip, ToggleChip } from '@/components/Chip';
 import { Icon } from '@/components/icons/Icon';
 import { Row } from '@/components/Layout';
@@ -15,6 +14,7 @@ import { ALL_TICKED, useSheetTrees, type OpenSheet } from './sheet-choice';
 
 /** More than fill the sheet. The rest wait for a tap, so that a large garden's sheet opens as quickly. */
 const FIRST_DRAWN = 40;
+const MARK = 16;
 
 interface TickProps {
   id: string;
@@ -23,21 +23,19 @@ interface TickProps {
   choice: OpenSheet['choice'];
 }
 
-function TreeTick({ id, name, ticked, choice }: TickProps): ReactNode {
+const TreeTick = memo(function TreeTick({ id, name, ticked, choice }: TickProps): ReactNode {
   const styles = useStyles();
   const toggle = (): void =>
     choice.setState(({ unticked }) => ({ unticked: toggled(unticked, id) }));
   return (
-    <Touchable role="checkbox" aria-checked={ticked} onPress={toggle} style={styles.target}>
-      <View style={[styles.tick, ticked && styles.ticked]}>
-        <View style={styles.mark}>{ticked && <Icon name="check" size={16} colour="green" />}</View>
-        <Text kind="chip" colour={ticked ? 'text' : 'secondary'} style={styles.name}>
-          {name}
-        </Text>
-      </View>
+    <Touchable role="checkbox" aria-checked={ticked} onPress={toggle} style={[styles.tick, ticked && styles.ticked]}>
+      {ticked && <Icon name="check" size={MARK} colour="green" />}
+      <Text kind="chip" colour={ticked ? 'text' : 'secondary'} style={styles.name}>
+        {name}
+      </Text>
     </Touchable>
   );
-}
+});
 
 /** The part of the record sheet that chooses its trees. */
 export function SheetTicks(sheet: OpenSheet): ReactNode {
@@ -99,21 +97,20 @@ export function SheetTicks(sheet: OpenSheet): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
-  ticks: { paddingHorizontal: SPACE.l, columnGap: 6, alignContent: 'flex-start' },
-  target: { maxWidth: '100%', paddingVertical: 3 },
+  ticks: { paddingHorizontal: SPACE.l, gap: SPACE.xs, alignContent: 'flex-start' },
   tick: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
-    paddingLeft: SPACE.xs,
+    maxWidth: '100%',
+    // The mark's room is kept, so that no name moves.
+    paddingLeft: SPACE.xs + MARK,
     paddingRight: SPACE.s,
-    paddingVertical: 10,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.chip,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: palette.strongBorder,
   },
-  ticked: { borderStyle: 'solid', borderColor: palette.green, backgroundColor: palette.tint },
-  mark: { width: 16 },
-  name: { flexShrink: 1 },
+  ticked: { paddingLeft: SPACE.xs, borderStyle: 'solid', borderColor: palette.green, backgroundColor: palette.tint },
+  name: { flexShrink: 1, marginLeft: 2 },
 }));
