@@ -72,6 +72,16 @@ export class Phone {
     await expect.poll(() => this.page.evaluate(isOpaque), { intervals: [50] }).toBe(true);
   }
 
+  /** Scrolls down until a row is drawn, since a list draws only what is in view. */
+  async scrollTo(row: Locator): Promise<Locator> {
+    await this.page.mouse.move(195, 300);
+    await expect(async () => {
+      if ((await row.count()) === 0) await this.page.mouse.wheel(0, 300);
+      expect(await row.count()).toBeGreaterThan(0);
+    }).toPass({ intervals: [50], timeout: 20_000 });
+    return row;
+  }
+
   async longPress(target: Locator): Promise<void> {
     await target.hover();
     const { x, y, width, height } = (await target.boundingBox())!;

@@ -10,7 +10,13 @@ import { Touchable } from './Touchable';
 export function Tag({ label, chosen }: { label: string; chosen?: boolean | undefined }): ReactNode {
   const styles = useStyles();
   return (
-    <Text kind="chip" colour={chosen ? 'onGreen' : 'secondary'} numberOfLines={1} centred style={[styles.tag, chosen && styles.chosen]}>
+    <Text
+      kind="chip"
+      colour={chosen ? 'onGreen' : 'secondary'}
+      numberOfLines={1}
+      centred
+      style={[styles.tag, chosen && styles.chosen]}
+    >
       {label}
     </Text>
   );

@@ -18,9 +18,19 @@ export function Column({ gap, grow, padded, style, ...rest }: Props): ReactNode 
   return <View style={styleOf({ gap, grow, padded, style })} {...rest} />;
 }
 
-export function Row({ gap, grow, padded, wrap, style, ...rest }: Props & { wrap?: boolean }): ReactNode {
+export function Row({
+  gap,
+  grow,
+  padded,
+  wrap,
+  style,
+  ...rest
+}: Props & { wrap?: boolean }): ReactNode {
   return (
-    <View style={[styles.row, wrap && styles.wrap, styleOf({ gap, grow, padded, style })]} {...rest} />
+    <View
+      style={[styles.row, wrap && styles.wrap, styleOf({ gap, grow, padded, style })]}
+      {...rest}
+    />
   );
 }
 

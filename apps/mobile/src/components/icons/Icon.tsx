@@ -14,7 +14,6 @@ interface Props {
 /** Icons are named after types of work, and a newer server may know more of those. */
 const FALLBACK = 'note';
 
-
 export function Icon({ name, size = 24, colour = 'text' }: Props): ReactNode {
   const d = ICON_PATHS[name in ICON_PATHS ? name : FALLBACK];
   return <LineArt size={size} grid={24} paths={[{ d, stroke: usePalette()[colour] }]} />;

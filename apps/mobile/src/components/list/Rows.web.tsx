@@ -5,13 +5,21 @@ import {
   useVirtualizer,
   type VirtualizerOptions,
 } from '@tanstack/react-virtual';
-import { memo, useCallback, useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Dimensions, ScrollView } from 'react-native';
 import type { ListProps } from './list-props';
 
 /** The share of the window that a list is taken to fill, until it has been laid out. */
 const USUAL_SHARE = 0.7;
-const LINES_AHEAD_WHILE_SCROLLING = 6;
+const LINES_AHEAD = 6;
 
 /** A covered screen has no size, and its list must stay as it is for the way back. */
 const WHILE_ON_SHOW: Partial<VirtualizerOptions<HTMLElement, HTMLElement>> = {
@@ -52,7 +60,8 @@ export function Rows<Item>({
 }: ListProps<Item>): ReactNode {
   'use no memo';
   const scroller = useRef<ScrollView>(null);
-  const hasScrolled = useRef(false);
+  // Rows ahead would only delay the tap that opens the list.
+  const [drawsAhead, setDrawsAhead] = useState(false);
   const count = 1 + Math.ceil(data.length / numColumns);
   const getItemKey = useCallback(
     (line: number) => {
@@ -69,9 +78,8 @@ export function Rows<Item>({
     getScrollElement: () => scroller.current as HTMLElement | null,
     estimateSize: (line) => (line > 0 || ListHeaderComponent ? usualRowHeight : 0),
     initialRect: { width: 0, height: USUAL_SHARE * Dimensions.get('window').height },
-    // Rows ahead would only delay the tap that opens the list.
-    overscan: hasScrolled.current ? LINES_AHEAD_WHILE_SCROLLING : 0,
-    onChange: ({ isScrolling }) => void (hasScrolled.current ||= isScrolling),
+    overscan: drawsAhead ? LINES_AHEAD : 0,
+    onChange: ({ isScrolling }) => isScrolling && setDrawsAhead(true),
   });
   const lines = list.getVirtualItems();
   const last = lines.at(-1);
@@ -85,9 +93,6 @@ export function Rows<Item>({
     scrollToIndex: ({ index }) => list.scrollToIndex(index + 1, { align: 'center' }),
   }));
 
-  const columns = numColumns > 1 && {
-    gridTemplateColumns: `repeat(${numColumns}, minmax(0, 1fr))`,
-  };
   return (
     <ScrollView ref={scroller} {...{ contentContainerStyle, keyboardDismissMode }}>
       {lines.map(({ key, index, start }, place) => (
@@ -95,9 +100,11 @@ export function Rows<Item>({
           key={key}
           ref={list.measureElement}
           data-index={index}
+          onKeyDown={() => setDrawsAhead(true)}
           style={{
             marginTop: start - (lines[place - 1]?.end ?? 0),
-            ...(index > 0 && columns && { display: 'grid', ...columns }),
+            display: 'grid',
+            gridTemplateColumns: `repeat(${index > 0 ? numColumns : 1}, minmax(0, 1fr))`,
           }}
         >
           {index === 0

@@ -34,6 +34,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
           headerButton={sheet.headerButton}
           content={sheet.content}
           footer={sheet.footer}
+          onNearEnd={sheet.onNearEnd}
           closing={sheet.closing}
           onClosed={dropSheet}
         />

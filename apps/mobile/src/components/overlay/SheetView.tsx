@@ -1,5 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type NativeScrollEvent,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_MS, SPACE, themedStyles } from '@/core/theme';
 import { IconButton } from '../Button';
@@ -12,6 +19,10 @@ import { useDismissKey } from './use-dismiss-key';
 
 /** With large text, the footer scrolls by itself rather than cover the whole sheet. */
 const FOOTERS_MOST = 0.62;
+
+function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
+  return contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
+}
 
 function useRisen(): [boolean, () => void] {
   const [risen, setRisen] = useState(false);
@@ -32,6 +43,7 @@ export function SheetView({
   headerButton,
   content,
   footer,
+  onNearEnd,
   closing,
   onClosed,
 }: Props): ReactNode {
@@ -68,7 +80,14 @@ export function SheetView({
         </Row>
         {footer ? (
           <>
-            {content && <ScrollView>{content}</ScrollView>}
+            {content && (
+              <ScrollView
+                scrollEventThrottle={100}
+                onScroll={({ nativeEvent }) => isNearEnd(nativeEvent) && onNearEnd?.()}
+              >
+                {content}
+              </ScrollView>
+            )}
             <ScrollView
               style={[styles.footer, { maxHeight: height * FOOTERS_MOST }]}
               contentContainerStyle={{ paddingBottom: bottom + SPACE.s }}

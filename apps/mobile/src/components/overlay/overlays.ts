@@ -9,6 +9,8 @@ export interface Sheet {
   content: ReactNode;
   /** Stays at the bottom while the content scrolls. */
   footer?: ReactNode;
+  /** The content above a footer has been scrolled to within a screenful of its end. */
+  onNearEnd?: () => void;
   /** What its form held, when it is opened again after a sign-in. */
   typed?: Record<string, unknown>;
 }

@@ -15,7 +15,9 @@ export function WorkChips({ records }: { records: readonly TreeRecord[] }): Reac
   return (
     <Row gap="xs" wrap style={styles.chips}>
       {texts.map((text, index) => (
-        <Text key={index} kind="chip" style={styles.chip}>{text}</Text>
+        <Text key={index} kind="chip" style={styles.chip}>
+          {text}
+        </Text>
       ))}
     </Row>
   );

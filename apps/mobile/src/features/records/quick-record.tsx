@@ -2,7 +2,7 @@ import { IconButton } from '@/components/Button';
 import { closeSheet, openSheet } from '@/components/overlay/overlays';
 import { openKinds, type Chosen } from '../navigation/destinations';
 import { whoOf } from '../tree-names/name-trees';
-import { newChoice } from './sheet/sheet-choice';
+import { drawMoreTicks, newChoice } from './sheet/sheet-choice';
 import { SheetTicks } from './sheet/SheetTicks';
 import { SheetTiles } from './sheet/SheetTiles';
 
@@ -16,6 +16,7 @@ export function quickRecord(chosen: Chosen, place?: string): void {
       <IconButton icon="sliders" label="Edit tiles" onPress={() => closeSheet() && openKinds()} />
     ),
     content: hasTicks && <SheetTicks {...sheet} />,
+    onNearEnd: () => drawMoreTicks(sheet),
     footer: <SheetTiles {...sheet} isPicked={place === undefined} />,
   });
 }

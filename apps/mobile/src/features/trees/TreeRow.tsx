@@ -90,5 +90,9 @@ const useStyles = themedStyles((palette) => ({
   main: { flex: 1, paddingVertical: SPACE.s },
   underPhoto: { paddingLeft: SPACE.l, paddingVertical: SPACE.m },
   controls: { width: SIZE.touch, alignItems: 'center' },
-  record: { alignItems: 'center', borderBottomLeftRadius: RADIUS.input, backgroundColor: palette.tint },
+  record: {
+    alignItems: 'center',
+    borderBottomLeftRadius: RADIUS.input,
+    backgroundColor: palette.tint,
+  },
 }));

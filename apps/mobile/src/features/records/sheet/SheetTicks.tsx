@@ -12,8 +12,6 @@ import { usePreferences } from '@/stores/preferences';
 import { TreeFilterChips } from '../../tree-filter/TreeFilterChips';
 import { ALL_TICKED, useSheetTrees, type OpenSheet } from './sheet-choice';
 
-/** More than fill the sheet. The rest wait for a tap, so that a large garden's sheet opens as quickly. */
-const FIRST_DRAWN = 40;
 const MARK = 16;
 
 interface TickProps {
@@ -28,7 +26,12 @@ const TreeTick = memo(function TreeTick({ id, name, ticked, choice }: TickProps)
   const toggle = (): void =>
     choice.setState(({ unticked }) => ({ unticked: toggled(unticked, id) }));
   return (
-    <Touchable role="checkbox" aria-checked={ticked} onPress={toggle} style={[styles.tick, ticked && styles.ticked]}>
+    <Touchable
+      role="checkbox"
+      aria-checked={ticked}
+      onPress={toggle}
+      style={[styles.tick, ticked && styles.ticked]}
+    >
       {ticked && <Icon name="check" size={MARK} colour="green" />}
       <Text kind="chip" colour={ticked ? 'text' : 'secondary'} style={styles.name}>
         {name}
@@ -41,11 +44,10 @@ const TreeTick = memo(function TreeTick({ id, name, ticked, choice }: TickProps)
 export function SheetTicks(sheet: OpenSheet): ReactNode {
   const styles = useStyles();
   const { treeIds, choice } = sheet;
-  const { all, shown, filter, unticked, tickedIds } = useSheetTrees(sheet);
+  const { all, shown, filter, unticked, drawn, tickedIds } = useSheetTrees(sheet);
   const [lastPart] = useState(() =>
     lastPartOf(treeIds, currentCollection().summaries, usePreferences.getState().lastPicked),
   );
-  const [drawn, setDrawn] = useState(FIRST_DRAWN);
   // The sheet keeps its height while tags narrow the trees, so that the chips stay under the thumb.
   const [minHeight, setMinHeight] = useState(0);
 
@@ -89,7 +91,10 @@ export function SheetTicks(sheet: OpenSheet): ReactNode {
           <TreeTick key={id} id={id} name={name} ticked={!unticked.has(id)} choice={choice} />
         ))}
         {shown.length > drawn && (
-          <Chip label={`Show ${shown.length - drawn} more`} onPress={() => setDrawn(Infinity)} />
+          <Chip
+            label={`Show ${shown.length - drawn} more`}
+            onPress={() => choice.setState({ drawn: Infinity })}
+          />
         )}
       </Row>
     </>
@@ -111,6 +116,11 @@ const useStyles = themedStyles((palette) => ({
     borderStyle: 'dashed',
     borderColor: palette.strongBorder,
   },
-  ticked: { paddingLeft: SPACE.xs, borderStyle: 'solid', borderColor: palette.green, backgroundColor: palette.tint },
+  ticked: {
+    paddingLeft: SPACE.xs,
+    borderStyle: 'solid',
+    borderColor: palette.green,
+    backgroundColor: palette.tint,
+  },
   name: { flexShrink: 1, marginLeft: 2 },
 }));

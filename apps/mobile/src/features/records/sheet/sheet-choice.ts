@@ -6,6 +6,8 @@ import type { Chosen } from '../../navigation/destinations';
 interface Choice {
   filter: TreeFilter;
   unticked: ReadonlySet<string>;
+  /** How many ticks are drawn. */
+  drawn: number;
 }
 
 /** One opening of the record sheet. Its ticks scroll and its tiles do not, so they share a store. */
@@ -13,9 +15,17 @@ export interface OpenSheet extends Chosen {
   choice: StoreApi<Choice>;
 }
 
-export const ALL_TICKED: Choice = { filter: NO_FILTER, unticked: new Set() };
+export const ALL_TICKED = { filter: NO_FILTER, unticked: new Set<string>() };
 
-export const newChoice = (): OpenSheet['choice'] => createStore(() => ALL_TICKED);
+/** These fill the sheet, so that a large garden's opens as quickly as a small one's. */
+const FIRST_DRAWN = 24;
+
+export const newChoice = (): OpenSheet['choice'] =>
+  createStore<Choice>(() => ({ ...ALL_TICKED, drawn: FIRST_DRAWN }));
+
+export function drawMoreTicks({ choice }: OpenSheet): void {
+  choice.setState(({ drawn }) => ({ drawn: 2 * drawn }));
+}
 
 interface SheetTrees extends Choice {
   all: Tree[];
@@ -25,12 +35,12 @@ interface SheetTrees extends Choice {
 }
 
 export function useSheetTrees({ treeIds, choice }: OpenSheet): SheetTrees {
-  const { filter, unticked } = useStore(choice);
+  const { filter, unticked, drawn } = useStore(choice);
   const trees = useCollection((view) => view.trees);
   const tags = useCollection((view) => view.tags);
   const summaries = useCollection((view) => view.summaries);
   const all = treeIds.flatMap((id) => trees.get(id) ?? []);
   const shown = filterTrees(all, filter, { tags, summaries });
   const tickedIds = shown.map(({ id }) => id).filter((id) => !unticked.has(id));
-  return { filter, unticked, all, shown, tickedIds };
+  return { filter, unticked, drawn, all, shown, tickedIds };
 }
