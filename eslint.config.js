@@ -54,6 +54,7 @@ export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/expo-env.d.ts', 'apps/mobile/{ios,android}/']),
   js.configs.recommended,
   tseslint.configs.recommended,
+  { files: ['**/metro.config.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     languageOptions: { globals: globals.node },
     rules: {

@@ -3,11 +3,11 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '@/core/theme';
 
 interface Props extends ViewProps {
-  gap?: keyof typeof SPACE;
+  gap?: keyof typeof SPACE | undefined;
   /** Takes the room that is left. */
-  grow?: boolean;
+  grow?: boolean | undefined;
   /** Keeps the page's gutter on every side. */
-  padded?: boolean;
+  padded?: boolean | undefined;
 }
 
 function styleOf({ gap, grow, padded, style }: Props): ViewProps['style'] {

@@ -10,7 +10,7 @@ export interface Sheet {
   /** Stays at the bottom while the content scrolls. */
   footer?: ReactNode;
   /** The content above a footer has been scrolled to within a screenful of its end. */
-  onNearEnd?: () => void;
+  onNearEnd?: (() => void) | undefined;
   /** What its form held, when it is opened again after a sign-in. */
   typed?: Record<string, unknown>;
 }
