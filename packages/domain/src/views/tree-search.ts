@@ -14,11 +14,11 @@ export function searchTrees(trees: Tree[], query: string): Tree[] {
   return trees.filter((tree) => matches([tree.name, ...searchedTexts(tree)].join(' ')));
 }
 
-/** What the keeper has typed into this field on any tree. */
+/** The words typed into this field on any tree. A bare number or price would suit no other tree. */
 export function typedBefore(trees: Iterable<Tree>, field: PropertyField): string[] {
   return [...trees]
     .map((tree) => String(treeValue(tree, field) ?? ''))
-    .filter((text) => text !== '');
+    .filter((text) => /\p{L}/u.test(text));
 }
 
 export function suggestionsFor(typed: string, candidates: readonly string[]): string[] {

@@ -53,7 +53,7 @@ export function SearchResults(subject: SearchSubject): ReactNode {
         <HistoryEmpty
           log={{ rows: isComplete ? items : undefined, problem }}
           heading="Nothing found"
-          line="Try fewer words, or a part of a word."
+          line="Try fewer words, or a part of a word. To find a kind of work, choose it above."
         />
       }
     />
