@@ -48,5 +48,5 @@ const useStyles = themedStyles((palette) => ({
   inRun: { paddingLeft: SPACE.l + ICON + 3 * SPACE.m, backgroundColor: palette.inset },
   title: { flexGrow: 1, flexShrink: 1 },
   afterIcon: { marginLeft: SPACE.m },
-  when: { flexShrink: 1, textAlign: 'right' },
+  when: { flexShrink: 0, maxWidth: '40%', textAlign: 'right' },
 }));
