@@ -72,6 +72,7 @@ export * from './model/owned';
 export * from './model/properties';
 export * from './model/property-kinds';
 export * from './model/property-log';
+export * from './model/remembered';
 export * from './model/row-order';
 export * from './model/rows';
 export * from './model/storage-paths';

@@ -28,7 +28,7 @@ export interface CacheState {
   fetched: number;
   total: number;
   settings: Settings;
-  /** The keys of the current rows. An open tab of an earlier release reads them under this name. */
+  /** The keys of the current rows, under the name that the first release stored them by. */
   shelves: string[];
   /** The tables that were known when the cache was filled. The rows of others were passed over. */
   tables: readonly string[];

@@ -131,7 +131,9 @@ export class Cache {
       if (!this.state.partial || this.state.seen !== page.cursor) {
         await this.storeState({ partial: true, seen: page.cursor });
       }
-      await storeRows(page, this.current, this.logs, this.isIndexed ? this.months : undefined);
+      const { current, logs } = this;
+      const months = this.isIndexed ? this.months : undefined;
+      await storeRows(page, { current, logs, months, wasPartial: partial });
       const editChunks = await this.editLog.append(this.state.editChunks, page.edits ?? []);
       await this.storeState({
         epoch: page.epoch,

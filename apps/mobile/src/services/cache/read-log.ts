@@ -15,7 +15,7 @@ import {
   type Row,
 } from '@bonsai/domain';
 import { kindOf, type Chunk } from './chunks';
-import type { TreeLogs } from './tree-logs';
+import type { TreeChunk, TreeLogs } from './tree-logs';
 
 export interface LogQuery<T extends OwnedTable = OwnedTable> {
   table: T;
@@ -74,18 +74,22 @@ export async function readLog<T extends OwnedTable>(
     counts.set(day, (counts.get(day) ?? 0) + 1);
   };
 
-  const unread = [...(await logs.chunkLists(treeIds))]
-    .flatMap(([treeId, list]) =>
-      list
-        .filter((chunk) => chunk.table === table)
-        .map((chunk) => ({ treeId, chunk, newest: newestDay(chunk, kind) })),
-    )
-    .filter(
-      ({ chunk, newest }) =>
-        (chunk.from <= until && newest >= from) ||
-        (withRedated && chunk.redatedFrom?.some(isInRange)),
-    )
-    .sort((a, b) => compareText(b.newest, a.newest));
+  const unread: (TreeChunk & { newest: Day })[] = [];
+  for (const [treeId, list] of await logs.chunkLists(treeIds)) {
+    let isPastRange = false;
+    for (let at = list.length - 1; at >= 0 && (withRedated || !isPastRange); at--) {
+      const chunk = list[at] as Chunk;
+      if (chunk.table !== table) continue;
+      const hasRedated = withRedated && chunk.redatedFrom?.some(isInRange);
+      if (hasRedated || (!isPastRange && chunk.from <= until)) {
+        const newest = newestDay(chunk, kind);
+        if (hasRedated || newest >= from) unread.push({ treeId, chunk, newest });
+      }
+      // The chunks before this one end before it begins.
+      isPastRange ||= chunk.from <= from;
+    }
+  }
+  unread.sort((a, b) => compareText(b.newest, a.newest));
 
   const trees = new Set(treeIds);
   // Noted now, because a save may change the draft while chunks are being read.

@@ -19,7 +19,7 @@ import {
 } from '@bonsai/domain';
 import { partIn, yearIn, type MonthIndex, type PartKey, type YearOutline } from './month-index';
 import { partOf, PARTS_OF, type IndexedTable, type Outline, type Part } from './month-lines';
-import { unpackTrees, type TreeSet } from './tree-numbers';
+import { treeLookup, type TreeSet } from './tree-numbers';
 import type { UnsentEntries } from './unsent-entries';
 
 export interface MonthsQuery {
@@ -45,19 +45,6 @@ export interface MonthsPage extends HistoryParts {
   size: number;
   /** The years that the collection has records of, newest first. */
   years: readonly string[];
-}
-
-/** The wanted trees of a set. Most lines share a few sets, and each is unpacked once. */
-function treeLookup(all: readonly string[], wanted: Set<string>): (set: TreeSet) => string[] {
-  const known = new Map<TreeSet, string[]>();
-  return (set) => {
-    let treeIds = known.get(set);
-    if (!treeIds) {
-      treeIds = unpackTrees(set).map((number) => all[number] ?? '');
-      known.set(set, (treeIds = treeIds.filter((id) => wanted.has(id))));
-    }
-    return treeIds;
-  };
 }
 
 function countWatering(

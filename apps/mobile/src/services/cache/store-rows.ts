@@ -15,6 +15,15 @@ import { summarise, treesAmong, type OutdatedTrees } from './summarise';
 import type { TreeLogs } from './tree-logs';
 import { dropFromIndex, updateIndex } from './update-index';
 
+interface Filing {
+  current: CurrentRows;
+  logs: TreeLogs;
+  /** Left out while the month index is yet to be made. */
+  months: MonthIndex | undefined;
+  /** Whether the cache may hold any part of a sync. */
+  wasPartial: boolean;
+}
+
 export function summariseStored(
   outdated: OutdatedTrees,
   current: CurrentRows,
@@ -23,25 +32,30 @@ export function summariseStored(
   return summarise(outdated, { withLogs: (read) => read(logs), stored: current.summaries });
 }
 
-function outdatedBy(page: SyncPage, left: Place[], current: CurrentRows): OutdatedTrees {
+function outdatedBy(page: SyncPage, left: Place[], { current, wasPartial }: Filing): OutdatedTrees {
   const arrived = new Map(page.bonsai.map((tree) => [tree.id, tree]));
-  const treeOf = (id: string): Tree | undefined =>
-    arrived.get(id) ?? current.rows.get('bonsai', id);
-  const treesTouchedIn = (table: OwnedTable): Tree[] => {
+  const cached = (id: string): Tree | undefined => current.rows.get('bonsai', id);
+  const treesTouchedIn = (table: OwnedTable, differs: (a: Tree, b: Tree) => boolean): Tree[] => {
+    const own = page.bonsai.filter((tree) => {
+      // A tree's history may have been stored before the tree, or the tree before its summary.
+      const before = wasPartial ? undefined : cached(tree.id);
+      return !before || differs(before, tree);
+    });
     const owners = [page[table], left.filter((place) => place.table === table)].flatMap(treeIdsOf);
-    // A tree's history may have been stored before the tree, if that changed between two pages.
-    return treesAmong([...arrived.keys(), ...owners], treeOf);
+    return treesAmong(
+      [...own.map(({ id }) => id), ...owners],
+      (id) => arrived.get(id) ?? cached(id),
+    );
   };
-  return { records: treesTouchedIn('records'), covers: treesTouchedIn('photos') };
+  return {
+    records: treesTouchedIn('records', () => false),
+    covers: treesTouchedIn('photos', (a, b) => a.coverPhotoId !== b.coverPhotoId),
+  };
 }
 
-/** Files the rows of a sync page. `months` is left out while the month index is yet to be made. */
-export async function storeRows(
-  page: SyncPage,
-  current: CurrentRows,
-  logs: TreeLogs,
-  months: MonthIndex | undefined,
-): Promise<void> {
+/** Files the rows of a sync page. */
+export async function storeRows(page: SyncPage, filing: Filing): Promise<void> {
+  const { current, logs, months } = filing;
   const deletedTreeIds = page.deleted.filter(({ table }) => table === 'bonsai').map(({ id }) => id);
   const left = [
     ...page.moved,
@@ -52,7 +66,7 @@ export async function storeRows(
     await updateIndex(months, changedDays);
     await dropFromIndex(months, deletedTreeIds);
   }
-  const summaries = await summariseStored(outdatedBy(page, left, current), current, logs);
+  const summaries = await summariseStored(outdatedBy(page, left, filing), current, logs);
 
   // From here to the flush nothing waits, so a screen never sees half of a page.
   for (const table of TABLES) current.putAll(table, page[table]);

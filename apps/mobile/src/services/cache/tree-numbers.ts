@@ -1,3 +1,5 @@
+import { remembered } from '@bonsai/domain';
+
 /** A set of trees by their numbers in the month index, such as `0-49,52`. */
 export type TreeSet = string;
 
@@ -13,13 +15,34 @@ export function packTrees(numbers: readonly number[]): TreeSet {
   return runs.join();
 }
 
+function forEachRun(set: TreeSet, take: (first: number, last: number) => void): void {
+  for (const run of set.split(',')) {
+    const dash = run.indexOf('-');
+    take(Number(dash < 0 ? run : run.slice(0, dash)), Number(run.slice(dash + 1)));
+  }
+}
+
 export function unpackTrees(set: TreeSet): number[] {
   const numbers: number[] = [];
-  for (const run of set.split(',')) {
-    const [first = 0, last = first] = run.split('-').map(Number);
+  forEachRun(set, (first, last) => {
     for (let number = first; number <= last; number++) numbers.push(number);
-  }
+  });
   return numbers;
+}
+
+/** Gives the ids of a set's `wanted` trees, at a cost by its runs. `all` is every tree by number. */
+export function treeLookup(
+  all: readonly string[],
+  wanted: ReadonlySet<string>,
+): (set: TreeSet) => string[] {
+  const ids: string[] = [];
+  const wantedBefore = all.map((id) => (wanted.has(id) ? ids.push(id) - 1 : ids.length));
+  const placeOf = (number: number): number => wantedBefore[number] ?? ids.length;
+  return remembered((set: TreeSet) => {
+    const runs: string[][] = [];
+    forEachRun(set, (first, last) => runs.push(ids.slice(placeOf(first), placeOf(last + 1))));
+    return ([] as string[]).concat(...runs);
+  });
 }
 
 export function joinTrees(sets: readonly TreeSet[]): TreeSet {

@@ -129,10 +129,12 @@ export class Overlay {
         (row) => row.bonsaiId,
       );
     const newCovers = [...changes.written.of('bonsai').values()]
-      .filter(
-        ({ id, coverPhotoId }) =>
-          coverPhotoId !== ((summaries.get(id) ?? stored.get(id))?.cover?.id ?? null),
-      )
+      .filter(({ id, coverPhotoId }) => {
+        const cached = cache.current.rows.get('bonsai', id);
+        const hasUnsentCover =
+          summaries.has(id) && summaries.get(id)?.cover !== stored.get(id)?.cover;
+        return hasUnsentCover || coverPhotoId !== (cached?.coverPhotoId ?? null);
+      })
       .map(({ id }) => id);
     const added = made?.created.records ?? [];
     const onlyAdds = added.length === owners('records').length;

@@ -116,7 +116,7 @@ export class Replica {
   }
 
   async readMonths(query: MonthsQuery): Promise<MonthsPage> {
-    // An open tab of an earlier release may have synced, which leaves the index behind.
+    // The cache may lack its index, as when the device had no room for it at start.
     await this.ensureIndexed();
     return this.readCounted((unsent) => this.cache.readMonths(query, unsent));
   }
