@@ -21,10 +21,15 @@ function isLater(one: Tally, other: Tally): boolean {
   return one[1] === other[1] ? (one[2] ?? 0) > (other[2] ?? 0) : one[1] > other[1];
 }
 
-function added(before: Tally | undefined, tally: Tally): Tally {
-  if (!before) return tally;
-  const sum = (isLater(tally, before) ? tally : before).slice() as Tally;
-  sum[0] = before[0] + tally[0];
+/** It adds an earlier tally to `sum` in place, so a long history is summed quickest from its end. */
+function added(sum: Tally | undefined, tally: Tally): Tally {
+  if (!sum) return [...tally];
+  if (isLater(tally, sum)) {
+    const later: Tally = [...tally];
+    later[0] += sum[0];
+    return later;
+  }
+  sum[0] += tally[0];
   return sum;
 }
 

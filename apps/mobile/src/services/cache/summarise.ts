@@ -60,7 +60,8 @@ async function storedTallies(
       treeId,
       list
         .filter(({ table }) => table === 'records')
-        .map((chunk) => recounted.get(chunk) ?? chunk.tallies),
+        .map((chunk) => recounted.get(chunk) ?? chunk.tallies)
+        .reverse(),
     ]),
   );
 }

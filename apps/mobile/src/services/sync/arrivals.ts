@@ -2,6 +2,7 @@ import {
   isOwned,
   OWNED_TABLES,
   TABLES,
+  treeIdsOf,
   type Draft,
   type OwnedRow,
   type Row,
@@ -28,7 +29,14 @@ export class Arrivals {
     if (page.settings && unsent.settings === unsent.source.settings) this.hasNews = true;
     for (const table of TABLES) {
       const written = unsent.written.of(table);
-      for (const row of page[table]) {
+      const [rows, removed] = [page[table] as Row[], unsent.removed.of(table)];
+      // This is the way of a first sync, whose rows are too many to compare for nothing.
+      if (rows.length > 0 && isOwned(table) && written.size + removed.size === 0) {
+        this.hasNews = true;
+        for (const treeId of treeIdsOf(rows as OwnedRow[])) this.treeIds.add(treeId);
+        continue;
+      }
+      for (const row of rows) {
         const shown = written.get(row.id);
         if (shown && dequal(shown, row)) this.confirmed.add(shown);
         else this.noteChange(table, row.id, treeIdOf(table, row), unsent);
