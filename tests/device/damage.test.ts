@@ -11,7 +11,7 @@ import { shownBy } from './snapshot';
 const newKeeper = withServer();
 
 async function withUnsentGarden() {
-  useSizes({ chunkRows: 3, pieceLength: 600 });
+  useSizes({ chunkRows: 3, listedChunks: 2, pieceLength: 600 });
   const keeper = await newKeeper();
   const { phone, tree } = keeper;
   const picture = await phone.takePicture();

@@ -44,7 +44,7 @@ test('pages, filters and summaries agree with a plain list, under unsent and cro
       fc.array(edit, { maxLength: 12 }),
       fc.array(query, { minLength: 10 }),
       async (stored, elsewhere, unsent, queries) => {
-        useSizes({ chunkRows: 4 });
+        useSizes({ chunkRows: 4, listedChunks: 2 });
         const { phone, trees, treeIds, another } = await newKeeper(3);
         const model = new Draft(
           sourceOver(new RowSet(), {

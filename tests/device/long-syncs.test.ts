@@ -32,6 +32,21 @@ test('a first sync shows the trees after one page, and writes little more than i
   await expectIndexed(tablet);
 });
 
+test('a watering’s sync writes no more after ten times the years', async () => {
+  const written: number[] = [];
+  for (const days of [640, 6400]) {
+    const { phone, tree, agreed } = await newKeeper();
+    await phone.save(dailyWaterings(tree.id, days + 10));
+    await syncAll(phone);
+    const restarted = await phone.restart();
+    await restarted.save([create('records', aRecord({ bonsaiId: tree.id, date: '2026-06-02' }))]);
+    await syncAll(restarted);
+    written.push(restarted.traffic.characters);
+    await agreed(restarted);
+  }
+  expect(written[1]).toBeLessThan(1.1 * written[0]!);
+});
+
 test('the pages that came before a break are kept', async () => {
   const { tablet, agreed } = await beforeFirstSync(20);
   useSizes({ pageRows: 10 });

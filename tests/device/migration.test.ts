@@ -24,7 +24,7 @@ const marking = (mark: string): MigrationStep => ({
 const LATER = [...MIGRATIONS, [marking('a'), marking('b')], [marking('c')]];
 
 async function withHistoryAndQueue() {
-  useSizes({ chunkRows: 3, pieceLength: 600 });
+  useSizes({ chunkRows: 3, listedChunks: 2, pieceLength: 600 });
   const { phone, tree } = await newKeeper();
   await phone.save(dailyWaterings(tree.id, 4));
   await syncAll(phone);

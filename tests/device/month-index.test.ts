@@ -36,7 +36,7 @@ test('the index agrees with the chunks, under unsent and crossing edits and sync
       fc.array(edit, { maxLength: 8 }),
       fc.array(edit, { maxLength: 8 }),
       async (batches, elsewhere, unsent) => {
-        useSizes({ chunkRows: 3, pageRows: 7 });
+        useSizes({ chunkRows: 3, listedChunks: 2, pageRows: 7 });
         const { phone, trees, treeIds, another } = await newKeeper(3);
         const records = batches.flatMap(([values, owners]) => {
           const shared = { ...values, batchId: owners.length > 1 ? newId() : null };
@@ -79,7 +79,7 @@ test('the index agrees with the chunks, under unsent and crossing edits and sync
   ));
 
 async function withNotes() {
-  useSizes({ chunkRows: 3 });
+  useSizes({ chunkRows: 3, listedChunks: 2 });
   const keeper = await newKeeper(2);
   const { phone, treeIds } = keeper;
   const note = (bonsaiId: string, date: string) =>

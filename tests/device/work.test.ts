@@ -34,8 +34,8 @@ test('the newest details are read from their own chunk, under years of plain wor
   } as const;
   const { rows } = await app.replica.read(query);
   expect([rows.map(({ details }) => details), others]).toEqual([[{ product: 'Biogold' }], []]);
-  // The tree's list of chunks, and one chunk.
-  expect(app.traffic.read.length - before).toBe(2);
+  // The tree's list of chunks, the list of its older ones, and one chunk.
+  expect(app.traffic.read.length - before).toBe(3);
 });
 
 test('a repot in the first release’s queue is linked, so deleting it takes its pot back', async () => {

@@ -47,6 +47,7 @@ export const script: fc.Arbitrary<Script> = fc.record({
     chunkRows: fc.constantFrom(100, 1, 3),
     pieceLength: fc.constantFrom(170_000, 500, 2000),
     pageRows: fc.constantFrom(10_000, 4, 12),
+    listedChunks: fc.constantFrom(12, 2, 2),
     pagesAtOnce: fc.constantFrom(5, 1, 2),
   }),
   yearsWrong: fc.tuple(...DISK_OF_APP.map(() => fc.constantFrom(0, 0, -9, 12))),

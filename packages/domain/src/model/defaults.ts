@@ -29,7 +29,8 @@ export function withDefaults<T extends Table>(table: T, row: Partial<Row<T>>): R
   const values: Record<string, unknown> = row;
   let whole: Record<string, unknown> | undefined;
   for (const { name, value } of DEFAULTS[table]) {
-    if (values[name] === undefined) (whole ??= { ...row })[name] = value;
+    // A copy that is made by spreading is several times slower to add fields to.
+    if (values[name] === undefined) (whole ??= Object.assign({}, values))[name] = value;
   }
   return (whole ?? row) as Row<T>;
 }

@@ -1,5 +1,6 @@
 import {
   dayOf,
+  LAST_DAY,
   OWNED_TABLES,
   type Day,
   type OwnedRow,
@@ -8,7 +9,7 @@ import {
   type RowLists,
 } from '@bonsai/domain';
 import { STORED_SIZES } from '../storage/storage';
-import { chunkFor, splitByDay, type Chunk, type Run } from './chunks';
+import { chunkFor, nextNumber, splitByDay, type Chunk, type Run } from './chunks';
 
 /** What a sync brings to one chunk. */
 export interface ChunkChange {
@@ -19,8 +20,14 @@ export interface ChunkChange {
   days: Set<Day>;
 }
 
-export const nextNumber = (list: readonly Chunk[]): number =>
-  list.reduce((next, { number }) => Math.max(next, number + 1), 0);
+/** The first day on which a record leaves or arrives. */
+export function firstRecordDay(left: readonly Place[], { records }: RowLists): Day {
+  const earlier = (day: Day, { date }: { date: Day }): Day => (date < day ? date : day);
+  return records.reduce(
+    earlier,
+    left.filter(({ table }) => table === 'records').reduce(earlier, LAST_DAY),
+  );
+}
 
 /** Adds a table's first chunk to a tree's list when a row arrives and it has none. */
 export function groupByChunk(

@@ -23,7 +23,12 @@ export interface Chunk {
   tallies: Tallies;
   /** The days named by the ids of those rows that were since given another day. */
   redatedFrom?: Day[];
+  /** It only counts for older chunks that were not asked for, and has no rows to read. */
+  isSummed?: true;
 }
+
+export const nextNumber = (list: readonly Chunk[]): number =>
+  list.reduce((next, { number }) => Math.max(next, number + 1), 0);
 
 export function redatedFrom(table: OwnedTable, rows: OwnedRow[]): Pick<Chunk, 'redatedFrom'> {
   const days = new Set<Day>();

@@ -75,7 +75,10 @@ export async function readLog<T extends OwnedTable>(
   };
 
   const unread: (TreeChunk & { newest: Day })[] = [];
-  for (const [treeId, list] of await logs.chunkLists(treeIds)) {
+  for (const [treeId, list] of await logs.lists.read(
+    treeIds,
+    table === 'records' ? from : LAST_DAY,
+  )) {
     let isPastRange = false;
     for (let at = list.length - 1; at >= 0 && (withRedated || !isPastRange); at--) {
       const chunk = list[at] as Chunk;
@@ -118,7 +121,7 @@ export async function countLog(
   treeId: string,
   { written, removed, source }: Draft,
 ): Promise<number> {
-  const chunks = (await logs.chunkLists([treeId])).get(treeId) ?? [];
+  const chunks = (await logs.lists.read([treeId], LAST_DAY)).get(treeId) ?? [];
   const stored = chunks.reduce(
     (sum, each) => sum + (each.table === table ? countOf(each.tallies) : 0),
     0,

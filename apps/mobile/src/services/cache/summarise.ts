@@ -2,6 +2,7 @@ import {
   coverOf,
   EMPTY_SUMMARY,
   groupBy,
+  LAST_DAY,
   ownerReference,
   sumTallies,
   type Draft,
@@ -43,7 +44,11 @@ async function storedTallies(
   shadowed: Map<string, TreeRecord[]>,
   draft?: Draft,
 ): Promise<Map<string, Tallies[]>> {
-  const lists = [...(await logs.chunkLists(treeIds))];
+  const [firstDay = LAST_DAY] = [...shadowed.values()]
+    .flat()
+    .map(({ date }) => date)
+    .sort();
+  const lists = [...(await logs.lists.read(treeIds, firstDay))];
   const chunks = lists.flatMap(([treeId, list]) => {
     const own = new Set(shadowed.get(treeId)?.map(({ date }) => chunkFor(list, 'records', date)));
     return [...own].flatMap((chunk) => (chunk ? [{ treeId, chunk }] : []));

@@ -12,8 +12,9 @@ import {
 } from '@bonsai/domain';
 import QuickLRU from 'quick-lru';
 import type { JsonStore } from '../storage/json-store';
-import { groupByChunk, nextNumber, runsAfter } from './chunk-changes';
-import { redatedFrom, tally, untimedChunks, type Chunk } from './chunks';
+import { firstRecordDay, groupByChunk, runsAfter } from './chunk-changes';
+import { ChunkLists } from './chunk-lists';
+import { nextNumber, redatedFrom, tally, untimedChunks, type Chunk } from './chunks';
 import { readIntact } from './damage';
 
 export interface TreeChunk {
@@ -36,20 +37,14 @@ const keyOf = ({ treeId, chunk }: TreeChunk): string => `${treeId}/${chunk.numbe
  * tree's id. Reading or changing a day costs one chunk, however long the history.
  */
 export class TreeLogs {
-  private readonly lists = new Map<string, Chunk[]>();
+  readonly lists: ChunkLists;
   private readonly recent = new QuickLRU<string, OwnedRow[]>({ maxSize: 600 });
 
-  /** Every tree that `isCached` has a list, if only an empty one, so that a lost list shows. */
   constructor(
     private readonly store: JsonStore,
     private readonly isCached: (treeId: string) => boolean,
-  ) {}
-
-  async chunkLists(treeIds: readonly string[]): Promise<Map<string, Chunk[]>> {
-    const missing = treeIds.filter((id) => !this.lists.has(id));
-    const stored = await readIntact<Chunk[]>(this.store, missing, (id) => !this.isCached(id));
-    missing.forEach((id, index) => this.lists.set(id, stored[index] ?? []));
-    return new Map(treeIds.map((id) => [id, this.lists.get(id) ?? []]));
+  ) {
+    this.lists = new ChunkLists(store, isCached);
   }
 
   async rowsOf(chunks: readonly TreeChunk[]): Promise<OwnedRow[][]> {
@@ -71,7 +66,7 @@ export class TreeLogs {
     const newTrees = new Set(arrived.bonsai.map(({ id }) => id).filter((id) => !this.isCached(id)));
     const owners = [left, ...OWNED_TABLES.map((table) => arrived[table])].flatMap(treeIdsOf);
     const treeIds = [...new Set([...owners, ...newTrees])];
-    const before = await this.chunkLists(treeIds);
+    const before = await this.lists.read(treeIds, firstRecordDay(left, arrived));
     const lists = new Map([...before].map(([treeId, chunks]) => [treeId, [...chunks]]));
     const touched = groupByChunk(lists, left, arrived);
     const stored = touched.filter(({ treeId, chunk }) => before.get(treeId)?.includes(chunk));
@@ -111,13 +106,14 @@ export class TreeLogs {
     }
 
     await this.store.set(written);
-    await this.store.set([...lists].filter(([id, list]) => list.length > 0 || newTrees.has(id)));
+    await this.lists.write(
+      new Map([...lists].filter(([id, list]) => list.length > 0 || newTrees.has(id))),
+    );
     // A long sync goes on with each tree's newest chunk, which the others must not push out.
     for (const [key, rows] of written) {
       if (newest.has(key)) this.recent.set(key, rows);
       else this.recent.delete(key);
     }
-    for (const [treeId, list] of lists) this.lists.set(treeId, list);
     await this.store.remove(outdated);
     return changedDays;
   }
@@ -125,7 +121,7 @@ export class TreeLogs {
   /** Counts again wherever a tree's newest records lack their times. */
   async addMissingTimes(treeIds: readonly string[]): Promise<void> {
     const changedLists: [string, Chunk[]][] = [];
-    for (const [treeId, list] of await this.chunkLists(treeIds)) {
+    for (const [treeId, list] of await this.lists.read(treeIds)) {
       const untimed = untimedChunks(list);
       if (untimed.length === 0) continue;
       const rows = await this.rowsOf(untimed.map((chunk) => ({ treeId, chunk })));
@@ -135,17 +131,15 @@ export class TreeLogs {
       });
       changedLists.push([treeId, recounted]);
     }
-    await this.store.set(changedLists);
-    for (const [treeId, list] of changedLists) this.lists.set(treeId, list);
+    await this.lists.write(new Map(changedLists));
   }
 
   async drop(treeIds: string[]): Promise<void> {
-    const lists = await this.chunkLists(treeIds);
+    const lists = await this.lists.read(treeIds);
     const keys = [...lists].flatMap(([treeId, list]) =>
       list.map((chunk) => keyOf({ treeId, chunk })),
     );
     await this.store.remove(keys);
-    await this.store.remove(treeIds);
-    for (const treeId of treeIds) this.lists.delete(treeId);
+    await this.lists.remove(treeIds);
   }
 }

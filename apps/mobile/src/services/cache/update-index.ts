@@ -124,7 +124,7 @@ export async function buildIndex(
   onProgress?: OnProgress,
 ): Promise<void> {
   const added = new NewLines(treeIds);
-  const chunks = [...(await logs.chunkLists(treeIds))].flatMap(([treeId, list]) =>
+  const chunks = [...(await logs.lists.read(treeIds))].flatMap(([treeId, list]) =>
     list.flatMap((chunk) =>
       chunk.table === 'photos' ? [] : { treeId, chunk, table: chunk.table },
     ),

@@ -1,4 +1,6 @@
 import { isOwned, type Table } from '@bonsai/domain';
+import { ChunkLists } from '../cache/chunk-lists';
+import type { Chunk } from '../cache/chunks';
 import type { JsonStore } from '../storage/json-store';
 import { UNREADABLE } from '../storage/seal';
 import type { MigrationStep, StoredBatch, StoredRow } from './step';
@@ -38,12 +40,18 @@ async function historyRewrites(
 ): Promise<Rewrite[]> {
   const tables = steps.flatMap(({ cachedRows = {} }) => Object.keys(cachedRows));
   if (!tables.some((table) => isOwned(table as Table))) return [];
-  const listKeys = keys.filter((key) => /^cache\/trees\/[^/]+$/.test(key));
-  const chunks = (await store.get(listKeys)).flatMap((list, index) =>
-    (Array.isArray(list) ? (list as { table: string; number: number }[]) : [])
+  const treeIds = keys.flatMap((key) => /^cache\/trees\/([^/]+)$/.exec(key)?.[1] ?? []);
+  const lists = new ChunkLists(store.within('cache/trees'), () => false);
+  const listOf = (treeId: string): Promise<Chunk[]> =>
+    lists.read([treeId]).then(
+      (found) => found.get(treeId) ?? [],
+      () => [],
+    );
+  const chunks = (await Promise.all(treeIds.map(listOf))).flatMap((list, index) =>
+    list
       .filter(({ table }) => tables.includes(table))
       .map(({ table, number }): Rewrite => [
-        `${listKeys[index]}/${number}`,
+        `cache/trees/${treeIds[index]}/${number}`,
         (rows: StoredRow[]) => rows.map((row) => rewriteRow(steps, table, row)),
       ]),
   );

@@ -2,8 +2,8 @@ import { inPieces, type Write } from '@bonsai/domain';
 import type { Replica } from '../sync/replica';
 
 /**
- * Every sync page and every start lays the whole outbox over the cache. So a large save keeps no
- * more than this waiting, and its cost grows with its rows and not with their square.
+ * The outbox is held in memory, and every start lays all of it over the cache. So a large save keeps
+ * no more than this waiting.
  */
 const MOST_UNSENT_WRITES = 20_000;
 const STEPS_CUT_AT_ONCE = 5000;

@@ -9,3 +9,13 @@ export function indexedKeys(prefix: string): Promise<string[]> {
     string[]
   >;
 }
+
+/** Requests end in order, so only the last one is listened to. Each listener costs a task's worth. */
+export function indexedValues(keys: string[]): Promise<(string | undefined)[]> {
+  return indexedDb('readonly', async (store) => {
+    const requests = keys.map((key) => store.get(key) as IDBRequest<string | undefined>);
+    const last = requests.at(-1);
+    if (last) await promisifyRequest(last);
+    return requests.map(({ result }) => result);
+  });
+}
