@@ -60,7 +60,7 @@ test('it catches a cursor that is stored before its rows', async () => {
     storeState(changes.seen ? { ...changes, cursor: changes.seen } : changes),
   );
   expect(await firstBrokenPromise()).toMatch(
-    /Work is not there|rows are missing|half there|differs from a fresh/,
+    /Work is not there|rows are missing|Words are missing|half there|differs from a fresh/,
   );
 });
 

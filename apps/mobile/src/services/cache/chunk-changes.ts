@@ -1,15 +1,18 @@
 import {
+  countOf,
   dayOf,
   LAST_DAY,
   OWNED_TABLES,
+  sumTallies,
   type Day,
   type OwnedRow,
   type OwnedTable,
   type Place,
   type RowLists,
+  type Tallies,
 } from '@bonsai/domain';
 import { STORED_SIZES } from '../storage/storage';
-import { chunkFor, nextNumber, splitByDay, type Chunk, type Run } from './chunks';
+import { chunkFor, nextNumber, splitByDay, tally, type Chunk, type Run } from './chunks';
 
 /** What a sync brings to one chunk. */
 export interface ChunkChange {
@@ -88,12 +91,34 @@ function onlyFollows(
   return held.every((row) => dayOf(chunk.table, row) < firstDay);
 }
 
+/** The counts of a chunk that only gains rows, without counting again those that it holds. */
+function talliesAfterAdding(
+  held: readonly OwnedRow[],
+  rows: readonly OwnedRow[],
+  { chunk, left, arrived }: ChunkChange,
+): Tallies | undefined {
+  const onlyGains = left.length === 0 && rows.length === held.length + arrived.length;
+  // A crash can leave a chunk with rows that its list has not counted.
+  if (!onlyGains || countOf(chunk.tallies) !== held.length) return undefined;
+  return sumTallies([chunk.tallies, tally(chunk.table, arrived)]);
+}
+
 /** The runs that replace a chunk, or that follow it if it `stays` as it is stored. */
 export function runsAfter(
   held: readonly OwnedRow[],
   change: ChunkChange,
-): { stays: boolean; runs: Run[] } {
+): { stays: boolean; runs: (Run & { tallies: Tallies })[] } {
+  const { table, from } = change.chunk;
   const stays = onlyFollows(held, change);
-  const runs = splitByDay(change.chunk.table, changedRows(stays ? [] : held, change));
+  const rows = changedRows(stays ? [] : held, change);
+  if (!stays && rows.length <= STORED_SIZES.chunkRows) {
+    const tallies = talliesAfterAdding(held, rows, change) ?? tally(table, rows);
+    return { stays, runs: [{ from, rows, tallies }] };
+  }
+  const runs = splitByDay(table, rows).map((run, at) => ({
+    from: at === 0 && !stays ? from : run.from,
+    rows: run.rows,
+    tallies: tally(table, run.rows),
+  }));
   return { stays, runs };
 }

@@ -104,5 +104,5 @@ export function splitByDay(table: OwnedTable, rows: OwnedRow[]): Run[] {
     else runs.push((run = { from: day, rows: [row] }));
     lastDay = day;
   }
-  return run ? runs : [{ from: '', rows }];
+  return runs;
 }

@@ -86,12 +86,12 @@ export class TreeLogs {
       const isSplit = !stays && runs.length > 1 && heldBy.has(chunk);
       const firstNumber = stays || runs.length > 1 ? nextNumber(list) : chunk.number;
       if (isSplit) outdated.push(keyOf({ treeId, chunk }));
-      const replacements = runs.map(({ from, rows }, index): Chunk => {
+      const replacements = runs.map(({ from, rows, tallies }, index): Chunk => {
         const replacement = {
           table,
           number: firstNumber + index,
-          from: index === 0 && !stays ? chunk.from : from,
-          tallies: tally(table, rows),
+          from,
+          tallies,
           ...redatedFrom(table, rows),
         };
         const key = keyOf({ treeId, chunk: replacement });
