@@ -1,3 +1,5 @@
+import { parse } from 'exifr';
+
 const RIFF_HEADER_BYTES = 12;
 const CHUNK_HEADER_BYTES = 8;
 
@@ -19,8 +21,6 @@ async function partWithExif(file: Blob): Promise<Blob> {
 
 /** Gives the tags under their names in the standard, as a phone does. A file can have none. */
 export async function readExifTags(file: Blob): Promise<Record<string, unknown>> {
-  // It is loaded here, so that no start pays for it.
-  const { parse } = await import('exifr');
   try {
     const bytes = await (await partWithExif(file)).arrayBuffer();
     const tags = (await parse(bytes, { reviveValues: false })) as Record<string, unknown>;
