@@ -173,7 +173,7 @@ test('a scan follows its record’s date, and its own date can be corrected', as
   await stored(days).toEqual(['1998-04-01', '1998-04-01']);
 
   await phone.openTree('Ash', 'History');
-  await phone.tap(/^Photo.*1 Apr/);
+  await phone.tap(/^Photographed.*1 Apr/);
   await phone.choose('Edit');
   await phone.fill({ Date: '1999-05-02' });
   await phone.tap('Save on 1 tree');

@@ -87,7 +87,8 @@ test('a ten-year-old notebook, typed in any order on two offline phones, gives o
   }
   await phone.back();
   await phone.tab('History');
-  await phone.see('height 41 → 45 cm', /^height 38 cm$/);
+  await phone.see('height 41 → 45 cm');
+  await phone.scrollTo(phone.text(/^height 38 cm$/));
   await phone.tab('Details');
   await phone.tap('Then and now');
   await expect(phone.button('Then and now: Height 38 cm, 52 cm')).toBeVisible();

@@ -1,6 +1,7 @@
 import {
   defaultRangeExtractor,
   measureElement,
+  observeElementOffset,
   observeElementRect,
   useVirtualizer,
   type VirtualizerOptions,
@@ -14,19 +15,33 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { Dimensions, ScrollView } from 'react-native';
+import { Dimensions, Keyboard, View } from 'react-native';
 import type { ListProps } from './list-props';
 
 /** The share of the window that a list is taken to fill, until it has been laid out. */
 const USUAL_SHARE = 0.7;
 const LINES_AHEAD = 6;
+// Not a ScrollView, which replaces the `scrollTo` that the library calls. The library also keeps
+// the rows in place by itself.
+const SCROLLING = {
+  flex: 1,
+  minHeight: 0,
+  overflow: 'hidden auto',
+  overflowAnchor: 'none',
+} as const;
 
 /** A covered screen has no size, and its list must stay as it is for the way back. */
 const WHILE_ON_SHOW: Partial<VirtualizerOptions<HTMLElement, HTMLElement>> = {
   observeElementRect: (list, report) =>
     observeElementRect(list, (size) => size.width > 0 && report(size)),
+  observeElementOffset: (list, report) =>
+    observeElementOffset(list, (offset, isScrolling) =>
+      list.scrollElement?.clientWidth
+        ? report(offset, isScrolling)
+        : report(list.scrollOffset ?? 0, false),
+    ),
   measureElement: (line, entry, list) =>
-    entry?.contentRect.width === 0
+    (entry?.contentRect.width ?? line.offsetWidth) === 0
       ? (list.measurementsCache[list.indexFromElement(line)]?.size ?? 0)
       : measureElement(line, entry, list),
   // The header is line 0. It may hold a form's fields, so it is never taken away.
@@ -59,9 +74,10 @@ export function Rows<Item>({
   keyboardDismissMode,
 }: ListProps<Item>): ReactNode {
   'use no memo';
-  const scroller = useRef<ScrollView>(null);
-  // Rows ahead would only delay the tap that opens the list.
+  const scroller = useRef<HTMLDivElement>(null);
+  // More than the one that a screen reader steps to would only delay the tap that opens the list.
   const [drawsAhead, setDrawsAhead] = useState(false);
+  const drawAhead = (): void => setDrawsAhead(true);
   const count = 1 + Math.ceil(data.length / numColumns);
   const getItemKey = useCallback(
     (line: number) => {
@@ -75,11 +91,11 @@ export function Rows<Item>({
     ...WHILE_ON_SHOW,
     count,
     getItemKey,
-    getScrollElement: () => scroller.current as HTMLElement | null,
+    getScrollElement: () => scroller.current,
     estimateSize: (line) => (line > 0 || ListHeaderComponent ? usualRowHeight : 0),
     initialRect: { width: 0, height: USUAL_SHARE * Dimensions.get('window').height },
-    overscan: drawsAhead ? LINES_AHEAD : 0,
-    onChange: ({ isScrolling }) => isScrolling && setDrawsAhead(true),
+    overscan: drawsAhead ? LINES_AHEAD : 1,
+    onChange: ({ isScrolling }) => isScrolling && drawAhead(),
   });
   const lines = list.getVirtualItems();
   const last = lines.at(-1);
@@ -94,29 +110,36 @@ export function Rows<Item>({
   }));
 
   return (
-    <ScrollView ref={scroller} {...{ contentContainerStyle, keyboardDismissMode }}>
-      {lines.map(({ key, index, start }, place) => (
-        <div
-          key={key}
-          ref={list.measureElement}
-          data-index={index}
-          onKeyDown={() => setDrawsAhead(true)}
-          style={{
-            marginTop: start - (lines[place - 1]?.end ?? 0),
-            display: 'grid',
-            gridTemplateColumns: `repeat(${index > 0 ? numColumns : 1}, minmax(0, 1fr))`,
-          }}
-        >
-          {index === 0
-            ? ListHeaderComponent
-            : data
-                .slice((index - 1) * numColumns, index * numColumns)
-                .map((item) => <Row key={keyExtractor(item)} {...{ item, renderItem }} />)}
-        </div>
-      ))}
-      <div style={{ height: list.getTotalSize() - (last?.end ?? 0) }} />
-      {data.length === 0 && ListEmptyComponent}
-      {ListFooterComponent}
-    </ScrollView>
+    <div
+      ref={scroller}
+      style={SCROLLING}
+      onKeyDown={drawAhead}
+      onInput={drawAhead}
+      onTouchMove={keyboardDismissMode === 'on-drag' ? Keyboard.dismiss : undefined}
+    >
+      <View style={contentContainerStyle}>
+        {lines.map(({ key, index, start }, place) => (
+          <div
+            key={key}
+            ref={list.measureElement}
+            data-index={index}
+            style={{
+              marginTop: start - (lines[place - 1]?.end ?? 0),
+              display: 'grid',
+              gridTemplateColumns: `repeat(${index > 0 ? numColumns : 1}, minmax(0, 1fr))`,
+            }}
+          >
+            {index === 0
+              ? ListHeaderComponent
+              : data
+                  .slice((index - 1) * numColumns, index * numColumns)
+                  .map((item) => <Row key={keyExtractor(item)} {...{ item, renderItem }} />)}
+          </div>
+        ))}
+        <div style={{ height: list.getTotalSize() - (last?.end ?? 0) }} />
+        {data.length === 0 && ListEmptyComponent}
+        {ListFooterComponent}
+      </View>
+    </div>
   );
 }

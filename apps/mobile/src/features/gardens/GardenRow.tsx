@@ -129,7 +129,7 @@ const useStyles = themedStyles((palette) => ({
     flexShrink: 1,
     flexBasis: roomForText(136),
     paddingLeft: SPACE.m,
-    paddingVertical: SPACE.s,
+    paddingTop: SPACE.s,
   },
   name: { lineHeight: 24 },
   todos: { alignItems: 'flex-end', paddingLeft: SPACE.s },

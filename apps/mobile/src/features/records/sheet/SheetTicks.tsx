@@ -102,7 +102,12 @@ export function SheetTicks(sheet: OpenSheet): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
-  ticks: { paddingHorizontal: SPACE.l, gap: SPACE.xs, alignContent: 'flex-start' },
+  ticks: {
+    paddingHorizontal: SPACE.l,
+    paddingBottom: SPACE.s,
+    gap: SPACE.xs,
+    alignContent: 'flex-start',
+  },
   tick: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -17,8 +17,8 @@ export interface OpenSheet extends Chosen {
 
 export const ALL_TICKED = { filter: NO_FILTER, unticked: new Set<string>() };
 
-/** These fill the sheet, so that a large garden's opens as quickly as a small one's. */
-const FIRST_DRAWN = 24;
+/** A little more than fill the sheet, so that a large garden's opens as quickly as a small one's. */
+const FIRST_DRAWN = 32;
 
 export const newChoice = (): OpenSheet['choice'] =>
   createStore<Choice>(() => ({ ...ALL_TICKED, drawn: FIRST_DRAWN }));
