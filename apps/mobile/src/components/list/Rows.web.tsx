@@ -31,7 +31,7 @@ const SCROLLING = {
 } as const;
 
 /** A covered screen has no size, and its list must stay as it is for the way back. */
-const WHILE_ON_SHOW: Partial<VirtualizerOptions<HTMLElement, HTMLElement>> = {
+const WHILE_ON_SHOW: Partial<VirtualizerOptions<HTMLDivElement, HTMLElement>> = {
   observeElementRect: (list, report) =>
     observeElementRect(list, (size) => size.width > 0 && report(size)),
   observeElementOffset: (list, report) =>

@@ -27,9 +27,10 @@ function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScro
 function useRisen(): [boolean, () => void] {
   const [risen, setRisen] = useState(false);
   useEffect(() => {
+    if (risen) return;
     const atTheLatest = setTimeout(() => setRisen(true), 3 * MOTION_MS);
     return () => clearTimeout(atTheLatest);
-  }, []);
+  }, [risen]);
   return [risen, () => setRisen(true)];
 }
 
