@@ -6,7 +6,6 @@ import {
   sumTallies,
   type Day,
   type OwnedRow,
-  type OwnedTable,
   type Place,
   type RowLists,
   type Tallies,
