@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { perTable } from '@bonsai/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
@@ -6,6 +7,8 @@ import type { Database } from '../database/database';
 // of the index of ids, so the number of steps must not grow with the rows.
 const STEPS = 10;
 const ROWS_PER_STEP = { least: 5000, most: 25_000 };
+// Without a pause, a save that waited for one step would share its commit with the next.
+const PAUSE_MS = 5;
 
 /** An index of each table. `batches` goes last: while it names an account, rows may be left. */
 const KEYS = {
@@ -44,6 +47,7 @@ async function eraseTable(
     const step = last ? sql`delete ${rest} and (${key}) <= (${last})` : sql`delete ${rest}`;
     await database.write((queries) => step.execute(queries));
     if (!last) return;
+    await setTimeout(PAUSE_MS);
     isAfter = sql`(${key}) > (${last})`;
   }
 }
