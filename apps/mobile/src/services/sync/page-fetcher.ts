@@ -20,19 +20,16 @@ export class PageFetcher {
 
   constructor(private readonly api: Api) {}
 
-  /** The first page comes alone, so that the gardens show at once. */
+  /** The first page comes alone, with nothing fetched beside it, so that the gardens show at once. */
   async fetch(query: SyncQuery): Promise<SyncPage> {
-    const { ahead } = this;
-    const { page, following }: Gathered =
-      ahead && ahead.token === query.page
-        ? await ahead.gathered
-        : { page: await this.api.sync(query) };
+    if (!query.page) return this.api.sync(query);
+    const { page, following } = await (this.ahead?.token === query.page
+      ? this.ahead.gathered
+      : this.begin(query, query.page, this.api.sync(query)));
     this.stop();
     if (page.next && !page.lost) {
-      const gathered = this.gather(query, page.next, following ?? this.after(query, page));
       // A failure is reported when its turn comes, if it does.
-      gathered.catch(() => undefined);
-      this.ahead = { token: page.next, gathered };
+      this.begin(query, page.next, following ?? this.after(query, page)).catch(() => undefined);
     }
     return page;
   }
@@ -40,6 +37,11 @@ export class PageFetcher {
   /** Drops what was fetched ahead. */
   stop(): void {
     this.ahead = undefined;
+  }
+
+  private begin(query: SyncQuery, token: string, first: Promise<SyncPage>): Promise<Gathered> {
+    this.ahead = { token, gathered: this.gather(query, token, first) };
+    return this.ahead.gathered;
   }
 
   private after(query: SyncQuery, { next, cursor }: SyncPage): Promise<SyncPage> {
