@@ -1,5 +1,5 @@
 import { kindByKey, type Day, type HistoryRow, type Month, type RunRow } from '@bonsai/domain';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { Icon } from '@/components/icons/Icon';
 import { List } from '@/components/List';
 import { Text } from '@/components/Text';
@@ -56,13 +56,16 @@ function Run({ run, today, onToggle }: RunProps): ReactNode {
   );
 }
 
-type ListProps = ComponentProps<typeof List<HistoryRow>>;
+/** A row that is not history, such as a to-do of the Journal's day, comes ready to draw. */
+type ListRow = HistoryRow | { kind: 'drawn'; key: string; element: ReactElement };
+
+type ListProps = ComponentProps<typeof List<ListRow>>;
 
 interface Props extends Pick<
   ListProps,
   'ListHeaderComponent' | 'ListEmptyComponent' | 'fab' | 'ref'
 > {
-  rows: readonly HistoryRow[];
+  rows: readonly ListRow[];
   history: History;
   reach: Reach;
   /** A month's heading was tapped. */
@@ -73,11 +76,8 @@ interface Props extends Pick<
 export function HistoryList({ rows, history, reach, onJump, ...list }: Props): ReactNode {
   const today = useToday();
   const { toggleRun, loadMore } = history;
-  function renderItem({
-    item,
-  }: {
-    item: HistoryRow;
-  }): ReturnType<NonNullable<ListProps['renderItem']>> {
+  function renderItem({ item }: { item: ListRow }): ReactElement {
+    if (item.kind === 'drawn') return item.element;
     if (item.kind === 'month') return <MonthHeading month={item.month} onJump={onJump} />;
     if (item.kind === 'run') return <Run run={item} today={today} onToggle={toggleRun} />;
     if (item.kind === 'work') return <WorkHistoryRow row={item} reach={reach} today={today} />;

@@ -1,4 +1,4 @@
-import { isKept, todoGroups, type Day, type Todo, type Tree } from '@bonsai/domain';
+import { isKept, type Day, type Tree } from '@bonsai/domain';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
@@ -7,20 +7,17 @@ import { dayWithWeekday } from '@/core/calendar-format';
 import { formatDay } from '@/core/format';
 import { SPACE, themedStyles } from '@/core/theme';
 import { openRecordForm, openTodoForm } from '../navigation/destinations';
-import { TodoRow } from '../todos/TodoRow';
 import { chooseTrees } from './choose-trees';
 
 interface Props {
   day: Day;
   today: Day;
   trees: readonly Tree[];
-  /** The open to-dos that are due on it. */
-  todos: readonly Todo[];
   isEmpty: boolean;
 }
 
-/** The heading of the calendar's chosen day, with the ways to add to it, and its to-dos. */
-export function ChosenDay({ day, today, trees, todos, isEmpty }: Props): ReactNode {
+/** The heading of the calendar's chosen day, with the ways to add to it. */
+export function ChosenDay({ day, today, trees, isEmpty }: Props): ReactNode {
   const styles = useStyles();
   const kept = trees.filter(isKept);
   function adding(label: string, open: typeof openTodoForm): ReactNode {
@@ -30,21 +27,16 @@ export function ChosenDay({ day, today, trees, todos, isEmpty }: Props): ReactNo
     return <Button look="plain" label={label} spoken={title} onPress={onPress} />;
   }
   return (
-    <>
-      <Row wrap style={styles.heading}>
-        <Column style={styles.day}>
-          <Text kind="label" level={2}>
-            {dayWithWeekday(day)}
-          </Text>
-          {isEmpty && <Meta>{day > today ? 'Nothing planned' : 'Nothing recorded'}</Meta>}
-        </Column>
-        {kept.length > 0 && day <= today && adding('Record', openRecordForm)}
-        {kept.length > 0 && day >= today && adding('Plan', openTodoForm)}
-      </Row>
-      {todoGroups(todos).map((group) => (
-        <TodoRow key={group[0].id} todos={group} today={today} withTrees />
-      ))}
-    </>
+    <Row wrap style={styles.heading}>
+      <Column style={styles.day}>
+        <Text kind="label" level={2}>
+          {dayWithWeekday(day)}
+        </Text>
+        {isEmpty && <Meta>{day > today ? 'Nothing planned' : 'Nothing recorded'}</Meta>}
+      </Column>
+      {kept.length > 0 && day <= today && adding('Record', openRecordForm)}
+      {kept.length > 0 && day >= today && adding('Plan', openTodoForm)}
+    </Row>
   );
 }
 

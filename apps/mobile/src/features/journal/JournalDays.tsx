@@ -4,6 +4,7 @@ import {
   dueDayOf,
   monthOf,
   sameDayIn,
+  todoGroups,
   withMonthHeadings,
   yearOf,
   type Day,
@@ -20,6 +21,7 @@ import { HistoryList } from '../history/HistoryList';
 import { pickMonth } from '../history/pick-month';
 import { useHistoryList } from '../history/use-history-list';
 import type { WorkFilter } from '../history/WorkFilterChips';
+import { TodoRow } from '../todos/TodoRow';
 import { Calendar } from './Calendar';
 import { ChosenDay } from './ChosenDay';
 
@@ -41,6 +43,11 @@ export function JournalDays({ trees, narrowed, filter, openTodos, day, onDay }: 
   const { rows = [], entries, passages, isCurrent } = history;
   const ofDay = rows.filter((row) => row.day === day);
   const due = openTodos.filter((todo) => dueDayOf(todo, today) === day);
+  const dueRows = todoGroups(due).map((todos) => ({
+    kind: 'drawn' as const,
+    key: todos[0].id,
+    element: <TodoRow todos={todos} today={today} withTrees />,
+  }));
   const dueDays = openTodos.map((todo) => dueDayOf(todo, today));
   useEffect(() => {
     list.current?.scrollToTop();
@@ -58,7 +65,7 @@ export function JournalDays({ trees, narrowed, filter, openTodos, day, onDay }: 
   return (
     <HistoryList
       ref={list}
-      rows={[...ofDay, ...withMonthHeadings(rows.slice(ofDay.length))]}
+      rows={[...dueRows, ...ofDay, ...withMonthHeadings(rows.slice(ofDay.length))]}
       history={history}
       reach={narrowed ? 'some' : 'all'}
       onJump={jump}
@@ -75,7 +82,6 @@ export function JournalDays({ trees, narrowed, filter, openTodos, day, onDay }: 
             day={day}
             today={today}
             trees={trees}
-            todos={due}
             isEmpty={isCurrent && ofDay.length + due.length === 0}
           />
           {history.problem !== undefined && (
