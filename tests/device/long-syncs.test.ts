@@ -1,4 +1,4 @@
-import { changeTrees, create, remove } from '@bonsai/domain';
+import { changeTrees, create, remove, update, type TreeRecord, type Write } from '@bonsai/domain';
 import { expect, test, vi } from 'vitest';
 import { Unreachable } from '@/services/api/api';
 import { Overlay } from '@/services/outbox/overlay';
@@ -7,6 +7,7 @@ import { App, Disk } from './app';
 import { expectIndexed } from './indexed';
 import { dailyWaterings, syncAll, withServer } from './keeper';
 import { useSizes } from './sizes';
+import { shownBy, snapshotOf, type Snapshot } from './snapshot';
 
 const newKeeper = withServer();
 
@@ -79,6 +80,52 @@ test('a long queue is not laid over the cache again for each round, and shows on
   });
   await agreed(phone);
   expect([...shown]).toEqual([270]);
+});
+
+const CORRECTIONS: [string, (record: TreeRecord) => Write, string[]][] = [
+  ['deleted', (record) => remove('records', record), []],
+  ['redated', (record) => update('records', record, { date: '2026-06-05' }), ['2026-06-05']],
+];
+
+test.each(CORRECTIONS)(
+  'a record %s while a long queue goes out is counted once',
+  async (_, correct, days) => {
+    const { phone, tree, agreed } = await newKeeper();
+    const record = aRecord({ bonsaiId: tree.id, date: '2026-06-10' });
+    for (const write of [create('records', record), ...dailyWaterings(tree.id, 60)])
+      await phone.save([write]);
+    const { sync } = phone.api;
+    const shown: Snapshot[] = [];
+    vi.spyOn(phone.api, 'sync')
+      .mockImplementationOnce(sync)
+      .mockImplementationOnce(async (query) => {
+        expect(phone.view.unsent.length).toBeLessThan(60);
+        await phone.save([correct(record)]);
+        shown.push(await shownBy(phone));
+        return sync(query);
+      });
+
+    await agreed(phone);
+    const { records, summaries } = shown[0]!;
+    expect(records.filter(({ id }) => id === record.id).map(({ date }) => date)).toEqual(days);
+    expect(summaries).toEqual(snapshotOf(shown[0]!).summaries);
+  },
+);
+
+test('a restore between two gathered pages mixes no rows of the two servers', async () => {
+  const { tablet, agreed } = await beforeFirstSync(20);
+  useSizes({ pageRows: 10 });
+  const { sync } = tablet.api;
+  const stored = vi.spyOn(tablet.replica, 'storePage');
+  const unheardOf = aRecord({ bonsaiId: 'not stored' });
+  let pages = 0;
+  vi.spyOn(tablet.api, 'sync').mockImplementation(async (query) => {
+    const page = await sync(query);
+    return ++pages === 4 ? { ...page, lost: true, records: [unheardOf] } : page;
+  });
+
+  await agreed(tablet);
+  expect(stored.mock.calls.flatMap(([page]) => page.records)).not.toContain(unheardOf);
 });
 
 test('the sync of a save replaces nothing that the screens hold', async () => {

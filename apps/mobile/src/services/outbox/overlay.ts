@@ -13,11 +13,18 @@ import {
   type Summary,
   type Table,
   type Tree,
+  type TreeRecord,
   type Write,
 } from '@bonsai/domain';
 import type { Cache } from '../cache/cache';
 import { findRows } from '../cache/find-rows';
 import { summarise, treesAmong } from '../cache/summarise';
+
+/** The records that a save `made`, unless it also changes or deletes some. */
+export function onlyAddedRecords(save: Draft, made: Changes): TreeRecord[] | undefined {
+  const touched = save.written.of('records').size + save.removed.of('records').size;
+  return made.created.records.length === touched ? made.created.records : undefined;
+}
 
 /** What the unsent batches make of the cache. */
 export class Overlay {
@@ -117,10 +124,10 @@ export class Overlay {
   }
 
   /**
-   * Brings up to date the summaries of the trees that `changes` touches. A save tells what it
-   * `made`, so that new records are added to the counts without counting the other unsent ones.
+   * Brings up to date the summaries of the trees that `changes` touches. Records that a save
+   * only `added` go on top of the counts, without counting the other unsent ones.
    */
-  async summarise(changes: Draft, made?: Changes): Promise<void> {
+  async summarise(changes: Draft, added?: TreeRecord[]): Promise<void> {
     const { cache, draft, summaries } = this;
     const stored = cache.current.summaries;
     const treeOf = (id: string): Tree | undefined => draft.get('bonsai', id);
@@ -136,8 +143,6 @@ export class Overlay {
         return hasUnsentCover || coverPhotoId !== (cached?.coverPhotoId ?? null);
       })
       .map(({ id }) => id);
-    const added = made?.created.records ?? [];
-    const onlyAdds = added.length === owners('records').length;
     const updated = await summarise(
       {
         records: treesAmong(owners('records'), treeOf),
@@ -146,12 +151,7 @@ export class Overlay {
       {
         withLogs: (use) => cache.withLogs(use),
         stored,
-        unsent: {
-          draft,
-          summaries,
-          shadowed: this.seen.of('records').values(),
-          added: onlyAdds ? added : undefined,
-        },
+        unsent: { draft, summaries, shadowed: this.seen.of('records').values(), added },
       },
     );
     for (const [treeId, summary] of updated) summaries.set(treeId, summary);

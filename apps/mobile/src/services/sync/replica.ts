@@ -19,7 +19,7 @@ import type { OnProgress } from '../cache/update-index';
 import type { Device } from '../device/device';
 import { migrate } from '../migrations/migrate';
 import { Outbox, type Entry } from '../outbox/outbox';
-import { Overlay } from '../outbox/overlay';
+import { onlyAddedRecords, Overlay } from '../outbox/overlay';
 import { refuseOversized, toSend } from '../outbox/to-send';
 import { JsonStore } from '../storage/json-store';
 import { StorageFailed, type KeyValueStore } from '../storage/storage';
@@ -103,9 +103,14 @@ export class Replica {
       const saved = { label, changes, undo: undoOf(draft, moment) };
       if (writes.length === 0) return saved;
       const entry = await this.outbox.add({ id, label, savedAt: moment.now, writes });
-      this.overlay.add(writes);
-      await surviveDamage(this.overlay.summarise(draft, changes));
-      this.shown.showSave(this.overlay, entry, draft);
+      const added = onlyAddedRecords(draft, changes);
+      // Counting again would take a record twice if it has come back since the overlay was laid.
+      if (!added && this.overlay.isBehind) await this.layOverlay();
+      else {
+        this.overlay.add(writes);
+        await surviveDamage(this.overlay.summarise(draft, added));
+        this.shown.showSave(this.overlay, entry, draft);
+      }
       this.device.tabs.announce();
       return saved;
     });
