@@ -33,7 +33,7 @@ export function exportRoute(app: FastifyInstance, services: Services): void {
   const accountTurns = turnsByKey(1);
   app.addHook('preHandler', ({ uid }, reply) => waitForTurn(accountTurns, uid, reply));
 
-  app.get('/export', { exposeHeadRoute: false }, async ({ uid }, reply) => {
+  app.get('/export', { exposeHeadRoute: false }, async ({ uid, raw }, reply) => {
     const stop = new AbortController();
     const { signal } = stop;
     setMaxListeners(0, signal);
@@ -42,14 +42,18 @@ export function exportRoute(app: FastifyInstance, services: Services): void {
     const ended = finished(reply.raw).then(end, end);
     await withTemporaryFolder(async (folder) => {
       const { files, written } = await startSheets(services, uid, folder, signal);
+      // HTTP/1.0 has no chunks, so without the length a download that is cut off would look whole.
+      const needsLength = raw.httpVersion === '1.0';
       const isWritten = await Promise.race([
         written.then(() => true),
-        setTimeout(WAIT_FOR_LENGTH_MS, false, { signal }),
+        ...(needsLength ? [] : [setTimeout(WAIT_FOR_LENGTH_MS, false, { signal })]),
       ]);
       const zip = Readable.fromWeb(makeZip(zipEntries(files, signal)));
       zip.on('error', (error) => {
         if (!signal.aborted) services.log(`An export was cut off: ${withoutMessage(error)}`);
       });
+      // On a full disk, a sheet that seemed written may lack its end, which its reader would wait for.
+      written.catch((error: unknown) => zip.destroy(error as Error));
       const day = isoTime(services.now()).slice(0, 10);
       // Nothing is compressed, so the sizes of the files give the length.
       if (isWritten) reply.header('Content-Length', String(predictLength(files)));
