@@ -25,17 +25,29 @@ const TO_REACH = [
   'a sync of several pages cut off',
 ];
 
-/** Gives what the runs reached. */
-async function simulate({ start }: (typeof STACKS)[number], numRuns: number) {
+// A rare action needs several steps in a row, so a given number of runs can miss it by chance.
+const MOST_FURTHER_RUNS = 600;
+const FURTHER_RUNS_AT_ONCE = 10;
+
+/** Goes on past `numRuns` until all that is `wanted` has taken place, and gives what never did. */
+async function simulate({ start }: (typeof STACKS)[number], numRuns: number, wanted: string[]) {
   let stack = await start();
   let runs = 0;
-  const reached = new Set<string>();
+  const unreached = new Set(wanted);
   const property = fc.asyncProperty(script, async (drawn) => {
     if (++runs % RUNS_PER_SERVER === 0) stack = await stack.close().then(() => start());
-    await play(stack, drawn, (what) => reached.add(what));
+    await play(stack, drawn, (what) => unreached.delete(what));
   });
-  await fc.assert(property, { numRuns, seed, endOnFailure: true }).finally(() => stack.close());
-  return reached;
+  try {
+    await fc.assert(property, { numRuns, seed, endOnFailure: true });
+    while (unreached.size > 0 && runs < numRuns + MOST_FURTHER_RUNS) {
+      const further = { numRuns: FURTHER_RUNS_AT_ONCE, seed: seed + runs };
+      await fc.assert(property, { ...further, endOnFailure: true });
+    }
+  } finally {
+    await stack.close();
+  }
+  return [...unreached];
 }
 
 const [embedded, ...slower] = STACKS;
@@ -44,11 +56,10 @@ test(
   `three devices lose nothing in ${RUNS} runs against the embedded server`,
   { timeout: 0 },
   async () => {
-    const reached = await simulate(embedded!, RUNS);
-    expect(TO_REACH.filter((what) => !reached.has(what))).toEqual([]);
+    expect(await simulate(embedded!, RUNS, TO_REACH)).toEqual([]);
   },
 );
 
 test.each(slower)('nor in a quarter of them against $name', { timeout: 0 }, async (stack) => {
-  expect(await simulate(stack, Math.ceil(RUNS / 4))).toContain('reply lost');
+  expect(await simulate(stack, Math.ceil(RUNS / 4), ['reply lost'])).toEqual([]);
 });
