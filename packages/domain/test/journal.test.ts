@@ -7,6 +7,7 @@ import {
   historyRows,
   lastDayOf,
   matchingTrees,
+  searchableTrees,
   recordMatches,
   recordWork,
   textSearch,
@@ -105,9 +106,9 @@ test('a search looks in notes, details, change entries and properties', () => {
     ['propertyChange'],
     [],
   ]);
-  expect(matchingTrees([world.tree(ids[0]!)], textSearch('tree kyo'), collection)).toMatchObject([
-    { values: [{ label: 'Source', text: 'Kyoto market' }] },
-  ]);
+  expect(
+    matchingTrees(searchableTrees([world.tree(ids[0]!)], collection), textSearch('tree kyo')),
+  ).toMatchObject([{ values: [{ label: 'Source', text: 'Kyoto market' }] }]);
 });
 
 test('a long text is cut to the words around its match', () => {

@@ -12,9 +12,10 @@ interface Props {
   label: string;
   text: string;
   onChange: (text: string) => void;
+  onFocusChange?: (hasFocus: boolean) => void;
 }
 
-export function SearchField({ label, text, onChange }: Props): ReactNode {
+export function SearchField({ label, text, onChange, onFocusChange }: Props): ReactNode {
   const input = useInputStyles();
   return (
     <View style={styles.box}>
@@ -25,6 +26,8 @@ export function SearchField({ label, text, onChange }: Props): ReactNode {
         placeholderTextColor={usePalette().placeholder}
         value={text}
         onChangeText={onChange}
+        onFocus={() => onFocusChange?.(true)}
+        onBlur={() => onFocusChange?.(false)}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

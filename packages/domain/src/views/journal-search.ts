@@ -61,33 +61,48 @@ function valueReader({ key, label }: Property, names: Names): (tree: Tree) => Se
   };
 }
 
-/** The trees with every word in their name, their shown properties or the note of their leaving. */
-export function matchingTrees(
+/** A tree with its texts folded. */
+export interface SearchableTree {
+  tree: Tree;
+  values: SearchedValue[];
+  /** Its name, its shown properties and the note of its leaving. */
+  facts: string;
+  story: string;
+}
+
+/** The part of a search that does not depend on its words. The trees come by name. */
+export function searchableTrees(
   trees: readonly Tree[],
-  search: TextSearch,
   collection: Pick<Collection, 'properties' | 'settings' | 'gardens' | 'substrates'>,
-): TreeMatch[] {
+): SearchableTree[] {
   // A length is stored in centimetres, which may not be what the keeper sees.
   const readers = shownProperties(collection)
     .filter(({ key, kind }) => key !== 'name' && kind !== 'length')
     .map((property) => valueReader(property, collection));
-  return trees
-    .flatMap((tree) => {
-      const values = readers.map((read) => read(tree));
-      if (tree.departure) {
-        const { reason, note } = tree.departure;
-        values.push({ label: DEPARTURE_LABELS[reason], text: note, folded: foldText(note) });
-      }
-      const all = [foldText(tree.name), ...values.map(({ folded }) => folded)].join(' ');
-      if (!search.matchesFolded(all)) return [];
-      const found = values.filter(({ folded }) => search.touchesFolded(folded));
-      return { tree, values: found.map(({ label, text }) => ({ label, text })) };
-    })
-    .sort((a, b) => byName(a.tree, b.tree));
+  return [...trees].sort(byName).map((tree) => {
+    const values = readers.map((read) => read(tree));
+    if (tree.departure) {
+      const { reason, note } = tree.departure;
+      values.push({ label: DEPARTURE_LABELS[reason], text: note, folded: foldText(note) });
+    }
+    const facts = [foldText(tree.name), ...values.map(({ folded }) => folded)].join(' ');
+    return { tree, values, facts, story: foldedOnce(tree, () => tree.story) };
+  });
 }
 
-export function matchingStories(trees: readonly Tree[], { matchesFolded }: TextSearch): Tree[] {
-  return trees.filter((tree) => matchesFolded(foldedOnce(tree, () => tree.story))).sort(byName);
+export function matchingTrees(trees: readonly SearchableTree[], search: TextSearch): TreeMatch[] {
+  return trees
+    .filter(({ facts }) => search.matchesFolded(facts))
+    .map(({ tree, values }) => ({
+      tree,
+      values: values
+        .filter(({ folded }) => search.touchesFolded(folded))
+        .map(({ label, text }) => ({ label, text })),
+    }));
+}
+
+export function matchingStories(trees: readonly SearchableTree[], search: TextSearch): Tree[] {
+  return trees.filter(({ story }) => search.matchesFolded(story)).map(({ tree }) => tree);
 }
 
 const BEFORE_MATCH = 40;

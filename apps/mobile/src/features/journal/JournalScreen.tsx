@@ -28,6 +28,7 @@ import { openNewTree } from '../navigation/destinations';
 import { TreeFilterChips } from '../tree-filter/TreeFilterChips';
 import { JournalDays } from './JournalDays';
 import { SearchResults } from './SearchResults';
+import { useSearchableTrees } from './use-search';
 
 function isWanted(todo: Todo, { kind, hidesWatering }: WorkFilter): boolean {
   const key = kindKeyOf(todo);
@@ -59,12 +60,14 @@ export function JournalScreen(): ReactNode {
   const today = useToday();
   const [day, setDay] = useChosenDay(today);
   const [typed, setTyped] = useState('');
+  const [isTyping, setIsTyping] = useState(false);
   const query = useDeferredValue(typed.trim());
   const [treeFilter, setTreeFilter] = useState(NO_FILTER);
   const { all, trees } = useTrees(treeFilter);
   const chips = useWorkFilter(trees.map(({ id }) => id));
   const { filter } = chips;
   const openTodos = useOpenTodos(trees, filter);
+  const searchable = useSearchableTrees(trees, isTyping || query !== '');
   if (all.length === 0) {
     return (
       <Screen title="Journal" place="tab">
@@ -90,7 +93,12 @@ export function JournalScreen(): ReactNode {
   return (
     <Screen title="Journal" place="tab" actions={actions}>
       <Row style={styles.search}>
-        <SearchField label="Search the journal" text={typed} onChange={setTyped} />
+        <SearchField
+          label="Search the journal"
+          text={typed}
+          onChange={setTyped}
+          onFocusChange={setIsTyping}
+        />
       </Row>
       <View style={styles.chips}>
         <TreeFilterChips trees={all} filter={treeFilter} onChange={setTreeFilter} />
@@ -99,7 +107,7 @@ export function JournalScreen(): ReactNode {
       {query === '' ? (
         <JournalDays {...shared} narrowed={trees.length < all.length} day={day} onDay={setDay} />
       ) : (
-        <SearchResults {...shared} query={query} />
+        <SearchResults {...shared} trees={searchable} query={query} />
       )}
     </Screen>
   );

@@ -47,6 +47,7 @@ export function SearchResults(subject: SearchSubject): ReactNode {
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={renderItem}
+      usualRowHeight={80}
       keyboardDismissMode="on-drag"
       onEndReached={groups.at(-1)?.loadMore}
       ListEmptyComponent={

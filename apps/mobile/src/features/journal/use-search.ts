@@ -2,10 +2,12 @@ import {
   matchingStories,
   matchingTrees,
   recordMatches,
+  searchableTrees,
   textSearch,
   titleOf,
   todoGroups,
   workRows,
+  type SearchableTree,
   type Some,
   type TextSearch,
   type Todo,
@@ -28,9 +30,17 @@ export type Result = { key: string } & (
 
 export interface SearchSubject {
   query: string;
-  trees: readonly Tree[];
+  trees: readonly SearchableTree[];
   filter: WorkFilter;
   openTodos: readonly Todo[];
+}
+
+/** Made when the search field is entered, so that the first word does not wait for it. */
+export function useSearchableTrees(trees: readonly Tree[], isWanted: boolean): SearchableTree[] {
+  const names = useNames();
+  const properties = useCollection((view) => view.properties);
+  const settings = useCollection((view) => view.settings);
+  return isWanted ? searchableTrees(trees, { ...names, properties, settings }) : [];
 }
 
 interface ResultGroup {
@@ -51,14 +61,13 @@ interface FoundAtOnce {
 /** What needs no history. As a hook of its own, it is not worked out again when the history answers. */
 function useFoundAtOnce({ query, trees, filter: { kind }, openTodos }: SearchSubject): FoundAtOnce {
   const kinds = useKinds();
-  const names = useNames();
-  const properties = useCollection((view) => view.properties);
-  const settings = useCollection((view) => view.settings);
   const search = textSearch(query);
-  const foundTrees = matchingTrees(trees, search, { ...names, properties, settings });
+  const foundTrees = matchingTrees(trees, search);
   const named = new Set(kind ? foundTrees.map(({ tree }) => tree.id) : []);
+  const titles = new Set(openTodos.map((todo) => titleOf(todo, kinds)));
+  const foundTitles = new Set([...titles].filter(search.matches));
   const todos = todoGroups(
-    openTodos.filter((todo) => named.has(todo.bonsaiId) || search.matches(titleOf(todo, kinds))),
+    openTodos.filter((todo) => named.has(todo.bonsaiId) || foundTitles.has(titleOf(todo, kinds))),
   ).map((group): Result => ({ kind: 'todo', key: group[0].id, todos: group }));
   const aboutTrees = kind
     ? []
@@ -92,7 +101,7 @@ export function useSearch(asked: SearchSubject): Results {
   const { kind, hidesWatering } = asked.filter;
   const properties = useCollection((view) => view.properties);
   const { search, aboutTrees, todos, named } = useFoundAtOnce(asked);
-  const treeIds = asked.trees.map(({ id }) => id);
+  const treeIds = asked.trees.map(({ tree }) => tree.id);
   const select = (record: TreeRecord, all: readonly string[]): readonly string[] =>
     recordMatches(record, search, properties) ? all : all.filter((id) => named.has(id));
 
