@@ -4,6 +4,7 @@ import { Unreachable } from '@/services/api/api';
 import { Overlay } from '@/services/outbox/overlay';
 import { aRecord, aTodo } from '../support/rows';
 import { App, Disk } from './app';
+import { backUp } from './backups';
 import { expectIndexed } from './indexed';
 import { dailyWaterings, syncAll, withServer } from './keeper';
 import { useSizes } from './sizes';
@@ -112,20 +113,53 @@ test.each(CORRECTIONS)(
   },
 );
 
-test('a restore between two gathered pages mixes no rows of the two servers', async () => {
-  const { tablet, agreed } = await beforeFirstSync(20);
+test('a restore between two gathered pages loses none of the pages before it', async () => {
+  const { stack, phone, tree, another, agreed } = await newKeeper();
+  const tablet = await another();
+  const goBack = await backUp(stack);
+  await phone.save(dailyWaterings(tree.id, 80));
+  await syncAll(phone);
   useSizes({ pageRows: 10 });
   const { sync } = tablet.api;
-  const stored = vi.spyOn(tablet.replica, 'storePage');
-  const unheardOf = aRecord({ bonsaiId: 'not stored' });
   let pages = 0;
   vi.spyOn(tablet.api, 'sync').mockImplementation(async (query) => {
-    const page = await sync(query);
-    return ++pages === 4 ? { ...page, lost: true, records: [unheardOf] } : page;
+    if (++pages === 4) await goBack();
+    return sync(query);
   });
 
-  await agreed(tablet);
-  expect(stored.mock.calls.flatMap(([page]) => page.records)).not.toContain(unheardOf);
+  expect((await agreed(tablet)).records).toHaveLength(30);
+  expect((await agreed(phone, tablet)).records).toHaveLength(80);
+});
+
+test('a kill at any write of shortening a tree’s list of chunks does no harm', async () => {
+  // The first release lists every chunk one by one.
+  useSizes({ chunkRows: 3, listedChunks: Infinity });
+  const { phone, tree, another, agreed } = await newKeeper();
+  await phone.save(dailyWaterings(tree.id, 20));
+  await syncAll(phone);
+  const tablet = await another();
+  const { records } = await shownBy(phone);
+  await phone.save([
+    remove('records', records[0]!),
+    update('records', records[1]!, { date: '2026-05-01' }),
+    ...dailyWaterings(tree.id, 2),
+  ]);
+  await syncAll(phone);
+
+  for (let writes = 0, killed = true; killed; writes++) {
+    useSizes({ chunkRows: 3, listedChunks: 2 });
+    const app = await new App(new Disk(new Map(tablet.disk.values)), tablet.api).open();
+    app.writesLeft = writes;
+    await app.sync();
+    ({ killed } = app);
+    const restarted = await app.restart();
+    expect((await shownBy(restarted)).records.length).toBeGreaterThan(17);
+    // The second try gets its rows in other pages.
+    useSizes({ chunkRows: 3, listedChunks: 2, pageRows: 1 + (writes % 4), pagesAtOnce: 2 });
+    await agreed(restarted);
+    await expectIndexed(restarted);
+    expect(restarted.disk.keys('/older-')).not.toEqual([]);
+  }
 });
 
 test('the sync of a save replaces nothing that the screens hold', async () => {
