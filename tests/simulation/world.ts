@@ -14,6 +14,7 @@ import { ACTIONS, type ActionName } from './actions';
 import { Ledger, type Attempt } from './ledger';
 import { NothingToChoose, rollsOf, sceneOf } from './scene';
 import { DISK_OF_APP, type Deed, type Fate, type Script, type Step } from './script';
+import { expectHistoriesAnnounced } from './shown-histories';
 
 const OVER_AN_HOUR = 3_700_000;
 // Small pages cost a request each, so they are kept for the syncs that meet faults.
@@ -32,6 +33,7 @@ const OPENING: ActionName[] = [
   'tag',
   'addTree',
   'noLongerKept',
+  'addOwnProperty',
 ];
 
 interface Undo {
@@ -142,6 +144,7 @@ class World {
     // After a failed write, or while another tab's sync lies broken off, it takes a sync to tell.
     if (partial || app.disk.apps.size > 1) await app.replica.reload();
     const shown = await shownBy(app);
+    expectHistoriesAnnounced(app, shown);
     const whole = !app.replica.cache.state.partial;
     this.ledger.expectKept(shown, { app: index, whole });
     if (whole) expect(shown, 'A summary is wrong').toEqual(snapshotOf(shown));
