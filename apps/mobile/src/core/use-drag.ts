@@ -6,6 +6,8 @@ const SLOP = 10;
 const COASTING_MS = 150;
 
 interface Drag {
+  /** Whether a touch that begins on this view may become a drag. */
+  mayBeginOn?: (target: unknown) => boolean;
   onMove: (distance: number) => void;
   /** Given how far it would travel, coasting for a moment. A drag that is cut off travels nowhere. */
   onEnd: (travel: number) => void;
@@ -15,9 +17,15 @@ interface Drag {
 export function useDrag(axis: 'x' | 'y', drag: Drag): GestureResponderHandlers {
   const latest = useRef(drag);
   useEffect(() => void (latest.current = drag));
+  const mayDrag = useRef(true);
   const [responder] = useState(() =>
     PanResponder.create({
-      onMoveShouldSetPanResponder: (_, gesture) => Math.abs(gesture[`d${axis}`]) > SLOP,
+      onStartShouldSetPanResponderCapture: ({ target }) => {
+        mayDrag.current = latest.current.mayBeginOn?.(target) ?? true;
+        return false;
+      },
+      onMoveShouldSetPanResponder: (_, gesture) =>
+        mayDrag.current && Math.abs(gesture[`d${axis}`]) > SLOP,
       onPanResponderMove: (_, gesture) => latest.current.onMove(gesture[`d${axis}`]),
       onPanResponderRelease: (_, gesture) =>
         latest.current.onEnd(gesture[`d${axis}`] + gesture[`v${axis}`] * COASTING_MS),

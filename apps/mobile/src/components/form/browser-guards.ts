@@ -2,4 +2,4 @@
 export function useUnloadGuard(_unsaved: boolean): void {}
 
 /** A phone's Back already goes through the router. */
-export function useBrowserBackGuard(_unsaved: boolean): void {}
+export function useBrowserBackGuard(_unsaved: boolean, _onBack: () => void): void {}

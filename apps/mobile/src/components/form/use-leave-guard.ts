@@ -1,7 +1,8 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
-import { ask } from '../overlay/overlays';
+import { goBack } from '../Screen';
+import { askToDiscard } from './ask-to-discard';
 import { useBrowserBackGuard, useUnloadGuard } from './browser-guards';
 
 /** Asks before typed text is thrown away. Gives the function that lifts the guard after a save. */
@@ -9,16 +10,11 @@ export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): () => v
   const navigation = useNavigation();
   const saved = useRef(false);
   useUnloadGuard(unsaved);
-  useBrowserBackGuard(unsaved);
+  const focused = useIsFocused();
+  useBrowserBackGuard(unsaved && focused, goBack);
   usePreventRemove(unsaved, ({ data }) => {
     if (saved.current) return navigation.dispatch(data.action);
-    void ask({
-      title: 'Discard your changes?',
-      message: 'What you entered here has not been saved.',
-      confirm: 'Discard',
-      cancel: 'Keep editing',
-    }).then((discard) => {
-      if (!discard) return;
+    askToDiscard(() => {
       onDiscard?.();
       navigation.dispatch(data.action);
     });

@@ -1,32 +1,34 @@
 import { useEffect, type ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { useBrowserBackGuard, useUnloadGuard } from '../form/browser-guards';
 import { InlineForm, type InlineFormProps } from '../form/InlineForm';
-import { useOverlays, type Sheet } from './overlays';
+import { useOverlays } from './overlays';
+import { dismissSheet, noteSheetTyping } from './sheet-typing';
 
-let unsaved: FieldValues | undefined;
-
-/** The open sheet as it is now, for opening it again, if something is typed in it. */
-export function sheetWithTyping(): Sheet | undefined {
-  const { sheet } = useOverlays.getState();
-  return sheet && !sheet.closing && unsaved ? { ...sheet, typed: unsaved } : undefined;
-}
-
-/** A sheet's form, whose typing can outlast the sheet when a sign-in expires. */
+/** A sheet's form, whose typing is not lost without a question, nor when a sign-in expires. */
 export function SheetForm<Texts extends FieldValues, Values>(
   props: InlineFormProps<Texts, Values>,
 ): ReactNode {
   const { form } = props;
+  const { isDirty } = useFormState({ control: form.control });
+  const isOpen = useOverlays(({ sheet }) => sheet?.closing === false);
+  useUnloadGuard(isDirty && isOpen);
+  useBrowserBackGuard(isDirty && isOpen, dismissSheet);
   useEffect(() => {
-    unsaved = useOverlays.getState().sheet?.typed;
-    if (unsaved) form.reset(unsaved as Texts, { keepDefaultValues: true });
+    const typed = useOverlays.getState().sheet?.typed;
+    if (typed) form.reset(typed as Texts, { keepDefaultValues: true });
+  }, [form]);
+  useEffect(() => {
+    if (!isDirty) return;
+    noteSheetTyping(form.getValues());
     const unsubscribe = form.subscribe({
       formState: { values: true },
-      callback: ({ values }) => void (unsaved = values),
+      callback: ({ values }) => noteSheetTyping(values),
     });
     return () => {
       unsubscribe();
-      unsaved = undefined;
+      noteSheetTyping(undefined);
     };
-  }, [form]);
+  }, [form, isDirty]);
   return <InlineForm {...props} />;
 }

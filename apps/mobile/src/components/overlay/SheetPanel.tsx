@@ -10,8 +10,8 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_MS } from '@/core/theme';
 import { InputContext, type Input } from '../form/input-context';
-import { closeSheet } from './overlays';
 import { Background, Handle, HANDLE_HEIGHT, ROOM_ABOVE, type PanelProps } from './sheet-parts';
+import { dismissSheet, sheetWithTyping } from './sheet-typing';
 
 // The library's own background and handle announce themselves as sliders.
 function PlainBackground({ style }: BottomSheetBackgroundProps): ReactNode {
@@ -27,6 +27,11 @@ export function SheetPanel({ closing, onRisen, scrolls, children }: PanelProps):
   useEffect(() => {
     if (closing) sheet.current?.close();
   }, [closing]);
+  const onLowered = (): void => {
+    // It comes back up behind the question.
+    if (sheetWithTyping()) sheet.current?.snapToIndex(0);
+    dismissSheet();
+  };
   return (
     <BottomSheet
       ref={sheet}
@@ -34,7 +39,7 @@ export function SheetPanel({ closing, onRisen, scrolls, children }: PanelProps):
       enableOverDrag={false}
       overDragResistanceFactor={0}
       onChange={onRisen}
-      onClose={closeSheet}
+      onClose={onLowered}
       animationConfigs={timing}
       topInset={topInset}
       enableContentPanningGesture={scrolls}

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_MS } from '@/core/theme';
 import { useDrag } from '@/core/use-drag';
 import { InputContext, type Input } from '../form/input-context';
-import { closeSheet } from './overlays';
 import { Background, Handle, ROOM_ABOVE, type PanelProps } from './sheet-parts';
+import { dismissSheet } from './sheet-typing';
 
 /** A drag closes the sheet if it would travel this far. */
 const CLOSING_TRAVEL = 100;
@@ -20,14 +20,22 @@ const SheetInput: Input = ({ autoFocus, ref, ...rest }) => {
   return <TextInput {...rest} ref={input} />;
 };
 
+/** A drag in a field selects its text, and one in scrolled content scrolls that back. */
+function keepsDragForItself(element: Element | null): boolean {
+  if (!element) return false;
+  if (element.matches('input, textarea') || element.scrollTop > 0) return true;
+  return keepsDragForItself(element.parentElement);
+}
+
 /** A browser slides the sheet by itself, so its script needs no library for animations. */
 export function SheetPanel({ closing, onRisen, scrolls, children }: PanelProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const [pulled, setPulled] = useState(0);
   const drag = useDrag('y', {
+    mayBeginOn: (target) => !keepsDragForItself(target as Element),
     onMove: (distance) => setPulled(Math.max(0, distance)),
     onEnd: (travel) => {
-      if (travel > CLOSING_TRAVEL) closeSheet();
+      if (travel > CLOSING_TRAVEL) dismissSheet();
       setPulled(0);
     },
   });

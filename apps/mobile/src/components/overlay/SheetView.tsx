@@ -13,7 +13,8 @@ import { IconButton } from '../Button';
 import { Row } from '../Layout';
 import { shieldFromSecondTap } from '../tap-shield';
 import { Text } from '../Text';
-import { closeSheet, type Sheet } from './overlays';
+import type { Sheet } from './overlays';
+import { dismissSheet } from './sheet-typing';
 import { SheetPanel } from './SheetPanel';
 import { useDismissKey } from './use-dismiss-key';
 
@@ -52,7 +53,7 @@ export function SheetView({
   const { bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const [risen, onRisen] = useRisen();
-  useDismissKey(closeSheet);
+  useDismissKey(dismissSheet);
   useEffect(() => {
     if (!closing) return;
     // A sheet that is closed before it has been laid out never reports it.
@@ -67,7 +68,7 @@ export function SheetView({
         tabIndex={-1}
         onPress={() => {
           shieldFromSecondTap();
-          closeSheet();
+          dismissSheet();
         }}
         style={[StyleSheet.absoluteFill, !closing && styles.scrim]}
       />
@@ -77,7 +78,7 @@ export function SheetView({
             {title}
           </Text>
           {headerButton}
-          <IconButton icon="close" label="Close" onPress={closeSheet} />
+          <IconButton icon="close" label="Close" onPress={dismissSheet} />
         </Row>
         {footer ? (
           <>

@@ -3,7 +3,7 @@ import { StackActions } from 'expo-router/react-navigation';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { openSheet, type Sheet } from '@/components/overlay/overlays';
-import { sheetWithTyping } from '@/components/overlay/SheetForm';
+import { sheetWithTyping } from '@/components/overlay/sheet-typing';
 import { attempt } from '@/components/overlay/toast';
 import { FormKeeperContext } from '@/core/form-keeper';
 import { KeptForms } from '@/services/kept-forms';
