@@ -1,23 +1,9 @@
 import { addDays, addKind, planWork, SUGGESTED_KINDS } from '@bonsai/domain';
 import { utcToday } from './support/account';
 import { expect, test } from './support/fixtures';
-import type { Phone } from './support/phone';
 import { jpeg } from './support/pictures';
 
 const daysAgo = (days: number) => addDays(utcToday(), -days);
-
-async function swipe({ page }: Phone, fromX: number, toX: number) {
-  const touch = await page.context().newCDPSession(page);
-  for (let step = 0; step <= 8; step++) {
-    await touch.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: fromX + ((toX - fromX) * step) / 8, y: 350 }],
-    });
-  }
-  // The finger rests before it lifts, since Chromium spends the next tap on stopping a fling.
-  await page.waitForTimeout(200);
-  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
 
 test('offline, a tree’s page leads with how it stands, and its photos are read with their notes', async ({
   phone,
@@ -71,10 +57,10 @@ test('offline, a tree’s page leads with how it stands, and its photos are read
   await phone.tap(/^Cover photo/);
   await phone.see('The apex is too strong', 'Pinched · Pending · 2 of 2');
   await expect(phone.control('heading', 'Ash')).toHaveCSS('color', 'rgb(236, 230, 214)');
-  await swipe(phone, 80, 320);
+  await phone.swipe([80, 350], [320, 350]);
   await phone.see('9 May 2021', '1 of 2');
   await phone.miss('The apex is too strong');
-  await swipe(phone, 320, 80);
+  await phone.swipe([320, 350], [80, 350]);
   await phone.see('7 Apr 2019', 'The apex is too strong');
   await phone.tap('Photo menu');
   await phone.choose('Delete');

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 type Name = string | RegExp;
+type Point = [x: number, y: number];
 type Drawn = { innerText: string; getBoundingClientRect(): { top: number } };
 
 /** A script that makes one request of the app's IndexedDB store, and boils down its result. */
@@ -89,6 +90,20 @@ export class Phone {
     const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
     await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
     await this.menuAtRest();
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  async swipe([fromX, fromY]: Point, [toX, toY]: Point): Promise<void> {
+    const touch = await this.page.context().newCDPSession(this.page);
+    for (let step = 0; step <= 8; step++) {
+      const [x, y] = [fromX + ((toX - fromX) * step) / 8, fromY + ((toY - fromY) * step) / 8];
+      await touch.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [{ x, y }],
+      });
+    }
+    // The finger rests before it lifts, since Chromium spends the next tap on stopping a fling.
+    await this.page.waitForTimeout(200);
     await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 

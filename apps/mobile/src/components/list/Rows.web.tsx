@@ -48,6 +48,18 @@ const WHILE_ON_SHOW: Partial<VirtualizerOptions<HTMLDivElement, HTMLElement>> = 
   rangeExtractor: (range) => [...new Set([0, ...defaultRangeExtractor(range)])],
 };
 
+interface Place {
+  topLine: number;
+  getItemKey: (line: number) => string | number;
+}
+
+/** A top row that has been sorted elsewhere is not to be followed there. */
+function keepsItsNeighbour(before: Place, getItemKey: Place['getItemKey'], count: number): boolean {
+  const keys = Array.from({ length: count }, (_, line) => getItemKey(line));
+  const line = keys.indexOf(before.getItemKey(before.topLine));
+  return line >= 0 && keys[line + 1] === before.getItemKey(before.topLine + 1);
+}
+
 const Row = memo(function Row<Item>({
   item,
   renderItem,
@@ -86,11 +98,21 @@ export function Rows<Item>({
     },
     [data, numColumns, keyExtractor],
   );
+  // Rows that come or go above must not move those in view, but at the top a new row has to be seen.
+  const scrolledTo = useRef<Place>(undefined);
+  const holdsTopRow =
+    !!scrolledTo.current &&
+    scrolledTo.current.getItemKey !== getItemKey &&
+    !!scroller.current?.scrollTop &&
+    keepsItsNeighbour(scrolledTo.current, getItemKey, count);
   // eslint-disable-next-line react-hooks/incompatible-library -- Hence the directive above.
   const list = useVirtualizer({
     ...WHILE_ON_SHOW,
     count,
     getItemKey,
+    // The library made this for chats, which would also cling to their end.
+    anchorTo: holdsTopRow ? 'end' : 'start',
+    scrollEndThreshold: -Infinity,
     getScrollElement: () => scroller.current,
     estimateSize: (line) => (line > 0 || ListHeaderComponent ? usualRowHeight : 0),
     initialRect: { width: 0, height: USUAL_SHARE * Dimensions.get('window').height },
@@ -98,6 +120,10 @@ export function Rows<Item>({
     onChange: ({ isScrolling }) => isScrolling && drawAhead(),
   });
   const lines = list.getVirtualItems();
+  useEffect(() => {
+    const topLine = list.range?.startIndex;
+    scrolledTo.current = list.scrollOffset && topLine ? { topLine, getItemKey } : undefined;
+  });
   const last = lines.at(-1);
   const isAtEnd = data.length > 0 && last?.index === count - 1;
   useEffect(() => {
