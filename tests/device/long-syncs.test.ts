@@ -1,6 +1,7 @@
 import { changeTrees, create, remove, update, type TreeRecord, type Write } from '@bonsai/domain';
 import { expect, test, vi } from 'vitest';
 import { Unreachable } from '@/services/api/api';
+import { CacheDamaged } from '@/services/cache/damage';
 import { Overlay } from '@/services/outbox/overlay';
 import { aRecord, aTodo } from '../support/rows';
 import { App, Disk } from './app';
@@ -160,6 +161,24 @@ test('a kill at any write of shortening a tree’s list of chunks does no harm',
     await expectIndexed(restarted);
     expect(restarted.disk.keys('/older-')).not.toEqual([]);
   }
+});
+
+test('a shortened list that an open tab of the first release adds an old day to is fetched again', async () => {
+  useSizes({ chunkRows: 3, listedChunks: 2 });
+  const { phone, tree, agreed } = await newKeeper();
+  await phone.save(dailyWaterings(tree.id, 20));
+  await syncAll(phone);
+  // That release does not see the older chunks, so it starts another first one.
+  const lists = phone.replica.store.within('cache/trees');
+  const [list] = (await lists.get([tree.id])) as [object[]];
+  await lists.set([
+    [`${tree.id}/99`, []],
+    [tree.id, [{ table: 'records', number: 99, from: '', tallies: {} }, ...list]],
+  ]);
+
+  const restarted = await phone.restart();
+  await expect(shownBy(restarted)).rejects.toThrow(CacheDamaged);
+  expect((await agreed(restarted)).records).toHaveLength(20);
 });
 
 test('the sync of a save replaces nothing that the screens hold', async () => {
