@@ -18,6 +18,7 @@ export function useDrag(axis: 'x' | 'y', drag: Drag): GestureResponderHandlers {
   const latest = useRef(drag);
   useEffect(() => void (latest.current = drag));
   const mayDrag = useRef(true);
+  // eslint-disable-next-line react-hooks/refs -- The responder reads them only during a touch.
   const [responder] = useState(() =>
     PanResponder.create({
       onStartShouldSetPanResponderCapture: ({ target }) => {
