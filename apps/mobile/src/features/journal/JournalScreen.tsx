@@ -16,6 +16,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { Cover } from '@/components/Cover';
 import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
@@ -104,11 +105,9 @@ export function JournalScreen(): ReactNode {
         <TreeFilterChips trees={all} filter={treeFilter} onChange={setTreeFilter} />
         <WorkFilterChips {...chips} />
       </View>
-      {query === '' ? (
+      <Cover by={query !== '' && <SearchResults {...shared} trees={searchable} query={query} />}>
         <JournalDays {...shared} narrowed={trees.length < all.length} day={day} onDay={setDay} />
-      ) : (
-        <SearchResults {...shared} trees={searchable} query={query} />
-      )}
+      </Cover>
     </Screen>
   );
 }
