@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { themedStyles } from '@/core/theme';
 
 /** Lays something over its children for a while. They keep their place, and are back at once. */
@@ -18,6 +18,6 @@ export function Cover({ by, children }: { by: ReactNode; children: ReactNode }):
 const useStyles = themedStyles((palette) => ({
   fill: { flex: 1 },
   // This also keeps a browser's keyboard focus out.
-  covered: Platform.select({ web: { visibility: 'hidden' } as ViewStyle, default: {} }),
+  covered: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
   cover: { ...StyleSheet.absoluteFill, backgroundColor: palette.page },
 }));

@@ -62,7 +62,8 @@ export function JournalScreen(): ReactNode {
   const [day, setDay] = useChosenDay(today);
   const [typed, setTyped] = useState('');
   const [isTyping, setIsTyping] = useState(false);
-  const query = useDeferredValue(typed.trim());
+  // The first results come with their key. Later ones give way to the typing.
+  const query = useDeferredValue(typed.trim()) || typed.trim();
   const [treeFilter, setTreeFilter] = useState(NO_FILTER);
   const { all, trees } = useTrees(treeFilter);
   const chips = useWorkFilter(trees.map(({ id }) => id));

@@ -64,10 +64,10 @@ function useFoundAtOnce({ query, trees, filter: { kind }, openTodos }: SearchSub
   const search = textSearch(query);
   const foundTrees = matchingTrees(trees, search);
   const named = new Set(kind ? foundTrees.map(({ tree }) => tree.id) : []);
-  const titles = new Set(openTodos.map((todo) => titleOf(todo, kinds)));
-  const foundTitles = new Set([...titles].filter(search.matches));
+  const titles = openTodos.map((todo) => titleOf(todo, kinds));
+  const foundTitles = new Set<string | undefined>([...new Set(titles)].filter(search.matches));
   const todos = todoGroups(
-    openTodos.filter((todo) => named.has(todo.bonsaiId) || foundTitles.has(titleOf(todo, kinds))),
+    openTodos.filter((todo, at) => named.has(todo.bonsaiId) || foundTitles.has(titles[at])),
   ).map((group): Result => ({ kind: 'todo', key: group[0].id, todos: group }));
   const aboutTrees = kind
     ? []
