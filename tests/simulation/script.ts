@@ -45,6 +45,7 @@ export const script: fc.Arbitrary<Script> = fc.record({
   seed: fc.noShrink(fc.nat()),
   sizes: fc.record({
     chunkRows: fc.constantFrom(100, 1, 3),
+    waitingRows: fc.constantFrom(7, 0, 2),
     pieceLength: fc.constantFrom(170_000, 500, 2000),
     pageRows: fc.constantFrom(10_000, 4, 12),
     listedChunks: fc.constantFrom(12, 2, 2),

@@ -68,7 +68,9 @@ export function readState(stored: Partial<CacheState>): CacheState {
     ...stored,
     settings: settingsWithDefaults(stored.settings ?? {}),
   };
-  if (TABLES.every((table) => stored.tables?.includes(table))) return state;
+  // A browser tab of the first release that is still open syncs past the rows that it does not know.
+  const isByOlderTab = !!stored.indexed && stored.indexed !== stored.revision;
+  if (!isByOlderTab && TABLES.every((table) => stored.tables?.includes(table))) return state;
   return { ...state, tables: TABLES, refetching: true, next: null };
 }
 

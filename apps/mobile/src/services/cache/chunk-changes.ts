@@ -4,6 +4,7 @@ import {
   LAST_DAY,
   OWNED_TABLES,
   sumTallies,
+  withoutDefaults,
   type Day,
   type OwnedRow,
   type Place,
@@ -11,7 +12,7 @@ import {
   type Tallies,
 } from '@bonsai/domain';
 import { STORED_SIZES } from '../storage/storage';
-import { chunkFor, nextNumber, splitByDay, tally, type Chunk, type Run } from './chunks';
+import { chunkFor, newestDay, nextNumber, redatedFrom, splitByDay, tally, type Chunk, type Run } from './chunks';
 
 /** What a sync brings to one chunk. */
 export interface ChunkChange {
@@ -78,6 +79,26 @@ function changedRows(held: readonly OwnedRow[], { chunk, left, arrived }: ChunkC
   }
   for (const row of arrived) rows.set(row.id, row);
   return [...rows.values()];
+}
+
+/**
+ * A stored chunk's entry in its list, with the arrived rows waiting in it. That needs them to be few,
+ * and on later days than all that it holds, so that they can be counted without reading it.
+ */
+export function keptWaiting(change: ChunkChange): { entry: Chunk; rows: OwnedRow[] } | undefined {
+  const { chunk, left, arrived, days } = change;
+  const { table, tallies, waiting = [] } = chunk;
+  if (left.length > 0 || waiting.length + arrived.length > STORED_SIZES.waitingRows) return;
+  const newest = newestDay(chunk);
+  if ([...days].some((day) => day <= newest)) return;
+  const rows = changedRows([], change);
+  const entry = {
+    ...chunk,
+    tallies: sumTallies([tallies, tally(table, rows)]),
+    ...redatedFrom(table, rows, chunk.redatedFrom),
+    waiting: waiting.concat(rows.map((row) => withoutDefaults(table, row))),
+  };
+  return { entry, rows };
 }
 
 /** Whether enough rows arrive to fill a chunk of their own, and all come after the held ones. */

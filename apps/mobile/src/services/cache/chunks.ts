@@ -5,6 +5,8 @@ import {
   instantOf,
   newestFirst,
   tallyKeyOf,
+  tallyOf,
+  withDefaults,
   type Day,
   type OwnedRow,
   type OwnedTable,
@@ -23,6 +25,8 @@ export interface Chunk {
   tallies: Tallies;
   /** The days named by the ids of those rows that were since given another day. */
   redatedFrom?: Day[];
+  /** Its newest rows, which the list holds until the chunk is next written. They are counted. */
+  waiting?: Partial<OwnedRow>[];
   /** It only counts for older chunks that were not asked for, and has no rows to read. */
   isSummed?: true;
 }
@@ -30,8 +34,27 @@ export interface Chunk {
 export const nextNumber = (list: readonly Chunk[]): number =>
   list.reduce((next, { number }) => Math.max(next, number + 1), 0);
 
-export function redatedFrom(table: OwnedTable, rows: OwnedRow[]): Pick<Chunk, 'redatedFrom'> {
-  const days = new Set<Day>();
+/** The last day that a chunk has rows on, of one kind or of any. */
+export function newestDay({ tallies }: Chunk, kind?: string): Day {
+  const counted = kind === undefined ? Object.values(tallies) : [tallyOf(tallies, kind)];
+  return counted.reduce((newest, tally) => (tally && tally[1] > newest ? tally[1] : newest), '');
+}
+
+/** A crash can leave the waiting rows in the stored chunk as well. */
+export function withWaitingRows(stored: OwnedRow[], { table, waiting }: Chunk): OwnedRow[] {
+  if (!waiting) return stored;
+  const ids = new Set(waiting.map(({ id }) => id));
+  return stored
+    .filter(({ id }) => !ids.has(id))
+    .concat(waiting.map((row) => withDefaults(table, row)));
+}
+
+export function redatedFrom(
+  table: OwnedTable,
+  rows: OwnedRow[],
+  known: Day[] = [],
+): Pick<Chunk, 'redatedFrom'> {
+  const days = new Set(known);
   for (const row of rows) {
     const day = dayInId(row.id);
     if (day !== undefined && day !== dayOf(table, row)) days.add(day);

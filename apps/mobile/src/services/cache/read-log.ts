@@ -7,14 +7,13 @@ import {
   FIRST_DAY,
   LAST_DAY,
   newestFirst,
-  tallyOf,
   type Day,
   type Draft,
   type OwnedRow,
   type OwnedTable,
   type Row,
 } from '@bonsai/domain';
-import { kindOf, type Chunk } from './chunks';
+import { kindOf, newestDay, type Chunk } from './chunks';
 import type { TreeChunk, TreeLogs } from './tree-logs';
 
 export interface LogQuery<T extends OwnedTable = OwnedTable> {
@@ -34,11 +33,6 @@ export interface LogPage<T extends OwnedTable = OwnedTable> {
   /** Newest first. */
   rows: Row<T>[];
   hasMore: boolean;
-}
-
-function newestDay({ tallies }: Chunk, kind: string | undefined): Day {
-  const counted = kind === undefined ? Object.values(tallies) : [tallyOf(tallies, kind)];
-  return counted.reduce((newest, tally) => (tally && tally[1] > newest ? tally[1] : newest), '');
 }
 
 /** The oldest day needed to reach the limit, counting only days that are known in full. */

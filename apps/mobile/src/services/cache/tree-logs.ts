@@ -12,9 +12,9 @@ import {
 } from '@bonsai/domain';
 import QuickLRU from 'quick-lru';
 import type { JsonStore } from '../storage/json-store';
-import { firstRecordDay, groupByChunk, runsAfter } from './chunk-changes';
+import { firstRecordDay, groupByChunk, keptWaiting, runsAfter, type ChunkChange } from './chunk-changes';
 import { ChunkLists } from './chunk-lists';
-import { nextNumber, redatedFrom, tally, untimedChunks, type Chunk } from './chunks';
+import { nextNumber, redatedFrom, tally, untimedChunks, withWaitingRows, type Chunk } from './chunks';
 import { readIntact } from './damage';
 
 export interface TreeChunk {
@@ -58,7 +58,7 @@ export class TreeLogs {
       found.set(key, rows);
       this.recent.set(key, rows);
     });
-    return keys.map((key) => found.get(key) ?? []);
+    return chunks.map((each) => withWaitingRows(found.get(keyOf(each)) ?? [], each.chunk));
   }
 
   /** Safe to repeat after a crash at any point. */
@@ -68,16 +68,26 @@ export class TreeLogs {
     const treeIds = [...new Set([...owners, ...newTrees])];
     const before = await this.lists.read(treeIds, firstRecordDay(left, arrived));
     const lists = new Map([...before].map(([treeId, chunks]) => [treeId, [...chunks]]));
-    const touched = groupByChunk(lists, left, arrived);
-    const stored = touched.filter(({ treeId, chunk }) => before.get(treeId)?.includes(chunk));
+    const isStored = ({ treeId, chunk }: TreeChunk) => before.get(treeId)?.includes(chunk);
+    const changedDays: ChangedDays[] = [];
+    const toWrite: ChunkChange[] = [];
+    for (const change of groupByChunk(lists, left, arrived)) {
+      const { treeId, chunk, days } = change;
+      const list = lists.get(treeId) ?? [];
+      const kept = isStored(change) && keptWaiting(change);
+      if (kept) {
+        list[list.indexOf(chunk)] = kept.entry;
+        changedDays.push({ table: chunk.table, treeId, days, rows: kept.rows });
+      } else toWrite.push(change);
+    }
+    const stored = toWrite.filter(isStored);
     const held = await this.rowsOf(stored);
     const heldBy = new Map(stored.map(({ chunk }, index) => [chunk, held[index]]));
 
     const written: [string, OwnedRow[]][] = [];
     const newest = new Set<string>();
     const outdated: string[] = [];
-    const changedDays: ChangedDays[] = [];
-    for (const change of touched) {
+    for (const change of toWrite) {
       const { treeId, chunk, days } = change;
       const list = lists.get(treeId) ?? [];
       const { table } = chunk;

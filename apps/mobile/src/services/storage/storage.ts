@@ -17,6 +17,8 @@ export const STORED_SIZES = {
   pieceLength: 170_000,
   /** Few enough to rewrite at each watering, enough to keep iOS's one list of keys short. */
   chunkRows: 64,
+  /** This many new rows wait in a tree's list, so that most waterings read and write no chunk. */
+  waitingRows: 7,
   /** A tree's list names at most this many chunks of records one by one. */
   listedChunks: 12,
   /** A page is at most 5 MB. This many are held while as many again are fetched. */
