@@ -1,5 +1,10 @@
 // Runs in the browser, beside the page. It keeps the app's own files, and never a record or a photo.
-import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
+import {
+  addPlugins,
+  createHandlerBoundToURL,
+  precacheAndRoute,
+  type PrecacheEntry,
+} from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { clientsClaim } from 'workbox-core';
 
@@ -7,6 +12,15 @@ import { clientsClaim } from 'workbox-core';
 declare const BUILD_FILES: PrecacheEntry[];
 declare const self: { skipWaiting(): Promise<void> };
 
+// The first use of Intl in a process loads its locale data. The page usually shares this process, and
+// is spared that while it waits for its script.
+addPlugins([
+  {
+    async handlerDidComplete({ request }) {
+      if (request.destination === 'script') new Intl.DateTimeFormat().format();
+    },
+  },
+]);
 precacheAndRoute(BUILD_FILES);
 // The kept page is given at once, since a weak signal can take minutes to fail.
 registerRoute(

@@ -12,23 +12,29 @@ export interface WorkedTogether {
   savedAtMs: number;
 }
 
-/** For each tally, the saves that were last on any of these trees, newest first. */
+/** The keys that the records of these trees are counted under. */
+export function tallyKeysOf(treeIds: Iterable<string>, summaries: Summaries): string[] {
+  const keys = new Set<string>();
+  for (const id of treeIds) for (const key in summaries.get(id)?.records) keys.add(key);
+  return [...keys];
+}
+
+/** The saves of one tally that were last on any of these trees, newest first. */
 function lastSaves(
+  key: string,
   treeIds: readonly string[],
   summaries: Summaries,
-): [tallyKey: string, saves: WorkedTogether[]][] {
-  const lasts = treeIds.flatMap((treeId) =>
-    Object.entries(summaries.get(treeId)?.records ?? {}).map(([key, tally]) => {
-      const [, day = '', savedAtMs = 0] = tally ?? [];
-      return { key, treeId, day, savedAtMs };
-    }),
-  );
-  return [...groupBy(lasts, ({ key }) => key)].map(([key, ofKind]) => [
-    key,
-    [...groupBy(ofKind, ({ day, savedAtMs }) => `${day}/${savedAtMs}`).values()]
-      .sort(([a], [b]) => compareText(b.day, a.day) || b.savedAtMs - a.savedAtMs)
-      .map((save) => ({ treeIds: save.map(({ treeId }) => treeId), savedAtMs: save[0].savedAtMs })),
-  ]);
+): WorkedTogether[] {
+  const saves = new Map<string, { day: Day; savedAtMs: number; treeIds: string[] }>();
+  for (const treeId of treeIds) {
+    const tally = summaries.get(treeId)?.records[key];
+    if (!tally) continue;
+    const [day, savedAtMs] = [tally[1], tally[2] ?? 0];
+    const save = saves.get(`${day}/${savedAtMs}`);
+    if (save) save.treeIds.push(treeId);
+    else saves.set(`${day}/${savedAtMs}`, { day, savedAtMs, treeIds: [treeId] });
+  }
+  return [...saves.values()].sort((a, b) => compareText(b.day, a.day) || b.savedAtMs - a.savedAtMs);
 }
 
 /**
@@ -42,8 +48,8 @@ export function lastPartOf(
   picked: readonly WorkedTogether[],
 ): readonly string[] | undefined {
   const among = new Set(treeIds);
-  const told = lastSaves(treeIds, summaries).flatMap(([key, saves]) =>
-    key === 'propertyChange' ? [] : saves.slice(0, 1),
+  const told = tallyKeysOf(treeIds, summaries).flatMap((key) =>
+    key === 'propertyChange' ? [] : lastSaves(key, treeIds, summaries).slice(0, 1),
   );
   return [...told, ...picked]
     .sort((a, b) => b.savedAtMs - a.savedAtMs)
@@ -57,12 +63,14 @@ export function sourcesOfDetails(
   summaries: Summaries,
   saves: number,
 ): { tallyKey: string; kind: KindKey; treeIds: string[] }[] {
-  return lastSaves(treeIds, summaries)
-    .filter(([key]) => isTallyOfDetails(key))
-    .map(([tallyKey, last]) => ({
+  return tallyKeysOf(treeIds, summaries)
+    .filter(isTallyOfDetails)
+    .map((tallyKey) => ({
       tallyKey,
       kind: kindKeyIn(tallyKey),
-      treeIds: last.slice(0, saves).flatMap((save) => save.treeIds.slice(0, 1)),
+      treeIds: lastSaves(tallyKey, treeIds, summaries)
+        .slice(0, saves)
+        .flatMap((save) => save.treeIds.slice(0, 1)),
     }));
 }
 

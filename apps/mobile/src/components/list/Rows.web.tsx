@@ -17,6 +17,7 @@ import {
 } from 'react';
 import { Dimensions, Keyboard, View } from 'react-native';
 import type { ListProps } from './list-props';
+import { TopRowAnchor } from './top-row-anchor';
 
 /** The share of the window that a list is taken to fill, until it has been laid out. */
 const USUAL_SHARE = 0.7;
@@ -47,18 +48,6 @@ const WHILE_ON_SHOW: Partial<VirtualizerOptions<HTMLDivElement, HTMLElement>> = 
   // The header is line 0. It may hold a form's fields, so it is never taken away.
   rangeExtractor: (range) => [...new Set([0, ...defaultRangeExtractor(range)])],
 };
-
-interface Place {
-  topLine: number;
-  getItemKey: (line: number) => string | number;
-}
-
-/** A top row that has been sorted elsewhere is not to be followed there. */
-function keepsItsNeighbour(before: Place, getItemKey: Place['getItemKey'], count: number): boolean {
-  const keys = Array.from({ length: count }, (_, line) => getItemKey(line));
-  const line = keys.indexOf(before.getItemKey(before.topLine));
-  return line >= 0 && keys[line + 1] === before.getItemKey(before.topLine + 1);
-}
 
 const Row = memo(function Row<Item>({
   item,
@@ -98,20 +87,14 @@ export function Rows<Item>({
     },
     [data, numColumns, keyExtractor],
   );
-  // Rows that come or go above must not move those in view, but at the top a new row has to be seen.
-  const scrolledTo = useRef<Place>(undefined);
-  const holdsTopRow =
-    !!scrolledTo.current &&
-    scrolledTo.current.getItemKey !== getItemKey &&
-    !!scroller.current?.scrollTop &&
-    keepsItsNeighbour(scrolledTo.current, getItemKey, count);
+  const [anchor] = useState(() => new TopRowAnchor());
   // eslint-disable-next-line react-hooks/incompatible-library -- Hence the directive above.
   const list = useVirtualizer({
     ...WHILE_ON_SHOW,
     count,
     getItemKey,
     // The library made this for chats, which would also cling to their end.
-    anchorTo: holdsTopRow ? 'end' : 'start',
+    anchorTo: anchor.holds(getItemKey, count, scroller.current) ? 'end' : 'start',
     scrollEndThreshold: -Infinity,
     getScrollElement: () => scroller.current,
     estimateSize: (line) => (line > 0 || ListHeaderComponent ? usualRowHeight : 0),
@@ -120,10 +103,7 @@ export function Rows<Item>({
     onChange: ({ isScrolling }) => isScrolling && drawAhead(),
   });
   const lines = list.getVirtualItems();
-  useEffect(() => {
-    const topLine = list.range?.startIndex;
-    scrolledTo.current = list.scrollOffset && topLine ? { topLine, getItemKey } : undefined;
-  });
+  useEffect(() => anchor.note(list.scrollOffset ? list.range?.startIndex : 0, getItemKey));
   const last = lines.at(-1);
   const isAtEnd = data.length > 0 && last?.index === count - 1;
   useEffect(() => {

@@ -46,7 +46,7 @@ export function SheetPanel({ closing, onRisen, scrolls, children }: PanelProps):
   const held = pulled > 0 && { transform: [{ translateY: pulled }], transitionProperty: 'none' };
   return (
     <View style={[styles.place, { top: top + ROOM_ABOVE }]}>
-      <Background style={[styles.panel, held, closing && styles.lowered]} {...drag}>
+      <Background style={[styles.panel, held, closing ? styles.lowered : styles.rising]} {...drag}>
         <Handle />
         {scrolls ? (
           <ScrollView keyboardShouldPersistTaps="handled">
@@ -66,11 +66,14 @@ const styles = StyleSheet.create({
   place: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
+    transitionProperty: 'transform',
+    transitionDuration: `${MOTION_MS}ms`,
+  } as ViewStyle,
+  // While a panel has this, Chromium draws each frame of a transition on the page's own thread.
+  rising: {
     animationKeyframes: [{ from: LOWERED }],
     animationDuration: `${MOTION_MS}ms`,
     animationTimingFunction: 'ease-out',
-    transitionProperty: 'transform',
-    transitionDuration: `${MOTION_MS}ms`,
   } as ViewStyle,
   lowered: LOWERED,
 });

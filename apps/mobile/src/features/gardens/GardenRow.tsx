@@ -1,4 +1,4 @@
-import { FORMER_TREES, type Day, type GardenOverview } from '@bonsai/domain';
+import { FORMER_TREES, treesIn, type Day, type GardenOverview } from '@bonsai/domain';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -8,6 +8,7 @@ import { Meta, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { capitalise, count, dotted, formatNumber, relativeDay } from '@/core/format';
 import { RADIUS, roomForText, SPACE, themedStyles } from '@/core/theme';
+import { currentCollection } from '@/stores/collection';
 import { openGarden, openUnwatered } from '../navigation/destinations';
 import { PhotoImage } from '../photos/PhotoImage';
 import { openGardenMenu } from './garden-menu';
@@ -50,7 +51,14 @@ function Watering({ overview: { id, name, trees, watered }, today }: Props): Rea
   );
 }
 
-function TodoCount({ id, name, openTodos, dueTodos }: GardenOverview): ReactNode {
+type Named = Pick<GardenOverview, 'id' | 'name'>;
+
+function TodoCount({
+  id,
+  name,
+  openTodos,
+  dueTodos,
+}: Named & Pick<GardenOverview, 'openTodos' | 'dueTodos'>): ReactNode {
   const styles = useStyles();
   const open = count(openTodos, 'to-do');
   const due = dueTodos > 0 && `${formatNumber(dueTodos)} due`;
@@ -70,9 +78,25 @@ function TodoCount({ id, name, openTodos, dueTodos }: GardenOverview): ReactNode
   );
 }
 
+function RecordButton({ id, name }: Named): ReactNode {
+  return (
+    <Touchable
+      aria-label={`Record on ${name}`}
+      onPress={() => recordOnGarden(name, treesIn(id, currentCollection()))}
+      style={useStyles().record}
+    >
+      <Icon name="record" size={20} colour="green" />
+      <Text kind="label" colour="green">
+        Record
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Every save makes a new overview, so the parts take only what they show. */
 export function GardenRow({ overview, today }: Props): ReactNode {
   const styles = useStyles();
-  const { id, name, garden, trees, cover } = overview;
+  const { id, name, garden, trees, cover, openTodos, dueTodos } = overview;
   const menu = garden && (() => openGardenMenu(garden));
   const open = (): void => openGarden(id);
   const isKept = id !== FORMER_TREES;
@@ -90,7 +114,7 @@ export function GardenRow({ overview, today }: Props): ReactNode {
             <Meta>{count(trees.length, 'tree')}</Meta>
           </Touchable>
           <Row>
-            {isKept && <TodoCount {...overview} />}
+            {isKept && <TodoCount {...{ id, name, openTodos, dueTodos }} />}
             {menu ? (
               <IconButton icon="more" label={`Menu for ${name}`} onPress={menu} />
             ) : (
@@ -101,16 +125,7 @@ export function GardenRow({ overview, today }: Props): ReactNode {
         {isKept && trees.length > 0 && (
           <Row wrap style={styles.line}>
             <Watering overview={overview} today={today} />
-            <Touchable
-              aria-label={`Record on ${name}`}
-              onPress={() => recordOnGarden(name, trees)}
-              style={styles.record}
-            >
-              <Icon name="record" size={20} colour="green" />
-              <Text kind="label" colour="green">
-                Record
-              </Text>
-            </Touchable>
+            <RecordButton id={id} name={name} />
           </Row>
         )}
       </Column>

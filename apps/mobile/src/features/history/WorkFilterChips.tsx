@@ -1,4 +1,4 @@
-import { allKinds, countsAs, kindByKey, type KindKey } from '@bonsai/domain';
+import { allKinds, countsAs, kindByKey, tallyKeysOf, type KindKey } from '@bonsai/domain';
 import { useState, type ReactNode } from 'react';
 import { useShallow } from 'zustand/shallow';
 import { Chip, ChipRow, ToggleChip } from '@/components/Chip';
@@ -25,9 +25,8 @@ export function useWorkFilter(treeIds: readonly string[]): Props {
   const keys = [...allKinds(useKinds()).map(({ key }) => key), 'propertyChange'];
   const offered = useCollection(
     useShallow(({ summaries }) => {
-      const counted = new Set<string>();
-      for (const id of treeIds) for (const key in summaries.get(id)?.records) counted.add(key);
-      return keys.filter((key) => [...counted].some((each) => countsAs(each, key)));
+      const counted = tallyKeysOf(treeIds, summaries);
+      return keys.filter((key) => counted.some((each) => countsAs(each, key)));
     }),
   );
   const kind = offered.find((key) => key === wanted.kind);

@@ -12,7 +12,16 @@ import {
   type Tallies,
 } from '@bonsai/domain';
 import { STORED_SIZES } from '../storage/storage';
-import { chunkFor, newestDay, nextNumber, redatedFrom, splitByDay, tally, type Chunk, type Run } from './chunks';
+import {
+  chunkFor,
+  newestDay,
+  nextNumber,
+  redatedFrom,
+  splitByDay,
+  tally,
+  type Chunk,
+  type Run,
+} from './chunks';
 
 /** What a sync brings to one chunk. */
 export interface ChunkChange {

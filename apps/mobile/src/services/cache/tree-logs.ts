@@ -12,9 +12,22 @@ import {
 } from '@bonsai/domain';
 import QuickLRU from 'quick-lru';
 import type { JsonStore } from '../storage/json-store';
-import { firstRecordDay, groupByChunk, keptWaiting, runsAfter, type ChunkChange } from './chunk-changes';
+import {
+  firstRecordDay,
+  groupByChunk,
+  keptWaiting,
+  runsAfter,
+  type ChunkChange,
+} from './chunk-changes';
 import { ChunkLists } from './chunk-lists';
-import { nextNumber, redatedFrom, tally, untimedChunks, withWaitingRows, type Chunk } from './chunks';
+import {
+  nextNumber,
+  redatedFrom,
+  tally,
+  untimedChunks,
+  withWaitingRows,
+  type Chunk,
+} from './chunks';
 import { readIntact } from './damage';
 
 export interface TreeChunk {

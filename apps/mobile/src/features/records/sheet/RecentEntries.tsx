@@ -1,7 +1,8 @@
 import {
   detailTexts,
+  isTallyOfDetails,
   kindOfWork,
-  sourcesOfDetails,
+  tallyKeysOf,
   type TreeRecord,
   type WorkKind,
 } from '@bonsai/domain';
@@ -27,7 +28,7 @@ export function RecentEntries({ treeIds, onChoose }: Props): ReactNode {
   // The summaries tell at once whether there are any, so nothing shifts when they have been read.
   const [hasAny] = useState(() => {
     const { trees, summaries } = currentCollection();
-    return sourcesOfDetails([...trees.keys()], summaries, 0).length > 0;
+    return tallyKeysOf(trees.keys(), summaries).some(isTallyOfDetails);
   });
   const { value: entries = [] } = useFirstRead(() => readRecentEntries(treeIds));
   if (!hasAny) return null;

@@ -1,5 +1,5 @@
-import { lastPartOf, NO_FILTER } from '@bonsai/domain';
-import { memo, useState, type ReactNode } from 'react';
+import { lastPartOf, NO_FILTER, type TreeFilter } from '@bonsai/domain';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { Chip, ToggleChip } from '@/components/Chip';
 import { Icon } from '@/components/icons/Icon';
 import { Row } from '@/components/Layout';
@@ -50,6 +50,11 @@ export function SheetTicks(sheet: OpenSheet): ReactNode {
   );
   // The sheet keeps its height while tags narrow the trees, so that the chips stay under the thumb.
   const [minHeight, setMinHeight] = useState(0);
+  const height = useRef(0);
+  const narrow = (narrowed: TreeFilter): void => {
+    setMinHeight(height.current);
+    choice.setState({ filter: narrowed });
+  };
 
   const tickOnly = (ids: readonly string[]): void => {
     const wanted = new Set(ids);
@@ -63,11 +68,7 @@ export function SheetTicks(sheet: OpenSheet): ReactNode {
   const allTicked = tickedIds.length === shown.length;
   return (
     <>
-      <TreeFilterChips
-        trees={all}
-        filter={filter}
-        onChange={(narrowed) => choice.setState({ filter: narrowed })}
-      >
+      <TreeFilterChips trees={all} filter={filter} onChange={narrow}>
         {lastPart && (
           <ToggleChip
             label={`Same ${lastPart.length} as last time`}
@@ -85,7 +86,7 @@ export function SheetTicks(sheet: OpenSheet): ReactNode {
         role="group"
         aria-label="Trees"
         style={[styles.ticks, { minHeight }]}
-        onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => (height.current = nativeEvent.layout.height)}
       >
         {shown.slice(0, drawn).map(({ id, name }) => (
           <TreeTick key={id} id={id} name={name} ticked={!unticked.has(id)} choice={choice} />

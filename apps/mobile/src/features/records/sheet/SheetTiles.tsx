@@ -5,6 +5,7 @@ import {
   missingDetail,
   recordWork,
   shownKinds,
+  type Day,
   type TreeRecord,
   type WorkKind,
 } from '@bonsai/domain';
@@ -35,11 +36,27 @@ function coverage(ticked: number, all: number): string {
   return ticked === all ? `All ${all} trees` : `${ticked} of ${count(all, 'tree')}`;
 }
 
+interface TileProps {
+  kind: WorkKind;
+  treeIds: readonly string[];
+  today: Day;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+/** Says how many of the trees have had its work today. A save draws only its own tile again. */
+function WorkTile({ kind, treeIds, today, ...tile }: TileProps): ReactNode {
+  const done = useCollection((view) => countDoneOn(today, kind.key, treeIds, view.summaries));
+  const note = done === treeIds.length ? 'Done today' : `${done} today`;
+  return (
+    <Tile {...tile} icon={iconOf(kind)} label={kind.name} note={done > 0 ? note : undefined} />
+  );
+}
+
 /** The part of the record sheet that stays under the thumb: the day, recent entries and the tiles. */
 export function SheetTiles(sheet: OpenSheet & { isPicked: boolean }): ReactNode {
   const today = useToday();
   const kinds = useKinds();
-  const summaries = useCollection((view) => view.summaries);
   const { all, tickedIds: treeIds } = useSheetTrees(sheet);
   const [daysAgo, setDaysAgo] = useState(0);
   const none = all.length > 0 && treeIds.length === 0;
@@ -68,11 +85,6 @@ export function SheetTiles(sheet: OpenSheet & { isPicked: boolean }): ReactNode 
     });
     onSaved();
   };
-  const doneNote = ({ key }: WorkKind): string | undefined => {
-    const done = countDoneOn(today, key, treeIds, summaries);
-    if (done === 0) return undefined;
-    return done === treeIds.length ? 'Done today' : `${done} today`;
-  };
   return (
     <Column style={{ paddingHorizontal: SPACE.l }}>
       <Row wrap style={{ justifyContent: 'space-between' }}>
@@ -97,11 +109,11 @@ export function SheetTiles(sheet: OpenSheet & { isPicked: boolean }): ReactNode 
       <Column style={{ paddingTop: SPACE.xs }}>
         <TileGrid>
           {shownKinds(kinds).map((kind) => (
-            <Tile
+            <WorkTile
               key={kind.key}
-              icon={iconOf(kind)}
-              label={kind.name}
-              note={doneNote(kind)}
+              kind={kind}
+              treeIds={treeIds}
+              today={today}
               disabled={none}
               onPress={() => attempt(() => record(kind))}
             />

@@ -1,5 +1,6 @@
 import { filterTrees, NO_FILTER, type Tree, type TreeFilter } from '@bonsai/domain';
 import { createStore, useStore, type StoreApi } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 import { useCollection } from '@/stores/collection';
 import type { Chosen } from '../../navigation/destinations';
 
@@ -37,10 +38,8 @@ interface SheetTrees extends Choice {
 export function useSheetTrees({ treeIds, choice }: OpenSheet): SheetTrees {
   const { filter, unticked, drawn } = useStore(choice);
   const trees = useCollection((view) => view.trees);
-  const tags = useCollection((view) => view.tags);
-  const summaries = useCollection((view) => view.summaries);
   const all = treeIds.flatMap((id) => trees.get(id) ?? []);
-  const shown = filterTrees(all, filter, { tags, summaries });
+  const shown = useCollection(useShallow((view) => filterTrees(all, filter, view)));
   const tickedIds = shown.map(({ id }) => id).filter((id) => !unticked.has(id));
   return { filter, unticked, drawn, all, shown, tickedIds };
 }
