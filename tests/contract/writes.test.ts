@@ -15,6 +15,18 @@ onEveryBackend((newKeeper) => {
     expect(before.bonsai[0]?.heightCm).toBe(32);
   });
 
+  test('a value that rows repeat is cleaned in each, and refused each time that it is wrong', async () => {
+    const { api, send, all, tree } = await newKeeper();
+    await send(...[1, 2].map(() => create('bonsai', aTree({ name: ' Elm ' }))));
+    expect((await all()).bonsai.slice(1).map(({ name }) => name)).toEqual(['Elm', 'Elm']);
+    const on = (date: string) => create('records', aRecord({ bonsaiId: tree.id, date }));
+    for (const good of [[on('2026-02-28'), on('2026-02-28')], []]) {
+      await expect(api.sendBatch(batchOf(...good, on('2026-02-30')))).rejects.toMatchObject(
+        refusal(400, `writes.${good.length}.row.date`),
+      );
+    }
+  });
+
   test('a failure in the middle writes nothing, and does not use up the batch id', async () => {
     const { api, tree } = await newKeeper();
     const before = await api.sync({ since: EVER });

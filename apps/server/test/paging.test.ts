@@ -1,6 +1,6 @@
-import { create, LIMITS, remove, TABLES, update, type SyncPage } from '@bonsai/domain';
+import { create, LIMITS, readPage, remove, TABLES, update, type SyncPage } from '@bonsai/domain';
 import { describe, expect, test } from 'vitest';
-import { aGarden, aRecord, aTree, newId } from '../../../tests/support/rows';
+import { aGarden, aPhoto, aRecord, aTree, newId } from '../../../tests/support/rows';
 import { STACKS } from '../../../tests/support/stacks';
 import { forThisTest, signUp, times } from './client';
 
@@ -82,6 +82,27 @@ describe.each(STACKS)('$name', ({ start }) => {
     await keeper.send(times(9000, () => create('records', aRecord({ bonsaiId: keeper.bonsaiId }))));
     await keeper.send([remove('bonsai', keeper.tree)]);
     expect((await keeper.sync()).records).toEqual([]);
+  });
+
+  test('short rows lack only the optional fields that are empty', async () => {
+    const keeper = await signUp(await forThisTest(start()));
+    const { bonsaiId } = keeper;
+    const plain = aRecord({ bonsaiId });
+    const texts = ['null', '[]', '{}', ' ', 'it’s "dry", \\ \n 苔 🌲'];
+    await keeper.send([
+      create('records', plain),
+      ...texts.map((notes) => create('records', aRecord({ bonsaiId, notes }))),
+      create('bonsai', aTree({ heightCm: 0.1 + 0.2, estGermYear: 1990 })),
+      create('gardens', aGarden({ sortIndex: 0 })),
+      create('photos', aPhoto({ bonsaiId })),
+    ]);
+    const [whole, short] = [await keeper.sync(), await keeper.sync({ short: 'true' })];
+    const { id, type, date, createdAt } = plain;
+    expect(whole.records[0]).toStrictEqual(plain);
+    expect(short.records[0]).toStrictEqual({ id, bonsaiId, type, date, createdAt });
+    expect(short.records.slice(1).map(({ notes }) => notes)).toEqual(texts);
+    expect(short.photos[0]?.uploadState).toBe('pending');
+    expect(readPage(short)).toStrictEqual(whole);
   });
 
   test('a page is compressed for a client that accepts it', async () => {

@@ -1,5 +1,13 @@
-import { fieldValue, perTable, ROW_FIELDS, type Row, type Table } from '@bonsai/domain';
+import {
+  fieldValue,
+  perTable,
+  ROW_FIELDS,
+  withDefaults,
+  type Row,
+  type Table,
+} from '@bonsai/domain';
 import { perDialect } from '../database/database';
+import { jsonArray, type JsonField } from '../database/json-array';
 
 export const COLUMNS = perTable((table) => Object.keys(ROW_FIELDS[table]));
 
@@ -21,25 +29,43 @@ const STRUCTURED = /array|object|record|tuple/;
 
 const BYTES_AROUND_A_VALUE = 20;
 
+const EMPTY_VALUES = [null, '', '[]', '{}'] as const;
+
+const storedAs = (value: unknown): unknown =>
+  typeof value === 'object' && value ? JSON.stringify(value) : value;
+
+function fieldOf(table: Table, column: string): JsonField {
+  const schema = fieldValue(ROW_FIELDS[table], column) as SchemaPart;
+  if (hasPart(STRUCTURED, schema)) return { column, holds: 'json' };
+  return { column, holds: hasPart(/^number$/, schema) ? 'number' : 'text' };
+}
+
+function unlessEmpty(table: Table, column: string): JsonField {
+  const byDefault = storedAs(fieldValue(withDefaults(table, {}), column));
+  return { ...fieldOf(table, column), unless: EMPTY_VALUES.find((empty) => empty === byDefault) };
+}
+
+const aggregatesOf = (field: typeof fieldOf) =>
+  perDialect((dialect) =>
+    perTable((table) =>
+      jsonArray(
+        dialect,
+        COLUMNS[table].map((column) => field(table, column)),
+      ),
+    ),
+  );
+
 /** For each table, the aggregate that gives its rows as they go over the wire. */
-export const rowsAsJson = perDialect((dialect) =>
-  perTable((table) => {
-    const holds = (wanted: RegExp, name: string): boolean =>
-      hasPart(wanted, fieldValue(ROW_FIELDS[table], name) as SchemaPart);
-    return dialect.jsonArray(
-      COLUMNS[table],
-      (name) => holds(STRUCTURED, name),
-      (name) => holds(/^number$/, name) && !holds(STRUCTURED, name),
-    );
-  }),
-);
+export const rowsAsJson = aggregatesOf(fieldOf);
+
+/** The same, without the optional fields that are empty. */
+export const shortRowsAsJson = aggregatesOf(unlessEmpty);
 
 /** A row's values in the order of `COLUMNS`, then its size. */
 export function columnValues(table: Table, row: Row): unknown[] {
   let bytes = 0;
   const values = COLUMNS[table].map((name) => {
-    const value = fieldValue(row, name);
-    const stored = typeof value === 'object' && value ? JSON.stringify(value) : value;
+    const stored = storedAs(fieldValue(row, name));
     bytes += BYTES_AROUND_A_VALUE + (typeof stored === 'string' ? stored.length : 0);
     return stored;
   });

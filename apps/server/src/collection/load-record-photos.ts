@@ -8,9 +8,9 @@ export async function loadRecordPhotos(
   writes: readonly Write[],
   into: RowSet,
 ): Promise<void> {
-  const recordIds = new Set(
-    writes.flatMap((write) => ('wasOn' in write && write.wasOn ? write.id : [])),
-  );
+  const recordIds = new Set<string>();
+  for (const write of writes) if ('wasOn' in write && write.wasOn) recordIds.add(write.id);
+  if (recordIds.size === 0) return;
   const photoIds = writes.flatMap((write) => {
     if (write.table !== 'records' || write.op === 'delete') return [];
     if (!recordIds.has(targetId(write))) return [];

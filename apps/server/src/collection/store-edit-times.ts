@@ -61,18 +61,22 @@ export function storeEditTimes(
   return insertEdits(transaction, values);
 }
 
-function editedParts(draft: Draft, run: string): (RowName & { parts: string[] })[] {
+type EditedRow = RowName & { parts: string[] };
+
+function editedParts(draft: Draft, run: string): EditedRow[] {
   const { source } = draft;
-  const rows = TABLES.flatMap((table) =>
-    [...draft.written.of(table)].flatMap(([id, row]) => {
+  const rows: EditedRow[] = [];
+  for (const table of TABLES) {
+    for (const [id, row] of draft.written.of(table)) {
       const before = source.get(table, id);
-      if (before) return { table, id, parts: changedParts(table, before, row, run) };
-      return source.absence(table, id) === 'deleted' ? { table, id, parts: [WHOLE_ROW] } : [];
-    }),
-  );
+      if (before) rows.push({ table, id, parts: changedParts(table, before, row, run) });
+      else if (source.absence(table, id) === 'deleted')
+        rows.push({ table, id, parts: [WHOLE_ROW] });
+    }
+  }
   const parts = changedParts(SETTINGS_ROW, source.settings, draft.settings, run);
-  const settings = { table: SETTINGS_ROW, id: SETTINGS_ROW, parts } as const;
-  return [...rows, settings].filter((row) => row.parts.length > 0);
+  rows.push({ table: SETTINGS_ROW, id: SETTINGS_ROW, parts });
+  return rows.filter((row) => row.parts.length > 0);
 }
 
 /** Notes the time of each change that the draft makes to a stored row. A new row costs nothing. */

@@ -1,8 +1,9 @@
 import { DAY_FIELD, isOwned, OWNED_TABLES, TABLES, type Table } from '@bonsai/domain';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { compiledOnce } from '../database/compiled-once';
 import { perDialect, type Scope } from '../database/database';
-import { rowsAsJson } from './columns';
+import { jsonArray, type JsonField } from '../database/json-array';
+import { rowsAsJson, shortRowsAsJson } from './columns';
 
 export type ListName = Table | 'deleted' | 'moved' | 'edits';
 
@@ -44,10 +45,14 @@ const FILTERS: Partial<Record<ListName, string>> = {
   moved: isElsewhere.join(' '),
 };
 
-const asJson = perDialect((dialect): Record<ListName, Expression<Buffer>> => {
-  const places = dialect.jsonArray(['table', 'id', 'bonsaiId', 'date'], () => false);
-  const edits = dialect.jsonArray(['table', 'id', 'times'], (name) => name === 'times');
-  return { ...rowsAsJson(dialect), deleted: places, moved: places, edits };
+const ROW_NAME: JsonField[] = [{ column: 'table' }, { column: 'id' }];
+
+const otherListsAsJson = perDialect((dialect) => {
+  // Only the rows of a tree have a place. The others carry no such fields.
+  const place = ['bonsaiId', 'date'].map((column) => ({ column, unless: null }));
+  const places = jsonArray(dialect, [...ROW_NAME, ...place]);
+  const edits = jsonArray(dialect, [...ROW_NAME, { column: 'times', holds: 'json' }]);
+  return { deleted: places, moved: places, edits };
 });
 
 function within(list: ListName, { account, after, upTo }: Span): RawBuilder<unknown> {
@@ -81,12 +86,14 @@ export async function measure(
 }
 
 /** The database builds the JSON, which spares making an object of each row. */
-export async function readJson(scope: Scope, list: ListName, span: Span): Promise<Buffer> {
-  const { rows } = await sql<{ json: Buffer }>`select ${asJson(scope.dialect)[list]} json
-    ${within(list, span)}`.execute(scope.queries);
-  const json = rows[0]?.json as Buffer;
-  if (list !== 'deleted') return json;
-  // Only the rows of a tree have a place. The others carry no such fields.
-  const withoutNulls = (_name: string, value: unknown): unknown => value ?? undefined;
-  return Buffer.from(JSON.stringify(JSON.parse(json.toString()), withoutNulls));
+export async function readJson(
+  { queries, dialect }: Scope,
+  list: ListName,
+  span: Span,
+  isShort = false,
+): Promise<Buffer> {
+  const tables = isShort ? shortRowsAsJson : rowsAsJson;
+  const json = { ...tables(dialect), ...otherListsAsJson(dialect) }[list];
+  const query = sql<{ json: Buffer }>`select ${json} json ${within(list, span)}`;
+  return (await query.execute(queries)).rows[0]?.json as Buffer;
 }

@@ -25,9 +25,11 @@ export interface PageQuery {
   seen?: number | undefined;
   batches?: string[] | undefined;
   edits?: boolean | undefined;
+  short?: boolean | undefined;
 }
 
-type Lists = Map<ListName, Buffer>;
+/** The stamps that each list of a page covers. */
+type Spans = Map<ListName, Span>;
 type Start = Pick<Position, 'list' | 'after'>;
 
 /** Fills a page from `start`, and tells where the next one starts if rows are left. */
@@ -37,8 +39,8 @@ async function fill(
   whole: Span,
   start: Start | undefined,
   maxRows: number,
-): Promise<{ lists: Lists; next?: Start }> {
-  const lists: Lists = new Map();
+): Promise<{ lists: Spans; next?: Start }> {
+  const lists: Spans = new Map();
   const room = { rows: maxRows, bytes: PAGE_BYTES };
   // A token whose list is not known here starts the lists again, which repeats rows and loses none.
   const first = Math.max(
@@ -55,8 +57,7 @@ async function fill(
     while (extent.bytes > room.bytes && extent.rows > (lists.size === 0 ? 1 : 0)) {
       extent = await measure(scope, name, span, Math.floor(extent.rows / 2));
     }
-    if (extent.rows > 0)
-      lists.set(name, await readJson(scope, name, { ...span, upTo: extent.last }));
+    if (extent.rows > 0) lists.set(name, { ...span, upTo: extent.last });
     room.rows -= extent.rows;
     room.bytes = Math.max(0, room.bytes - extent.bytes);
     if (!filledRows && !tooLong) continue;
@@ -72,7 +73,11 @@ async function countAll(scope: Scope, wanted: readonly ListName[], span: Span): 
   return total;
 }
 
-function assemble(rest: Omit<SyncPage, ListName>, names: ListName[], lists: Lists): Buffer {
+function assemble(
+  rest: Omit<SyncPage, ListName>,
+  names: ListName[],
+  lists: Map<ListName, Buffer>,
+): Buffer {
   const parts = names.flatMap((name) => [
     Buffer.from(`,"${name}":`),
     lists.get(name) ?? Buffer.from('[]'),
@@ -99,7 +104,7 @@ export function syncPage(database: Database, uid: string, query: PageQuery): Pro
       after: since * STAMPS_PER_MS,
       upTo: cursor * STAMPS_PER_MS,
     };
-    const { seen, batches, edits } = query;
+    const { seen, batches, edits, short } = query;
     const listed = LISTS.filter((name) => edits || name !== 'edits');
     const wanted = listed.filter(
       (name) => since < cursor && (query.since !== undefined || !tellsOfRemovals(name)),
@@ -107,6 +112,8 @@ export function syncPage(database: Database, uid: string, query: PageQuery): Pro
     const withSettings = !resumed && account.settingsCursor > since;
     const maxRows = LIMITS.pageRows - Number(withSettings);
     const { lists, next } = await fill(scope, wanted, span, resumed, maxRows);
+    const json = new Map<ListName, Buffer>();
+    for (const [name, part] of lists) json.set(name, await readJson(scope, name, part, short));
     return assemble(
       {
         settings: withSettings ? (JSON.parse(account.settings) as Settings) : null,
@@ -120,7 +127,7 @@ export function syncPage(database: Database, uid: string, query: PageQuery): Pro
         ...(edits && { editsFrom: account.editsFrom }),
       },
       listed,
-      lists,
+      json,
     );
   });
 }

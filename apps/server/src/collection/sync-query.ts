@@ -3,6 +3,10 @@ import * as v from 'valibot';
 
 const once = v.string('This must be given once');
 const cursor = v.pipe(cursorField, v.transform(instantOf));
+const flag = v.pipe(
+  v.picklist(['true', 'false'], 'This must be true or false'),
+  v.transform((text) => text === 'true'),
+);
 
 const TOO_MANY_BATCHES = `One sync can ask about at most ${LIMITS.batchesAsked} batches`;
 
@@ -17,10 +21,6 @@ export const syncQuery = v.object({
       listField(idField, LIMITS.batchesAsked, TOO_MANY_BATCHES),
     ),
   ),
-  edits: v.optional(
-    v.pipe(
-      v.picklist(['true', 'false'], 'This must be true or false'),
-      v.transform((text) => text === 'true'),
-    ),
-  ),
+  edits: v.optional(flag),
+  short: v.optional(flag),
 });

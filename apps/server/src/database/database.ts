@@ -1,4 +1,4 @@
-import type { Expression, RawBuilder } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import type { Queries } from './schema';
 
 /** What `Dialect.list` gives. */
@@ -23,15 +23,12 @@ export interface Dialect {
   among(column: string, list: List): RawBuilder<boolean>;
   /** Gathers one column into the text of a JSON array, which is quicker to read than its rows. */
   jsonValues(column: string): RawBuilder<string>;
-  /**
-   * Gathers the selected rows into the UTF-8 bytes of a JSON array of objects. Rows that are
-   * selected by a span of stamps come in that order.
-   */
-  jsonArray(
-    columns: readonly string[],
-    holdsJson: (column: string) => boolean,
-    holdsNumber?: (column: string) => boolean,
-  ): Expression<Buffer>;
+  /** The text of a column's value as JSON. */
+  asJson(column: string, holds: 'number' | 'text'): string;
+  /** Joins a text of each selected row with commas. A span of stamps comes in its order. */
+  joined(text: string): string;
+  /** A text's UTF-8. */
+  bytesOf(text: string): string;
 }
 
 export type Work<Result> = (queries: Queries) => Promise<Result>;

@@ -14,11 +14,9 @@ const dialect: Dialect = {
   list: (values) => values,
   among: (column, list) => sql`${sql.ref(column)} = any(${list})`,
   jsonValues: (column) => sql`coalesce(json_agg(${sql.ref(column)})::text, '[]')`,
-  jsonArray(columns, holdsJson) {
-    const pairs = columns.map((name) => `'${name}', "${name}"${holdsJson(name) ? '::json' : ''}`);
-    const array = `coalesce(json_agg(json_build_object(${pairs.join()}) order by stamp)::text, '[]')`;
-    return sql.raw(`convert_to(${array}, 'UTF8')`);
-  },
+  asJson: (column) => `to_json(${column})::text`,
+  joined: (text) => `string_agg(${text}, ',' order by stamp)`,
+  bytesOf: (text) => `convert_to(${text}, 'UTF8')`,
 };
 
 /**

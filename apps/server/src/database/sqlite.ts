@@ -16,17 +16,14 @@ const dialect: Dialect = {
   list: (values) => JSON.stringify(values),
   among: (column, list) => sql`${sql.ref(column)} in (select value from json_each(${list}))`,
   jsonValues: (column) => sql`json_group_array(${sql.ref(column)})`,
-  jsonArray(columns, holdsJson, holdsNumber) {
-    const pairs = columns.map((name) => {
-      // The JSON functions of SQLite 3.53.0 round a number to 15 digits.
-      const value = holdsNumber?.(name)
-        ? `json(iif(typeof("${name}") = 'real', printf('%!.17g', "${name}"), "${name}"))`
-        : `${holdsJson(name) ? 'json' : ''}("${name}")`;
-      return `'${name}', ${value}`;
-    });
-    // A span is read along the index of stamps. An `order by` would copy each row once more.
-    return sql.raw(`cast(json_group_array(json_object(${pairs.join()})) as blob)`);
-  },
+  // The JSON functions of SQLite 3.53.0 round a number to 15 digits.
+  asJson: (column, holds) =>
+    holds === 'number'
+      ? `iif(typeof(${column}) = 'real', printf('%!.17g', ${column}), ${column})`
+      : `json_quote(${column})`,
+  // A span is read along the index of stamps. An `order by` would copy each row once more.
+  joined: (text) => `group_concat(${text})`,
+  bytesOf: (text) => `cast(${text} as blob)`,
 };
 
 /** Kysely prepares each statement afresh. The server has a bounded set of them, so all are kept. */
@@ -58,8 +55,9 @@ export function openSqlite(path: string): Database {
   file.pragma('secure_delete = ON');
   // A statement of many rows keeps an undo log, which would otherwise go to a temporary file.
   file.pragma('temp_store = MEMORY');
-  // In pages. At the default of 1,000, every second large batch would wait for a checkpoint.
-  file.pragma('wal_autocheckpoint = 16000');
+  // In pages. Fewer make large batches wait for checkpoints. More keep the journal growing for
+  // thousands of saves after a start, and a file that grows is slower to flush.
+  file.pragma('wal_autocheckpoint = 2000');
   const queries = queriesOn(file);
   return {
     queries,

@@ -35,6 +35,18 @@ export function withDefaults<T extends Table>(table: T, row: Partial<Row<T>>): R
   return (whole ?? row) as Row<T>;
 }
 
+export const hasDefault = (table: Table, name: string): boolean => DEFAULT_BY_NAME[table].has(name);
+
+/**
+ * As `withDefaults`, for rows from the wire, which lack most optional fields and hold no `undefined`.
+ * Filling a copy of a blank row is twice as quick as adding fields.
+ */
+export const WHOLE_ROW_OF = perTable((table) => {
+  const names = Object.keys(ROW_FIELDS[table]);
+  const blank = Object.fromEntries(names.map((name) => [name, DEFAULT_BY_NAME[table].get(name)]));
+  return (row: object) => Object.assign({ ...blank }, row) as Row;
+});
+
 /** Leaves out the fields that hold their default, so that a server which lacks them takes the row. */
 export function withoutDefaults<T extends Table>(table: T, row: Row<T>): Partial<Row<T>> {
   const values: Record<string, unknown> = row;

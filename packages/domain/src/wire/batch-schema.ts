@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { hasDefault, WHOLE_ROW_OF } from '../model/defaults';
 import {
   anyTextField,
   booleanField,
@@ -22,11 +23,23 @@ import {
 } from '../model/rows';
 import { parseOrRefuse } from './refusal';
 import { editTimesField, sentBackFields, TOO_MANY_MEMBERS } from './sent-back-fields';
+import { sparingRepeats } from './sparing-repeats';
 import type { WriteBatch } from './writes';
 
 // A field that this release does not know is refused: dropping it would lose what a newer app saved.
 function allOf(fields: v.ObjectEntries): Field<object> {
-  return v.strictObject(fields, objectMessage);
+  const quicker = Object.entries(fields).map(([name, field]) => [name, sparingRepeats(field)]);
+  return v.strictObject(Object.fromEntries(quicker) as v.ObjectEntries, objectMessage);
+}
+
+/** A field that is left out takes its default, which needs no checking. */
+function wholeRow(table: Table, fields: v.ObjectEntries = ROW_FIELDS[table]): Field<object> {
+  const given = Object.entries(fields).map(([name, field]) => [
+    name,
+    hasDefault(table, name) ? v.exactOptional(field) : field,
+  ]);
+  const row = allOf(Object.fromEntries(given) as v.ObjectEntries);
+  return v.pipe(row, v.transform(WHOLE_ROW_OF[table]));
 }
 
 function someOf(fields: v.ObjectEntries, each = (field: Field<unknown>) => field): Field<object> {
@@ -97,10 +110,10 @@ const done = omittable(
 const made = omittable(v.object({ day: dayField('Day'), savedAt: timeField }, objectMessage));
 
 const op = v.any();
-const create = byTable((table) => ({ op, when, asOf, onTimeline, row: allOf(ROW_FIELDS[table]) }));
+const create = byTable((table) => ({ op, when, asOf, onTimeline, row: wholeRow(table) }));
 const sentBack = byTable((table) => ({
   op,
-  row: allOf(sentBackFields(table)),
+  row: wholeRow(table, sentBackFields(table)),
   editTimes: editTimesField,
 }));
 const write = chosenBy(

@@ -1,4 +1,4 @@
-import { settingsWithDefaults, withDefaults } from '../model/defaults';
+import { settingsWithDefaults, WHOLE_ROW_OF } from '../model/defaults';
 import { perTable, TABLES, type Row, type Table } from '../model/rows';
 import type { RowLists, SyncPage } from './sync';
 
@@ -9,9 +9,7 @@ const isKnown = ({ table }: { table: Table }): boolean => TABLES.includes(table)
 
 /** Gives the page in this release's shape. Rows keep the fields and values that it does not know. */
 export function readPage(page: ReceivedPage): SyncPage {
-  const lists = perTable((table) =>
-    (page[table] ?? []).map((row: Row) => withDefaults(table, row)),
-  );
+  const lists = perTable((table) => (page[table] ?? []).map(WHOLE_ROW_OF[table]));
   return {
     ...page,
     ...(lists as RowLists),

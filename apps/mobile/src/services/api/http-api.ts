@@ -128,7 +128,8 @@ export function createHttpApi(server: string, tokens: TokenKeeper, stallMs = STA
     confirmReset: (confirmation) => post('/auth/reset/confirm', confirmation),
     deleteAccount: () => signed({ method: 'delete', url: '/account' }),
     sendBatch: (data) => upload(data.id, '/batch', data),
-    sync: (params) => signed<ReceivedPage>({ url: '/sync', params }).then(readPage),
+    sync: (query) =>
+      signed<ReceivedPage>({ url: '/sync', params: { ...query, short: true } }).then(readPage),
     uploadPhoto(photoId, file) {
       const data = new FormData();
       data.append('file', file as Blob);
