@@ -1,6 +1,11 @@
 import type * as v from 'valibot';
+import { LIMITS } from '../model/limits';
 
-const isPlain = (value: unknown): boolean => value === null || typeof value !== 'object';
+/** A remembered value outlives its request, so it must be small, and unable to change. */
+function canBeRemembered(value: unknown): boolean {
+  if (typeof value === 'string') return value.length <= LIMITS.shortText;
+  return value === null || typeof value !== 'object';
+}
 
 /** The rows of a batch share most values, so the last one that passed is not checked again. */
 export function sparingRepeats(field: v.ObjectEntries[string]): v.ObjectEntries[string] {
@@ -11,7 +16,7 @@ export function sparingRepeats(field: v.ObjectEntries[string]): v.ObjectEntries[
       const { value } = dataset;
       if (value === passed) return { typed: true, value };
       const result = field['~run'](dataset, config);
-      if (!result.issues && result.value === value && isPlain(value)) passed = value;
+      if (!result.issues && result.value === value && canBeRemembered(value)) passed = value;
       return result;
     },
   } as v.ObjectEntries[string];
