@@ -15,6 +15,8 @@ export interface CacheState {
   revision: string | null;
   /** The last revision that kept the month index up to date. The first release has no index. */
   indexed: string | null;
+  /** The last revision that kept the waiting rows of the chunk lists. The first release drops them. */
+  intact: string | null;
   epoch: string | null;
   cursor: string | null;
   /** The cursor of the last page that was begun, which no row of the cache is newer than. */
@@ -42,6 +44,7 @@ export interface CacheState {
 export const UNSYNCED: CacheState = {
   revision: null,
   indexed: null,
+  intact: null,
   epoch: null,
   cursor: null,
   seen: null,
@@ -69,7 +72,7 @@ export function readState(stored: Partial<CacheState>): CacheState {
     settings: settingsWithDefaults(stored.settings ?? {}),
   };
   // A browser tab of the first release that is still open syncs past the rows that it does not know.
-  const isByOlderTab = !!stored.indexed && stored.indexed !== stored.revision;
+  const isByOlderTab = !!stored.intact && stored.intact !== stored.revision;
   if (!isByOlderTab && TABLES.every((table) => stored.tables?.includes(table))) return state;
   return { ...state, tables: TABLES, refetching: true, next: null };
 }

@@ -191,7 +191,8 @@ export class Cache {
     isIndexed = this.isIndexed,
   ): Promise<void> {
     const revision = this.newId();
-    const state = { ...this.state, ...changes, revision, indexed: isIndexed ? revision : null };
+    const indexed = isIndexed ? revision : null;
+    const state = { ...this.state, ...changes, revision, indexed, intact: revision };
     await this.store.set([[STATE, state]]);
     this.state = state;
   }
