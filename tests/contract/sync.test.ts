@@ -127,6 +127,16 @@ onEveryBackend((newKeeper) => {
     ).toEqual([tree]);
   });
 
+  test('a field that is edited back to its default comes back as that default', async () => {
+    const { send, changesOf, bonsaiId } = await newKeeper();
+    const defaults = { notes: '', details: {}, potting: [], kindId: null };
+    const { id, notes, details, potting, kindId } = fullRows().records;
+    const record = aRecord({ id, bonsaiId, notes, details, potting, kindId });
+    await send(create('records', record));
+    const { records } = await changesOf(update('records', record, defaults));
+    expect(records).toEqual([{ ...record, ...defaults }]);
+  });
+
   test('numbers are stored unrounded', async () => {
     const { changesOf } = await newKeeper();
     const finite = fc.double({ noNaN: true, noDefaultInfinity: true }).map((number) => number + 0);
