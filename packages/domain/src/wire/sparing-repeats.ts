@@ -19,5 +19,5 @@ export function sparingRepeats(field: v.ObjectEntries[string]): v.ObjectEntries[
       if (!result.issues && result.value === value && canBeRemembered(value)) passed = value;
       return result;
     },
-  } as v.ObjectEntries[string];
+  };
 }
