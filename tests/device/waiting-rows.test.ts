@@ -1,5 +1,6 @@
 import { addDays, create, remove, update } from '@bonsai/domain';
 import { expect, test } from 'vitest';
+import type { Chunk } from '@/services/cache/chunks';
 import { aRecord, newId } from '../support/rows';
 import { App, Disk } from './app';
 import { expectIndexed } from './indexed';
@@ -73,17 +74,27 @@ test('a kill at any write of changing the waiting rows doubles none and loses no
   }
 });
 
-test('what an open tab of the first release drops from the cache is fetched again', async () => {
+test('what an open tab of the first release drops from the cache is fetched again, each time', async () => {
   const { phone, tree, agreed } = await withTwoWaiting();
-  // That release lists a chunk afresh when it writes it, and keeps the rest of the state.
   const cache = phone.replica.store.within('cache');
-  const [list, state] = (await cache.get([`trees/${tree.id}`, 'state'])) as [object[], object];
-  await cache.set([
-    [`trees/${tree.id}`, list.map((chunk) => ({ ...chunk, waiting: undefined }))],
-    ['state', { ...state, revision: newId() }],
-  ]);
+  // That release lists a chunk afresh when it writes it, and keeps the rest of the state.
+  async function syncAsFirstRelease() {
+    const [list, state] = (await cache.get([`trees/${tree.id}`, 'state'])) as [Chunk[], object];
+    expect(list.some(({ waiting }) => waiting)).toBe(true);
+    await cache.set([
+      [`trees/${tree.id}`, list.map((chunk) => ({ ...chunk, waiting: undefined }))],
+      ['state', { ...state, revision: newId() }],
+    ]);
+  }
 
+  await syncAsFirstRelease();
+  expect((await agreed(phone)).records).toHaveLength(7);
+
+  // No history has been opened meanwhile, so the month index is yet to be made again.
+  await phone.save([wateringOn(3, tree.id)]);
+  await syncAll(phone);
+  await syncAsFirstRelease();
   const restarted = await phone.restart();
-  expect((await agreed(restarted)).records).toHaveLength(7);
+  expect((await agreed(restarted)).records).toHaveLength(8);
   await expectIndexed(restarted);
 });
