@@ -18,16 +18,20 @@ const marking = (mark: string): MigrationStep => ({
   outboxEntry: (batch) => ({ ...batch, label: batch.label + mark }),
   cachedRows: {
     bonsai: (tree) => ({ ...tree, name: `${tree.name}${mark}` }),
-    records: (record) => ({ ...record, notes: `${record.notes}${mark}` }),
+    records: (record) => ({ ...record, notes: `${record.notes ?? ''}${mark}` }),
   },
 });
 const LATER = [...MIGRATIONS, [marking('a'), marking('b')], [marking('c')]];
 
 async function withHistoryAndQueue() {
-  useSizes({ chunkRows: 3, listedChunks: 2, pieceLength: 600 });
+  useSizes({ chunkRows: 3, waitingRows: 1, listedChunks: 2, pieceLength: 600 });
   const { phone, tree } = await newKeeper();
-  await phone.save(dailyWaterings(tree.id, 4));
-  await syncAll(phone);
+  // A row that comes alone waits in its tree's list, and goes with its chunk to the list of older ones.
+  const oldestFirst = dailyWaterings(tree.id, 9).reverse();
+  for (const count of [1, 1, 6, 1]) {
+    await phone.save(oldestFirst.splice(0, count));
+    await syncAll(phone);
+  }
   const note = (notes: string): Write[] => [
     create('records', aRecord({ bonsaiId: tree.id, notes })),
   ];
@@ -48,7 +52,7 @@ async function expectMarkedOnce({ disk, api }: App) {
   expect(app.view.unsent.map(({ label }) => label)).toEqual(['First abc', 'Second abc']);
   expect(bonsai.map(({ name }) => name)).toEqual(['Juniper 1abc']);
   expect(records.map(({ notes }) => notes).sort()).toEqual([
-    ...Array(4).fill('abc'),
+    ...Array(9).fill('abc'),
     'long'.repeat(200),
     'short',
   ]);

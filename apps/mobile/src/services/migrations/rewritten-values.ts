@@ -7,6 +7,7 @@ import type { MigrationStep, StoredBatch, StoredRow } from './step';
 
 /** Bounds the memory that a long history takes. */
 const KEYS_AT_A_TIME = 200;
+const CHUNK_LIST = /^cache\/trees\/[^/]+(\/older-\d+)?$/;
 
 type Rewrite = [key: string, rewrite: (value: never) => unknown];
 
@@ -32,6 +33,15 @@ function currentRowRewrites(keys: string[], steps: readonly MigrationStep[]): Re
   });
 }
 
+function waitingRowRewrites(keys: string[], steps: readonly MigrationStep[]): Rewrite[] {
+  const rewrite = (list: Chunk[]): object[] =>
+    list.map((chunk) => ({
+      ...chunk,
+      waiting: chunk.waiting?.map((row) => rewriteRow(steps, chunk.table, row)),
+    }));
+  return keys.filter((key) => CHUNK_LIST.test(key)).map((key) => [key, rewrite]);
+}
+
 /** The history is read only for the tables that a step names. */
 async function historyRewrites(
   store: JsonStore,
@@ -55,8 +65,12 @@ async function historyRewrites(
         (rows: StoredRow[]) => rows.map((row) => rewriteRow(steps, table, row)),
       ]),
   );
-  // The month index repeats what the rows say, so it is made again from the new ones.
-  return [...chunks, ['cache/state', (state: object) => ({ ...state, indexed: null })]];
+  return [
+    ...chunks,
+    ...waitingRowRewrites(keys, steps),
+    // The month index repeats what the rows say, so it is made again from the new ones.
+    ['cache/state', (state: object) => ({ ...state, indexed: null })],
+  ];
 }
 
 /** Hands over the values that the steps change, some at a time. Damaged values stay as they are. */

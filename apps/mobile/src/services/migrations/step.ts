@@ -17,6 +17,9 @@ export interface StoredBatch {
 export interface MigrationStep {
   /** Rewrites an unsent batch. It keeps the batch's id, which the server may know already. */
   outboxEntry?(batch: StoredBatch): StoredBatch;
-  /** Rewrites cached rows, by table. It keeps what a row is filed by: its id, tree, day and kind. */
+  /**
+   * Rewrites cached rows, by table. It keeps what a row is filed by: its id, tree, day and kind.
+   * A row may lack the fields that hold their default.
+   */
   cachedRows?: Record<string, (row: StoredRow) => StoredRow>;
 }
