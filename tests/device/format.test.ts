@@ -12,7 +12,7 @@ import { expect, test } from 'vitest';
 import { MemoryServer } from '@/services/api/memory-api';
 import { seal, unseal } from '@/services/storage/seal';
 import { tokenKeeper } from '../support/backends';
-import { aGarden, aMix, aTodo, aTree, newId } from '../support/rows';
+import { aGarden, aMix, aRecord, aTodo, aTree, newId } from '../support/rows';
 import { App, Disk } from './app';
 import { dailyWaterings, syncAll, WATERING, withServer } from './keeper';
 import { useSizes } from './sizes';
@@ -27,7 +27,7 @@ const offlineOn = (values: Map<string, string>) =>
 
 const contentsOf = async (app: App) => ({ ...(await shownBy(app)), unsent: app.view.unsent });
 
-/** A cache with split chunks and pieces, and a queue with a refused batch, as the app stores them. */
+/** A cache with split chunks, waiting rows and pieces, and a queue with a refused batch. */
 async function makeFixture() {
   useSizes({ chunkRows: 3, pieceLength: 600 });
   const { phone, tree } = await newKeeper();
@@ -43,6 +43,9 @@ async function makeFixture() {
   await phone.save([create('bonsai', aTree({ name: '真柏 🌲', gardenId: newId() }))], 'Refused');
   await syncAll(phone);
   const waterings = (await shownBy(phone)).records.filter(({ type }) => type === 'water');
+  await phone.save([create('records', aRecord({ bonsaiId: tree.id, date: '2026-06-21' }))]);
+  await syncAll(phone);
+  expect([...phone.disk.values.values()].join()).toContain('waiting');
   await phone.save([remove('records', waterings[0]!)], 'Record deleted');
   await phone.save((view, moment) => recordWork([tree.id], WATERING, view, moment), 'Watered');
   return { stored: Object.fromEntries(phone.disk.values), contents: await contentsOf(phone) };
