@@ -1,4 +1,5 @@
 import {
+  compareText,
   countOf,
   dayOf,
   LAST_DAY,
@@ -27,9 +28,22 @@ import {
 export interface ChunkChange {
   treeId: string;
   chunk: Chunk;
+  /** False for a table's first chunk, which this change makes. */
+  isStored: boolean;
   left: Place[];
   arrived: OwnedRow[];
   days: Set<Day>;
+}
+
+/** A change that its tree's list has taken in. */
+export interface Filed {
+  change: ChunkChange;
+  /** All that the changed days now hold. */
+  rowsOfDays: OwnedRow[];
+  /** Oldest first. */
+  toStore: { chunk: Chunk; rows: OwnedRow[] }[];
+  /** A split goes to new keys, so the old chunk stays whole until the list stops naming it. */
+  isSplit: boolean;
 }
 
 /** The first day on which a record leaves or arrives. */
@@ -48,10 +62,18 @@ export function groupByChunk(
   arrived: RowLists,
 ): ChunkChange[] {
   const changes = new Map<Chunk, ChunkChange>();
+  const made = new Set<Chunk>();
   function changeOf(treeId: string, chunk: Chunk, day: Day): ChunkChange {
     let change = changes.get(chunk);
     if (!change) {
-      change = { treeId, chunk, left: [], arrived: [], days: new Set() };
+      change = {
+        treeId,
+        chunk,
+        isStored: !made.has(chunk),
+        left: [],
+        arrived: [],
+        days: new Set(),
+      };
       changes.set(chunk, change);
     }
     change.days.add(day);
@@ -70,6 +92,7 @@ export function groupByChunk(
       if (!chunk) {
         chunk = { table, number: nextNumber(list), from: '', tallies: {} };
         list.unshift(chunk);
+        made.add(chunk);
       }
       changeOf(row.bonsaiId, chunk, day).arrived.push(row);
     }
@@ -90,24 +113,26 @@ function changedRows(held: readonly OwnedRow[], { chunk, left, arrived }: ChunkC
   return [...rows.values()];
 }
 
-/**
- * A stored chunk's entry in its list, with the arrived rows waiting in it. That needs them to be few,
- * and on later days than all that it holds, so that they can be counted without reading it.
- */
-export function keptWaiting(change: ChunkChange): { entry: Chunk; rows: OwnedRow[] } | undefined {
-  const { chunk, left, arrived, days } = change;
-  const { table, tallies, waiting = [] } = chunk;
-  if (left.length > 0 || waiting.length + arrived.length > STORED_SIZES.waitingRows) return;
+/** A few rows on later days than all that a chunk holds can be counted without reading it. */
+export function mayWait({ chunk, isStored, left, arrived, days }: ChunkChange): boolean {
+  const count = (chunk.waiting?.length ?? 0) + arrived.length;
+  if (!isStored || left.length > 0 || count > STORED_SIZES.waitingRows) return false;
   const newest = newestDay(chunk);
-  if ([...days].some((day) => day <= newest)) return;
+  return [...days].every((day) => day > newest);
+}
+
+/** Puts the arrived rows into the chunk's entry in its tree's list. */
+export function keepWaiting(list: Chunk[], change: ChunkChange): Filed {
+  const { chunk } = change;
+  const { table, tallies, waiting = [] } = chunk;
   const rows = changedRows([], change);
-  const entry = {
+  list[list.indexOf(chunk)] = {
     ...chunk,
     tallies: sumTallies([tallies, tally(table, rows)]),
     ...redatedFrom(table, rows, chunk.redatedFrom),
     waiting: waiting.concat(rows.map((row) => withoutDefaults(table, row))),
   };
-  return { entry, rows };
+  return { change, rowsOfDays: rows, toStore: [], isSplit: false };
 }
 
 /** Whether enough rows arrive to fill a chunk of their own, and all come after the held ones. */
@@ -133,7 +158,7 @@ function talliesAfterAdding(
 }
 
 /** The runs that replace a chunk, or that follow it if it `stays` as it is stored. */
-export function runsAfter(
+function runsAfter(
   held: readonly OwnedRow[],
   change: ChunkChange,
 ): { stays: boolean; runs: (Run & { tallies: Tallies })[] } {
@@ -150,4 +175,21 @@ export function runsAfter(
     tallies: tally(table, run.rows),
   }));
   return { stays, runs };
+}
+
+/** Lists the chunks that come of the held rows and the change. */
+export function rewriteChunk(list: Chunk[], change: ChunkChange, held: readonly OwnedRow[]): Filed {
+  const { chunk, isStored, days } = change;
+  const { table } = chunk;
+  const { stays, runs } = runsAfter(held, change);
+  const firstNumber = stays || runs.length > 1 ? nextNumber(list) : chunk.number;
+  const toStore = runs.map(({ from, rows, tallies }, index) => ({
+    chunk: { table, number: firstNumber + index, from, tallies, ...redatedFrom(table, rows) },
+    rows,
+  }));
+  list.splice(list.indexOf(chunk), stays ? 0 : 1, ...toStore.map((each) => each.chunk));
+  list.sort((a, b) => compareText(a.from, b.from));
+  const ofDays = runs.map(({ rows }) => rows.filter((row) => days.has(dayOf(table, row))));
+  const rowsOfDays = ([] as OwnedRow[]).concat(...ofDays);
+  return { change, rowsOfDays, toStore, isSplit: isStored && !stays && runs.length > 1 };
 }

@@ -1,6 +1,4 @@
 import {
-  compareText,
-  dayOf,
   OWNED_TABLES,
   treeIdsOf,
   withDefaults,
@@ -15,19 +13,14 @@ import type { JsonStore } from '../storage/json-store';
 import {
   firstRecordDay,
   groupByChunk,
-  keptWaiting,
-  runsAfter,
+  keepWaiting,
+  mayWait,
+  rewriteChunk,
   type ChunkChange,
+  type Filed,
 } from './chunk-changes';
 import { ChunkLists } from './chunk-lists';
-import {
-  nextNumber,
-  redatedFrom,
-  tally,
-  untimedChunks,
-  withWaitingRows,
-  type Chunk,
-} from './chunks';
+import { tally, untimedChunks, withWaitingRows, type Chunk } from './chunks';
 import { readIntact } from './damage';
 
 export interface TreeChunk {
@@ -81,64 +74,17 @@ export class TreeLogs {
     const treeIds = [...new Set([...owners, ...newTrees])];
     const before = await this.lists.read(treeIds, firstRecordDay(left, arrived));
     const lists = new Map([...before].map(([treeId, chunks]) => [treeId, [...chunks]]));
-    const isStored = ({ treeId, chunk }: TreeChunk) => before.get(treeId)?.includes(chunk);
-    const changedDays: ChangedDays[] = [];
-    const toWrite: ChunkChange[] = [];
-    for (const change of groupByChunk(lists, left, arrived)) {
-      const { treeId, chunk, days } = change;
-      const list = lists.get(treeId) ?? [];
-      const kept = isStored(change) && keptWaiting(change);
-      if (kept) {
-        list[list.indexOf(chunk)] = kept.entry;
-        changedDays.push({ table: chunk.table, treeId, days, rows: kept.rows });
-      } else toWrite.push(change);
-    }
-    const stored = toWrite.filter(isStored);
-    const held = await this.rowsOf(stored);
-    const heldBy = new Map(stored.map(({ chunk }, index) => [chunk, held[index]]));
-
-    const written: [string, OwnedRow[]][] = [];
-    const newest = new Set<string>();
-    const outdated: string[] = [];
-    for (const change of toWrite) {
-      const { treeId, chunk, days } = change;
-      const list = lists.get(treeId) ?? [];
-      const { table } = chunk;
-      const { stays, runs } = runsAfter(heldBy.get(chunk) ?? [], change);
-      // A split goes to new keys, so the old chunk stays whole until the list stops naming it.
-      const isSplit = !stays && runs.length > 1 && heldBy.has(chunk);
-      const firstNumber = stays || runs.length > 1 ? nextNumber(list) : chunk.number;
-      if (isSplit) outdated.push(keyOf({ treeId, chunk }));
-      const replacements = runs.map(({ from, rows, tallies }, index): Chunk => {
-        const replacement = {
-          table,
-          number: firstNumber + index,
-          from,
-          tallies,
-          ...redatedFrom(table, rows),
-        };
-        const key = keyOf({ treeId, chunk: replacement });
-        written.push([key, rows]);
-        if (index === runs.length - 1) newest.add(key);
-        return replacement;
-      });
-      const ofDays = runs.map(({ rows }) => rows.filter((row) => days.has(dayOf(table, row))));
-      changedDays.push({ table, treeId, days, rows: ([] as OwnedRow[]).concat(...ofDays) });
-      list.splice(list.indexOf(chunk), stays ? 0 : 1, ...replacements);
-      list.sort((a, b) => compareText(a.from, b.from));
-    }
-
-    await this.store.set(written);
-    await this.lists.write(
+    const filed = await this.file(groupByChunk(lists, left, arrived), lists);
+    await this.write(
+      filed,
       new Map([...lists].filter(([id, list]) => list.length > 0 || newTrees.has(id))),
     );
-    // A long sync goes on with each tree's newest chunk, which the others must not push out.
-    for (const [key, rows] of written) {
-      if (newest.has(key)) this.recent.set(key, rows);
-      else this.recent.delete(key);
-    }
-    await this.store.remove(outdated);
-    return changedDays;
+    return filed.map(({ change: { treeId, chunk, days }, rowsOfDays }) => ({
+      table: chunk.table,
+      treeId,
+      days,
+      rows: rowsOfDays,
+    }));
   }
 
   /** Counts again wherever a tree's newest records lack their times. */
@@ -164,5 +110,38 @@ export class TreeLogs {
     );
     await this.store.remove(keys);
     await this.lists.remove(treeIds);
+  }
+
+  /** Takes the changes into `lists`, and reads only the chunks that are to be written. */
+  private async file(changes: ChunkChange[], lists: Map<string, Chunk[]>): Promise<Filed[]> {
+    const waiting = new Set(changes.filter(mayWait));
+    const toRead = changes.filter((change) => change.isStored && !waiting.has(change));
+    const held = await this.rowsOf(toRead);
+    const heldBy = new Map(toRead.map((change, index) => [change, held[index]]));
+    return changes.map((change) => {
+      const list = lists.get(change.treeId) ?? [];
+      return waiting.has(change)
+        ? keepWaiting(list, change)
+        : rewriteChunk(list, change, heldBy.get(change) ?? []);
+    });
+  }
+
+  /** A chunk is stored before a list names it, and removed only when none does. */
+  private async write(filed: Filed[], lists: Map<string, Chunk[]>): Promise<void> {
+    const written = filed.flatMap(({ change: { treeId }, toStore }) =>
+      toStore.map(({ chunk, rows }, index) => ({
+        key: keyOf({ treeId, chunk }),
+        rows,
+        isNewest: index === toStore.length - 1,
+      })),
+    );
+    await this.store.set(written.map(({ key, rows }) => [key, rows]));
+    await this.lists.write(lists);
+    // A long sync goes on with each tree's newest chunk, which the others must not push out.
+    for (const { key, rows, isNewest } of written) {
+      if (isNewest) this.recent.set(key, rows);
+      else this.recent.delete(key);
+    }
+    await this.store.remove(filed.flatMap(({ change, isSplit }) => (isSplit ? keyOf(change) : [])));
   }
 }
