@@ -4,7 +4,7 @@ import { recordWork } from '@bonsai/domain';
 import { save } from '@/features/saving/commit';
 import { currentCollection } from '@/stores/collection';
 import { currentAccount } from '@/stores/session';
-import { after, openTree, shown, startWith } from './support/app';
+import { after, fill, openTree, shown, startWith, tap } from './support/app';
 
 test('a history is read again only for its own tree, and not while another screen covers it', async () => {
   await startWith({ name: 'Juniper' }, { name: 'Maple' });
@@ -30,4 +30,25 @@ test('a history is read again only for its own tree, and not while another scree
   await after(() => router.back());
   expect(reads()).toBeGreaterThan(0);
   expect(shown(/While covered/)).toHaveLength(1);
+});
+
+test('the Journal’s calendar reads nothing under search results, and then catches up', async () => {
+  await startWith({ name: 'Juniper' });
+  await after(() =>
+    save('Worked', (view, moment) =>
+      (['prune', 'wire'] as const).flatMap((type) =>
+        recordWork([...view.trees.keys()], { type, date: moment.today }, view, moment),
+      ),
+    ),
+  );
+  await after(() => router.push('/journal'));
+  expect(shown(/^Wired/)).toHaveLength(1);
+  await fill({ 'Search the journal': 'juniper' });
+  const readMonths = jest.spyOn(currentAccount().replica, 'readMonths');
+
+  await tap('Prune', 'radio');
+  expect(readMonths.mock.calls.filter(([query]) => !query.select)).toEqual([]);
+
+  await tap('Clear search');
+  expect([shown(/^Pruned/).length, shown(/^Wired/).length]).toEqual([1, 0]);
 });

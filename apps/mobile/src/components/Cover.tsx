@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { CoveredContext } from '@/core/covered';
 import { themedStyles } from '@/core/theme';
 
 /** Lays something over its children for a while. They keep their place, and are back at once. */
@@ -8,7 +9,7 @@ export function Cover({ by, children }: { by: ReactNode; children: ReactNode }):
   return (
     <View style={styles.fill}>
       <View collapsable={false} aria-hidden={!!by} style={[styles.fill, !!by && styles.covered]}>
-        {children}
+        <CoveredContext value={!!by}>{children}</CoveredContext>
       </View>
       {by && <View style={styles.cover}>{by}</View>}
     </View>

@@ -1,6 +1,7 @@
 import type { OwnedTable } from '@bonsai/domain';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { use, useEffect, useEffectEvent, useState } from 'react';
+import { CoveredContext } from '@/core/covered';
 import { messageOf } from '@/core/format';
 import type { LogPage, LogQuery } from '@/services/cache/read-log';
 import type { MonthsPage, MonthsQuery } from '@/services/cache/read-months';
@@ -49,7 +50,7 @@ function load<Value>(read: () => Promise<Value>): Promise<Loaded<Value>> {
 
 /**
  * Runs a read of the history, and again when one of these trees changes, or any tree if none is named.
- * A covered screen catches up when it is next shown. It also runs when `question` changes, which
+ * What is covered catches up when it is next shown. It also runs when `question` changes, which
  * says what is asked.
  */
 export function useHistory<Value>(
@@ -57,8 +58,9 @@ export function useHistory<Value>(
   treeIds: readonly string[] | undefined,
   question: unknown,
 ): Loaded<Value> {
-  const focused = useIsFocused();
-  const revision = useCollection((view) => (focused ? revisionOf(view.revisions, treeIds) : null));
+  const covered = use(CoveredContext);
+  const onShow = useIsFocused() && !covered;
+  const revision = useCollection((view) => (onShow ? revisionOf(view.revisions, treeIds) : null));
   const [last, setLast] = useState<{
     question?: unknown;
     revision?: number;
