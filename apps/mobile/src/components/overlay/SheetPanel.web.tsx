@@ -68,8 +68,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     transitionProperty: 'transform',
     transitionDuration: `${MOTION_MS}ms`,
-  } as ViewStyle,
-  // While a panel has this, Chromium draws each frame of a transition on the page's own thread.
+  },
+  // Taken off for closing, or Chromium would draw each frame of that on the page's own thread.
   rising: {
     animationKeyframes: [{ from: LOWERED }],
     animationDuration: `${MOTION_MS}ms`,
