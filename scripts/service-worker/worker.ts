@@ -16,8 +16,9 @@ declare const self: { skipWaiting(): Promise<void> };
 // is spared that while it waits for its script.
 addPlugins([
   {
-    async handlerDidComplete({ request }) {
+    handlerDidComplete({ request }) {
       if (request.destination === 'script') new Intl.DateTimeFormat().format();
+      return Promise.resolve();
     },
   },
 ]);
