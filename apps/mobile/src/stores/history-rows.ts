@@ -1,5 +1,6 @@
 import type { OwnedTable, Row } from '@bonsai/domain';
 import { useState } from 'react';
+import type { LogQuery } from '@/services/cache/read-log';
 import { readHistory, useHistory } from './history';
 
 export interface HistoryRows<T extends OwnedTable> {
@@ -9,8 +10,7 @@ export interface HistoryRows<T extends OwnedTable> {
   loadMore: () => void;
 }
 
-interface Options {
-  kind?: string | undefined;
+interface Options extends Pick<LogQuery, 'kind' | 'from' | 'until'> {
   pageSize?: number;
 }
 
@@ -18,14 +18,11 @@ interface Options {
 export function useHistoryRows<T extends OwnedTable>(
   table: T,
   treeIds: readonly string[],
-  { kind, pageSize = Infinity }: Options = {},
+  { pageSize = Infinity, ...wanted }: Options = {},
 ): HistoryRows<T> {
   const [limit, setLimit] = useState(pageSize);
-  const { value, problem } = useHistory(
-    () => readHistory({ table, treeIds, kind, limit }),
-    treeIds,
-    [table, kind, limit, treeIds].join(),
-  );
+  const query = { table, treeIds, limit, ...wanted };
+  const { value, problem } = useHistory(() => readHistory(query), treeIds, JSON.stringify(query));
   // Doubling keeps the whole cost of a long scroll in step with its length.
   const loadMore = (): void => {
     if (value?.hasMore) setLimit(Math.max(limit, 2 * value.rows.length));

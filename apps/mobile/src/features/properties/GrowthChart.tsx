@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/Layout';
 import { Meta, Text } from '@/components/Text';
 import { count, formatDay, formatNumber } from '@/core/format';
 import { usePalette } from '@/core/theme';
+import { useChartMarks } from './chart-marks';
 
 const HEIGHT = 148;
 const MARGIN = 10;
@@ -18,11 +19,10 @@ const MARK_NAMES = { repot: 'Repotted', prune: 'Pruned hard' };
 type MarkKind = keyof typeof MARK_NAMES;
 
 interface Props {
+  treeId: string;
   label: string;
   unit: string;
   points: readonly Measurement[];
-  /** The days of the work that explains a jump. */
-  marks: Record<MarkKind, readonly Day[]>;
 }
 
 /** In days, months or years, whichever reads best. */
@@ -41,10 +41,11 @@ function Figure({ children }: { children: string }): ReactNode {
   );
 }
 
-export function GrowthChart({ label, unit, points, marks }: Props): ReactNode {
+export function GrowthChart({ treeId, label, unit, points }: Props): ReactNode {
   const palette = usePalette();
   const yearWidth = YEAR_WIDTH * useWindowDimensions().fontScale;
   const [width, setWidth] = useState(0);
+  const marks = useChartMarks(treeId, points);
   const [first, last] = [points[0], points.at(-1)];
   if (!first || !last || points.length < 2) return null;
 

@@ -2,7 +2,6 @@ import {
   changesOn,
   forgetPoint,
   growthOf,
-  isHardPruning,
   isMeasure,
   knownAsOf,
   loggedText,
@@ -10,10 +9,8 @@ import {
   showValue,
   timelineOf,
   unitOf,
-  type Day,
   type Point,
   type Tree,
-  type TreeRecord,
 } from '@bonsai/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -27,7 +24,7 @@ import { openMenu } from '@/components/overlay/overlays';
 import { Screen } from '@/components/Screen';
 import { Meta, Text } from '@/components/Text';
 import { formatDay } from '@/core/format';
-import { useCollection, useKinds, useNames } from '@/stores/collection';
+import { useCollection, useNames } from '@/stores/collection';
 import { useFormats } from '@/stores/formats';
 import { useHistoryRows } from '@/stores/history-rows';
 import { openTreeEditor, openValueForm } from '../navigation/destinations';
@@ -36,21 +33,15 @@ import { commit, onTrees } from '../saving/commit';
 import { openEntryMenu } from './entry-menu';
 import { GrowthChart } from './GrowthChart';
 
-const daysOf = (records: readonly TreeRecord[] = []): Day[] => records.map(({ date }) => date);
-
 function Timeline({ tree }: { tree: Tree }): ReactNode {
   const { key } = useLocalSearchParams<{ key: string }>();
-  const [names, formats, kinds] = [useNames(), useFormats(), useKinds()];
+  const [names, formats] = [useNames(), useFormats()];
   const isLogging = useCollection((view) => view.settings.logPropertyChanges);
   const property = propertyByKey(key, formats.properties);
-  const charted = property && isMeasure(property) ? [tree.id] : [];
   const log = useHistoryRows('records', [tree.id], { kind: 'propertyChange' });
-  const repots = useHistoryRows('records', charted, { kind: 'repot' }).rows;
-  const prunings = useHistoryRows('records', charted, { kind: 'prune' }).rows;
   if (!property) return <Gone />;
 
   const timeline = log.rows ? timelineOf(tree, key, log.rows, names) : [];
-  const hardPrunings = prunings?.filter((pruning) => isHardPruning(pruning, kinds));
   const changes = changesOn(timeline);
   const present = knownAsOf(tree, key);
   const show = (text: string): string => showValue(property, text, formats);
@@ -105,10 +96,10 @@ function Timeline({ tree }: { tree: Tree }): ReactNode {
           <>
             {isMeasure(property) && (
               <GrowthChart
+                treeId={tree.id}
                 label={property.label}
                 unit={unitOf(property, formats.units)}
                 points={growthOf(property, timeline, tree.propertyDays[key], formats.units)}
-                marks={{ repot: daysOf(repots), prune: daysOf(hardPrunings) }}
               />
             )}
             <Column padded>
