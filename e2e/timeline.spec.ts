@@ -35,7 +35,10 @@ test('a ten-year-old notebook, typed in any order on two offline phones, gives o
   secondPhone,
 }) => {
   await account.plant({ Bench: ['Ash'] }, { heightCm: 52 });
-  await account.record(['Ash'], { type: 'repot', date: yearsAgo(6) });
+  // Before the chart's first day, on it, and after it.
+  for (const years of [11, 10, 6]) {
+    await account.record(['Ash'], { type: 'repot', date: yearsAgo(years) });
+  }
   const hard = { extent: 'Hard prune' };
   await account.record(['Ash'], { type: 'prune', date: yearsAgo(7), details: hard });
   await account.record(['Ash'], { type: 'prune', date: yearsAgo(3) });
@@ -83,7 +86,7 @@ test('a ten-year-old notebook, typed in any order on two offline phones, gives o
       '38 cm',
     ]);
     await expect(each.control('img', /^Height from 38 cm on .* to 52 cm/)).toBeVisible();
-    await each.see(/^\+14 cm in \d+ years$/, 'Repotted once', 'Pruned hard once');
+    await each.see(/^\+14 cm in \d+ years$/, 'Repotted 2 times', 'Pruned hard once');
   }
   await phone.back();
   await phone.tab('History');

@@ -63,6 +63,7 @@ export function GrowthChart({ treeId, label, unit, points }: Props): ReactNode {
   const marked = (Object.keys(MARK_NAMES) as MarkKind[])
     .map((kind) => ({
       kind,
+      // The marks of a wider span stay until the narrower one is read.
       xs: [...new Set(marks[kind])]
         .filter((day) => days > 0 && day >= first.day && day <= last.day)
         .map(xOf),
