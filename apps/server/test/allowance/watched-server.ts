@@ -1,12 +1,10 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
 import { create } from '@bonsai/domain';
-import { build } from 'esbuild';
 import { expect } from 'vitest';
-import manifest from '../../../../package.json' with { type: 'json' };
-import { CLI, startProcess, type ServerProcess } from '../../../../tests/support/command';
+import type { ServerProcess } from '../../../../tests/support/command';
+import { startPackaged } from '../../../../tests/support/packaged';
 import { aRecord, newId } from '../../../../tests/support/rows';
 import { sharedStorage, tempFolder } from '../../../../tests/support/stacks';
 import { signUp, type Target } from '../client';
@@ -21,25 +19,6 @@ export interface WatchedServer extends Target {
   /** Fails unless memory stayed within the allowance and every write of the second account is there. */
   expectHeld(): Promise<void>;
   close(): Promise<void>;
-}
-
-/** Bundled as in the package, because a TypeScript loader would add its own memory. */
-async function bundle(): Promise<string> {
-  const outfile = fileURLToPath(
-    new URL(`../../node_modules/.cache/${newId()}.mjs`, import.meta.url),
-  );
-  await build({
-    entryPoints: [CLI],
-    outfile,
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    external: Object.keys(manifest.dependencies),
-    banner: {
-      js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
-    },
-  });
-  return outfile;
 }
 
 /** What the process holds now, with the processes that it has started. Their shared code counts once. */
@@ -67,14 +46,14 @@ function repeat(step: () => Promise<void>, pauseMs: number): () => Promise<void>
 
 /** A server in a process of its own, on which a second account writes until it is closed. */
 export async function startWatched(onPostgres: boolean): Promise<WatchedServer> {
-  const [folder, program] = [await tempFolder(), await bundle()];
+  const folder = await tempFolder();
   const storage = onPostgres ? await sharedStorage() : undefined;
   // V8 sizes its heap by the cap. Where there is none, it is given the heap that the cap leads to.
-  const commandLine = CGROUP_PROCS
-    ? ['/bin/sh', '-c', 'echo $$ >"$0" && exec "$@"', CGROUP_PROCS, process.execPath, program]
-    : [process.execPath, '--max-old-space-size=256', '--max-semi-space-size=2', program];
+  const node = CGROUP_PROCS
+    ? ['/bin/sh', '-c', 'echo $$ >"$0" && exec "$@"', CGROUP_PROCS, process.execPath]
+    : [process.execPath, '--max-old-space-size=256', '--max-semi-space-size=2'];
   const env = { DATA_DIR: join(folder, 'data'), TMPDIR: folder, TRUST_PROXY: '127.0.0.1' };
-  const server = await startProcess({ ...env, ...storage?.env }, commandLine);
+  const server = await startPackaged({ ...env, ...storage?.env }, node);
   const target = { url: () => server.url };
   const pid = String(server.child.pid);
 
@@ -112,7 +91,7 @@ export async function startWatched(onPostgres: boolean): Promise<WatchedServer> 
     },
     async close() {
       await Promise.all([server.stop('SIGKILL'), stopWriting(), stopWatching()]);
-      await Promise.all([rm(folder, { recursive: true }), rm(program), storage?.drop()]);
+      await Promise.all([rm(folder, { recursive: true }), storage?.drop()]);
     },
   };
 }
