@@ -8,15 +8,14 @@ import { Column, Row } from '@/components/Layout';
 import { Meta, Text } from '@/components/Text';
 import { count, formatDay, formatNumber } from '@/core/format';
 import { usePalette } from '@/core/theme';
-import { useChartMarks } from './chart-marks';
+import { useChartMarks, type MarkKind } from './chart-marks';
 
 const HEIGHT = 148;
 const MARGIN = 10;
 const MARK = 18;
 const YEAR_WIDTH = 44;
 
-const MARK_NAMES = { repot: 'Repotted', prune: 'Pruned hard' };
-type MarkKind = keyof typeof MARK_NAMES;
+const MARK_NAMES: Record<MarkKind, string> = { repot: 'Repotted', prune: 'Pruned hard' };
 
 interface Props {
   treeId: string;
