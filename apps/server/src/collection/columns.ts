@@ -1,5 +1,6 @@
 import {
   fieldValue,
+  isDay,
   perTable,
   ROW_FIELDS,
   withDefaults,
@@ -14,6 +15,7 @@ export const COLUMNS = perTable((table) => Object.keys(ROW_FIELDS[table]));
 /** As much of a valibot schema as tells what it is made of. */
 interface SchemaPart {
   type: string;
+  requirement?: unknown;
   wrapped?: SchemaPart;
   pipe?: readonly SchemaPart[];
   options?: readonly (SchemaPart | string)[];
@@ -27,6 +29,10 @@ function hasPart(wanted: RegExp, { type, wrapped, pipe = [], options = [] }: Sch
 /** The column of a list or an object holds JSON text. */
 const STRUCTURED = /array|object|record|tuple/;
 
+/** Whether every value is an id, a time, a day or one of our own words. */
+const isCode = ({ type, requirement, pipe = [] }: SchemaPart): boolean =>
+  /^(uuid|iso_timestamp|picklist)$/.test(type) || requirement === isDay || pipe.some(isCode);
+
 const BYTES_AROUND_A_VALUE = 20;
 
 const EMPTY_VALUES = [null, '', '[]', '{}'] as const;
@@ -37,6 +43,7 @@ const storedAs = (value: unknown): unknown =>
 function fieldOf(table: Table, column: string): JsonField {
   const schema = fieldValue(ROW_FIELDS[table], column) as SchemaPart;
   if (hasPart(STRUCTURED, schema)) return { column, holds: 'json' };
+  if (isCode(schema)) return { column, holds: 'code' };
   return { column, holds: hasPart(/^number$/, schema) ? 'number' : 'text' };
 }
 

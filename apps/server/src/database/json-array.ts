@@ -3,21 +3,24 @@ import type { Dialect } from './database';
 
 export interface JsonField {
   column: string;
-  holds?: 'json' | 'number' | 'text';
+  /** A `code` is never null and has nothing to escape, such as an id or a day. It is quicker to write. */
+  holds?: 'code' | 'json' | 'number' | 'text';
   /** The field is left out while the column has this value. */
   unless?: null | '' | '[]' | '{}' | undefined;
 }
 
+/** A field's name and value, as arguments of `concat`, which passes over a null. */
 function pairOf(
   dialect: Dialect,
   { column, holds = 'text', unless }: JsonField,
   at: number,
 ): string {
   const name = `"${column}"`;
-  const value = holds === 'json' ? name : dialect.asJson(name, holds);
-  const pair = `'${at === 0 ? '{' : ','}${name}:' || coalesce(${value}, 'null')`;
-  if (unless === undefined) return pair;
-  return `case when ${name} ${unless === null ? 'is null' : `= '${unless}'`} then '' else ${pair} end`;
+  const key = `${at === 0 ? '{' : ','}${name}:`;
+  if (holds === 'code') return `'${key}"', ${name}, '"'`;
+  const pair = `'${key}' || ${holds === 'json' ? name : dialect.asJson(name, holds)}`;
+  if (unless === undefined) return `coalesce(${pair}, '${key}null')`;
+  return `case when ${name} ${unless === null ? 'is not null' : `<> '${unless}'`} then ${pair} end`;
 }
 
 /**
