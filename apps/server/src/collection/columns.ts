@@ -29,9 +29,11 @@ function hasPart(wanted: RegExp, { type, wrapped, pipe = [], options = [] }: Sch
 /** The column of a list or an object holds JSON text. */
 const STRUCTURED = /array|object|record|tuple/;
 
-/** Whether every value is an id, a time, a day or one of our own words. */
-const isCode = ({ type, requirement, pipe = [] }: SchemaPart): boolean =>
-  /^(uuid|iso_timestamp|picklist)$/.test(type) || requirement === isDay || pipe.some(isCode);
+/** Whether every value is an id, a time, a day or a choice with nothing to escape. */
+function isCode({ type, requirement, pipe = [], options = [] }: SchemaPart): boolean {
+  if (type === 'picklist') return !JSON.stringify(options).includes('\\');
+  return type === 'uuid' || type === 'iso_timestamp' || requirement === isDay || pipe.some(isCode);
+}
 
 const BYTES_AROUND_A_VALUE = 20;
 

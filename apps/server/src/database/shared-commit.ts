@@ -1,4 +1,5 @@
 import type { Database, Work } from './database';
+import type { Queries } from './schema';
 
 interface Job {
   work: Work<unknown>;
@@ -10,13 +11,13 @@ interface Job {
  * Commits the work that arrives in one turn of the event loop together, so that it shares one flush.
  * If any of it fails, nothing is kept and each is run again alone.
  */
-export function sharedCommit(transact: Database['write']): Database['write'] {
+export function sharedCommit(queries: Queries): Database['write'] {
   const waiting: Job[] = [];
 
   async function commit(jobs: Job[]): Promise<void> {
     try {
       const results: unknown[] = [];
-      await transact(async (transaction) => {
+      await queries.transaction().execute(async (transaction) => {
         for (const job of jobs) results.push(await job.work(transaction));
       });
       jobs.forEach((job, index) => job.resolve(results[index]));

@@ -45,23 +45,6 @@ function queriesOn(file: Sqlite.Database): Queries {
   return new Kysely<Schema>({ dialect: new SqliteDialect({ database: reusingStatements(file) }) });
 }
 
-/**
- * Whichever comes first. Large commits gain from rare checkpoints, which copy a page once however often
- * it changed. Small ones gain from a journal that starts over soon, as a growing file is slower to flush.
- */
-const CHECKPOINT_AFTER = { pages: 16_000, commits: 250 };
-
-function withCheckpoints(queries: Queries): Database['write'] {
-  let commits = 0;
-  return async (work) => {
-    if (++commits % CHECKPOINT_AFTER.commits === 0) {
-      // One that fails, as on a full disk, loses nothing, and must not stop a delete.
-      await sql`pragma wal_checkpoint`.execute(queries).catch(() => undefined);
-    }
-    return queries.transaction().execute(work);
-  };
-}
-
 export function openSqlite(path: string): Database {
   makeDatabasePrivate(path);
   const file = new Sqlite(path);
@@ -72,7 +55,9 @@ export function openSqlite(path: string): Database {
   file.pragma('secure_delete = ON');
   // A statement of many rows keeps an undo log, which would otherwise go to a temporary file.
   file.pragma('temp_store = MEMORY');
-  file.pragma(`wal_autocheckpoint = ${CHECKPOINT_AFTER.pages}`);
+  // In pages. Fewer make large batches wait for checkpoints. More keep the journal growing for
+  // thousands of saves after a start, and a file that grows is slower to flush.
+  file.pragma('wal_autocheckpoint = 2000');
   const queries = queriesOn(file);
   return {
     queries,
@@ -85,6 +70,6 @@ export function openSqlite(path: string): Database {
         .execute(work)
         .finally(() => reader.destroy());
     },
-    write: sharedCommit(withCheckpoints(queries)),
+    write: sharedCommit(queries),
   };
 }
