@@ -18,7 +18,12 @@ async function openedUp() {
   onTestFinished(() => app.close().then(() => closeServices(services)));
   const target = { url: () => url };
   const run = async (text: string) => (await sql.raw(text).execute(services.database.queries)).rows;
-  return { services, log, run, target, keeper: await signUp(target) };
+  async function onDisk() {
+    const names = (await readdir(config.dataDir)).filter((name) => name.includes('sqlite'));
+    const read = (name: string) => readFile(join(config.dataDir, name), 'latin1');
+    return (await Promise.all(names.map(read))).join();
+  }
+  return { services, log, run, onDisk, target, keeper: await signUp(target) };
 }
 
 const DISK_FULL = { status: 507, json: { message: expect.stringContaining('disk') } };
@@ -122,14 +127,29 @@ test('each step of deleting an account reads a range of an index', async () => {
   }
 });
 
+test('a deleted account’s words leave the disk at once, or when an export has ended', async () => {
+  const { services, onDisk, target } = await openedUp();
+  async function deleteAccountWith(notes: string) {
+    const { send, request, bonsaiId } = await signUp(target);
+    await send(times(100, () => create('records', aRecord({ bonsaiId, notes }))));
+    expect((await request('DELETE /account')).status).toBe(204);
+  }
+  const isOnDisk = async (words: string) => (await onDisk()).includes(words);
+  await deleteAccountWith('Root rot');
+  expect(await isOnDisk('Root rot')).toBe(false);
+
+  await services.database.readLong(async (reader) => {
+    await reader.selectFrom('accounts').select('id').execute();
+    await deleteAccountWith('Spider mites');
+    expect(await isOnDisk('Spider mites')).toBe(true);
+  });
+  await expect.poll(() => isOnDisk('Spider mites'), { timeout: 10_000 }).toBe(false);
+});
+
 test('passwords, tokens and codes are stored only as hashes', async () => {
-  const { keeper, services, target, log } = await openedUp();
+  const { keeper, onDisk, target, log } = await openedUp();
   await call(target, 'POST /auth/reset', { body: keeper.credentials });
-  const { dataDir } = services.config;
-  const names = (await readdir(dataDir)).filter((name) => name.includes('sqlite'));
-  const stored = (
-    await Promise.all(names.map((name) => readFile(join(dataDir, name), 'latin1')))
-  ).join();
+  const stored = await onDisk();
   expect(stored).toContain('$argon2id$');
   const secrets = [
     keeper.credentials.password,

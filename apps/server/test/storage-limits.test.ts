@@ -58,13 +58,23 @@ describe.each(STACKS)('$name', ({ start }) => {
   });
 });
 
-/** A file system of 48 MB, where this user may mount one. */
+const DISK_MIB = 96;
+/** More than the spare room, so that giving that up leaves the disk full. */
+const DISK_RESERVE_MB = '40';
+
+/** A small file system, where this user may mount one. */
 async function smallDisk(): Promise<string | undefined> {
   const folder = await scratchFolder();
-  const mounted = spawnSync('mount', ['-t', 'tmpfs', '-o', 'size=48m', 'tmpfs', folder]);
+  const mounted = spawnSync('mount', ['-t', 'tmpfs', '-o', `size=${DISK_MIB}m`, 'tmpfs', folder]);
   if (mounted.status !== 0) return undefined;
   onTestFinished(() => void spawnSync('umount', [folder]));
   return folder;
+}
+
+async function fillUp(folder: string) {
+  const filler = join(folder, 'filler');
+  await expect(writeFile(filler, Buffer.alloc(DISK_MIB * 2 ** 20))).rejects.toThrow('ENOSPC');
+  return filler;
 }
 
 async function expectReadingSigningInAndDeleting(
@@ -94,21 +104,35 @@ test('they work on a disk that an account has filled, and then another program',
   skip,
 }) => {
   const DATA_DIR = (await smallDisk()) ?? skip('This user cannot mount a small file system');
-  const stack = await forThisTest(startEmbedded({ DATA_DIR, DISK_RESERVE_MB: '16' }));
+  const stack = await forThisTest(startEmbedded({ DATA_DIR, DISK_RESERVE_MB }));
   const [greedy, first, second] = [await signUp(stack), await signUp(stack), await signUp(stack)];
   const file = await noise(1000, 1000).png().toBuffer();
-  const photos = times(10, () => aPhoto({ bonsaiId: greedy.bonsaiId }));
+  const photos = times(30, () => aPhoto({ bonsaiId: greedy.bonsaiId }));
   await greedy.send(photos.map((photo) => create('photos', photo)));
   const statuses = [];
   for (const { id } of photos) statuses.push((await greedy.upload(id, file)).status);
   expect([...new Set(statuses)]).toEqual([200, 507]);
   await expectReadingSigningInAndDeleting(stack, first);
 
-  const filler = join(DATA_DIR, 'filler');
-  await expect(writeFile(filler, Buffer.alloc(48 * 2 ** 20))).rejects.toThrow('ENOSPC');
+  const filler = await fillUp(DATA_DIR);
   await expectReadingSigningInAndDeleting(stack, second);
   expect((await greedy.request('DELETE /account')).status).toBe(204);
   await rm(filler);
   await (await signUp(stack)).addPhoto(file);
   expect((await call(stack, 'GET /health')).json).toEqual({ status: 'ok' });
 });
+
+test.for([1000, 25_000])(
+  'deletes go on for as long as needed on a full disk, with %i records in the journal',
+  async (count, { skip }) => {
+    const DATA_DIR = (await smallDisk()) ?? skip('This user cannot mount a small file system');
+    const stack = await forThisTest(startEmbedded({ DATA_DIR, DISK_RESERVE_MB }));
+    const keeper = await signUp(stack);
+    const records = times(count, () => aRecord({ bonsaiId: keeper.bonsaiId }));
+    await keeper.send(records.map((record) => create('records', record)));
+    await fillUp(DATA_DIR);
+    for (const record of records.slice(0, 1000)) await keeper.send([remove('records', record)]);
+    await stack.restart();
+    await expectReadingSigningInAndDeleting(stack, keeper);
+  },
+);

@@ -57,6 +57,7 @@ export async function eraseRows(database: Database, account: number): Promise<vo
   for (const [table, columns] of Object.entries(KEYS)) {
     await eraseTable(database, account, table, columns);
   }
+  await database.scrub?.();
 }
 
 /** Finishes the deletions that were cut short. */

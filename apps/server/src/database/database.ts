@@ -43,6 +43,8 @@ export interface Database {
   readLong<Result>(work: Work<Result>): Promise<Result>;
   /** Resolves once the work is on disk. It may be run twice, so it must do nothing but queries. */
   write<Result>(work: Work<Result>): Promise<Result>;
+  /** Leaves no copy of a deleted row in the database's files, where those are ours. */
+  scrub?(): Promise<void>;
 }
 
 /** The database or a transaction, with the phrases of the database that it runs on. */

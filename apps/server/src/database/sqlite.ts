@@ -4,6 +4,7 @@ import { makeDatabasePrivate } from '../private-files';
 import type { Database, Dialect } from './database';
 import type { Queries, Schema } from './schema';
 import { sharedCommit } from './shared-commit';
+import { emptyJournal, limitJournal } from './sqlite-journal';
 
 const dialect: Dialect = {
   serialKey: sql`integer primary key autoincrement`,
@@ -55,9 +56,7 @@ export function openSqlite(path: string): Database {
   file.pragma('secure_delete = ON');
   // A statement of many rows keeps an undo log, which would otherwise go to a temporary file.
   file.pragma('temp_store = MEMORY');
-  // In pages. Fewer make large batches wait for checkpoints. More keep the journal growing for
-  // thousands of saves after a start, and a file that grows is slower to flush.
-  file.pragma('wal_autocheckpoint = 2000');
+  limitJournal(file);
   const queries = queriesOn(file);
   return {
     queries,
@@ -71,5 +70,6 @@ export function openSqlite(path: string): Database {
         .finally(() => reader.destroy());
     },
     write: sharedCommit(queries),
+    scrub: () => emptyJournal(file, queries),
   };
 }

@@ -4,10 +4,14 @@ import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { Refusal } from '@bonsai/domain';
 import { sql } from 'kysely';
+import { JOURNAL_BYTES } from '../database/sqlite-journal';
 import type { Services } from '../services';
 
-/** A file that is given up when something else has used up the reserve as well. */
-const SPARE_BYTES = 8 * 2 ** 20;
+/**
+ * A file that is given up when something else has used up the reserve as well. The journal must fit into
+ * its room, or it could never start over.
+ */
+const SPARE_BYTES = 1.5 * JOURNAL_BYTES;
 const spareIn = (dataDir: string): string => join(dataDir, 'spare-room');
 
 export const diskFull = (): Refusal =>
