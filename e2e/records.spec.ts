@@ -90,6 +90,7 @@ for (const { timezoneId, time } of [
       await phone.see('Date cannot be in the future');
       await phone.pick('Yesterday');
       await phone.tap('Record on 10 trees');
+      await phone.see('Watered · 10 trees · yesterday');
       await phone.tab('History');
       await expect
         .poll(() => phone.column(phone.button(/^(Pruned|Watered) ·/)))

@@ -1,5 +1,6 @@
 import { deleteWork, kindOfWork, type Changes, type Some, type TreeRecord } from '@bonsai/domain';
-import { dotted } from '@/core/format';
+import { dotted, nearDay } from '@/core/format';
+import { moment } from '@/services/device/moment';
 import { currentCollection } from '@/stores/collection';
 import { readGroup } from '@/stores/record-groups';
 import { commitEntryDeletion } from '../properties/delete-entries';
@@ -7,11 +8,13 @@ import { commit, onTrees, type MakeWrites } from '../saving/commit';
 import { whoOf } from '../tree-names/name-trees';
 import { offersAfter, workIn } from '../todos/offers-after-work';
 
-/** "Watered · 22 trees". */
+/** "Watered · 22 trees", and the day unless that is today. */
 function workLabel(changes: Changes): string {
   const [first] = workIn(changes);
   const done = first ? kindOfWork(first, currentCollection().kinds).done : 'Recorded';
-  return dotted(done, whoOf(changes.treeIds));
+  const { today } = moment();
+  const day = first && first.date !== today && nearDay(first.date, today);
+  return dotted(done, whoOf(changes.treeIds), day);
 }
 
 /** Saves new work. The bar offers what may follow from it. */
@@ -23,5 +26,5 @@ export async function deleteGroup(records: Some<TreeRecord>): Promise<void> {
   const label = 'Record deleted';
   if (records[0].type === 'propertyChange') return commitEntryDeletion(label, records);
   const group = await readGroup(records);
-  await commit(onTrees(label), (view, moment) => deleteWork(group, view, moment));
+  await commit(onTrees(label), (view, now) => deleteWork(group, view, now));
 }
