@@ -32,6 +32,13 @@ function roughDuration(days: number): string {
     : count(Math.round(days / 365.25), 'year');
 }
 
+/** Leaves out each mark that would be drawn over its neighbour. */
+function spacedOut(xs: readonly number[]): number[] {
+  const kept: number[] = [];
+  for (const x of xs) if (kept.every((other) => Math.abs(x - other) >= MARK)) kept.push(x);
+  return kept;
+}
+
 function Figure({ children }: { children: string }): ReactNode {
   return (
     <Text kind="figure" colour="secondary" centred>
@@ -133,7 +140,7 @@ export function GrowthChart({ treeId, label, unit, points }: Props): ReactNode {
             </View>
             {marked.map(({ kind, xs }) => (
               <View key={kind} style={{ height: MARK + 2 }}>
-                {xs.map((x) => (
+                {spacedOut(xs).map((x) => (
                   <View key={x} style={{ position: 'absolute', left: x - MARK / 2 }}>
                     <Icon name={kind} size={MARK} colour="bark" />
                   </View>
