@@ -36,7 +36,7 @@ export function FormInput({ name, label, style, ...rest }: InputProps): ReactNod
     style: [
       styles.box,
       styles.text,
-      rest.multiline && styles.multiline,
+      rest.multiline && [styles.multiline, styles.growsWithText],
       fieldState.invalid && styles.invalid,
       style,
     ],

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { RADIUS, SIZE, SPACE, themedStyles, TYPE } from '@/core/theme';
 
 export const useInputStyles = themedStyles((palette) => ({
@@ -18,6 +19,8 @@ export const useInputStyles = themedStyles((palette) => ({
     lineHeight: TYPE.body.lineHeight,
     textAlignVertical: 'top',
   },
+  // On a phone it does so unasked.
+  growsWithText: Platform.select<object>({ web: { fieldSizing: 'content' }, default: {} }),
   invalid: { borderColor: palette.danger },
   picker: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingVertical: SPACE.xs },
   grow: { flex: 1 },

@@ -87,7 +87,8 @@ const useStyles = themedStyles((palette) => ({
   noPhoto: { width: '100%', height: 120 },
   thumbTarget: { padding: SPACE.s, paddingRight: SPACE.m },
   thumb: { width: 72, height: 80, borderRadius: RADIUS.chip },
-  main: { flex: 1, paddingVertical: SPACE.s },
+  // A name in a right-to-left script would otherwise stand apart from the lines under it.
+  main: { flex: 1, alignItems: 'flex-start', paddingVertical: SPACE.s, paddingRight: SPACE.xs },
   underPhoto: { paddingLeft: SPACE.l, paddingVertical: SPACE.m },
   controls: { width: SIZE.touch, alignItems: 'center' },
   record: {
