@@ -17,13 +17,13 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { Gone } from '@/components/Gone';
 import { Reading } from '@/components/Reading';
 import { closeScreens } from '@/components/Screen';
-import { count } from '@/core/format';
 import { useToday } from '@/core/use-today';
 import { useFirstRead } from '@/stores/history';
 import { readCorrection, type Correction } from '@/stores/record-groups';
 import { commit, onTrees } from '../saving/commit';
 import type { RecordEditAddress } from '../navigation/destinations';
 import { useListedIds } from '../navigation/listed-ids';
+import { useTreeCount } from '../tree-names/name-trees';
 import { usePottingForm } from './use-potting-form';
 import { WorkFields } from './WorkFields';
 
@@ -37,6 +37,7 @@ function RecordEdit({
   const { type, kindId, date, notes, details } = first;
   const potting = usePottingForm(group.records);
   const treeIds = treeIdsOf(group.records);
+  const trees = useTreeCount(treeIds);
   const opened = {
     type: type as WorkType,
     kindId,
@@ -61,7 +62,7 @@ function RecordEdit({
     <FormScreen
       title="Edit record"
       form={form}
-      button={`Save on ${count(treeIds.length, 'tree')}`}
+      button={`Save on ${trees}`}
       save={async (work) => {
         await commit(onTrees('Record changed'), (view, moment) =>
           editRecords(group, work, leaveBatch, view, moment),

@@ -13,11 +13,11 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormScreen } from '@/components/form/FormScreen';
-import { count } from '@/core/format';
 import { useToday } from '@/core/use-today';
 import { useCollection } from '@/stores/collection';
 import { chosenTreesRoute } from '../navigation/chosen-trees-route';
 import type { Chosen } from '../navigation/destinations';
+import { useTreeCount } from '../tree-names/name-trees';
 import { commitWork } from './record-work';
 import { usePottingForm } from './use-potting-form';
 import { WorkFields } from './WorkFields';
@@ -26,6 +26,7 @@ function NewRecord({ treeIds, onSaved }: Chosen): ReactNode {
   const params = useLocalSearchParams<{ type?: string; day?: string; todo?: string }>();
   const { type = '', day = '' } = params;
   const todo = useCollection((view) => view.openTodos.get(params.todo ?? ''));
+  const trees = useTreeCount(treeIds);
   const today = useToday();
   const potting = usePottingForm();
   const form = useForm<WorkTexts, unknown, Work>({
@@ -43,7 +44,7 @@ function NewRecord({ treeIds, onSaved }: Chosen): ReactNode {
     <FormScreen
       title="Add record"
       form={form}
-      button={`Record on ${count(treeIds.length, 'tree')}`}
+      button={`Record on ${trees}`}
       save={async (work) => {
         await commitWork((view, moment) =>
           todo

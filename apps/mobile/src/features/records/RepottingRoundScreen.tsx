@@ -17,7 +17,6 @@ import { TextField } from '@/components/form/TextField';
 import { Gone } from '@/components/Gone';
 import { Reading } from '@/components/Reading';
 import { Meta } from '@/components/Text';
-import { count } from '@/core/format';
 import { useKinds } from '@/stores/collection';
 import { useFirstRead } from '@/stores/history';
 import { readCorrection } from '@/stores/record-groups';
@@ -27,6 +26,7 @@ import type { BatchAddress, Chosen } from '../navigation/destinations';
 import { useListedIds } from '../navigation/listed-ids';
 import { Round } from '../properties/Round';
 import { commit, onTrees } from '../saving/commit';
+import { useTreeCount } from '../tree-names/name-trees';
 import { DetailFields } from './DetailFields';
 import { commitWork } from './record-work';
 import { usePottingForm } from './use-potting-form';
@@ -65,6 +65,7 @@ function PotsRound({ treeIds, save, ...round }: Props): ReactNode {
 
 function RepottingRound({ treeIds, onSaved }: Chosen): ReactNode {
   const kind = kindByKey('repot', useKinds());
+  const trees = useTreeCount(treeIds);
   const remarks = {
     schema: remarksSchema(kind.type),
     opened: { details: detailFormTexts(), notes: '' },
@@ -78,7 +79,7 @@ function RepottingRound({ treeIds, onSaved }: Chosen): ReactNode {
   return (
     <PotsRound
       title="Repotting round"
-      button={`Repot ${count(treeIds.length, 'tree')}`}
+      button={`Repot ${trees}`}
       treeIds={treeIds}
       remarks={remarks}
       save={async (repot) => {
@@ -94,10 +95,11 @@ export const RepottingRoundScreen = chosenTreesRoute(RepottingRound);
 function NewPots({ group }: { group: RecordGroup }): ReactNode {
   const [{ kindId, date }] = group.records;
   const treeIds = treeIdsOf(group.records);
+  const trees = useTreeCount(treeIds);
   return (
     <PotsRound
       title={treeIds.length > 1 ? 'New pots' : 'New pot'}
-      button={`Save on ${count(treeIds.length, 'tree')}`}
+      button={`Save on ${trees}`}
       treeIds={treeIds}
       fixedDay={date}
       save={(repot) =>

@@ -20,18 +20,19 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { FormScroll } from '@/components/form/FormScroll';
 import { TextField } from '@/components/form/TextField';
 import { Gone } from '@/components/Gone';
-import { count } from '@/core/format';
 import { useToday } from '@/core/use-today';
 import { currentCollection, useKinds } from '@/stores/collection';
 import { commit, onTrees } from '../saving/commit';
 import { chosenTreesRoute } from '../navigation/chosen-trees-route';
 import type { Chosen } from '../navigation/destinations';
 import { useListedIds } from '../navigation/listed-ids';
+import { useTreeCount } from '../tree-names/name-trees';
 import { TreeNames } from '../tree-names/TreeNames';
 import { TypeField } from '../kinds/TypeField';
 import { RepeatFields } from './RepeatFields';
 
 function TodoForm({ treeIds, todos, onSaved }: Chosen & { todos?: readonly Todo[] }): ReactNode {
+  const trees = useTreeCount(treeIds);
   const today = useToday();
   const { day = '' } = useLocalSearchParams<{ day?: string }>();
   const opened = todos?.[0];
@@ -45,7 +46,7 @@ function TodoForm({ treeIds, todos, onSaved }: Chosen & { todos?: readonly Todo[
     <FormScreen
       title={todos ? 'Edit to-do' : 'Add to-do'}
       form={form}
-      button={`${todos ? 'Save' : 'Plan'} for ${count(treeIds.length, 'tree')}`}
+      button={`${todos ? 'Save' : 'Plan'} for ${trees}`}
       save={async (plan) => {
         await commit(
           onTrees(`${todos ? 'Changed' : 'Planned'}: ${titleOf(plan, kinds)}`),

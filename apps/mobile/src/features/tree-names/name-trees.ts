@@ -27,3 +27,8 @@ export function whoOf(treeIds: readonly string[]): string {
 export function useWho(treeIds: readonly string[]): string {
   return useCollection((view) => nameTrees(treeIds, view));
 }
+
+/** "12 trees", for a form's button. It leaves out those that are deleted while the form is open. */
+export function useTreeCount(treeIds: readonly string[]): string {
+  return useCollection(({ trees }) => count(treeIds.filter((id) => trees.has(id)).length, 'tree'));
+}

@@ -66,6 +66,7 @@ export function SheetTicks(sheet: OpenSheet): ReactNode {
   const isLastPart =
     tickedIds.length === lastPart?.length && lastPart.every((id) => tickedIds.includes(id));
   const allTicked = tickedIds.length === shown.length;
+  if (all.length === 0) return null;
   return (
     <>
       <TreeFilterChips trees={all} filter={filter} onChange={narrow}>

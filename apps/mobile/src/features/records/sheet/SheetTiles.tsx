@@ -31,8 +31,9 @@ import { useSheetTrees, type OpenSheet } from './sheet-choice';
 const DAYS_AGO = ['Today', 'Yesterday'];
 
 function coverage(ticked: number, all: number): string {
-  if (all === 1) return 'One tap records it';
+  if (all === 0) return 'Deleted on another device';
   if (ticked === 0) return 'Tick at least one tree';
+  if (all === 1) return 'One tap records it';
   return ticked === all ? `All ${all} trees` : `${ticked} of ${count(all, 'tree')}`;
 }
 
@@ -59,7 +60,7 @@ export function SheetTiles(sheet: OpenSheet & { isPicked: boolean }): ReactNode 
   const kinds = useKinds();
   const { all, tickedIds: treeIds } = useSheetTrees(sheet);
   const [daysAgo, setDaysAgo] = useState(0);
-  const none = all.length > 0 && treeIds.length === 0;
+  const none = treeIds.length === 0;
 
   const onSaved = (): void => {
     const savedAtMs = instantOf(moment().now);
@@ -79,9 +80,7 @@ export function SheetTiles(sheet: OpenSheet & { isPicked: boolean }): ReactNode 
     if (missingDetail({ type, kindId })) return openForm(kind.key);
     await commitWork((view, now) => {
       const date = addDays(now.today, -daysAgo);
-      // A tree that was deleted meanwhile is still named, so that the refusal says why.
-      const ids = all.length > 0 ? treeIds : sheet.treeIds;
-      return recordWork(ids, { type, kindId, details, date }, view, now);
+      return recordWork(treeIds, { type, kindId, details, date }, view, now);
     });
     onSaved();
   };
@@ -89,7 +88,7 @@ export function SheetTiles(sheet: OpenSheet & { isPicked: boolean }): ReactNode 
     <Column style={{ paddingHorizontal: SPACE.l }}>
       <Row wrap style={{ justifyContent: 'space-between' }}>
         <Text kind="label" role="status">
-          {coverage(treeIds.length, sheet.treeIds.length === 1 ? 1 : all.length)}
+          {coverage(treeIds.length, all.length)}
         </Text>
         <Row gap="s" role="radiogroup" aria-label="Day">
           {DAYS_AGO.map((label, days) => (
