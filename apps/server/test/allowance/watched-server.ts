@@ -5,7 +5,7 @@ import { create } from '@bonsai/domain';
 import { expect } from 'vitest';
 import type { ServerProcess } from '../../../../tests/support/command';
 import { startPackaged } from '../../../../tests/support/packaged';
-import { aRecord, newId } from '../../../../tests/support/rows';
+import { aRecord } from '../../../../tests/support/rows';
 import { sharedStorage, tempFolder } from '../../../../tests/support/stacks';
 import { signUp, type Target } from '../client';
 
