@@ -19,6 +19,8 @@ export async function startServer(
   { now = Date.now, log = console.log }: Partial<Surroundings> = {},
 ): Promise<RunningServer> {
   const services = await openServices(config, { now, log });
+  // A server that was killed may have left a deleted account in the journal.
+  await services.database.scrub?.();
   const app = buildApp(services);
 
   const tidy = (): Promise<void> =>

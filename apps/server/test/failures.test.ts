@@ -1,13 +1,14 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { cp, readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { create, remove, update } from '@bonsai/domain';
 import { CompiledQuery, sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { aGarden, aPicture, aRecord, aTree } from '../../../tests/support/rows';
+import { startEmbedded } from '../../../tests/support/stacks';
 import { readConfig } from '../src/config';
 import { buildApp } from '../src/http/app';
 import { closeServices, openServices } from '../src/services';
-import { call, scratchFolder, signUp, times } from './client';
+import { call, forThisTest, scratchFolder, signUp, times } from './client';
 
 async function openedUp() {
   const log: string[] = [];
@@ -18,9 +19,9 @@ async function openedUp() {
   onTestFinished(() => app.close().then(() => closeServices(services)));
   const target = { url: () => url };
   const run = async (text: string) => (await sql.raw(text).execute(services.database.queries)).rows;
-  async function onDisk() {
-    const names = (await readdir(config.dataDir)).filter((name) => name.includes('sqlite'));
-    const read = (name: string) => readFile(join(config.dataDir, name), 'latin1');
+  async function onDisk(folder = config.dataDir) {
+    const names = (await readdir(folder)).filter((name) => name.includes('sqlite'));
+    const read = (name: string) => readFile(join(folder, name), 'latin1');
     return (await Promise.all(names.map(read))).join();
   }
   return { services, log, run, onDisk, target, keeper: await signUp(target) };
@@ -127,23 +128,28 @@ test('each step of deleting an account reads a range of an index', async () => {
   }
 });
 
-test('a deleted account’s words leave the disk at once, or when an export has ended', async () => {
+test('a deleted account’s words leave the disk at once, or else after an export or a kill', async () => {
   const { services, onDisk, target } = await openedUp();
   async function deleteAccountWith(notes: string) {
     const { send, request, bonsaiId } = await signUp(target);
     await send(times(100, () => create('records', aRecord({ bonsaiId, notes }))));
     expect((await request('DELETE /account')).status).toBe(204);
   }
-  const isOnDisk = async (words: string) => (await onDisk()).includes(words);
+  const isOnDisk = async (words: string, folder?: string) => (await onDisk(folder)).includes(words);
   await deleteAccountWith('Root rot');
   expect(await isOnDisk('Root rot')).toBe(false);
 
+  const asIfKilled = await scratchFolder();
   await services.database.readLong(async (reader) => {
     await reader.selectFrom('accounts').select('id').execute();
     await deleteAccountWith('Spider mites');
-    expect(await isOnDisk('Spider mites')).toBe(true);
+    await cp(services.config.dataDir, asIfKilled, { recursive: true });
   });
-  await expect.poll(() => isOnDisk('Spider mites'), { timeout: 10_000 }).toBe(false);
+  await expect.poll(() => isOnDisk('Spider mites'), { timeout: 30_000 }).toBe(false);
+
+  expect(await isOnDisk('Spider mites', asIfKilled)).toBe(true);
+  await forThisTest(startEmbedded({ DATA_DIR: asIfKilled }));
+  expect(await isOnDisk('Spider mites', asIfKilled)).toBe(false);
 });
 
 test('passwords, tokens and codes are stored only as hashes', async () => {

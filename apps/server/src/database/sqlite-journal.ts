@@ -7,7 +7,7 @@ import type { Queries } from './schema';
  */
 export const JOURNAL_BYTES = 16 * 2 ** 20;
 
-const RETRY_MS = 1000;
+const RETRY_MS = 5000;
 
 export function limitJournal(file: Sqlite.Database): void {
   const pageBytes = Number(file.pragma('page_size', { simple: true }));
@@ -25,9 +25,11 @@ function tryToEmpty(file: Sqlite.Database): boolean {
   }
 }
 
-/** Empties the journal now, or once no export or backup is reading from it. */
+/** Empties the journal now, or else once no export or backup reads it and the disk has room. */
 export async function emptyJournal(file: Sqlite.Database, queries: Queries): Promise<void> {
-  if (await queries.connection().execute(() => Promise.resolve(tryToEmpty(file)))) return;
-  // This fails once the database is closed, which empties the journal too.
-  setTimeout(() => void emptyJournal(file, queries).catch(() => undefined), RETRY_MS).unref();
+  const isEmpty = await queries
+    .connection()
+    .execute(() => Promise.resolve(tryToEmpty(file)))
+    .catch(() => false);
+  if (!isEmpty && file.open) setTimeout(() => void emptyJournal(file, queries), RETRY_MS).unref();
 }
