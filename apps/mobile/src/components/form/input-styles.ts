@@ -19,8 +19,8 @@ export const useInputStyles = themedStyles((palette) => ({
     lineHeight: TYPE.body.lineHeight,
     textAlignVertical: 'top',
   },
-  // On a phone it does so unasked.
-  growsWithText: Platform.select<object>({ web: { fieldSizing: 'content' }, default: {} }),
+  // Only so far that its error stays in view. A phone's field grows unasked.
+  growsWithText: { maxHeight: 280, ...(Platform.OS === 'web' && { fieldSizing: 'content' }) },
   invalid: { borderColor: palette.danger },
   picker: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingVertical: SPACE.xs },
   grow: { flex: 1 },

@@ -48,6 +48,7 @@ export function BatchTreesEditor({
   const named = [...trees.values()]
     .filter((tree) => open.has(tree) || inBatch.has(tree.id))
     .sort(byName);
+  const tickedCount = named.filter(({ id }) => ticked.has(id)).length;
   useDismissKey(onDone);
 
   const save = async (): Promise<void> => {
@@ -66,8 +67,8 @@ export function BatchTreesEditor({
       leading={<IconButton icon="close" label="Cancel" onPress={onDone} />}
       footer={
         <Button
-          label={`Save on ${count(ticked.size, 'tree')}`}
-          disabled={ticked.size === 0}
+          label={`Save on ${count(tickedCount, 'tree')}`}
+          disabled={tickedCount === 0}
           onPress={() => attempt(save)}
         />
       }

@@ -8,7 +8,7 @@ import { closeSheet, openSheet } from '@/components/overlay/overlays';
 import { attempt } from '@/components/overlay/toast';
 import { count } from '@/core/format';
 import { toggled } from '@/core/toggled';
-import { currentCollection } from '@/stores/collection';
+import { currentCollection, useCollection } from '@/stores/collection';
 import { useWalkedTrees } from '@/stores/walked-trees';
 import { askAndAction } from './action-todos';
 
@@ -33,11 +33,17 @@ function TreeTicks({ todos, ticks }: Props): ReactNode {
 
 function DoneButton({ todos, ticks }: Props): ReactNode {
   const { treeIds } = useStore(ticks);
-  const [first, ...rest] = todos.filter(({ bonsaiId }) => treeIds.has(bonsaiId));
+  const trees = useCollection((view) => view.trees);
+  const done = todos.filter(({ bonsaiId }) => treeIds.has(bonsaiId) && trees.has(bonsaiId));
+  const [first, ...rest] = done;
   return (
     <Column padded>
       <Button
-        label={first ? `Done on ${count(treeIds.size, 'tree')}` : 'Tick the trees that are done'}
+        label={
+          first
+            ? `Done on ${count(treeIdsOf(done).length, 'tree')}`
+            : 'Tick the trees that are done'
+        }
         disabled={!first}
         onPress={() => {
           if (first && closeSheet()) attempt(() => askAndAction([first, ...rest]));

@@ -101,10 +101,12 @@ export function SheetTiles(sheet: OpenSheet & { isPicked: boolean }): ReactNode 
           ))}
         </Row>
       </Row>
-      <RecentEntries
-        treeIds={sheet.treeIds}
-        onChoose={(kind, details) => attempt(() => record(kind, details))}
-      />
+      {all.length > 0 && (
+        <RecentEntries
+          treeIds={sheet.treeIds}
+          onChoose={(kind, details) => attempt(() => record(kind, details))}
+        />
+      )}
       <Column style={{ paddingTop: SPACE.xs }}>
         <TileGrid>
           {shownKinds(kinds).map((kind) => (
