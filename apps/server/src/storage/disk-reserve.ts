@@ -12,6 +12,7 @@ import type { Services } from '../services';
  * its room, or it could never start over.
  */
 const SPARE_BYTES = 1.5 * JOURNAL_BYTES;
+const PIECE_BYTES = 2 ** 20;
 const spareIn = (dataDir: string): string => join(dataDir, 'spare-room');
 
 export const diskFull = (): Refusal =>
@@ -53,12 +54,18 @@ export function giveUpSpareRoomIfFull({ config: { dataDir, databaseUrl } }: Serv
   if (!databaseUrl && freeBytes(dataDir) < SPARE_BYTES) rmSync(spareIn(dataDir), { force: true });
 }
 
+/** Zeros would take no room on a file system that compresses. Small pieces take little memory. */
+function* noise(bytes: number): Generator<Buffer> {
+  for (let left = bytes; left > 0; left -= PIECE_BYTES) {
+    yield randomBytes(Math.min(left, PIECE_BYTES));
+  }
+}
+
 export async function keepSpareRoom({ config }: Services): Promise<void> {
   const { dataDir, databaseUrl, diskReserveBytes } = config;
   if (databaseUrl || freeBytes(dataDir) < diskReserveBytes + 2 * SPARE_BYTES) return;
   const path = spareIn(dataDir);
   if ((await stat(path).catch(() => undefined))?.size === SPARE_BYTES) return;
   await rm(path, { force: true });
-  // Zeros would take no room on a file system that compresses.
-  await writeFile(path, randomBytes(SPARE_BYTES), { mode: 0o600 });
+  await writeFile(path, noise(SPARE_BYTES), { mode: 0o600 });
 }
