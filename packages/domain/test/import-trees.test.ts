@@ -128,11 +128,35 @@ test('a column that loses its role to another is kept as an own property', async
 test('where the column cannot tell day from month, it asks', async () => {
   const rows = 'Name|Acquired\nA|01/01/2020\nB|03/04/2020';
   expect(await world.plan(rows)).toMatchObject({
-    dayQuestion: { meanings: { 'day-first': '2020-04-03', 'month-first': '2020-03-04' } },
+    dayQuestion: {
+      meanings: [
+        { order: 'day-first', day: '2020-04-03' },
+        { order: 'month-first', day: '2020-03-04' },
+      ],
+    },
     keptAsText: [{ row: 3 }],
   });
   await world.import(rows, { dayOrder: 'month-first' });
   expect(world.named('B').acquiredOn).toBe('2020-03-04');
+});
+
+test('a short year may come first, so it asks that too, and only where it matters', async () => {
+  const rows = 'Name|Acquired\nA|22/03/22\nB|22/03/14';
+  expect((await world.plan(rows)).dayQuestion).toMatchObject({
+    cell: '22/03/14',
+    meanings: [{ day: '2014-03-22' }, { day: '2022-03-14' }],
+  });
+  await world.import(rows, { dayOrder: 'year-first' });
+  expect(world.named('B').acquiredOn).toBe('2022-03-14');
+  const same = await world.plan('Name|Acquired\nC|4/4/2020\nD|2020-03-04\nE|2015');
+  expect(same).toMatchObject({ dayQuestion: undefined, keptAsText: [] });
+});
+
+test('in a column that mixes orders, the answer moves no day that has one meaning', async () => {
+  const rows = 'Name|Acquired\nA|25/4/2020\nB|4/26/2020\nC|3/4/2020';
+  await world.import(rows, { dayOrder: 'day-first' });
+  const days = world.rows('bonsai').map(({ acquiredOn }) => acquiredOn);
+  expect(days).toEqual(['2020-04-25', '2020-04-26', '2020-04-03']);
 });
 
 test('the same sheet again adds only its new rows, however the trees or the sheet were edited', async () => {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import {
   addDays,
-  dayOrderOf,
+  dayOrdersOf,
   daysBetween,
   decimalMarkOf,
   instantOf,
@@ -175,14 +175,18 @@ describe('days', () => {
   });
 
   test('the whole column settles day and month', () => {
-    const order = (...cells: string[]) => dayOrderOf(cells, TODAY);
-    expect(order('3/4/2020', '?', '25/4/2020')).toBe('day-first');
-    expect(order('3/4/2020', '4/25/2020')).toBe('month-first');
-    expect(order('3/4/2020', '5/6/2020')).toBe('unknown');
-    expect(order('3/4/2020', '25/4/2020', '4/25/2020')).toBe('unknown');
-    expect(order('2020-03-04', '4/4/2020', '2015')).toBe('either');
+    const orders = (...cells: string[]) => dayOrdersOf(cells, TODAY);
+    const all = ['day-first', 'month-first', 'year-first'];
+    expect(orders('3/4/2020', '?', '25/4/2020')).toEqual(['day-first']);
+    expect(orders('3/4/2020', '4/25/2020')).toEqual(['month-first']);
+    expect(orders('3/4/2020', '5/6/2020')).toEqual(['day-first', 'month-first']);
+    expect(orders('3/4/2020', '25/4/2020', '4/25/2020')).toEqual(all);
+    expect(orders('2020-03-04', '2015')).toEqual(all);
+    expect(orders('22/03/14', '21/04/20')).toEqual(['day-first', 'year-first']);
+    expect(orders('22/03/14', '30/04/20')).toEqual(['day-first']);
+    expect(orders('22/03/14', '98/04/20')).toEqual(['year-first']);
     expect(read('3/4/2020')).toEqual({ problem: 'Date could be 2020-04-03 or 2020-03-04' });
-    expect(readWrittenDay('3/4/2020', 'Date', TODAY, 'month-first')).toMatchObject({
+    expect(readWrittenDay('3/4/2020', 'Date', TODAY, ['month-first'])).toMatchObject({
       value: { day: '2020-03-04' },
     });
   });

@@ -5,7 +5,10 @@ import { questionYear, yearEndingIn } from './typed-field';
 import { readNumber, type Reading } from './typed-number';
 import { plainText } from './typed-text';
 
-export type DayOrder = 'day-first' | 'month-first';
+const DAY_ORDERS = ['day-first', 'month-first', 'year-first'] as const;
+export type DayOrder = (typeof DAY_ORDERS)[number];
+
+const YEAR_LAST: readonly DayOrder[] = ['day-first', 'month-first'];
 
 export interface WrittenDay {
   /** The first day of the month or the year, where no more was written. */
@@ -64,78 +67,91 @@ function writtenDayOf(
   return isDay(day) ? { day, precision } : undefined;
 }
 
-const inEitherOrder = (written?: WrittenDay): Meanings => ({
+const inAnyOrder = (written?: WrittenDay): Meanings => ({
   'day-first': written,
   'month-first': written,
+  'year-first': written,
 });
 
-/** What a text means if days come before months, and what it means if they come after. */
+/** What a text means in each order of its day, month and year. */
 function meaningsOf(typed: string, today: Day): Meanings {
-  if (typed.length > LIMITS.shortText) return inEitherOrder();
+  if (typed.length > LIMITS.shortText) return inAnyOrder();
   const text = plainText(typed).replace(TIME, ' ').trim();
   // A spreadsheet stores a day as a count, which shows when its cell has lost its format.
   if (/^[2-5]\d{4}(\.\d+)?$/.test(text)) {
-    return inEitherOrder({ day: addDays(SPREADSHEET_EPOCH, parseInt(text, 10)), precision: 'day' });
+    return inAnyOrder({ day: addDays(SPREADSHEET_EPOCH, parseInt(text, 10)), precision: 'day' });
   }
   const words = (text.match(WORD) ?? []).map(monthNamed);
   const numbers = text.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3').match(/\d+/g) ?? [];
   const [first = '', second, third] = numbers;
-  if (words.includes(undefined) || numbers.length > 3) return inEitherOrder();
+  if (words.includes(undefined) || numbers.length > 3) return inAnyOrder();
   const isYearFirst = first.length === 4 || /[年년]/.test(text);
 
   // The last is the month, since a weekday such as the French "mar." can come before it.
   const month = words.filter(Boolean).pop()?.toString();
   if (month) {
     // "3-4 March 2020" is more than one day.
-    if (third !== undefined) return inEitherOrder();
-    if (isYearFirst) return inEitherOrder(writtenDayOf(today, first, month, second));
+    if (third !== undefined) return inAnyOrder();
+    if (isYearFirst) return inAnyOrder(writtenDayOf(today, first, month, second));
     // "March 14" has no year, and "Mar-14" could be either a day or a year.
-    return inEitherOrder(
-      second === undefined ? undefined : writtenDayOf(today, second, month, first),
-    );
+    return inAnyOrder(second === undefined ? undefined : writtenDayOf(today, second, month, first));
   }
-  if (isYearFirst) return inEitherOrder(writtenDayOf(today, first, second, third));
+  if (isYearFirst) return inAnyOrder(writtenDayOf(today, first, second, third));
   if (third === undefined) {
-    return inEitherOrder(second?.length === 4 ? writtenDayOf(today, second, first) : undefined);
+    return inAnyOrder(second?.length === 4 ? writtenDayOf(today, second, first) : undefined);
   }
+  // The 30 of "30/03/22" is a day, and not the year 1930.
+  const mayBeYear = Number(first) > 31 || 2000 + Number(first) <= yearOf(today) + 1;
   return {
     'day-first': writtenDayOf(today, third, second, first),
     'month-first': writtenDayOf(today, third, first, second),
+    'year-first':
+      mayBeYear && third.length <= 2 ? writtenDayOf(today, first, second, third) : undefined,
   };
 }
 
-/**
- * The order that a whole column shows. It is "unknown" when some cell depends on the order and the
- * column shows neither or both, and "either" when no cell depends on it.
- */
-export function dayOrderOf(cells: Iterable<string>, today: Day): DayOrder | 'either' | 'unknown' {
-  const shown = new Set<DayOrder>();
-  let dependsOnOrder = false;
-  for (const cell of new Set(cells)) {
-    const { 'day-first': dayFirst, 'month-first': monthFirst } = meaningsOf(cell, today);
-    if (dayFirst && monthFirst) dependsOnOrder ||= dayFirst.day !== monthFirst.day;
-    else if (dayFirst ?? monthFirst) shown.add(dayFirst ? 'day-first' : 'month-first');
+/** The orders in which a whole column can be read. A column that mixes them leaves all of them open. */
+export function dayOrdersOf(cells: Iterable<string>, today: Day): readonly DayOrder[] {
+  let fitting: readonly DayOrder[] = DAY_ORDERS;
+  for (const cell of cells) {
+    const meanings = meaningsOf(cell, today);
+    if (DAY_ORDERS.some((order) => meanings[order])) {
+      fitting = fitting.filter((order) => meanings[order]);
+    }
   }
-  const [order, other] = shown;
-  if (order && !other) return order;
-  return dependsOnOrder ? 'unknown' : 'either';
+  return fitting.length > 0 ? fitting : DAY_ORDERS;
 }
+
+export interface DayMeaning extends WrittenDay {
+  order: DayOrder;
+}
+
+/** What a text means in those of the orders that can read it. */
+export function dayMeanings(typed: string, today: Day, orders: readonly DayOrder[]): DayMeaning[] {
+  const meanings = meaningsOf(typed, today);
+  return orders.flatMap((order) => (meanings[order] ? { ...meanings[order], order } : []));
+}
+
+export const distinctDays = (meanings: readonly WrittenDay[]): Day[] => [
+  ...new Set(meanings.map(({ day }) => day)),
+];
 
 /** Reads a day as people and spreadsheets write it. A time is left out, and moves no day. */
 export function readWrittenDay(
   typed: string,
   label: string,
   today: Day,
-  order: DayOrder | 'either' | 'unknown' = 'unknown',
+  orders: readonly DayOrder[] = YEAR_LAST,
 ): Reading<WrittenDay> {
-  const meanings = meaningsOf(typed, today);
-  const { 'day-first': dayFirst, 'month-first': monthFirst } = meanings;
-  const value = dayFirst ?? monthFirst;
-  if (!value) return { problem: `${label} must be a calendar day with its year, such as ${today}` };
-  const problem = otherCalendar(yearOf(value.day), label, today);
+  const inOrder = dayMeanings(typed, today, orders);
+  // "4/25/2020" can mean only one day, even among days that come first.
+  const meanings = inOrder.length > 0 ? inOrder : dayMeanings(typed, today, YEAR_LAST);
+  if (!meanings[0]) {
+    return { problem: `${label} must be a calendar day with its year, such as ${today}` };
+  }
+  const [{ day, precision }, days] = [meanings[0], distinctDays(meanings)];
+  const problem = otherCalendar(yearOf(day), label, today);
   if (problem) return problem;
-  if (!dayFirst || !monthFirst || dayFirst.day === monthFirst.day) return { value };
-  if (order === 'day-first') return { value: dayFirst };
-  if (order === 'month-first') return { value: monthFirst };
-  return { problem: `${label} could be ${dayFirst.day} or ${monthFirst.day}` };
+  if (days.length === 1) return { value: { day, precision } };
+  return { problem: `${label} could be ${days.join(' or ')}` };
 }

@@ -1,7 +1,4 @@
-import { readWrittenDay, type DayOrder } from '../forms/typed-day';
-import { withoutDoubt } from '../forms/typed-text';
 import { NotPossible, type Collection, type Moment } from '../model/collection';
-import type { Day } from '../model/day';
 import { idsWithin } from '../model/ids-within';
 import { perTable, type Row, type Table, type TreeRecord } from '../model/rows';
 import { presentPoint } from '../model/timeline';
@@ -10,13 +7,8 @@ import type { RowProblem, SheetTable } from './find-table';
 import type { ImportChoices } from './guess-columns';
 import { planLog, type ReadRecords } from './plan-log';
 import { planTrees } from './plan-trees';
+import type { DayQuestion } from './read-cells';
 import { SheetReader, type Pause } from './sheet-reader';
-
-/** A cell that is one day if days come first, and another if months do. */
-interface DayQuestion {
-  cell: string;
-  meanings: Record<DayOrder, Day>;
-}
 
 export interface ImportPlan {
   /** The time that the ids of its rows begin with. */
@@ -44,19 +36,13 @@ export interface ImportPlan {
   unknownTrees: { names: string[]; areAdded: boolean };
 }
 
-function dayQuestionOf({ columns, moment }: SheetReader): DayQuestion | undefined {
-  for (const { role, property, reader } of columns) {
-    const holdsDays = role === 'date' || role === 'leftOn' || property?.kind === 'day';
-    if (!holdsDays || reader.dayOrder() !== 'unknown') continue;
-    for (const cell of reader.distinctCells().map(String)) {
-      const read = (order: DayOrder): Day => {
-        const reading = readWrittenDay(withoutDoubt(cell), '', moment.today, order);
-        return 'value' in reading ? reading.value.day : '';
-      };
-      const meanings = { 'day-first': read('day-first'), 'month-first': read('month-first') };
-      if (meanings['day-first'] !== meanings['month-first']) return { cell, meanings };
-    }
-  }
+function dayQuestionOf({ columns }: SheetReader): DayQuestion | undefined {
+  return columns
+    .filter(
+      ({ role, property }) => role === 'date' || role === 'leftOn' || property?.kind === 'day',
+    )
+    .map(({ reader }) => reader.dayQuestion())
+    .find(Boolean);
 }
 
 function refuseIncomplete({ kind, roles }: ImportChoices): void {

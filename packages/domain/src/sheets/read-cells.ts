@@ -1,7 +1,10 @@
 import {
-  dayOrderOf,
+  dayMeanings,
+  dayOrdersOf,
+  distinctDays,
   readWrittenDay,
   readYear,
+  type DayMeaning,
   type DayOrder,
   type WrittenDay,
 } from '../forms/typed-day';
@@ -34,6 +37,12 @@ export interface CellSettings {
   dayOrder?: DayOrder | undefined;
 }
 
+/** A cell that is another day in each order that its column leaves open. */
+export interface DayQuestion {
+  cell: string;
+  meanings: DayMeaning[];
+}
+
 /** The value, or the reason why it cannot be read. */
 export function valueOf<Value>(reading: Reading<Value>): Value {
   if ('problem' in reading) throw new NotPossible(reading.problem);
@@ -48,7 +57,7 @@ export class ColumnReader {
   /** How many of its days gave only a year or a month. */
   roughDays = 0;
   private mark: DecimalMark | undefined;
-  private order: ReturnType<typeof dayOrderOf> | undefined;
+  private orders: readonly DayOrder[] | undefined;
   // A log names each day, tree and kind of work many times.
   private readonly cleanLine = remembered((cell?: Cell) => this.text(cell).replace(/\s+/g, ' '));
   private readonly days = new Map<Cell, Reading<WrittenDay> | null>();
@@ -66,9 +75,17 @@ export class ColumnReader {
     return [...cells].filter((cell) => cell !== '');
   }
 
-  dayOrder(): ReturnType<typeof dayOrderOf> {
-    const texts = (): string[] => this.distinctCells().map((cell) => withoutDoubt(String(cell)));
-    return (this.order ??= dayOrderOf(texts(), this.settings.today));
+  /** The cell that tells the most orders apart, if the order makes a difference to any. */
+  dayQuestion(): DayQuestion | undefined {
+    const orders = this.dayOrders();
+    let question: DayQuestion | undefined;
+    let mostDays = 1;
+    for (const cell of orders.length > 1 ? this.distinctCells().map(String) : []) {
+      const meanings = dayMeanings(withoutDoubt(cell), this.settings.today, orders);
+      const days = distinctDays(meanings).length;
+      if (days > mostDays) [question, mostDays] = [{ cell, meanings }, days];
+    }
+    return question;
   }
 
   /** Our own sheets come back letter for letter. Others lose stray spaces and control codes. */
@@ -99,8 +116,9 @@ export class ColumnReader {
     let reading = this.days.get(cell);
     if (reading === undefined) {
       const text = withoutDoubt(String(cell));
-      const order = this.dayOrder() === 'unknown' ? dayOrder : this.dayOrder();
-      reading = text === '' ? null : readWrittenDay(text, label, today, order);
+      const open = this.dayOrders();
+      const orders = dayOrder && open.includes(dayOrder) ? [dayOrder] : open;
+      reading = text === '' ? null : readWrittenDay(text, label, today, orders);
       this.days.set(cell, reading);
     }
     if (!reading) return null;
@@ -137,6 +155,11 @@ export class ColumnReader {
     const sides = valueOf(readSides(text, label, property.range, unit, mark));
     if (sides.length > fields.length) throw new NotPossible(`${label} has too many sides`);
     return Object.fromEntries(fields.slice(0, sides.length).map((name, at) => [name, sides[at]]));
+  }
+
+  private dayOrders(): readonly DayOrder[] {
+    const texts = (): string[] => this.distinctCells().map((cell) => withoutDoubt(String(cell)));
+    return (this.orders ??= dayOrdersOf(texts(), this.settings.today));
   }
 
   private figure(cell: Cell): [text: string, mark: DecimalMark] {

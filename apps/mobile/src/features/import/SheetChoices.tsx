@@ -22,6 +22,11 @@ interface Props {
 }
 
 const KIND_LABELS = { trees: 'A list of trees', log: 'A log of work' };
+const ORDER_LABELS = {
+  'day-first': 'The day comes first',
+  'month-first': 'The month comes first',
+  'year-first': 'The year comes first',
+};
 
 function choose({ session, open }: Props, changed: Partial<ImportChoices>): void {
   void session.preview({ ...open, choices: { ...open.choices, ...changed } });
@@ -65,11 +70,11 @@ export function Questions({ plan, ...props }: Props & { plan: ImportPlan }): Rea
       {dayQuestion && (
         <Group heading={`Which day is “${dayQuestion.cell}”?`}>
           <Column role="radiogroup" aria-label="Order of day and month">
-            {(['day-first', 'month-first'] as const).map((dayOrder) => (
+            {dayQuestion.meanings.map(({ order: dayOrder, day }) => (
               <ChoiceRow
                 key={dayOrder}
-                label={formatDay(dayQuestion.meanings[dayOrder])}
-                detail={dayOrder === 'day-first' ? 'The day comes first' : 'The month comes first'}
+                label={formatDay(day)}
+                detail={ORDER_LABELS[dayOrder]}
                 chosen={props.open.choices.dayOrder === dayOrder}
                 onPress={() => choose(props, { dayOrder })}
               />
