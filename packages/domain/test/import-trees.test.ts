@@ -103,6 +103,23 @@ test.for([
   expect(world.guess(rows)).toEqual({ kind: 'trees', roles });
 });
 
+test.for([
+  ['its column', 'A||2,400\nB||1,250.5', ['2400', '1250.5']],
+  ['its column, with commas', 'A||2.400\nB||35,99\nC||2,000', ['2400', '35.99', '2']],
+  ['the lengths beside it', 'A|32,5|1.200\nB|20|850', ['1200', '850']],
+] as const)('grouped digits are settled by %s', async ([, rows, prices]) => {
+  await world.import(`Name|Height|Price\n${rows}`);
+  expect(world.rows('properties')).toMatchObject([{ kind: 'number' }]);
+  expect(world.rows('bonsai').flatMap(({ ownValues }) => Object.values(ownValues))).toEqual(prices);
+});
+
+test('grouped digits that nothing settles are kept as they were written', async () => {
+  const plan = await world.import('Name|Height (mm)|Price\nA|1.200|1.300\nB|850|80');
+  expect(plan.keptAsText).toEqual([{ row: 2, cause: expect.stringContaining('1.2 or 1200') }]);
+  expect(world.rows('properties')).toMatchObject([{ kind: 'text' }]);
+  expect(Object.values(world.named('A').ownValues)).toEqual(['1.300']);
+});
+
 test('a sheet with no header keeps its first row, and a row of units is no tree', async () => {
   await world.import('Juniper\nPine');
   await world.import('Name|Height\n|mm\nElm|300');

@@ -52,6 +52,8 @@ describe('numbers', () => {
   test('a column shows its decimal mark, or none', () => {
     expect(decimalMarkOf(['1,125', '32,5 cm', ''])).toBe(',');
     expect(decimalMarkOf(['1,200', '1,200.50'])).toBe('.');
+    expect([decimalMarkOf(['0.875', '1.125']), decimalMarkOf(['1250,125'])]).toEqual(['.', ',']);
+    expect(decimalMarkOf(['10.875', '1,000,000'])).toBeNull();
     expect([decimalMarkOf(['1,200', '45']), decimalMarkOf(['1,5', '1.5'])]).toEqual([null, null]);
   });
 

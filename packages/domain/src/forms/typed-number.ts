@@ -4,10 +4,10 @@ import { plainText } from './typed-text';
 /** What a typed text means, or why it means nothing. */
 export type Reading<Value> = { value: Value } | { problem: string };
 
-/** The mark that the writer puts before decimals. It only settles figures such as "1,125". */
-export type DecimalMark = '.' | ',';
+/** The mark that the writer puts before decimals, if it is known. It only settles figures such as "1,125". */
+export type DecimalMark = '.' | ',' | null;
 
-let localMark: DecimalMark | undefined;
+let localMark: DecimalMark = null;
 
 export function localDecimalMark(): DecimalMark {
   return (localMark ??= (1.5).toLocaleString().includes(',') ? ',' : '.');
@@ -40,19 +40,34 @@ export function readFigure(text: string, label: string, mark: DecimalMark): Read
   if (Number.isNaN(value)) return notANumber(label);
   const [, whole, separator, rest] = DECIMAL_OR_THOUSANDS.exec(figure) ?? [];
   if (separator && (separator !== mark || rest === '000')) {
-    const asDecimal = String(value).replace('.', mark);
+    const asDecimal = String(value).replace('.', mark ?? separator);
     return { problem: `${label} could be ${asDecimal} or ${whole}${rest}. Type the one you mean` };
   }
   return { value: figure === text ? value : -value };
 }
 
+/** Decimals that cannot be a group of thousands. */
+const SURE_DECIMALS = /\d([.,])(?:\d\d?|\d{4,})(?![\d.,])|(?:\b0|\d{4})([.,])\d{3}(?![\d.,])/;
+
 /** The mark that a column of cells shows, or null if it shows neither or both. */
-export function decimalMarkOf(cells: Iterable<string>): DecimalMark | null {
+export function decimalMarkOf(cells: Iterable<string>): DecimalMark {
   const marks = new Set<string | undefined>();
-  for (const cell of cells)
-    marks.add(/\d([.,])(?:\d\d?|\d{4,})(?![\d.,])/.exec(plainText(cell))?.[1]);
+  for (const cell of cells) {
+    const [, short, ofThree] = SURE_DECIMALS.exec(plainText(cell)) ?? [];
+    marks.add(short ?? ofThree);
+  }
   if (marks.has('.') === marks.has(',')) return null;
   return marks.has('.') ? '.' : ',';
+}
+
+/** Where the writer has shown their mark, "2,400" and "2.000" are not in doubt. This spells them out. */
+export function settledBy(mark: DecimalMark, text: string): string {
+  if (!mark) return text;
+  return text.replace(/\d[\d.,]*/g, (figure) => {
+    const [, whole = '', separator, rest] = DECIMAL_OR_THOUSANDS.exec(figure) ?? [];
+    if (separator && separator !== mark) return whole + rest;
+    return rest === '000' ? whole : figure;
+  });
 }
 
 export function readNumber(

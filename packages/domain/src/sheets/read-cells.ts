@@ -12,8 +12,8 @@ import { readBy } from '../forms/typed-field';
 import { lengthUnitIn, readLength, readSides } from '../forms/typed-length';
 import {
   decimalMarkOf,
-  localDecimalMark,
   readNumber,
+  settledBy,
   type DecimalMark,
   type Reading,
 } from '../forms/typed-number';
@@ -35,6 +35,8 @@ export interface CellSettings {
   units: Units;
   /** The keeper's answer, for a column that does not show it. */
   dayOrder?: DayOrder | undefined;
+  /** The mark that the rest of the sheet shows, for a column that shows none. */
+  sheetMark?: () => DecimalMark;
 }
 
 /** A cell that is another day in each order that its column leaves open. */
@@ -73,6 +75,11 @@ export class ColumnReader {
   distinctCells(): Cell[] {
     const cells = new Set(this.table.rows.map(({ cells }) => cells[this.index] ?? ''));
     return [...cells].filter((cell) => cell !== '');
+  }
+
+  /** A workbook's numbers show no decimal mark, so only these can. */
+  distinctTexts(): string[] {
+    return this.distinctCells().filter((cell) => typeof cell === 'string');
   }
 
   /** The cell that tells the most orders apart, if the order makes a difference to any. */
@@ -169,10 +176,12 @@ export class ColumnReader {
       return [plain.replace(/\.?0+$/, ''), '.'];
     }
     if (typeof cell === 'number') return [text, '.'];
-    this.mark ??=
-      decimalMarkOf(this.distinctCells().filter((each) => typeof each === 'string')) ??
-      (this.table.isOwn ? '.' : localDecimalMark());
-    return [text, this.mark];
+    // The device's own mark is no guide, as the sheet may come from a computer in another language.
+    if (this.mark === undefined) {
+      this.mark = decimalMarkOf(this.distinctTexts()) ?? this.settings.sheetMark?.() ?? null;
+    }
+    if (!this.mark && this.table.isOwn) return [text, '.'];
+    return [settledBy(this.mark, text), this.mark];
   }
 }
 

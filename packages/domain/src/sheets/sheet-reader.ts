@@ -1,3 +1,4 @@
+import { decimalMarkOf, type DecimalMark } from '../forms/typed-number';
 import { NotPossible, type Collection, type Moment } from '../model/collection';
 import type { Property } from '../model/properties';
 import type { Write } from '../wire/writes';
@@ -54,7 +55,8 @@ export class SheetReader {
   ) {
     const roles = rolesFor(choices.kind, collection);
     const { dayOrder } = choices;
-    const settings = { today: moment.today, units: collection.settings.units, dayOrder };
+    const sheetMark = (): DecimalMark => this.markOfLengths();
+    const settings = { today: moment.today, units: collection.settings.units, dayOrder, sheetMark };
     this.columns = choices.roles.flatMap((role, at) => {
       if (role === 'skip') return [];
       const reader = new ColumnReader(table, at, settings);
@@ -112,6 +114,12 @@ export class SheetReader {
       }
     }
     return results.flat() as Result[];
+  }
+
+  /** Only lengths are sure to be numbers: "1.2" elsewhere may be a tree's place on a bench. */
+  private markOfLengths(): DecimalMark {
+    const lengths = this.columns.filter(({ property }) => property?.kind === 'length');
+    return decimalMarkOf(lengths.flatMap(({ reader }) => reader.distinctTexts()));
   }
 }
 
