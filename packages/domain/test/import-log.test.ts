@@ -176,3 +176,25 @@ test('a log that lacks its tree or date column says which to choose', async () =
   await expect(world.plan(rows, { roles: ['date', 'notes', 'kind'] })).rejects.toThrow('the tree');
   await expect(world.plan(rows, { roles: ['skip', 'tree', 'kind'] })).rejects.toThrow('the date');
 });
+
+test.for([
+  ['Timestamp|Date|Tree|Work', '2024-01-01 10:00|2020-05-01|Maple|Water'],
+  ['Timestamp|Datum|Baum|Arbeit', '2024-01-01 10:00|2020-05-01|Maple|Gießen'],
+  ['Day|Date|Tree|Work', 'Friday|2020-05-01|Maple|Water'],
+  ['Date|Tree|Type|Work', '2020-05-01|Maple|Deciduous|Water'],
+  ['Date|Tree|Name|Work', '2020-05-01|77|Maple|Water'],
+  ['Date|Tag #|Work', '2020-05-01|2|Water'],
+])('the columns %s mean the same in either order', async (rows) => {
+  const cells = rows.map((row) => row.split('|'));
+  for (const sheet of [cells, cells.map((row) => [...row].reverse())]) {
+    expect((await world.plan(sheet)).made.records).toMatchObject([
+      { date: '2020-05-01', bonsaiId: world.named('Maple').id, type: 'water' },
+    ]);
+  }
+});
+
+test('a “?” in a log is no tree’s name', async () => {
+  const plan = await world.plan('Date|Tree|Work\n2020-05-01|?|Water\n2020-05-01|Oak|Water');
+  expect(plan.made.bonsai).toMatchObject([{ name: 'Oak' }]);
+  expect(plan.problems).toEqual([{ row: 2, cause: 'It names no tree' }]);
+});

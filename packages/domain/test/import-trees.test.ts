@@ -96,6 +96,7 @@ test.for([
   ['Nom|Espèce|Hauteur|Emplacement\nA|B|3|C', ['name', 'species', 'heightCm', 'gardenId']],
   ['名前|樹種|樹高（cm）|備考\nA|B|3|C', ['name', 'species', 'heightCm', 'story']],
   ['tree_name|potHeight|Pot size|Date\nA|3|small|x', ['name', 'potDepthCm', 'new', 'new']],
+  ['Tree|Name|Pot size (gal)\n1|Elm|3', ['new', 'name', 'new']],
   ['Jméno|Výška\nA|3', ['name', 'new']],
   ['1|Juniper|30\n2|Pine|40', ['new', 'name', 'new']],
   [`Name|Diary\nA|${'word '.repeat(50)}`, ['name', 'story']],

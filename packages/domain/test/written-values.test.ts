@@ -105,6 +105,7 @@ describe('lengths', () => {
   test('a heading or the last side gives the unit', () => {
     const headings = ['Height (mm)', 'Höhe in cm', 'Height, in', 'Height in 2020', '樹高（㎝）'];
     expect(headings.map(lengthUnitIn)).toEqual(['mm', 'cm', 'in', undefined, 'cm']);
+    expect(['Height (Jan ’24)', "Height in '24"].filter(lengthUnitIn)).toEqual([]);
     const pot = (typed: string) => readSides(typed, 'Pot', RANGES.pot, 'mm');
     expect(pot('8x6 × 2"')).toEqual({ value: [20.32, 15.24, 5.08] });
     expect(pot('200 x 150')).toEqual({ value: [20, 15] });

@@ -51,8 +51,8 @@ function unitNamed(name: string): LengthUnit | undefined {
 
 /** The unit that a heading such as "Height (mm)" or "Height in inches" names. */
 export function lengthUnitIn(heading: string): LengthUnit | undefined {
-  // Before another word, "in" is a preposition.
-  const words = plainText(heading).replace(/\bin (?=[\p{L}\d])/gu, '');
+  // Before another word, "in" is a preposition, and the apostrophe of "Jan '24" is no foot.
+  const words = plainText(heading).replace(/\bin (?=[\p{L}\d'])|'(?=\d)/gu, '');
   return words.split(UNIT_NAME).map(unitNamed).filter(Boolean).pop();
 }
 

@@ -9,7 +9,7 @@ import { isOwnKey } from '../model/tree-values';
 import { workTypeNamed } from './cell-words';
 import { recordColumns, treeColumns } from './columns';
 import { findTable, sampleOf, textOf, type Cell, type Sheet, type SheetTable } from './find-table';
-import { headerKey } from './header-words';
+import { headerKey, namesVolume } from './header-words';
 import { ColumnReader, isReadable } from './read-cells';
 import { FALLBACK_ROLE, rolesFor, SHARED_ROLES, type Role, type SheetKind } from './roles';
 
@@ -48,9 +48,43 @@ function roleByHeader(column: Column, roles: readonly Role[]): Role | undefined 
   // An own property that is called "Location" is meant before the garden is.
   const role = named.find(({ headers }) => headers[0] === column.key) ?? named[0];
   if (role?.key === 'potDescription' && isSides) return roles.find(({ key }) => key === 'potSize');
+  if (role?.property?.kind === 'length' && namesVolume(column.reader.header)) return undefined;
   // A pot size of "small" or a height of "shohin" is the keeper's own scale.
   const isFigure = ['length', 'year', 'day'].includes(role?.property?.kind ?? '');
   return isFigure && !hasFigures(column) ? undefined : role;
+}
+
+const CELLS_FIT: Partial<Record<string, (column: Column) => boolean>> = {
+  name: holdsWords,
+  tree: holdsWords,
+  date: holdsDays,
+  kind: holdsWork,
+};
+
+/**
+ * Of two columns that ask for one role, such as Timestamp and Date, it goes to the one whose cells fit
+ * it, and then to the plainer header. The order of the columns only breaks a tie.
+ */
+function rolesByHeaders(
+  columns: readonly Column[],
+  roles: readonly Role[],
+): (string | undefined)[] {
+  const claims = columns.flatMap((column, at) => {
+    const role = column.sample.length > 0 && roleByHeader(column, roles);
+    if (!role) return [];
+    const misfits = Number(CELLS_FIT[role.key]?.(column) === false);
+    const word = role.headers.indexOf(column.key);
+    return { at, key: role.key, misfits, vagueness: word < 0 ? role.headers.length : word };
+  });
+  const given = columns.map(({ sample }): string | undefined =>
+    sample.length === 0 ? 'skip' : undefined,
+  );
+  for (const { at, key } of claims.sort(
+    (a, b) => a.misfits - b.misfits || a.vagueness - b.vagueness,
+  )) {
+    if (SHARED_ROLES.includes(key) || !given.includes(key)) given[at] = key;
+  }
+  return given;
 }
 
 function guessKind(columns: readonly Column[], collection: Collection): SheetKind {
@@ -101,13 +135,7 @@ export function guessChoices(
     reader: new ColumnReader(top, at, settings),
   }));
   const kind = chosenKind ?? guessKind(columns, collection);
-  const offered = rolesFor(kind, collection);
-
-  const roles: (string | undefined)[] = [];
-  for (const column of columns) {
-    const key = column.sample.length === 0 ? 'skip' : roleByHeader(column, offered)?.key;
-    roles.push(key && (SHARED_ROLES.includes(key) || !roles.includes(key)) ? key : undefined);
-  }
+  const roles = rolesByHeaders(columns, rolesFor(kind, collection));
   const fillIn = (key: string, fits: (column: Column) => boolean, unless = [key]): void => {
     if (unless.some((each) => roles.includes(each))) return;
     const at = columns.findIndex((column, index) => !roles[index] && fits(column));

@@ -2,11 +2,11 @@ import { plainText } from '../forms/typed-text';
 import { lengthUnitIn } from '../forms/typed-length';
 import { foldText } from '../views/fold-text';
 
-/** What keepers call each column, besides the app's own label for it. */
+/** What keepers call each column, besides the app's own label for it. The vaguest words come last. */
 const WORDS: Record<string, string> = {
-  name: 'name,nickname,tree,bonsai,plant,title,baum,pflanze,nom,arbre,nombre,árbol,nome,árvore,albero,naam,boom,nazwa,drzewo,namn,träd,название,имя,дерево,名前,名称,樹名,盆栽,名字,이름,나무',
+  name: 'name,tree,bonsai,plant,baum,pflanze,nom,arbre,nombre,árbol,nome,árvore,albero,naam,boom,nazwa,drzewo,namn,träd,название,имя,дерево,名前,名称,樹名,盆栽,名字,이름,나무,nickname,title',
   treeNumber:
-    'no,nr,num,number,id,ref,code,nummer,numéro,número,номер,番号,管理番号,编号,編號,번호',
+    'no,nr,num,number,id,ref,code,tag no,tag number,tag id,nummer,numéro,número,номер,番号,管理番号,编号,編號,번호',
   gardenId:
     'location,place,bench,area,where,position,garten,standort,ort,jardin,emplacement,lieu,ubicación,lugar,jardim,local,giardino,posizione,tuin,locatie,standplaats,miejsce,plats,место,сад,場所,置き場,置き場所,位置,위치',
   species:
@@ -34,8 +34,8 @@ const WORDS: Record<string, string> = {
   leftOn: 'date died,died on,date sold,sold on',
   notes:
     'notes,note,comment,comments,remarks,description,details,history,story,memo,notiz,notizen,bemerkung,bemerkungen,anmerkungen,kommentar,remarques,commentaire,commentaires,notas,observaciones,comentarios,observações,opmerkingen,notities,uwagi,notatki,anteckningar,заметки,примечания,комментарий,メモ,備考,备注,메모,비고',
-  date: 'date,day,when,date done,timestamp,datum,tag,jour,fecha,data,дата,日付,日時,作業日,日期,날짜',
-  kind: 'work,action,task,activity,job,event,care,type,kind,work done,what,work type,type work,arbeit,tätigkeit,maßnahme,aktion,travail,travaux,intervention,tâche,soin,trabajo,tarea,actividad,acción,trabalho,tarefa,lavoro,intervento,werk,actie,praca,zabieg,åtgärd,работа,действие,作業,作業内容,操作,养护,작업',
+  date: 'date,date done,datum,fecha,data,дата,作業日,日付,日期,날짜,day,when,tag,jour,日時,timestamp',
+  kind: 'work,action,task,activity,job,event,care,work done,work type,type work,arbeit,tätigkeit,maßnahme,aktion,travail,travaux,intervention,tâche,soin,trabajo,tarea,actividad,acción,trabalho,tarefa,lavoro,intervento,werk,actie,praca,zabieg,åtgärd,работа,действие,作業,作業内容,操作,养护,작업,what,kind,type',
   'detail:product': 'fertiliser,fertilizer,dünger,produkt,produit,engrais,producto,abono,肥料',
   'detail:amount': 'dose,quantity,menge,quantité,cantidad,量',
   'detail:pest': 'pest,disease,schädling,ravageur,plaga',
@@ -62,6 +62,12 @@ export function headerKey(header: string): string {
   const telling = words.filter((word) => !FILLERS.has(foldText(word)) && !lengthUnitIn(word));
   return foldText((telling.length > 0 ? telling : words).join(''));
 }
+
+const VOLUME = /^(?:l|ltr?|lit(?:er|re|ro)s?|gal(?:lon)?s?|qt|quarts?|л|号)\.?$/;
+
+/** A nursery sizes its pots by what they hold, and that is no length. */
+export const namesVolume = (header: string): boolean =>
+  VOLUME.test(plainText(splitUnit(header).unit));
 
 export function headerKeysOf(role: string): string[] {
   return WORDS[role]?.split(',').map(headerKey) ?? [];

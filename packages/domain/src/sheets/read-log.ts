@@ -35,7 +35,7 @@ function readCell(row: LogRow, { role, property, reader, lead }: ReadColumn, cel
     const text = role === 'notes' ? reader.text(cell) : reader.line(cell);
     if (text === '') return;
     if (role === 'notes') row.notes.push(lead + text);
-    else if (role === 'tree' || role === 'treeNumber') row[role] = text;
+    else if (role === 'tree' || role === 'treeNumber') row[role] = reader.name(cell);
     else if (role === 'kind') row.work = text;
     else if (role.startsWith('detail:')) (row.details ??= {})[role.replace('detail:', '')] = text;
     else (row.stored ??= {})[role] = text;
