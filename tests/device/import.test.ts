@@ -1,6 +1,6 @@
 import { addDays, jsonBytes, recordWork } from '@bonsai/domain';
 import { findTable, guessChoices } from '@bonsai/domain/importing';
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { writeXlsx } from 'hucre/xlsx';
 import { expect, test, vi } from 'vitest';
 import { Unreachable } from '@/services/api/api';
@@ -33,9 +33,13 @@ const cellsIn = async (content: string | Uint8Array) =>
 
 const importerOf = (app: App) => new Importer({ replica: app.replica, syncNow: () => app.sync() });
 
-async function importInto(app: App, content: string | Uint8Array) {
+async function planOf(app: App, content: string | Uint8Array) {
   const table = findTable((await read(content))[0]!);
-  const plan = await importerOf(app).plan(table, guessChoices(table, app.view, app.moment().today));
+  return importerOf(app).plan(table, guessChoices(table, app.view, app.moment().today));
+}
+
+async function importInto(app: App, content: string | Uint8Array) {
+  const plan = await planOf(app, content);
   expect(plan.problems[0]).toBeUndefined();
   return importerOf(app).save('log.csv', plan, () => undefined);
 }
@@ -64,6 +68,72 @@ test('a workbook gives its days and numbers as it shows them', async () => {
   ];
   expect(await cellsIn(await writeXlsx({ sheets: [{ name: 'Log', rows }] }))).toEqual([
     [2, '2020-03-14', 0.3, '007', '09:15'],
+  ]);
+});
+
+test('a number keeps the unit, per cent sign or zeros that its format shows', async () => {
+  const formats = ['0" mm"', '0.0\\ "cm"', '0\\"', '0%', '000', '#,##0.00\\ "€"', "#\\'##0"];
+  const cells = new Map(formats.map((numFmt, at) => [`0,${at}`, { style: { numFmt } }]));
+  const rows = [[25, 32.25, 12, 0.07, 7, 1250.5, 1200]];
+  expect(await cellsIn(await writeXlsx({ sheets: [{ name: 'Trees', rows, cells }] }))).toEqual([
+    [1, '25 mm', '32.25 cm', '12 "', '7%', '007', 1250.5, 1200],
+  ]);
+});
+
+test('a merged cell holds for each of its rows, and comments and links go into the story', async () => {
+  const { phone } = await newKeeper(0, ticking);
+  const rows = [
+    ['Garden', 'Name', 'Height', 'Notes'],
+    [null, null, 'mm', null],
+    ['Bench', 'Elm', 300, 'Album'],
+    [null, 'Pine', 450, 'https://example.org/pine'],
+    [null, null, null, 'A second line'],
+    [null, 'Yew', 200, null],
+  ];
+  const down = (column: number, startRow: number, endRow: number) => ({
+    ...{ startRow, endRow },
+    ...{ startCol: column, endCol: column },
+  });
+  const merges = [down(0, 0, 1), down(1, 0, 1), down(0, 2, 4), down(1, 3, 4)];
+  const cells = new Map([
+    ['2,2', { comment: { text: 'From the rim' } }],
+    ['2,3', { hyperlink: { target: 'https://example.org/elm' } }],
+    ['3,3', { hyperlink: { target: 'https://example.org/pine' } }],
+  ]);
+  const plan = await planOf(
+    phone,
+    await writeXlsx({ sheets: [{ name: 'Trees', rows, cells, merges }] }),
+  );
+  const gardenId = plan.made.gardens[0]!.id;
+  expect(plan.made.bonsai).toMatchObject([
+    {
+      gardenId,
+      heightCm: 30,
+      story: 'Height (mm): From the rim\n\nAlbum\n\nhttps://example.org/elm',
+    },
+    { gardenId, heightCm: 45, story: 'https://example.org/pine' },
+    { gardenId: null, name: 'Yew' },
+  ]);
+  expect(plan.problems).toEqual([{ row: 5, cause: expect.stringContaining('merged') }]);
+});
+
+test('a thread of comments is read once, without the notice for older programs', async () => {
+  const cells = new Map([['0,0', { comment: { text: '[Threaded comment] Sold? Not yet' } }]]);
+  const parts = unzipSync(await writeXlsx({ sheets: [{ name: 'Trees', rows: [['Elm']], cells }] }));
+  const links = 'xl/worksheets/_rels/sheet1.xml.rels';
+  const link = `<Relationship Id="thread" Target="../thread.xml"
+    Type="http://schemas.microsoft.com/office/2017/10/relationships/threadedComment"/>`;
+  const workbook = zipSync({
+    ...parts,
+    [links]: strToU8(strFromU8(parts[links]!).replace('</Relationships>', `${link}$&`)),
+    'xl/thread.xml': strToU8(`<ThreadedComments>
+      <threadedComment ref="A1" id="1" personId="1"><text>Sold?</text></threadedComment>
+      <threadedComment id="2" parentId="1" personId="1"><text>Not yet</text></threadedComment>
+    </ThreadedComments>`),
+  });
+  expect((await read(workbook))[0]!.rows[0]!.remarks).toEqual([
+    { column: 0, text: 'Sold?' },
+    { column: 0, text: 'Not yet' },
   ]);
 });
 

@@ -130,6 +130,30 @@ test('a sheet with no header keeps its first row, and a row of units is no tree'
   expect(world.named('Elm').heightCm).toBe(30);
 });
 
+test.for([
+  'Name|Species|Pot||\n||Length|Width|Height',
+  'Name|Species|Pot||\n||Length|Width|Height\n||cm|cm|cm',
+  'Tree||Pot||\nName|Species|Length|Width|Height',
+  'My trees\nName|Species|Pot\n||Length|Width|Height',
+])('the header %j is read as one', async (header) => {
+  await world.import(`${header}\nElm|Ulmus|20|15|5`);
+  expect(world.rows('bonsai')).toMatchObject([
+    {
+      name: 'Elm',
+      species: 'Ulmus',
+      potLengthCm: 20,
+      potWidthCm: 15,
+      potDepthCm: 5,
+      heightCm: null,
+    },
+  ]);
+});
+
+test('a first tree is no second line of the header, though its place could head a column', async () => {
+  await world.import('Name||Notes\nPine|Bench|\nElm|Shed|Old');
+  expect(world.names('bonsai')).toEqual(['Pine', 'Elm']);
+});
+
 test('a workbook opens at its trees, then its log, and passes over a cover sheet', () => {
   const [cover, log, trees] = ['Read me', 'Date|Tree\n2020-01-01|A', TREES].map(sheetOf);
   const order = sheetsToImport([cover!, log!, trees!], world.collection, world.today);

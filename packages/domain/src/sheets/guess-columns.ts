@@ -8,10 +8,11 @@ import { LIMITS } from '../model/limits';
 import { isOwnKey } from '../model/tree-values';
 import { workTypeNamed } from './cell-words';
 import { recordColumns, treeColumns } from './columns';
-import { findTable, sampleOf, textOf, type Cell, type Sheet, type SheetTable } from './find-table';
+import { findTable, sampleOf, type SheetTable } from './find-table';
 import { headerKey, namesVolume } from './header-words';
 import { ColumnReader, isReadable } from './read-cells';
 import { FALLBACK_ROLE, rolesFor, SHARED_ROLES, type Role, type SheetKind } from './roles';
+import { textOf, type Cell, type Sheet } from './sheet';
 
 /** How a table is to be read. Each part is guessed, and the keeper can change it. */
 export interface ImportChoices {

@@ -5,9 +5,9 @@ import { LIMITS } from '../model/limits';
 import { propertyByKey } from '../model/own-properties';
 import { PROPERTIES, type Property } from '../model/properties';
 import { readAppData } from './app-data';
-import { textOf } from './find-table';
 import { namesTreeNumber, splitUnit } from './header-words';
 import { isReadable, type ColumnReader } from './read-cells';
+import { textOf } from './sheet';
 import type { SheetReader } from './sheet-reader';
 
 /** Leaves room for a number that tells it from another of its name. */

@@ -13,12 +13,12 @@ import { create, type Create } from '../wire/writes';
 import type { AppData } from './app-data';
 import { statusIn } from './cell-words';
 import { tagsCell } from './columns';
-import type { Cell, SheetRow } from './find-table';
 import { namesTreeNumber } from './header-words';
 import { idPrefixOf, originFrom, originOf, repeatCounter, withoutStored } from './imported-ids';
 import { checkedRow } from './named-rows';
 import { assignNewProperties } from './new-properties';
 import { valueOf } from './read-cells';
+import type { Cell, SheetRow } from './sheet';
 import { appDataIn, type PlannedRows, type ReadColumn, type SheetReader } from './sheet-reader';
 
 /** What one row says of a tree. Its garden, mix and tags are still names. */
@@ -75,7 +75,10 @@ function nameFor({ values, number }: TreeRow, { columns }: SheetReader): string 
 }
 
 function readRow(sheetRow: SheetRow, sheet: SheetReader): TreeRow {
-  const { number } = sheetRow;
+  const { number, mergedUp } = sheetRow;
+  if (mergedUp?.some((at) => sheet.choices.roles[at] === 'name')) {
+    throw new NotPossible('Its name is merged with the row above. Give each tree one row');
+  }
   const row: TreeRow = { number, values: {}, tags: [], story: [], departure: {}, leavingTexts: [] };
   sheet.eachCell(sheetRow, row.story, (column, cell) =>
     readCell(row, column, cell, sheet.table.isOwn),

@@ -27,8 +27,9 @@ import type { Units } from '../model/rows';
 import type { TreeValues } from '../model/tree-values';
 import { remembered } from '../model/remembered';
 import { fieldLabel } from './columns';
-import type { Cell, SheetTable } from './find-table';
+import type { SheetTable } from './find-table';
 import { unguardText } from './formula-guard';
+import type { Cell } from './sheet';
 
 export interface CellSettings {
   today: Day;

@@ -6,9 +6,9 @@ import { ROW_FIELDS, type Tree } from '../model/rows';
 import type { TreeValues } from '../model/tree-values';
 import type { AppData } from './app-data';
 import { measuringNamed } from './cell-words';
-import type { Cell, SheetRow } from './find-table';
 import { treeFinder } from './find-trees';
 import { valueOf } from './read-cells';
+import type { Cell, SheetRow } from './sheet';
 import { appDataIn, type ReadColumn, type SheetReader } from './sheet-reader';
 
 /** What one row of a log says. Its tree, work and mix are still names. */

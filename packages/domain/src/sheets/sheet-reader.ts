@@ -4,12 +4,13 @@ import type { Property } from '../model/properties';
 import type { Write } from '../wire/writes';
 import { readAppData, type AppData } from './app-data';
 import { APP_DATA_HEADER } from './columns';
-import { textOf, type Cell, type RowProblem, type SheetRow, type SheetTable } from './find-table';
+import type { RowProblem, SheetTable } from './find-table';
 import type { ImportChoices } from './guess-columns';
 import { headerKey } from './header-words';
 import { NamedRows } from './named-rows';
 import { ColumnReader } from './read-cells';
 import { rolesFor } from './roles';
+import { textOf, type Cell, type SheetRow } from './sheet';
 
 export interface ReadColumn {
   role: string;
@@ -74,9 +75,12 @@ export class SheetReader {
     this.problems = [...table.leftOut];
   }
 
-  /** Reads each filled cell of a row. One that `read` refuses is added to `texts` as it stands. */
+  /**
+   * Reads each filled cell of a row. One that `read` refuses is added to `texts` as it stands, and so
+   * is a comment or a link behind any.
+   */
   eachCell(
-    { number, cells }: SheetRow,
+    { number, cells, remarks = [] }: SheetRow,
     texts: string[],
     read: (column: ReadColumn, cell: Cell) => void,
   ): void {
@@ -92,6 +96,9 @@ export class SheetReader {
         if (ESSENTIAL_ROLES.includes(column.role)) throw new NotPossible(cause);
         texts.push(column.lead + column.reader.text(cell));
         this.keptAsText.push({ row: number, cause });
+      }
+      for (const { column: at, text } of remarks) {
+        if (at === column.reader.index) texts.push(column.lead + column.reader.text(text));
       }
     }
   }
