@@ -1,14 +1,12 @@
-import { addDays, jsonBytes, recordWork } from '@bonsai/domain';
-import { findTable, guessChoices } from '@bonsai/domain/importing';
+import { jsonBytes } from '@bonsai/domain';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { writeXlsx } from 'hucre/xlsx';
 import { expect, test, vi } from 'vitest';
 import { Unreachable } from '@/services/api/api';
-import { Importer } from '@/services/sheets/importer';
 import { readSheets } from '@/services/sheets/read-sheets';
 import { makeSample } from '../../scripts/demo/collection';
 import { openExport } from '../support/exports';
-import type { App } from './app';
+import { importerOf, importInto, logOf, planOf, read, ticking } from './importing';
 import { syncAll, withServer } from './keeper';
 import type { Snapshot } from './snapshot';
 
@@ -20,34 +18,8 @@ vi.mock('../../scripts/demo/portrait', () => ({
 
 const newKeeper = withServer();
 
-let ticks = 0;
-const ticking = { now: () => new Date(Date.UTC(2026, 5, 20, 8) + ticks++).toISOString() };
-
-function read(content: string | Uint8Array, name = 'log.csv') {
-  const bytes = typeof content === 'string' ? Buffer.from(content) : content;
-  return readSheets({ name, size: bytes.length, bytes: async () => bytes });
-}
-
 const cellsIn = async (content: string | Uint8Array) =>
   (await read(content))[0]!.rows.map(({ number, cells }) => [number, ...cells]);
-
-const importerOf = (app: App) => new Importer({ replica: app.replica, syncNow: () => app.sync() });
-
-async function planOf(app: App, content: string | Uint8Array) {
-  const table = findTable((await read(content))[0]!);
-  return importerOf(app).plan(table, guessChoices(table, app.view, app.moment().today));
-}
-
-async function importInto(app: App, content: string | Uint8Array) {
-  const plan = await planOf(app, content);
-  expect(plan.problems[0]).toBeUndefined();
-  return importerOf(app).save('log.csv', plan, () => undefined);
-}
-
-function logOf(rows: number) {
-  const line = (n: number) => `${addDays('2000-01-01', n >> 2)},Tree ${n % 4},Watered`;
-  return ['Date,Tree,Work', ...Array.from({ length: rows }, (_, n) => line(n))].join('\n');
-}
 
 test.for([
   '\ufeffa;b\r\n\r\n"x\r\ny";1,5',
@@ -196,25 +168,4 @@ test('a long import waits for the server, is finished later, and goes in pieces 
   expect(past).toMatchObject({ state: 'done', importedAt: { length: 2 } });
   expect(await onServer()).toMatchObject({ bonsai: { length: 4 }, records: { length: 24_000 } });
   expect(Math.max(...sent.mock.calls.map(([batch]) => jsonBytes(batch)))).toBeLessThan(300_000);
-});
-
-test('Undo spares the tree that another device worked on, and the file can be imported again', async () => {
-  const { phone, another, agreed } = await newKeeper(0, ticking);
-  const past = await importInto(phone, logOf(40));
-  await syncAll(phone);
-  const tablet = await another();
-  const [treeId = ''] = tablet.view.trees.keys();
-  const work = { type: 'prune', date: '2026-06-20' } as const;
-  await tablet.save((view, moment) => recordWork([treeId], work, view, moment));
-  await syncAll(tablet);
-
-  const importer = importerOf(phone);
-  await importer.undo(past, await importer.planUndo(past), () => undefined);
-  expect(await agreed(phone, tablet)).toMatchObject({ bonsai: [{ id: treeId }], records: [work] });
-
-  await importInto(phone, logOf(40));
-  expect(await agreed(phone, tablet)).toMatchObject({
-    bonsai: { length: 4 },
-    records: { length: 41 },
-  });
 });

@@ -55,13 +55,13 @@ export class ImportingWorld extends World {
   }
 
   async undoImport(...importedAt: string[]) {
-    const undo = await planUndoOfImport(
-      importedAt,
-      this.imports,
-      this.collection,
-      async (table, id) => this.rows(table).filter(({ bonsaiId }) => bonsaiId === id),
-    );
-    this.applyEach(undo.steps);
+    const undo = await planUndoOfImport(importedAt, this.collection, {
+      read: async (table, id) => this.rows(table).filter(({ bonsaiId }) => bonsaiId === id),
+      // Only a server notes edits, so tests/device/import-undo covers these.
+      editedFields: () => [],
+      everyImportAt: this.imports,
+    });
+    this.applyEach([...undo.steps, ...undo.laterSteps]);
     return undo;
   }
 

@@ -75,6 +75,12 @@ export function hasUnmetEdit(name: string, one: EditTimes, other: EditTimes): bo
 
 export const datedValuePart = (key: string): string => `value.${key}`;
 
+/** The fields that these times name a part of. */
+export function fieldsEditedIn(table: EditedTable, times: EditTimes): string[] {
+  const names = Object.keys(times).map((part) => part.split(/[.@]/)[0]);
+  return EDITED_FIELDS[table].flatMap(({ name }) => (names.includes(name) ? name : []));
+}
+
 const DATING_MAPS = ['propertyDays', 'propertyTimes'];
 
 /** The later time of each part. */

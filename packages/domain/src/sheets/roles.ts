@@ -40,23 +40,25 @@ export const FALLBACK_ROLE = { trees: 'new', log: 'notes' } as const;
 /** The roles that several columns can have at once. */
 export const SHARED_ROLES = ['new', 'notes', 'story', 'tags', 'skip'];
 
+/** The properties that a log can give a value of on its day. */
+export const datedProperties = (collection: Own): Property[] =>
+  propertiesOf(collection).filter((each) => isMeasure(each) || REPOT_PROPERTIES.includes(each));
+
 export function rolesFor(kind: SheetKind, collection: Own): Role[] {
-  const properties = propertiesOf(collection);
   if (kind === 'log') {
-    const dated = properties.filter((each) => isMeasure(each) || REPOT_PROPERTIES.includes(each));
     return [
       role('date', 'Date'),
       role('tree', 'Tree', 'name'),
       role('treeNumber', 'Tree’s number'),
       role('kind', 'Work'),
       role('notes', 'Notes'),
-      ...dated.flatMap(propertyRoles),
+      ...datedProperties(collection).flatMap(propertyRoles),
       ...DETAIL_FIELDS.map(({ key, label }) => role(`detail:${key}`, label)),
       SKIP,
     ];
   }
   return [
-    ...properties.flatMap(propertyRoles),
+    ...propertiesOf(collection).flatMap(propertyRoles),
     role('tags', 'Tags'),
     role('story', 'Story', 'notes'),
     role('status', 'Status'),

@@ -2,6 +2,7 @@ import {
   findTable,
   guessChoices,
   sheetsToImport,
+  writesOfUndo,
   type ImportChoices,
   type ImportPlan,
   type Sheet,
@@ -148,13 +149,13 @@ export class ImportSession {
   }
 
   async undo(past: PastImport): Promise<void> {
-    const undo = await this.saving('Finding its rows', () => this.importer.planUndo(past));
-    if (undo.steps.length > 0 && !(await ask(undoQuestion(past, undo)))) return;
+    const asked = await this.saving('Finding its rows', () => this.importer.planUndo(past));
+    if (writesOfUndo(asked).length > 0 && !(await ask(undoQuestion(past, asked)))) return;
     this.close();
-    const isSaved = await this.saving('Undoing', (show) => this.importer.undo(past, undo, show));
-    const outcome = undo.steps.length > 0 ? 'Undone.' : 'There is nothing to undo.';
-    if (isSaved) showToast({ message: `${outcome} ${sparedText(undo)}`.trim() });
-    else this.state.setState({ problem: `A part is undone. ${WAITS_FOR_SERVER}` });
+    const undo = await this.saving('Undoing', (show) => this.importer.undo(past, show));
+    if (!undo) return this.state.setState({ problem: `A part is undone. ${WAITS_FOR_SERVER}` });
+    const outcome = writesOfUndo(undo).length > 0 ? 'Undone.' : 'There is nothing to undo.';
+    showToast({ message: `${outcome} ${sparedText(undo)}`.trim() });
   }
 
   private async saving<Result>(

@@ -1,6 +1,6 @@
 import type { ImportPlan, ImportUndo } from '@bonsai/domain/importing';
 import type { Question } from '@/components/overlay/overlays';
-import { countList, firstNames } from '@/core/format';
+import { count, countList, firstNames } from '@/core/format';
 import type { PastImport } from '@/services/sheets/importer';
 
 const MOST_NAMES = 8;
@@ -14,10 +14,13 @@ export function countsOf({ made }: ImportPlan): string {
   return countList({ tree: made.bonsai.length, record: made.records.length });
 }
 
-export function sparedText({ spared }: ImportUndo): string {
-  if (spared.length === 0) return '';
+export function sparedText({ spared, sparedRecords }: ImportUndo): string {
   const names = someNames(spared.map(({ name }) => name));
-  return `Kept for what was added since: ${names}.`;
+  const texts = [
+    spared.length > 0 && `Kept for what was added since: ${names}.`,
+    sparedRecords > 0 && `${count(sparedRecords, 'edited record is', 'edited records are')} kept.`,
+  ];
+  return texts.filter(Boolean).join(' ');
 }
 
 export function undoQuestion({ source }: PastImport, undo: ImportUndo): Question {

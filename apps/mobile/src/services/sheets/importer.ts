@@ -1,7 +1,8 @@
-import { NotPossible } from '@bonsai/domain';
+import { NotPossible, targetId, type RowWrite, type Write } from '@bonsai/domain';
 import {
   planImport,
   planUndoOfImport,
+  writesOfUndo,
   type ImportChoices,
   type ImportPlan,
   type ImportUndo,
@@ -9,6 +10,7 @@ import {
 } from '@bonsai/domain/importing';
 import type { OnProgress } from '../cache/update-index';
 import type { CollectionState } from '../sync/replica';
+import { readEditedFields } from './edited-fields';
 import { saveInPieces, type Sender } from './save-in-pieces';
 
 /** An import that this device made. Its rows are told by the times that their ids begin with. */
@@ -21,6 +23,12 @@ export interface PastImport {
 }
 
 const KEY = 'imports';
+
+const UNDO_NEEDS_SERVER =
+  'Undo needs the server, to spare what your other devices have added since. Try again once this device has synced.';
+
+const idsIn = (writes: readonly Write[], op: Write['op']): string[] =>
+  writes.flatMap((write) => (write.op === op ? targetId(write as RowWrite) : []));
 
 /** Plans, saves and undoes the imports of one account. */
 export class Importer {
@@ -56,27 +64,38 @@ export class Importer {
     return saved < plan.steps.length ? cutOff : this.note({ ...cutOff, state: 'done' });
   }
 
+  /** Work that another device has added spares a tree too, so only an unsent import is undone offline. */
   async planUndo({ importedAt }: PastImport): Promise<ImportUndo> {
-    const { replica } = this.sender;
-    // Work that another device has added spares a tree too.
+    const { replica, syncer } = this.sender;
     await this.sender.syncNow();
-    const everyImportAt = (await this.past()).flatMap((each) => each.importedAt);
-    return planUndoOfImport(
-      importedAt,
-      everyImportAt,
-      await this.wholeCollection(),
-      async (table, treeId) => (await replica.read({ table, treeIds: [treeId] })).rows,
-    );
+    const isInSync = syncer.state.getState().kind === 'ok';
+    const collection = await this.wholeCollection();
+    const undo = await planUndoOfImport(importedAt, collection, {
+      read: async (table, treeId) => (await replica.read({ table, treeIds: [treeId] })).rows,
+      editedFields: await readEditedFields(replica),
+      everyImportAt: (await this.past()).flatMap((each) => each.importedAt),
+    });
+    if (isInSync) return undo;
+    const unsent = new Set(collection.unsent.flatMap(({ writes }) => idsIn(writes, 'create')));
+    if (idsIn(writesOfUndo(undo), 'delete').every((id) => unsent.has(id))) return undo;
+    throw new NotPossible(UNDO_NEEDS_SERVER);
   }
 
-  /** Tells whether all of it was saved. The import stays on offer while a tree of it is spared. */
-  async undo(past: PastImport, undo: ImportUndo, onProgress: OnProgress): Promise<boolean> {
+  /**
+   * Plans afresh, as work may have come in while the keeper was asked. It gives nothing if only a part
+   * was saved. The import stays on offer while a tree of it is spared.
+   */
+  async undo(past: PastImport, onProgress: OnProgress): Promise<ImportUndo | undefined> {
+    const undo = await this.planUndo(past);
     const label = `Undo: Import of ${past.source}`;
-    const saved = await saveInPieces(this.sender, label, undo.steps, onProgress);
+    const isSaved = async (steps: Write[][], show: OnProgress): Promise<boolean> =>
+      (await saveInPieces(this.sender, label, steps, show)) === steps.length;
+    const isWhole =
+      (await isSaved(undo.steps, onProgress)) && (await isSaved(undo.laterSteps, () => undefined));
     void this.sender.syncNow();
-    const isSaved = saved === undo.steps.length;
-    if (isSaved && undo.spared.length === 0) await this.note({ ...past, state: 'undone' });
-    return isSaved;
+    if (!isWhole) return undefined;
+    if (undo.spared.length === 0) await this.note({ ...past, state: 'undone' });
+    return undo;
   }
 
   /** With a part of the collection missing, its rows would be imported a second time. */

@@ -1,5 +1,6 @@
 import { inPieces, type Write } from '@bonsai/domain';
 import type { Replica } from '../sync/replica';
+import type { Syncer } from '../sync/syncer';
 
 /**
  * The outbox is held in memory, and every start lays all of it over the cache. So a large save keeps
@@ -10,6 +11,7 @@ const STEPS_CUT_AT_ONCE = 5000;
 
 export interface Sender {
   replica: Replica;
+  syncer: Syncer;
   /** Resolves when a sync has ended, however it went. */
   syncNow: () => Promise<unknown>;
 }
