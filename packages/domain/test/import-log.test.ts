@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { changeSettings, kindOfWork, recordWork, timelineOf, update } from '../src';
+import { changeSettings, changeTrees, kindOfWork, recordWork, timelineOf, update } from '../src';
 import { ImportingWorld } from './sheets';
 
 let world: ImportingWorld;
@@ -63,7 +63,8 @@ test('a log becomes records, by name or number and in any language', async () =>
   expect(plan.unknownTrees).toEqual({ names: ['Mapel'], areAdded: false });
 });
 
-test('a log with no header is told by its cells, and makes its trees when none is here', async () => {
+test('a log with no header is told by its cells, and makes its trees in an empty account', async () => {
+  world = new ImportingWorld();
   await world.import('Oak|2020-05-01|Watered\nOAK|2020-05-02|Note|Buds\nYew|2020-05-03|Fed');
   expect(lines()).toEqual([
     '2020-05-01 · Oak · Water',
@@ -194,7 +195,42 @@ test.for([
 });
 
 test('a “?” in a log is no tree’s name', async () => {
+  world = new ImportingWorld();
   const plan = await world.plan('Date|Tree|Work\n2020-05-01|?|Water\n2020-05-01|Oak|Water');
   expect(plan.made.bonsai).toMatchObject([{ name: 'Oak' }]);
   expect(plan.problems).toEqual([{ row: 2, cause: 'It names no tree' }]);
+});
+
+function rename(from: string, name: string) {
+  const edit = { treeId: world.named(from).id, values: { name } };
+  world.act((view, moment) => changeTrees([edit], view, moment));
+}
+
+test('a log does not bring back a tree that was renamed since', async () => {
+  const rows = 'Date|Tree|Work\n2020-05-01|Maple|Water';
+  await world.import(rows);
+  rename('Maple', 'Deshojo');
+  const unknownTrees = { names: ['Maple'], areAdded: false };
+  expect(await world.plan(rows)).toMatchObject({ steps: [], unknownTrees });
+});
+
+test('a tree that a log made is still found once it is renamed, and a list is told of it', async () => {
+  world = new ImportingWorld();
+  const rows = 'Date|Tree|Work\n2020-05-01|Oak|Water';
+  await world.import(rows);
+  expect(await world.plan('Name|Species\nOak|Quercus')).toMatchObject({ areFromLog: true });
+  rename('Oak', 'Old oak');
+  world.addTree('Yew');
+  expect(await world.plan(rows)).toMatchObject({ steps: [], alreadyHere: 1, problems: [] });
+});
+
+test('the same rows are here already, whatever their columns are taken for', async () => {
+  const rows = `Date|Tree|Work|Weather|Height
+    2020-05-01|Maple|Water|Sun|20
+    2020-05-01|Maple|Water|Rain|
+    2020-05-01|Juniper|Water|Sun|`;
+  await world.import(rows, { roles: ['date', 'tree', 'kind', 'skip', 'skip'] });
+  expect(world.history().filter(({ batchId }) => batchId)).toHaveLength(2);
+  const { made, alreadyHere } = await world.plan(rows);
+  expect([made.records, alreadyHere]).toMatchObject([[{ change: { to: '20' } }], 3]);
 });

@@ -4,6 +4,7 @@ import {
   addOwnProperty,
   addSubstrate,
   changeTrees,
+  deleteTree,
   guardText,
   headerCells,
   recordColumns,
@@ -164,20 +165,70 @@ test('our own sheets give the same trees and history in another account, with no
   expect([target.history(), target.rows('bonsai')]).toEqual([[], before]);
 });
 
+const edited = (header: string[], row: string[], edits: Record<string, string>) =>
+  row.map((cell, at) => edits[header[at]!] ?? cell);
+
 test('a cell that was edited in our own sheet stands over its data', async () => {
   const [header, row] = sheetsOf(richWorld()).trees as [string[], string[]];
   const edits: Record<string, string> = { Garden: 'Porch', Tags: 'new', 'Height (cm)': '31' };
   const target = new ImportingWorld();
-  const damaged = [...row.slice(0, -1), '{"fields'];
-  const plan = await target.import([
-    header,
-    row.map((cell, at) => edits[header[at]!] ?? cell),
-    damaged,
-  ]);
+  const damaged = [...row.slice(0, -2), '', '{"fields'];
+  const plan = await target.import([header, edited(header, row, edits), damaged]);
   const [tree] = target.rows('bonsai');
   expect(target.collection.gardens.get(tree!.gardenId!)?.name).toBe('Porch');
   expect([tree!.heightCm, target.names('tags')]).toEqual([31, ['new']]);
   expect(plan.problems).toEqual([{ row: 3, cause: expect.stringContaining('damaged') }]);
+});
+
+test('a record’s work can be edited, and a row that is added by hand keeps its pot', async () => {
+  const { trees, records } = sheetsOf(richWorld());
+  const [header, ...rows] = records as [string[], ...string[][]];
+  const ofOwnKind = rows.find((row) => row[1] === "'=SUM(A1)" && row[3]!.includes('shoots'))!;
+  const byHand = { Date: '2025-06-01', Tree: "'=SUM(A1)", Work: 'Repot', 'Pot size (cm)': '9x8x3' };
+  const target = new ImportingWorld();
+  await target.import(trees);
+  const { made, problems } = await target.plan([
+    header,
+    edited(header, ofOwnKind, { Work: 'Prune' }),
+    edited(
+      header,
+      header.map(() => ''),
+      byHand,
+    ),
+  ]);
+  expect([problems, made.kinds]).toEqual([[], []]);
+  expect(made.records).toMatchObject([
+    { type: 'prune', kindId: null },
+    { type: 'repot', potting: [{ to: '9×8×3' }] },
+  ]);
+});
+
+test('a row whose ids disagree with the sheet is left out, and goes on no other tree', async () => {
+  const world = new ImportingWorld();
+  const [ash, twin] = ['Ash', 'Ash', 'Elm'].map((name) => world.addTree(name));
+  const work = { type: 'prune', date: world.today } as const;
+  world.act((view, moment) => recordWork([ash!], work, view, moment));
+  const { trees, records } = sheetsOf(world);
+  const [header, row] = records as [string[], string[]];
+  const causesOf = async (...sheet: string[][]) => {
+    const { steps, problems } = await world.plan(sheet);
+    expect(steps).toEqual([]);
+    return problems.map(({ cause }) => cause.split('. ')[0]);
+  };
+
+  const copy = edited(trees[0]!, trees[1]!, { Name: 'Acer' });
+  expect(await causesOf(trees[0]!, copy, trees[1]!)).toEqual(
+    Array(2).fill('Another row has the same Tree ID'),
+  );
+  expect(await causesOf(header, edited(header, row, { Date: '2020-01-01' }), row)).toEqual(
+    Array(2).fill('Another row has the same Record ID'),
+  );
+  expect(await causesOf(header, edited(header, row, { Tree: 'Elm', 'Record ID': '' }))).toEqual([
+    'It names “Elm”, but its Tree ID is that of “Ash”',
+  ]);
+  world.apply(deleteTree(world.tree(ash!)));
+  expect(world.named('Ash').id).toBe(twin);
+  expect(await causesOf(header, row)).toEqual(['No tree has the Tree ID of “Ash”']);
 });
 
 test('a tree’s row costs by its own tags, however many the account has', () => {

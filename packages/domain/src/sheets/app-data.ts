@@ -16,6 +16,8 @@ export interface AppData {
   linked: LinkedRows;
   /** The id of each own property, by the header of its column. */
   headers: Record<string, string>;
+  /** A record's work as its row named it, which shows whether that cell was edited. */
+  work?: string | undefined;
 }
 
 /** Empty when the other columns say everything, as they do for most records. */
@@ -24,7 +26,7 @@ export function appDataCell<T extends 'bonsai' | 'records'>(
   row: Row<T>,
   inOtherColumns: ReadonlySet<string>,
   collection: Pick<Collection, LinkedTable>,
-  headers: AppData['headers'] = {},
+  { headers = {}, work }: Partial<Pick<AppData, 'headers' | 'work'>> = {},
 ): string {
   const rest = Object.entries(withoutDefaults(table, row)).filter(
     ([name]) => !inOtherColumns.has(name),
@@ -40,6 +42,7 @@ export function appDataCell<T extends 'bonsai' | 'records'>(
     fields,
     ...(linked.length > 0 && { linked: Object.fromEntries(linked) }),
     ...(Object.keys(headers).length > 0 && { headers }),
+    work,
   });
 }
 
@@ -54,6 +57,7 @@ const appDataSchema = v.pipe(
     fields: v.optional(v.record(v.string(), v.unknown()), {}),
     linked: v.optional(v.object(Object.fromEntries(linkedLists)), {}),
     headers: v.optional(v.record(v.string(), v.string()), {}),
+    work: v.optional(v.string()),
   }),
 );
 

@@ -51,6 +51,12 @@ export function fieldLabel(property: Property, field: string): string {
   return (property.kind === 'length' && property.sides[field]) || property.label;
 }
 
+/** The role of a column that gives all of a property, such as a pot's three sides. */
+function wholeRoleOf(property: Property): string {
+  const [field, another] = fieldsOf(property);
+  return another ? property.key : field;
+}
+
 function withUnit(label: string, property: Property | undefined): string {
   const unit = unitOf(property, 'cm');
   return unit ? `${label} (${unit})` : label;
@@ -106,7 +112,7 @@ export function treeColumns(source: SheetSource): SheetColumn<Tree>[] {
   const appData = column<Tree>(APP_DATA_HEADER, 'appData', (tree) => {
     const held = own.filter(({ role }) => role in tree.ownValues);
     const headers = Object.fromEntries(held.map(({ header, role }) => [header, role]));
-    return appDataCell('bonsai', { ...tree, coverPhotoId: null }, inColumns, source, headers);
+    return appDataCell('bonsai', { ...tree, coverPhotoId: null }, inColumns, source, { headers });
   });
   return [...columns, appData];
 }
@@ -142,7 +148,7 @@ export function recordColumns(source: SheetSource): SheetColumn<TreeRecord>[] {
     ...REPOT_PROPERTIES.map((property) =>
       column<TreeRecord>(
         withUnit(property.label, property),
-        'skip',
+        wholeRoleOf(property),
         ({ potting }) => potting.find(({ field }) => field === property.key)?.to,
       ),
     ),
@@ -165,7 +171,9 @@ export function recordColumns(source: SheetSource): SheetColumn<TreeRecord>[] {
       const isNamedByType =
         !record.kindId && !record.change && workOf(record) === labelsOf(record.type).action;
       const rest = { ...record, details: Object.fromEntries(unlisted) };
-      return appDataCell('records', rest, isNamedByType ? withType : inColumns, source);
+      return isNamedByType
+        ? appDataCell('records', rest, withType, source)
+        : appDataCell('records', rest, inColumns, source, { work: workOf(record) });
     }),
   ];
 }

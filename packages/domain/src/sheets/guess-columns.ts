@@ -20,7 +20,7 @@ export interface ImportChoices {
   /** The key of each column's role. */
   roles: readonly string[];
   dayOrder?: DayOrder | undefined;
-  /** Whether a log adds the trees that are not here. Left open, it does when none of them is. */
+  /** Whether a log adds the trees that are not here. Left open, it does in an account with no others. */
   addsTrees?: boolean | undefined;
 }
 

@@ -23,7 +23,7 @@ export const contentOf = (record: TreeRecord): string => `${record.bonsaiId}\n${
 
 /** Gives each item its origin and its batch. A hash is slow, so each tree and each work has one. */
 export function identifier(): (item: LogItem) => Identified {
-  const repeat = repeatCounter();
+  const [repeatOfRow, repeatOfWork] = [repeatCounter(), repeatCounter()];
   const hashOf = remembered((text: string) => originFrom(text));
   const batches = new Map<string, Batch>();
 
@@ -35,14 +35,18 @@ export function identifier(): (item: LogItem) => Identified {
   }
 
   return (item) => {
-    const { record, isOwn } = item;
-    const work = isOwn ? '' : workKey(record);
-    const first = isOwn ? originOf(record.id) : joinOrigins(hashOf(work), hashOf(record.bonsaiId));
-    const count = repeat(first);
+    const { record, isOwn, written = '' } = item;
+    if (isOwn) {
+      return Object.assign(item, { origin: originOf(record.id), batch: undefined });
+    }
+    const withTree = (text: string): string => joinOrigins(hashOf(text), hashOf(record.bonsaiId));
+    const [first, work] = [withTree(written), workKey(record)];
+    const count = repeatOfRow(first);
     // The values of one day go together whatever they are, as those of a measuring round do.
-    const batch = isOwn
-      ? undefined
-      : batchOf(`${count}\n${record.change ? record.date : work}`, item);
+    const batch = batchOf(
+      `${repeatOfWork(withTree(work))}\n${record.change ? record.date : work}`,
+      item,
+    );
     return Object.assign(item, { origin: count === '0' ? first : originFrom(first, count), batch });
   };
 }

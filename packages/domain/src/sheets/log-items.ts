@@ -24,6 +24,8 @@ export interface LogItem {
   values?: TreeValues;
   /** It comes whole from our own sheet. */
   isOwn?: true;
+  /** In any other sheet, its row as it is written and its place among that row's items. */
+  written?: string;
 }
 
 /** What two records of the same work have in common, whichever trees they are for. */
@@ -40,12 +42,15 @@ export function ownItem(
   work: () => NamedWork,
   sheet: SheetReader,
 ): LogItem {
-  const { fields = {}, linked = {} } = row.data ?? {};
+  const { fields = {}, linked = {}, work: exported } = row.data ?? {};
   sheet.named.adopt(linked);
+  const isAsExported = row.work === exported;
+  const kind = isAsExported ? undefined : work().kinds[0];
   const record = {
-    ...(fields.type ? {} : work().kinds[0]),
     createdAt: sheet.moment.now,
     ...fields,
+    ...(kind && { kindId: null, change: null, ...kind }),
+    ...(kind && kind.type !== 'repot' && { potting: [] }),
     ...row.stored,
     bonsaiId: tree.id,
     date: row.date,
@@ -85,6 +90,12 @@ function workRecords(row: LogRow, { kinds, note }: NamedWork): Omit<TreeRecord, 
   });
 }
 
+/** What a row says besides its tree, whatever its columns are taken for. */
+function writtenCells({ cells }: LogRow, { choices }: SheetReader): string {
+  const namesTree = (at: number): boolean => choices.roles[at]?.startsWith('tree') ?? false;
+  return cells.filter((cell, at) => cell !== '' && !namesTree(at)).join('\n');
+}
+
 const isPotting = (key: string): boolean => REPOT_PROPERTIES.some((each) => each.key === key);
 
 export function itemsOf(
@@ -103,9 +114,11 @@ export function itemsOf(
   const repot = records.find(({ type }) => type === 'repot');
   const potted = repot ? keys.filter(isPotting) : [];
   const potting = Object.assign({}, ...potted.map((key) => valuesOfKey(values, key))) as TreeValues;
+  const cells = writtenCells(row, sheet);
   return trees.flatMap(({ id: bonsaiId }): LogItem[] => [
-    ...records.map((record) => ({
+    ...records.map((record, at) => ({
       number,
+      written: `${at}\n${cells}`,
       record: { ...record, bonsaiId },
       ...(record === repot && potted.length > 0 && { values: potting }),
     })),
@@ -116,6 +129,7 @@ export function itemsOf(
         const entry = { id: '', bonsaiId, type: 'propertyChange', date, change } as const;
         return {
           number,
+          written: `${field}\n${cells}`,
           record: newRecord(entry, sheet.moment),
           values: valuesOfKey(values, field),
         };

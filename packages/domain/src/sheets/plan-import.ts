@@ -22,6 +22,8 @@ export interface ImportPlan {
   alreadyHere: number;
   /** The trees of a list that are taken for ones that are here. */
   namesHere: string[];
+  /** Whether a log made any of those, which then has nothing but its name. */
+  areFromLog: boolean;
   /** The rows that are left out. */
   problems: RowProblem[];
   /** The cells that cannot be read, and go into their row's story or notes. */
@@ -94,6 +96,9 @@ export async function planImport(
     view: sheet.named.view,
     alreadyHere,
     namesHere,
+    areFromLog: namesHere.some((name) =>
+      collection.trees.has(sheet.named.idMadeFor('bonsai', name) ?? ''),
+    ),
     problems: sheet.problems.sort((a, b) => a.row - b.row),
     keptAsText: sheet.keptAsText.filter(({ row }) => newRows.has(row) && !leftOut.has(row)),
     treesGivenValues: table.isOwn ? [] : treesGivenValues(made.records as TreeRecord[], collection),

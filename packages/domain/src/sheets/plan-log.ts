@@ -66,7 +66,7 @@ export async function planLog(
   sheet: SheetReader,
   readRecords: ReadRecords,
 ): Promise<PlannedRows & { trees: LogTrees }> {
-  const rows = await sheet.each(sheet.table.rows, [0, 0.25], (row) => readLogRow(row, sheet));
+  const rows = await sheet.each(sheet.rowsWithOwnIds(), [0, 0.25], (row) => readLogRow(row, sheet));
   const trees = logTrees(rows, sheet);
   const [findKind, identify] = [kindFinder(sheet.named), identifier()];
   const items = await sheet.each(rows, [0.25, 0.75], (row) => {

@@ -143,14 +143,13 @@ const withSpecies = (tree: Described): string => `${nameOf(tree)}/${nameKey(tree
 export async function planTrees(sheet: SheetReader): Promise<PlannedRows> {
   assignNewProperties(sheet);
   const repeat = repeatCounter();
-  const rows = await sheet.each(sheet.table.rows, [0, 0.5], (sheetRow) => {
+  const rows = await sheet.each(sheet.rowsWithOwnIds(), [0, 0.5], (sheetRow) => {
     const row = readRow(sheetRow, sheet);
+    if (row.sourceId) return { ...row, origin: originOf(row.sourceId) };
     // Own properties are left out, since their ids differ from one import to the next.
     const builtIn = Object.entries(treeFields(row.values).builtIn).sort();
-    const content = row.sourceId ?? JSON.stringify([builtIn, row.garden]);
-    const count = repeat(content);
-    const isFirstWithId = row.sourceId && count === '0';
-    return { ...row, origin: isFirstWithId ? originOf(content) : originFrom(content, count) };
+    const content = JSON.stringify([builtIn, row.garden]);
+    return { ...row, origin: originFrom(content, repeat(content)) };
   });
   // A sheet that was edited since its import still means the same trees, which their names tell.
   const byName = (key: (tree: Described) => string | false) => (row: TreeRow) =>

@@ -8,12 +8,13 @@ import type { AppData } from './app-data';
 import { measuringNamed } from './cell-words';
 import { treeFinder } from './find-trees';
 import { valueOf } from './read-cells';
-import type { Cell, SheetRow } from './sheet';
+import { textOf, type Cell, type SheetRow } from './sheet';
 import { appDataIn, type ReadColumn, type SheetReader } from './sheet-reader';
 
 /** What one row of a log says. Its tree, work and mix are still names. */
 export interface LogRow {
   number: number;
+  cells: readonly Cell[];
   date: Day;
   tree: string;
   treeNumber: string;
@@ -43,9 +44,13 @@ function readCell(row: LogRow, { role, property, reader, lead }: ReadColumn, cel
 }
 
 export function readLogRow(sheetRow: SheetRow, sheet: SheetReader): LogRow {
-  const { number } = sheetRow;
-  const row: LogRow = { number, date: '', tree: '', treeNumber: '', work: '', notes: [] };
-  sheet.eachCell(sheetRow, row.notes, (column, cell) => readCell(row, column, cell));
+  const { number, cells } = sheetRow;
+  const row: LogRow = { number, cells, date: '', tree: '', treeNumber: '', work: '', notes: [] };
+  // A record of our own has its pot and mix in its data, where they are exact.
+  const hasId = textOf(cells[sheet.choices.roles.indexOf('id')]) !== '';
+  sheet.eachCell(sheetRow, row.notes, (column, cell) => {
+    if (!hasId || !column.property) readCell(row, column, cell);
+  });
   if (row.date === '') throw new NotPossible('It has no date');
   if (row.tree + row.treeNumber === '') throw new NotPossible('It names no tree');
   // The values are the whole of a measuring, so it needs no record or kind of work beside them.
@@ -65,19 +70,35 @@ export interface LogTrees {
 export function logTrees(rows: readonly LogRow[], sheet: SheetReader): LogTrees {
   const { named, collection, table, choices } = sheet;
   const findByCells = treeFinder(collection);
-  const find = ({ tree, treeNumber, stored }: LogRow): Tree[][] => {
-    const byId = stored?.bonsaiId && collection.trees.get(named.idByOrigin(stored.bonsaiId) ?? '');
-    return byId ? [[byId]] : findByCells(tree, treeNumber);
-  };
   const nameIn = ({ tree, treeNumber }: LogRow): string => tree || `Tree ${treeNumber}`;
+  const madeFor = (row: LogRow): Tree | undefined =>
+    collection.trees.get(named.idMadeFor('bonsai', nameIn(row)) ?? '');
+  const find = (row: LogRow): Tree[][] => {
+    const found = findByCells(row.tree, row.treeNumber);
+    const made = found.length === 0 && madeFor(row);
+    return made ? [[made]] : found;
+  };
   const distinct = [...new Map(rows.map((row) => [nameIn(row), row])).values()];
   const lost = distinct.filter((row) => find(row).length === 0);
-  // Beside the keeper's own trees, an unknown name is more likely a slip than a new tree.
-  const standsAlone = distinct.every(
-    (row) => find(row).length === 0 || named.idMadeFor('bonsai', nameIn(row)),
-  );
+  // Beside the keeper's own trees, an unknown name is more likely a slip or an old name than a new tree.
+  const standsAlone =
+    new Set(distinct.flatMap((row) => madeFor(row) ?? [])).size === collection.trees.size;
   const addsTrees = !table.isOwn && (choices.addsTrees ?? standsAlone);
 
+  /** A namesake is another tree, so an id never falls back on the name. */
+  const withId = (id: string, row: LogRow): Tree => {
+    const tree = collection.trees.get(named.idByOrigin(id) ?? '');
+    if (!tree) {
+      throw new NotPossible(
+        `No tree has the Tree ID of “${row.tree}”. Import trees.csv first, or empty that cell to go by the name`,
+      );
+    }
+    const called = findByCells(row.tree, '').flat();
+    if (called.length === 0 || called.includes(tree)) return tree;
+    throw new NotPossible(
+      `It names “${row.tree}”, but its Tree ID is that of “${tree.name}”. Correct the name, or empty the ID`,
+    );
+  };
   const oneOf = (candidates: Tree[], row: LogRow): Tree => {
     const open = row.stored
       ? candidates
@@ -91,6 +112,7 @@ export function logTrees(rows: readonly LogRow[], sheet: SheetReader): LogTrees 
     return open[0];
   };
   const of = (row: LogRow): Tree[] => {
+    if (row.stored?.bonsaiId) return [withId(row.stored.bonsaiId, row)];
     const found = find(row);
     if (found.length > 0) return found.map((candidates) => oneOf(candidates, row));
     const advice = table.isOwn ? '. Import trees.csv first' : '';

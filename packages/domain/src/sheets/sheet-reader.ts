@@ -123,6 +123,22 @@ export class SheetReader {
     return results.flat() as Result[];
   }
 
+  /** The table's rows, but for those that share an id: nothing tells which of them is the copy. */
+  rowsWithOwnIds(): readonly SheetRow[] {
+    const { rows } = this.table;
+    const ids = this.columns.find(({ role }) => role === 'id')?.reader;
+    if (!ids) return rows;
+    const idIn = ({ cells }: SheetRow): string => textOf(cells[ids.index]);
+    const [seen, shared] = [new Set<string>(), new Set<string>()];
+    for (const id of rows.map(idIn).filter(Boolean)) (seen.has(id) ? shared : seen).add(id);
+    const cause = `Another row has the same ${ids.header}. Empty that cell in the row that is a copy`;
+    return rows.filter((row) => {
+      const isShared = shared.has(idIn(row));
+      if (isShared) this.problems.push({ row: row.number, cause });
+      return !isShared;
+    });
+  }
+
   /** Only lengths are sure to be numbers: "1.2" elsewhere may be a tree's place on a bench. */
   private markOfLengths(): DecimalMark {
     const lengths = this.columns.filter(({ property }) => property?.kind === 'length');

@@ -20,7 +20,7 @@ import { capitalise, count, dotted, formatDay } from '@/core/format';
 import type { Colour } from '@/core/theme';
 import { useFormats } from '@/stores/formats';
 import { NoteRow } from './NoteRow';
-import { countsOf, someNames } from './import-words';
+import { alreadyHereText, countsOf, someNames } from './import-words';
 
 const EXAMPLES = 3;
 const FIRST_PROBLEMS = 5;
@@ -54,7 +54,7 @@ function recordLine(record: TreeRecord, view: Collection, formats: Formats): str
 
 /** What the import would make, with its first rows as the app has read them. */
 export function ImportPreview({ plan }: { plan: ImportPlan }): ReactNode {
-  const { made, view, alreadyHere, namesHere, roughDays, treesGivenValues, steps } = plan;
+  const { made, view, alreadyHere, roughDays, treesGivenValues, steps } = plan;
   const formats = { ...useFormats(), properties: view.properties };
   const isLog = made.records.length > 0;
   const former = made.bonsai.filter((tree) => !isKept(tree)).map(({ name }) => name);
@@ -95,11 +95,7 @@ export function ImportPreview({ plan }: { plan: ImportPlan }): ReactNode {
       {alreadyHere > 0 && (
         <NoteRow
           label={`${count(alreadyHere, 'is', 'are')} here already`}
-          note={
-            namesHere.length > 0
-              ? `${someNames(namesHere)}. What is here stays as it is. If a row is another tree, give it another name in the sheet.`
-              : 'What is here stays as it is.'
-          }
+          note={alreadyHereText(plan)}
         />
       )}
     </Group>

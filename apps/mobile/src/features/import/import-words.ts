@@ -14,6 +14,15 @@ export function countsOf({ made }: ImportPlan): string {
   return countList({ tree: made.bonsai.length, record: made.records.length });
 }
 
+export function alreadyHereText({ namesHere, areFromLog }: ImportPlan): string {
+  const stays = 'What is here stays as it is.';
+  if (namesHere.length === 0) return stays;
+  const advice = areFromLog
+    ? 'A log added them by name alone. To fill them in, undo that log, and import this list before it.'
+    : 'If a row is another tree, give it another name in the sheet, and no Tree ID.';
+  return `${someNames(namesHere)}. ${stays} ${advice}`;
+}
+
 export function sparedText({ spared, sparedRecords }: ImportUndo): string {
   const names = someNames(spared.map(({ name }) => name));
   const texts = [
