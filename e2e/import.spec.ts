@@ -1,4 +1,4 @@
-import { addDays } from '@bonsai/domain';
+import { addDays, changeTrees } from '@bonsai/domain';
 import { writeXlsx } from 'hucre/xlsx';
 import { expect, test } from './support/fixtures';
 
@@ -92,4 +92,93 @@ test('an import screen that could not be fetched opens at the next try', async (
   await phone.tap('Try again');
   await phone.chooseSheet('trees.csv', TREES);
   await phone.see('Which day is “03.04.2019”?');
+});
+
+test('a file that another device has imported meanwhile is not imported again', async ({
+  phone,
+  account,
+  secondPhone,
+  stored,
+}) => {
+  await phone.signIn(account);
+  const tablet = await secondPhone();
+  for (const device of [phone, tablet]) {
+    await device.tap('Import a spreadsheet');
+    await device.chooseSheet('trees.csv', 'Name,Garden\nAsh,Bench\nElm,Bench');
+    await device.see('Import 2 trees');
+  }
+  await phone.tap('Import 2 trees');
+  await stored(({ bonsai }) => bonsai.length).toBe(2);
+  await tablet.tap('Import 2 trees');
+  await tablet.see('Your collection has changed meanwhile', '2 are here already');
+  await tablet.allSent();
+  expect(await account.stored()).toMatchObject({ bonsai: { length: 2 }, gardens: { length: 1 } });
+});
+
+test('a row that a rename elsewhere leaves out is shown before anything is saved', async ({
+  phone,
+  account,
+  stored,
+}) => {
+  await account.plant({ Bench: ['Ash', 'Elm'] });
+  await phone.signIn(account);
+  await phone.page.goto('/import');
+  await phone.chooseSheet('log.csv', 'Date,Tree,Work\n22/03/14,Ash,Pruned\n22/03/15,Elm,Pruned');
+  await phone.pick(/The year comes first/);
+  await phone.see('Import 2 records');
+  const edit = { treeId: account.idOf('Ash'), values: { name: 'Old ash' } };
+  await account.act((view, moment) => changeTrees([edit], view, moment));
+  await phone.tap('Import 2 records');
+  await phone.see('Your collection has changed meanwhile', 'No tree is called “Ash”');
+  await phone.tap('Import 1 record');
+  await stored(({ records }) => records.filter(({ type }) => type === 'prune')).toMatchObject([
+    { date: '2022-03-15', bonsaiId: account.idOf('Elm') },
+  ]);
+});
+
+test('a workbook that was cut off opens again at its sheet, with the choices that were made', async ({
+  phone,
+  account,
+  stored,
+}) => {
+  const waterings = times(21_000, (n) => [
+    addDays('1990-01-01', n >> 1),
+    n % 2 ? 'Ash' : 'Elm',
+    'Watered',
+    'Sun',
+  ]);
+  const sheets = [
+    {
+      name: 'Trees',
+      rows: [
+        ['Name', 'Garden'],
+        ['Ash', 'Bench'],
+        ['Elm', 'Bench'],
+      ],
+    },
+    { name: 'Log', rows: [['Date', 'Tree', 'Work', 'Weather'], ...waterings] },
+  ];
+  const book = await writeXlsx({ sheets });
+  await phone.signIn(account);
+  await phone.tap('Import a spreadsheet');
+  await phone.chooseSheet('book.xlsx', book);
+  await phone.tap('Import 2 trees');
+  await phone.see('Import 21,000 records', 'Weather: Sun');
+  await phone.open('Weather');
+  await phone.choose('Leave out');
+  await phone.setOffline(true);
+  await phone.tap('Import 21,000 records');
+  await phone.see('A part is imported');
+  await phone.tap('Cancel');
+  await phone.see('Cut off');
+
+  await phone.setOffline(false);
+  await phone.chooseSheet('book.xlsx', book);
+  await expect(phone.row('Weather')).toContainText('Leave out');
+  await phone.miss('Weather: Sun');
+  await phone.tap('Import 1,000 records');
+  await phone.see('Your log is in');
+  await phone.miss('Cut off');
+  // The records, the two trees and their garden.
+  await stored(({ total }) => total).toBe(21_003);
 });

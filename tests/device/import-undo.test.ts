@@ -9,7 +9,7 @@ import {
 } from '@bonsai/domain';
 import { expect, test, vi } from 'vitest';
 import { Unreachable } from '@/services/api/api';
-import type { PastImport } from '@/services/sheets/importer';
+import type { PastImport } from '@/services/sheets/past-imports';
 import type { App } from './app';
 import { importerOf, importInto, logOf, ticking } from './importing';
 import { syncAll, WATERING, withServer } from './keeper';

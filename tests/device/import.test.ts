@@ -72,7 +72,7 @@ test('a merged cell holds for each of its rows, and comments and links go into t
     ['2,3', { hyperlink: { target: 'https://example.org/elm' } }],
     ['3,3', { hyperlink: { target: 'https://example.org/pine' } }],
   ]);
-  const plan = await planOf(
+  const { plan } = await planOf(
     phone,
     await writeXlsx({ sheets: [{ name: 'Trees', rows, cells, merges }] }),
   );

@@ -18,13 +18,14 @@ export const importerOf = (app: App) =>
 
 export async function planOf(app: App, content: string | Uint8Array) {
   const table = findTable((await read(content))[0]!);
-  return importerOf(app).plan(table, guessChoices(table, app.view, app.moment().today));
+  const choices = guessChoices(table, app.view, app.moment().today);
+  return { reading: { table, choices }, plan: await importerOf(app).plan(table, choices) };
 }
 
 export async function importInto(app: App, content: string | Uint8Array, source = 'log.csv') {
-  const plan = await planOf(app, content);
+  const { reading, plan } = await planOf(app, content);
   expect(plan.problems[0]).toBeUndefined();
-  return importerOf(app).save(source, plan, () => undefined);
+  return importerOf(app).save(source, reading, plan, () => undefined);
 }
 
 export function logOf(rows: number) {

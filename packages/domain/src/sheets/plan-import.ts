@@ -1,6 +1,6 @@
 import { NotPossible, type Collection, type Moment } from '../model/collection';
 import { idsWithin } from '../model/ids-within';
-import { perTable, type Row, type Table, type TreeRecord } from '../model/rows';
+import { perTable, TABLES, type Row, type Table, type TreeRecord } from '../model/rows';
 import { presentPoint } from '../model/timeline';
 import type { Write } from '../wire/writes';
 import type { RowProblem, SheetTable } from './find-table';
@@ -106,4 +106,12 @@ export async function planImport(
     dayQuestion: dayQuestionOf(sheet),
     unknownTrees: { names: log?.trees.unknown ?? [], areAdded: log?.trees.addsTrees ?? false },
   };
+}
+
+/** Whether two plans of one table make and leave out as much as each other. */
+export function isSameOutcome(first: ImportPlan, second: ImportPlan): boolean {
+  return (
+    TABLES.every((table) => first.made[table].length === second.made[table].length) &&
+    first.problems.length === second.problems.length
+  );
 }

@@ -12,6 +12,7 @@ import { Group, GroupRow, Toggle } from '@/components/Group';
 import { Column } from '@/components/Layout';
 import { openMenu } from '@/components/overlay/overlays';
 import { count, formatDay } from '@/core/format';
+import { usePalette } from '@/core/theme';
 import { useCollection } from '@/stores/collection';
 import type { ImportSession, ChosenSheet } from './import-session';
 import { someNames } from './import-words';
@@ -47,7 +48,8 @@ export function FileChoices({ session, open }: Props): ReactNode {
       'The sheet holds',
       Object.entries(KIND_LABELS).map(([kind, label]) => ({
         label,
-        onPress: () => session.show(open, { hasHeader: table.hasHeader, kind: kind as SheetKind }),
+        onPress: () =>
+          session.guessAgain(open, { hasHeader: table.hasHeader, kind: kind as SheetKind }),
       })),
     );
   return (
@@ -65,11 +67,16 @@ export function FileChoices({ session, open }: Props): ReactNode {
 /** What the sheet itself leaves open. */
 export function Questions({ plan, ...props }: Props & { plan: ImportPlan }): ReactNode {
   const { dayQuestion, unknownTrees } = plan;
+  const { card } = usePalette();
   return (
     <>
       {dayQuestion && (
         <Group heading={`Which day is “${dayQuestion.cell}”?`}>
-          <Column role="radiogroup" aria-label="Order of day and month">
+          <Column
+            role="radiogroup"
+            aria-label="Order of day and month"
+            style={{ backgroundColor: card }}
+          >
             {dayQuestion.meanings.map(({ order: dayOrder, day }) => (
               <ChoiceRow
                 key={dayOrder}
@@ -111,7 +118,7 @@ export function ColumnChoices(props: Props): ReactNode {
       <Toggle
         label="The sheet has a header"
         on={table.hasHeader}
-        onChange={(hasHeader) => session.show(open, { hasHeader })}
+        onChange={(hasHeader) => session.guessAgain(open, { hasHeader })}
       />
       {columns.map(({ header, at, example }) => (
         <GroupRow

@@ -3,13 +3,13 @@ import {
   guessChoices,
   sheetsToImport,
   writesOfUndo,
-  type ImportChoices,
+  isSameOutcome,
   type ImportPlan,
   type Sheet,
   type SheetKind,
-  type SheetTable,
 } from '@bonsai/domain/importing';
 import { createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { ask } from '@/components/overlay/overlays';
 import { showToast } from '@/components/overlay/toast';
 import { messageOf } from '@/core/format';
@@ -17,19 +17,28 @@ import { holdReload } from '@/core/reload-holds';
 import { feelSaved } from '@/core/touch-feedback';
 import type { Account } from '@/services/account';
 import { moment } from '@/services/device/moment';
-import { Importer, type PastImport } from '@/services/sheets/importer';
+import { Importer } from '@/services/sheets/importer';
+import {
+  cutOffImportOf,
+  lastReadingOf,
+  type PastImport,
+  type TableReading,
+} from '@/services/sheets/past-imports';
 import { pickFile } from '@/services/sheets/pick-file';
 import { readSheets } from '@/services/sheets/read-sheets';
 import { countsOf, sparedText, undoQuestion } from './import-words';
 
-/** The sheet on show, and how it is to be read. */
-export interface ChosenSheet {
+interface SheetOfFile {
   fileName: string;
   sheets: Sheet[];
   sheet: Sheet;
-  table: SheetTable;
-  choices: ImportChoices;
 }
+
+/** The sheet on show, and how it is to be read. */
+export type ChosenSheet = SheetOfFile & TableReading;
+
+const sourceOf = ({ fileName, sheets, sheet }: SheetOfFile): string =>
+  sheets.length > 1 ? `${fileName}, ${sheet.name}` : fileName;
 
 interface ImportState {
   open: ChosenSheet | undefined;
@@ -55,6 +64,7 @@ const CLOSED = {
   imported: undefined,
 };
 const WAITS_FOR_SERVER = 'The rest waits until the server has taken the unsent changes.';
+const CHANGED_MEANWHILE = 'Your collection has changed meanwhile. Look at the preview again.';
 
 const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
 
@@ -64,7 +74,7 @@ export class ImportSession {
   private readonly importer: Importer;
   /** Rises with each choice, so that a preview of an earlier one is dropped. */
   private turn = 0;
-  private plannedAt: unknown;
+  private plannedAt: object | undefined;
 
   constructor(private readonly account: Account) {
     this.importer = new Importer(account);
@@ -75,6 +85,8 @@ export class ImportSession {
   }
 
   async chooseFile(): Promise<void> {
+    // So that the preview most likely knows what other devices have imported.
+    void this.account.syncNow();
     const file = await pickFile();
     if (!file) return;
     this.close();
@@ -82,7 +94,10 @@ export class ImportSession {
     try {
       await letScreenDraw();
       const sheets = await readSheets(file);
-      this.show({ fileName: file.name, sheets, sheet: this.inOrder(sheets)[0] as Sheet });
+      const inFile = (sheet: Sheet): SheetOfFile => ({ fileName: file.name, sheets, sheet });
+      const { past } = this.state.getState();
+      const cutOff = sheets.find((sheet) => cutOffImportOf(sourceOf(inFile(sheet)), past));
+      this.show(inFile(cutOff ?? (this.inOrder(sheets)[0] as Sheet)));
     } catch (error) {
       this.state.setState({ progress: undefined, problem: messageOf(error) });
     } finally {
@@ -90,14 +105,23 @@ export class ImportSession {
     }
   }
 
-  /** Opens a sheet with fresh guesses, apart from those that the keeper has overruled. */
-  show(
-    { fileName, sheets, sheet }: Pick<ChosenSheet, 'fileName' | 'sheets' | 'sheet'>,
-    { hasHeader, kind }: { hasHeader?: boolean; kind?: SheetKind } = {},
+  /** Opens a sheet as it was last imported, or else with fresh guesses. */
+  show({ fileName, sheets, sheet }: SheetOfFile): void {
+    const open = { fileName, sheets, sheet };
+    const [{ past }, view] = [this.state.getState(), this.account.replica.view.getState()];
+    const last = lastReadingOf(sheet, sourceOf(open), past, view);
+    if (last) void this.preview({ ...open, ...last });
+    else this.guessAgain(open, {});
+  }
+
+  /** Guesses afresh, apart from what the keeper has overruled. */
+  guessAgain(
+    open: SheetOfFile,
+    { hasHeader, kind }: { hasHeader?: boolean; kind?: SheetKind },
   ): void {
-    const table = findTable(sheet, hasHeader);
+    const table = findTable(open.sheet, hasHeader);
     const choices = guessChoices(table, this.account.replica.view.getState(), moment().today, kind);
-    void this.preview({ fileName, sheets, sheet, table, choices });
+    void this.preview({ ...open, table, choices });
   }
 
   async preview(open: ChosenSheet): Promise<ImportPlan | undefined> {
@@ -117,6 +141,10 @@ export class ImportSession {
       );
     if (turn !== this.turn) return undefined;
     this.state.setState({ ...result, progress: undefined });
+    if (result.plan?.steps.length === 0 && result.plan.alreadyHere > 0) {
+      await this.importer.noteFinished(sourceOf(open));
+      await this.listPast();
+    }
     return result.plan;
   }
 
@@ -128,13 +156,20 @@ export class ImportSession {
 
   async importAll(): Promise<void> {
     const { open, plan: previewed } = this.state.getState();
-    if (!open) return;
-    const isCurrent = this.plannedAt === this.collectionVersion();
+    if (!open || !previewed) return;
+    const turn = ++this.turn;
+    // Another device may have imported the same file a moment ago.
+    this.state.setState({ progress: { doing: 'Looking for changes', done: 0, saving: false } });
+    await this.account.syncNow();
+    if (turn !== this.turn) return;
+    const isCurrent = shallow(this.plannedAt, this.collectionVersion());
     const plan = isCurrent ? previewed : await this.preview(open);
-    if (!plan || plan.steps.length === 0) return;
+    if (!plan) return;
+    if (!isSameOutcome(plan, previewed)) return this.state.setState({ problem: CHANGED_MEANWHILE });
     const { fileName, sheets, sheet } = open;
-    const source = sheets.length > 1 ? `${fileName}, ${sheet.name}` : fileName;
-    const past = await this.saving('Importing', (show) => this.importer.save(source, plan, show));
+    const past = await this.saving('Importing', (show) =>
+      this.importer.save(sourceOf(open), open, plan, show),
+    );
     if (past.state === 'cutOff') {
       await this.preview(open);
       return this.state.setState({ problem: `A part is imported. ${WAITS_FOR_SERVER}` });
@@ -179,9 +214,10 @@ export class ImportSession {
     return sheetsToImport(sheets, this.account.replica.view.getState(), moment().today);
   }
 
-  /** Changes with any tree or history, as when another tab has imported the same file. */
-  private collectionVersion(): unknown {
-    return this.account.replica.view.getState().revisions.latest;
+  /** All that a plan rests on. A part that has not changed keeps its identity. */
+  private collectionVersion(): object {
+    const { unsent: _unsent, ...rest } = this.account.replica.view.getState();
+    return rest;
   }
 }
 

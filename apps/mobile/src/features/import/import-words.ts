@@ -1,7 +1,7 @@
 import type { ImportPlan, ImportUndo } from '@bonsai/domain/importing';
 import type { Question } from '@/components/overlay/overlays';
 import { count, countList, firstNames } from '@/core/format';
-import type { PastImport } from '@/services/sheets/importer';
+import type { PastImport } from '@/services/sheets/past-imports';
 
 const MOST_NAMES = 8;
 

@@ -3,7 +3,7 @@ import type { JsonStore } from '../storage/json-store';
 
 const CHUNK_ENTRIES = 256;
 
-/** The log is read only after a restore, where a damaged chunk must not cost the rest of the cache. */
+/** The log is seldom read, and a damaged chunk must not cost the rest of the cache. */
 const entriesIn = (stored: unknown): RowEdits[] =>
   Array.isArray(stored) ? (stored as RowEdits[]) : [];
 

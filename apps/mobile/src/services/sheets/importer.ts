@@ -11,16 +11,8 @@ import {
 import type { OnProgress } from '../cache/update-index';
 import type { CollectionState } from '../sync/replica';
 import { readEditedFields } from './edited-fields';
+import { cutOffImportOf, type PastImport, type TableReading } from './past-imports';
 import { saveInPieces, type Sender } from './save-in-pieces';
-
-/** An import that this device made. Its rows are told by the times that their ids begin with. */
-export interface PastImport {
-  /** The file, or the sheet within it. */
-  source: string;
-  /** More than one if it was cut off and then finished. */
-  importedAt: string[];
-  state: 'cutOff' | 'done' | 'undone';
-}
 
 const KEY = 'imports';
 
@@ -53,15 +45,25 @@ export class Importer {
   }
 
   /** It is noted first, so that it can be undone however early it is cut off. */
-  async save(source: string, plan: ImportPlan, onProgress: OnProgress): Promise<PastImport> {
-    const begun = (await this.past()).find(
-      (each) => each.source === source && each.state === 'cutOff',
-    );
+  async save(
+    source: string,
+    { table: { headers, hasHeader }, choices }: TableReading,
+    plan: ImportPlan,
+    onProgress: OnProgress,
+  ): Promise<PastImport> {
+    const begun = cutOffImportOf(source, await this.past());
     const importedAt = [...(begun?.importedAt ?? []), plan.importedAt];
-    const cutOff = await this.note({ source, importedAt, state: 'cutOff' });
+    const readAs = { headers, hasHeader, choices };
+    const cutOff = await this.note({ source, importedAt, state: 'cutOff', readAs });
     const saved = await saveInPieces(this.sender, `Import of ${source}`, plan.steps, onProgress);
     void this.sender.syncNow();
     return saved < plan.steps.length ? cutOff : this.note({ ...cutOff, state: 'done' });
+  }
+
+  /** For an import that was cut off after its last row, or that another device has finished. */
+  async noteFinished(source: string): Promise<void> {
+    const begun = cutOffImportOf(source, await this.past());
+    if (begun) await this.note({ ...begun, state: 'done' });
   }
 
   /** Work that another device has added spares a tree too, so only an unsent import is undone offline. */
