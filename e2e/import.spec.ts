@@ -182,3 +182,16 @@ test('a workbook that was cut off opens again at its sheet, with the choices tha
   // The records, the two trees and their garden.
   await stored(({ total }) => total).toBe(21_003);
 });
+
+test('an import goes on behind other screens while the server is silent', async ({
+  phone,
+  account,
+}) => {
+  await phone.signIn(account);
+  await phone.tap('Import a spreadsheet');
+  await phone.page.route('**/sync?*', () => undefined);
+  await phone.chooseSheet('trees.csv', 'Name,Garden\nAsh,Bench\nElm,Bench');
+  await phone.tap('Import 2 trees');
+  await phone.tap('Back');
+  await phone.see('Imported 2 trees', 'Bench');
+});

@@ -1,5 +1,6 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { changeSettings, changeTrees, kindOfWork, recordWork, timelineOf, update } from '../src';
+import { isSameOutcome } from '../src/sheets/importing';
 import { ImportingWorld } from './sheets';
 
 let world: ImportingWorld;
@@ -118,6 +119,13 @@ test('dated heights and pots go into the timeline with logging off too, and leav
   expect(await world.undoImport(world.imports[0]!)).toMatchObject({ trees: 5, spared: [] });
 });
 
+test('a log that is planned again for the same time gives the same rows', async () => {
+  const { moment } = world;
+  vi.spyOn(world, 'moment', 'get').mockReturnValue(moment);
+  const rows = `${MEASURED}\n2020-04-01|1 & 2|Moss|250||`;
+  expect(isSameOutcome(await world.plan(rows), await world.plan(rows))).toBe(true);
+});
+
 test('like rows are separate records, like work on one day is a batch, and none comes twice', async () => {
   const work = { type: 'water', date: '2020-06-02' } as const;
   world.act((view, moment) => recordWork([world.named('Maple').id], work, view, moment));
@@ -233,4 +241,16 @@ test('the same rows are here already, whatever their columns are taken for', asy
   expect(world.history().filter(({ batchId }) => batchId)).toHaveLength(2);
   const { made, alreadyHere } = await world.plan(rows);
   expect([made.records, alreadyHere]).toMatchObject([[{ change: { to: '20' } }], 3]);
+});
+
+test('a record that was edited here is still its row’s, however that row’s day is written', async () => {
+  await world.import('Date|Tree|Work|Notes\n25/03/2024|Maple|Pruned|Apex');
+  world.apply([update('records', world.history()[0]!, { notes: 'Apex and back' })]);
+  const plan = await world.plan('Notes|Date|Tree|Work|Height\nApex|2024-03-25|Maple|Pruned|30');
+  expect(plan.made.records).toMatchObject([{ type: 'propertyChange' }]);
+});
+
+test('a row of groups above a log’s header changes none of its columns', () => {
+  const rows = 'Details||Values|\nDate|Tree|Work|Notes\n2020-05-01|Maple|Water|Dry';
+  expect(world.guess(rows).roles).toEqual(['date', 'tree', 'kind', 'notes']);
 });

@@ -1,6 +1,13 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { changeSettings, changeTrees, recordWork, writeStory } from '../src';
-import { sheetsToImport, withRole } from '../src/sheets/importing';
+import {
+  findTable,
+  isSameOutcome,
+  sheetsToImport,
+  toPastChoices,
+  withPastChoices,
+  withRole,
+} from '../src/sheets/importing';
 import { ImportingWorld, sheetOf } from './sheets';
 
 let world: ImportingWorld;
@@ -97,6 +104,7 @@ test.for([
   ['名前|樹種|樹高（cm）|備考\nA|B|3|C', ['name', 'species', 'heightCm', 'story']],
   ['tree_name|potHeight|Pot size|Date\nA|3|small|x', ['name', 'potDepthCm', 'new', 'new']],
   ['Tree|Name|Pot size (gal)\n1|Elm|3', ['new', 'name', 'new']],
+  ['Naam|Soort|Plant|Standort|Position\nA|B|C|D|E', ['name', 'species', 'new', 'gardenId', 'new']],
   ['Jméno|Výška\nA|3', ['name', 'new']],
   ['1|Juniper|30\n2|Pine|40', ['new', 'name', 'new']],
   [`Name|Diary\nA|${'word '.repeat(50)}`, ['name', 'story']],
@@ -134,6 +142,7 @@ test.for([
   'Name|Species|Pot||\n||Length|Width|Height',
   'Name|Species|Pot||\n||Length|Width|Height\n||cm|cm|cm',
   'Tree||Pot||\nName|Species|Length|Width|Height',
+  'Name|Species|Pot\n||L|W|H',
   'My trees\nName|Species|Pot\n||Length|Width|Height',
 ])('the header %j is read as one', async (header) => {
   await world.import(`${header}\nElm|Ulmus|20|15|5`);
@@ -146,6 +155,21 @@ test.for([
       potDepthCm: 5,
       heightCm: null,
     },
+  ]);
+});
+
+test('the unit of a group holds for each column under it', async () => {
+  await world.import('Name|Species|Size (mm)|\n||Height|Trunk\nAsh|Fraxinus|300|20');
+  await world.import('||Size in mm|\nName|Species|Height|Trunk\nElm|Ulmus|300|20');
+  expect(world.rows('bonsai')).toMatchObject(Array(2).fill({ heightCm: 30, trunkWidthCm: 2 }));
+});
+
+test('a unit that every cell has becomes the unit of its own property', async () => {
+  await world.import('Name|Health|Spread|Bed\nA|80%|12 cm|1A\nB|7,5%|4|2A');
+  expect(world.rows('properties')).toMatchObject([
+    { kind: 'number', unit: '%' },
+    { kind: 'text' },
+    { kind: 'text' },
   ]);
 });
 
@@ -165,6 +189,23 @@ test('a column that loses its role to another is kept as an own property', async
   await world.import(rows, withRole(world.guess(rows), 1, 'name'));
   expect(world.names('properties')).toEqual(['Name 2']);
   expect(Object.values(world.named('Dragon').ownValues)).toEqual(['J-1']);
+});
+
+test('earlier choices are taken up again, and a column that was empty then is guessed', () => {
+  const [before, now] = ['Name|Price|Height\nA|5|', 'Name|Price|Height\nA|5|\nB|6|30'];
+  const past = toPastChoices(findTable(sheetOf(before)), withRole(world.guess(before), 1, 'skip'));
+  const { roles } = withPastChoices(world.guess(now), past, world.collection);
+  expect(roles).toEqual(['name', 'skip', 'heightCm']);
+});
+
+test('a plan is the same after a change that leaves its rows alone, and not after one that alters them', async () => {
+  const { moment } = world;
+  vi.spyOn(world, 'moment', 'get').mockReturnValue(moment);
+  const previewed = await world.plan(TREES);
+  world.addTree('Larch');
+  expect(isSameOutcome(await world.plan(TREES), previewed)).toBe(true);
+  world.act(() => changeSettings({ units: 'in' }));
+  expect(isSameOutcome(await world.plan(TREES), previewed)).toBe(false);
 });
 
 test('where the column cannot tell day from month, it asks', async () => {
@@ -239,4 +280,13 @@ test('Undo spares a tree with work or a story added since, and what that tree ne
     ['A', 'B'],
     ['One', 'Two'],
   ]);
+});
+
+test('Undo spares a tree that a device with a slow clock has measured', async () => {
+  const { importedAt } = await world.import('Name|Height\nA|30');
+  world.act(() => changeSettings({ logPropertyChanges: false }));
+  const edit = { treeId: world.named('A').id, values: { heightCm: 31 } };
+  const now = `${world.today}T11:55:00.000Z`;
+  world.act((view, moment) => changeTrees([edit], view, { ...moment, now }));
+  expect(await world.undoImport(importedAt)).toMatchObject({ trees: 0 });
 });

@@ -110,16 +110,20 @@ function meaningsOf(typed: string, today: Day): Meanings {
   };
 }
 
-/** The orders in which a whole column can be read. A column that mixes them leaves all of them open. */
-export function dayOrdersOf(cells: Iterable<string>, today: Day): readonly DayOrder[] {
-  let fitting: readonly DayOrder[] = DAY_ORDERS;
-  for (const cell of cells) {
-    const meanings = meaningsOf(cell, today);
-    if (DAY_ORDERS.some((order) => meanings[order])) {
-      fitting = fitting.filter((order) => meanings[order]);
-    }
-  }
-  return fitting.length > 0 ? fitting : DAY_ORDERS;
+/**
+ * The orders in which a whole column can be read. A column that mixes days and months leaves both
+ * open. A slip such as "32/05/21" reads only year first, so that order never rules the others out.
+ */
+export function dayOrdersOf(cells: readonly string[], today: Day): readonly DayOrder[] {
+  const all = cells.map((cell) => meaningsOf(cell, today));
+  const readsEvery = (among: readonly DayOrder[]) => (order: DayOrder) =>
+    all.every((meanings) => meanings[order] ?? !among.some((each) => meanings[each]));
+  const yearLast = YEAR_LAST.filter(readsEvery(YEAR_LAST));
+  const mayBeYearFirst = readsEvery(DAY_ORDERS)('year-first');
+  return [
+    ...(yearLast.length > 0 ? yearLast : YEAR_LAST),
+    ...(mayBeYearFirst ? ['year-first' as const] : []),
+  ];
 }
 
 export interface DayMeaning extends WrittenDay {

@@ -1,4 +1,3 @@
-import type { DayOrder } from '../forms/typed-day';
 import { nameKey } from '../forms/typed-text';
 import type { Collection } from '../model/collection';
 import type { Day } from '../model/day';
@@ -7,22 +6,13 @@ import { groupBy } from '../model/group-by';
 import { LIMITS } from '../model/limits';
 import { isOwnKey } from '../model/tree-values';
 import { workTypeNamed } from './cell-words';
+import type { ImportChoices } from './choices';
 import { recordColumns, treeColumns } from './columns';
 import { findTable, sampleOf, type SheetTable } from './find-table';
-import { headerKey, namesVolume } from './header-words';
+import { headerKey, isVague, namesVolume } from './header-words';
 import { ColumnReader, isReadable } from './read-cells';
 import { FALLBACK_ROLE, rolesFor, SHARED_ROLES, type Role, type SheetKind } from './roles';
 import { textOf, type Cell, type Sheet } from './sheet';
-
-/** How a table is to be read. Each part is guessed, and the keeper can change it. */
-export interface ImportChoices {
-  kind: SheetKind;
-  /** The key of each column's role. */
-  roles: readonly string[];
-  dayOrder?: DayOrder | undefined;
-  /** Whether a log adds the trees that are not here. Left open, it does in an account with no others. */
-  addsTrees?: boolean | undefined;
-}
 
 interface Column {
   key: string;
@@ -74,8 +64,7 @@ function rolesByHeaders(
     const role = column.sample.length > 0 && roleByHeader(column, roles);
     if (!role) return [];
     const misfits = Number(CELLS_FIT[role.key]?.(column) === false);
-    const word = role.headers.indexOf(column.key);
-    return { at, key: role.key, misfits, vagueness: word < 0 ? role.headers.length : word };
+    return { at, key: role.key, misfits, vagueness: Number(isVague(column.key)) };
   });
   const given = columns.map(({ sample }): string | undefined =>
     sample.length === 0 ? 'skip' : undefined,
@@ -157,14 +146,6 @@ export function guessChoices(
     return kind === 'trees' && !table.rows.every(fits) ? 'story' : FALLBACK_ROLE[kind];
   };
   return { kind, roles: roles.map((key, at) => key ?? fallback(at)) };
-}
-
-/** Gives a column another role. The column that had it goes where nothing is dropped. */
-export function withRole(choices: ImportChoices, column: number, role: string): ImportChoices {
-  const displaced = (key: string): string =>
-    key === role && !SHARED_ROLES.includes(role) ? FALLBACK_ROLE[choices.kind] : key;
-  const roles = choices.roles.map((key, at) => (at === column ? role : displaced(key)));
-  return { ...choices, roles };
 }
 
 /** A workbook's tables in the order to import them: trees before their log, and no cover sheet. */

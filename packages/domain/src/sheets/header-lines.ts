@@ -13,7 +13,7 @@ const KNOWN_HEADERS = new Set([
 export const isKnownHeader = (text: string): boolean =>
   text.length < 100 && KNOWN_HEADERS.has(headerKey(text));
 
-const isUnit = (text: string): boolean =>
+export const isUnit = (text: string): boolean =>
   !!lengthUnitIn(text) || /^[([]?(?:[\p{Sc}%]|k?g)[)\]]?$/u.test(text);
 
 function isUnitsRow(row: SheetRow | undefined, next: SheetRow | undefined): boolean {
@@ -36,16 +36,20 @@ function namesOfTwo(
   lower: SheetRow | undefined,
 ): string[] | undefined {
   if (!upper || !lower || filled(lower).some(isFigure)) return undefined;
-  let group = '';
+  let [group, unit] = ['', ''];
   const width = Math.max(upper.cells.length, lower.cells.length);
   const columns = Array.from({ length: width }, (_, at) => {
     const [above, below] = [textOf(upper.cells[at]), textOf(lower.cells[at])];
-    if (above) group = below && above;
+    // What stands in the first column may be a title, whose words are no unit.
+    if (above) [group, unit] = [below && above, (at > 0 && below && lengthUnitIn(above)) || ''];
     const joined = `${group} ${below}`;
-    const needsGroup = !!below && isKnownHeader(joined) && headerKey(joined) !== headerKey(below);
-    const name = needsGroup ? joined : below || above;
+    const isJoined =
+      isKnownHeader(joined) && ![group, below].map(headerKey).includes(headerKey(joined));
+    const lacksUnit = !!unit && !!below && !lengthUnitIn(below);
+    const name = isJoined ? joined : lacksUnit ? `${below} (${unit})` : below || above;
     const isInGroup = !!group && !!below && isKnownHeader(name);
-    return { name, above, isInGroup, needsUpper: needsGroup || (!below && isKnownHeader(above)) };
+    const needsUpper = isJoined || lacksUnit || (!below && isKnownHeader(above));
+    return { name, above, isInGroup, needsUpper };
   });
   // A first tree has no two headers side by side, and a title adds nothing to any name.
   const hasGroup = columns.some(

@@ -2,9 +2,9 @@ import { plainText } from '../forms/typed-text';
 import { lengthUnitIn } from '../forms/typed-length';
 import { foldText } from '../views/fold-text';
 
-/** What keepers call each column, besides the app's own label for it. The vaguest words come last. */
+/** What keepers call each column, besides the app's own label for it. */
 const WORDS: Record<string, string> = {
-  name: 'name,tree,bonsai,plant,baum,pflanze,nom,arbre,nombre,árbol,nome,árvore,albero,naam,boom,nazwa,drzewo,namn,träd,название,имя,дерево,名前,名称,樹名,盆栽,名字,이름,나무,nickname,title',
+  name: 'name,nickname,tree,bonsai,plant,title,baum,pflanze,nom,arbre,nombre,árbol,nome,árvore,albero,naam,boom,nazwa,drzewo,namn,träd,название,имя,дерево,名前,名称,樹名,盆栽,名字,이름,나무',
   treeNumber:
     'no,nr,num,number,id,ref,code,tag no,tag number,tag id,nummer,numéro,número,номер,番号,管理番号,编号,編號,번호',
   gardenId:
@@ -24,7 +24,9 @@ const WORDS: Record<string, string> = {
   trunkWidthCm:
     'trunk,trunk diameter,trunk thickness,stamm,stammdurchmesser,tronc,diamètre tronc,tronco,stamdikte,pień,ствол,幹径,干径',
   potSize: 'pot dimensions,schalengröße,topfgröße,taille pot,tamaño maceta,鉢サイズ,размер горшка',
-  potDepthCm: 'pot height',
+  potLengthCm: 'pot l',
+  potWidthCm: 'pot w',
+  potDepthCm: 'pot height,pot h',
   potDescription:
     'pot,container,pot type,schale,topf,maceta,tiesto,vaso,doniczka,kruka,горшок,鉢,盆,화분',
   substrateId:
@@ -34,8 +36,8 @@ const WORDS: Record<string, string> = {
   leftOn: 'date died,died on,date sold,sold on',
   notes:
     'notes,note,comment,comments,remarks,description,details,history,story,memo,notiz,notizen,bemerkung,bemerkungen,anmerkungen,kommentar,remarques,commentaire,commentaires,notas,observaciones,comentarios,observações,opmerkingen,notities,uwagi,notatki,anteckningar,заметки,примечания,комментарий,メモ,備考,备注,메모,비고',
-  date: 'date,date done,datum,fecha,data,дата,作業日,日付,日期,날짜,day,when,tag,jour,日時,timestamp',
-  kind: 'work,action,task,activity,job,event,care,work done,work type,type work,arbeit,tätigkeit,maßnahme,aktion,travail,travaux,intervention,tâche,soin,trabajo,tarea,actividad,acción,trabalho,tarefa,lavoro,intervento,werk,actie,praca,zabieg,åtgärd,работа,действие,作業,作業内容,操作,养护,작업,what,kind,type',
+  date: 'date,day,when,date done,timestamp,datum,tag,jour,fecha,data,дата,日付,日時,作業日,日期,날짜',
+  kind: 'work,action,task,activity,job,event,care,type,kind,work done,what,work type,type work,arbeit,tätigkeit,maßnahme,aktion,travail,travaux,intervention,tâche,soin,trabajo,tarea,actividad,acción,trabalho,tarefa,lavoro,intervento,werk,actie,praca,zabieg,åtgärd,работа,действие,作業,作業内容,操作,养护,작업',
   'detail:product': 'fertiliser,fertilizer,dünger,produkt,produit,engrais,producto,abono,肥料',
   'detail:amount': 'dose,quantity,menge,quantité,cantidad,量',
   'detail:pest': 'pest,disease,schädling,ravageur,plaga',
@@ -72,6 +74,13 @@ export const namesVolume = (header: string): boolean =>
 export function headerKeysOf(role: string): string[] {
   return WORDS[role]?.split(',').map(headerKey) ?? [];
 }
+
+const VAGUE_KEYS = new Set(
+  'timestamp,日時,day,tag,jour,type,kind,what,title'.split(',').map(headerKey),
+);
+
+/** Such a header means its role only in a sheet that has no plainer one for it. */
+export const isVague = (key: string): boolean => VAGUE_KEYS.has(key);
 
 const NUMBER_KEYS = new Set(headerKeysOf('treeNumber'));
 

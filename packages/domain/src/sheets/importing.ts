@@ -1,4 +1,5 @@
 // An entry point of its own, so that the app loads none of this until a sheet is imported.
+export * from './choices';
 export * from './find-table';
 export * from './guess-columns';
 export * from './plan-import';

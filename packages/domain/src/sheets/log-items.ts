@@ -24,7 +24,7 @@ export interface LogItem {
   values?: TreeValues;
   /** It comes whole from our own sheet. */
   isOwn?: true;
-  /** In any other sheet, its row as it is written and its place among that row's items. */
+  /** For work in any other sheet, its row as it is written and its place among that row's kinds. */
   written?: string;
 }
 
@@ -90,18 +90,13 @@ function workRecords(row: LogRow, { kinds, note }: NamedWork): Omit<TreeRecord, 
   });
 }
 
-/** What a row says besides its tree, whatever its columns are taken for. */
-function writtenCells({ cells }: LogRow, { choices }: SheetReader): string {
-  const namesTree = (at: number): boolean => choices.roles[at]?.startsWith('tree') ?? false;
-  return cells.filter((cell, at) => cell !== '' && !namesTree(at)).join('\n');
-}
-
 const isPotting = (key: string): boolean => REPOT_PROPERTIES.some((each) => each.key === key);
 
 export function itemsOf(
   row: LogRow,
   trees: Tree[],
   work: NamedWork,
+  written: string,
   sheet: SheetReader,
 ): LogItem[] {
   const { number, date } = row;
@@ -114,11 +109,10 @@ export function itemsOf(
   const repot = records.find(({ type }) => type === 'repot');
   const potted = repot ? keys.filter(isPotting) : [];
   const potting = Object.assign({}, ...potted.map((key) => valuesOfKey(values, key))) as TreeValues;
-  const cells = writtenCells(row, sheet);
   return trees.flatMap(({ id: bonsaiId }): LogItem[] => [
     ...records.map((record, at) => ({
       number,
-      written: `${at}\n${cells}`,
+      written: `${at}\n${written}`,
       record: { ...record, bonsaiId },
       ...(record === repot && potted.length > 0 && { values: potting }),
     })),
@@ -129,7 +123,6 @@ export function itemsOf(
         const entry = { id: '', bonsaiId, type: 'propertyChange', date, change } as const;
         return {
           number,
-          written: `${field}\n${cells}`,
           record: newRecord(entry, sheet.moment),
           values: valuesOfKey(values, field),
         };

@@ -5,9 +5,10 @@ import { LIMITS } from '../model/limits';
 import { propertyByKey } from '../model/own-properties';
 import { PROPERTIES, type Property } from '../model/properties';
 import { readAppData } from './app-data';
+import { isUnit } from './header-lines';
 import { namesTreeNumber, splitUnit } from './header-words';
 import { isReadable, type ColumnReader } from './read-cells';
-import { textOf } from './sheet';
+import { textOf, type Cell } from './sheet';
 import type { SheetReader } from './sheet-reader';
 
 /** Leaves room for a number that tells it from another of its name. */
@@ -17,11 +18,18 @@ const shortened = (name: string): string =>
     .join('')
     .trim();
 
+/** The unit that each of the cells ends in, as in "80%" or "12 mm". */
+function unitOfEvery(cells: readonly Cell[]): string {
+  const [unit = '', another] = new Set(cells.map((cell) => textOf(cell).replace(/^.*\d\s*/s, '')));
+  return another === undefined && isUnit(unit) ? unit : '';
+}
+
 /** A column of numbers becomes a number, which gets a chart. A code such as "007" stays text. */
 function planFor(reader: ColumnReader): OwnPropertyPlan {
-  const { name, unit } = splitUnit(reader.header);
-  const asNumber: Property = { key: '', label: name, kind: 'number', unit, fields: {} };
   const cells = reader.distinctCells();
+  const { name, unit: inHeader } = splitUnit(reader.header);
+  const unit = inHeader || unitOfEvery(cells);
+  const asNumber: Property = { key: '', label: name, kind: 'number', unit, fields: {} };
   const isNumber =
     !namesTreeNumber(name) &&
     fitsLength(unit, LIMITS.unit) &&

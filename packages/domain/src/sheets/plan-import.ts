@@ -1,10 +1,11 @@
+import { dequal } from 'dequal';
 import { NotPossible, type Collection, type Moment } from '../model/collection';
 import { idsWithin } from '../model/ids-within';
-import { perTable, TABLES, type Row, type Table, type TreeRecord } from '../model/rows';
+import { perTable, type Row, type Table, type TreeRecord } from '../model/rows';
 import { presentPoint } from '../model/timeline';
 import type { Write } from '../wire/writes';
 import type { RowProblem, SheetTable } from './find-table';
-import type { ImportChoices } from './guess-columns';
+import type { ImportChoices } from './choices';
 import { planLog, type ReadRecords } from './plan-log';
 import { planTrees } from './plan-trees';
 import type { DayQuestion } from './read-cells';
@@ -108,10 +109,7 @@ export async function planImport(
   };
 }
 
-/** Whether two plans of one table make and leave out as much as each other. */
+/** Whether two plans of one table and time make the same rows, and leave out the same. */
 export function isSameOutcome(first: ImportPlan, second: ImportPlan): boolean {
-  return (
-    TABLES.every((table) => first.made[table].length === second.made[table].length) &&
-    first.problems.length === second.problems.length
-  );
+  return dequal([first.made, first.problems], [second.made, second.problems]);
 }

@@ -5,7 +5,13 @@ import { compareText } from '../model/row-order';
 import type { Tree, TreeRecord } from '../model/rows';
 import { create, type Write } from '../wire/writes';
 import { kindFinder } from './find-kinds';
-import { contentOf, identifier, savingTimes, type Identified } from './identify-items';
+import {
+  contentOf,
+  identifier,
+  savingTimes,
+  workAsWritten,
+  type Identified,
+} from './identify-items';
 import { idPrefixOf, originFrom, originOf, withoutStored } from './imported-ids';
 import { itemsOf, ownItem, type LogItem } from './log-items';
 import { logTrees, readLogRow, type LogTrees } from './read-log';
@@ -68,13 +74,17 @@ export async function planLog(
 ): Promise<PlannedRows & { trees: LogTrees }> {
   const rows = await sheet.each(sheet.rowsWithOwnIds(), [0, 0.25], (row) => readLogRow(row, sheet));
   const trees = logTrees(rows, sheet);
-  const [findKind, identify] = [kindFinder(sheet.named), identifier()];
+  const [findKind, identify, asWritten] = [
+    kindFinder(sheet.named),
+    identifier(),
+    workAsWritten(sheet),
+  ];
   const items = await sheet.each(rows, [0.25, 0.75], (row) => {
     const [ofRow, work] = [trees.of(row), () => findKind(row.work)];
     const ownTree = row.stored?.id && ofRow[0];
     const asked = ownTree
       ? [ownItem(row, ownTree, work, sheet)]
-      : itemsOf(row, ofRow, work(), sheet);
+      : itemsOf(row, ofRow, work(), asWritten(row), sheet);
     return asked.map(identify);
   });
 

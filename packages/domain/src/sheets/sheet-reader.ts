@@ -1,11 +1,12 @@
 import { decimalMarkOf, type DecimalMark } from '../forms/typed-number';
 import { NotPossible, type Collection, type Moment } from '../model/collection';
+import { storable } from '../model/fields';
 import type { Property } from '../model/properties';
 import type { Write } from '../wire/writes';
 import { readAppData, type AppData } from './app-data';
 import { APP_DATA_HEADER } from './columns';
 import type { RowProblem, SheetTable } from './find-table';
-import type { ImportChoices } from './guess-columns';
+import type { ImportChoices } from './choices';
 import { headerKey } from './header-words';
 import { NamedRows } from './named-rows';
 import { ColumnReader } from './read-cells';
@@ -100,6 +101,10 @@ export class SheetReader {
       for (const { column: at, text } of remarks) {
         if (at === column.reader.index) texts.push(column.lead + column.reader.text(text));
       }
+    }
+    // A column with no values is skipped unasked, so that must not cost its comments.
+    for (const { column: at, text } of remarks) {
+      if (this.choices.roles[at] === 'skip' && !textOf(cells[at])) texts.push(storable(text));
     }
   }
 

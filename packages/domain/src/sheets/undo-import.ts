@@ -53,12 +53,15 @@ export async function planUndoOfImport(
   const isEdited = (table: Table, { id }: Row, apartFrom = FOLLOWING_FIELDS): boolean =>
     editedFields(table, id).some((field) => !apartFrom.includes(field));
   const begunAt = Math.min(...importedAt.map(instantOf));
-  const isKeepersTime = (time: string): boolean =>
-    instantOf(time) > begunAt && !everyImportAt.includes(time);
+  // A tree of our own sheet brings older times along. Any other has none, whatever the clocks say.
+  const isKeepersTime = (time: string, { createdAt }: Tree): boolean =>
+    !everyImportAt.includes(time) && (importedAt.includes(createdAt) || instantOf(time) > begunAt);
   // A log's values move `updatedAt` on, so it alone does not tell. A deleted tag does not move it.
   const isTreeEdited = (tree: Tree): boolean =>
     tree.updatedAt !== tree.createdAt &&
-    ([tree.updatedAt, ...Object.values(tree.propertyTimes)].some(isKeepersTime) ||
+    ([tree.updatedAt, ...Object.values(tree.propertyTimes)].some((time) =>
+      isKeepersTime(time, tree),
+    ) ||
       isEdited('bonsai', tree, DATED_FIELDS));
   // An entry from our own sheet did not change its tree, so neither does its removal.
   const removal = (record: TreeRecord): Write =>

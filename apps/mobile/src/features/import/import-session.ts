@@ -64,9 +64,14 @@ const CLOSED = {
   imported: undefined,
 };
 const WAITS_FOR_SERVER = 'The rest waits until the server has taken the unsent changes.';
-const CHANGED_MEANWHILE = 'Your collection has changed meanwhile. Look at the preview again.';
+const CHANGED_MEANWHILE =
+  'Your collection has changed meanwhile. Look at the preview again before you import.';
 
-const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
+/** A server that is slower than this counts as out of reach, and the import goes on without it. */
+const WAIT_FOR_SYNC_MS = 5000;
+
+const wait = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
+const letScreenDraw = (): Promise<void> => wait(0);
 
 /** The state of the import screen. It outlives the screen, so a long import goes on behind others. */
 export class ImportSession {
@@ -109,7 +114,7 @@ export class ImportSession {
   show({ fileName, sheets, sheet }: SheetOfFile): void {
     const open = { fileName, sheets, sheet };
     const [{ past }, view] = [this.state.getState(), this.account.replica.view.getState()];
-    const last = lastReadingOf(sheet, sourceOf(open), past, view);
+    const last = lastReadingOf(sheet, sourceOf(open), past, view, moment().today);
     if (last) void this.preview({ ...open, ...last });
     else this.guessAgain(open, {});
   }
@@ -124,7 +129,7 @@ export class ImportSession {
     void this.preview({ ...open, table, choices });
   }
 
-  async preview(open: ChosenSheet): Promise<ImportPlan | undefined> {
+  async preview(open: ChosenSheet): Promise<void> {
     const turn = ++this.turn;
     const pause = async (done: number): Promise<void> => {
       if (turn !== this.turn) throw new Error('The choices have changed');
@@ -134,18 +139,17 @@ export class ImportSession {
     this.state.setState({ open, problem: undefined });
     this.plannedAt = this.collectionVersion();
     const result = await pause(0)
-      .then(() => this.importer.plan(open.table, open.choices, pause))
+      .then(() => this.importer.plan(open.table, open.choices, { pause }))
       .then(
         (plan) => ({ plan }),
         (error: unknown) => ({ plan: undefined, problem: messageOf(error) }),
       );
-    if (turn !== this.turn) return undefined;
+    if (turn !== this.turn) return;
     this.state.setState({ ...result, progress: undefined });
     if (result.plan?.steps.length === 0 && result.plan.alreadyHere > 0) {
       await this.importer.noteFinished(sourceOf(open));
       await this.listPast();
     }
-    return result.plan;
   }
 
   close(): void {
@@ -157,19 +161,16 @@ export class ImportSession {
   async importAll(): Promise<void> {
     const { open, plan: previewed } = this.state.getState();
     if (!open || !previewed) return;
-    const turn = ++this.turn;
-    // Another device may have imported the same file a moment ago.
-    this.state.setState({ progress: { doing: 'Looking for changes', done: 0, saving: false } });
-    await this.account.syncNow();
-    if (turn !== this.turn) return;
-    const isCurrent = shallow(this.plannedAt, this.collectionVersion());
-    const plan = isCurrent ? previewed : await this.preview(open);
-    if (!plan) return;
-    if (!isSameOutcome(plan, previewed)) return this.state.setState({ problem: CHANGED_MEANWHILE });
     const { fileName, sheets, sheet } = open;
-    const past = await this.saving('Importing', (show) =>
-      this.importer.save(sourceOf(open), open, plan, show),
-    );
+    let plan = previewed;
+    const past = await this.saving('Importing', async (show) => {
+      plan = await this.upToDate(open, previewed);
+      return isSameOutcome(plan, previewed) && this.importer.save(sourceOf(open), open, plan, show);
+    });
+    if (!past) {
+      this.state.setState({ plan });
+      return showToast({ message: CHANGED_MEANWHILE });
+    }
     if (past.state === 'cutOff') {
       await this.preview(open);
       return this.state.setState({ problem: `A part is imported. ${WAITS_FOR_SERVER}` });
@@ -191,6 +192,13 @@ export class ImportSession {
     if (!undo) return this.state.setState({ problem: `A part is undone. ${WAITS_FOR_SERVER}` });
     const outcome = writesOfUndo(undo).length > 0 ? 'Undone.' : 'There is nothing to undo.';
     showToast({ message: `${outcome} ${sparedText(undo)}`.trim() });
+  }
+
+  /** Another device may have imported the same file a moment ago, or renamed one of its trees. */
+  private async upToDate({ table, choices }: ChosenSheet, plan: ImportPlan): Promise<ImportPlan> {
+    await Promise.race([this.account.syncNow(), wait(WAIT_FOR_SYNC_MS)]);
+    if (shallow(this.plannedAt, this.collectionVersion())) return plan;
+    return this.importer.plan(table, choices, { pause: letScreenDraw, now: plan.importedAt });
   }
 
   private async saving<Result>(

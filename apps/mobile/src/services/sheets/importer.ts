@@ -2,6 +2,7 @@ import { NotPossible, targetId, type RowWrite, type Write } from '@bonsai/domain
 import {
   planImport,
   planUndoOfImport,
+  toPastChoices,
   writesOfUndo,
   type ImportChoices,
   type ImportPlan,
@@ -32,13 +33,16 @@ export class Importer {
     return Array.isArray(stored) ? (stored as PastImport[]) : [];
   }
 
+  /** With the time of an earlier plan, it makes the same rows unless the collection has changed. */
   async plan(
     table: SheetTable,
     choices: ImportChoices,
-    pause?: (done: number) => Promise<void>,
+    { pause, now }: { pause?: (done: number) => Promise<void>; now?: string } = {},
   ): Promise<ImportPlan> {
     const { replica } = this.sender;
-    return planImport(table, choices, await this.wholeCollection(), replica.device.moment(), {
+    const collection = await this.wholeCollection();
+    const moment = { ...replica.device.moment(), ...(now && { now }) };
+    return planImport(table, choices, collection, moment, {
       readRecords: async (treeIds) => (await replica.read({ table: 'records', treeIds })).rows,
       ...(pause && { pause }),
     });
@@ -47,13 +51,14 @@ export class Importer {
   /** It is noted first, so that it can be undone however early it is cut off. */
   async save(
     source: string,
-    { table: { headers, hasHeader }, choices }: TableReading,
+    { table, choices }: TableReading,
     plan: ImportPlan,
     onProgress: OnProgress,
   ): Promise<PastImport> {
     const begun = cutOffImportOf(source, await this.past());
     const importedAt = [...(begun?.importedAt ?? []), plan.importedAt];
-    const readAs = { headers, hasHeader, choices };
+    const { headers, hasHeader } = table;
+    const readAs = { headers, hasHeader, choices: toPastChoices(table, choices) };
     const cutOff = await this.note({ source, importedAt, state: 'cutOff', readAs });
     const saved = await saveInPieces(this.sender, `Import of ${source}`, plan.steps, onProgress);
     void this.sender.syncNow();

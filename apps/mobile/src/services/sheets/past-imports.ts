@@ -1,8 +1,10 @@
-import type { Collection } from '@bonsai/domain';
+import type { Collection, Day } from '@bonsai/domain';
 import {
   findTable,
-  rolesFor,
+  guessChoices,
+  withPastChoices,
   type ImportChoices,
+  type PastChoices,
   type Sheet,
   type SheetTable,
 } from '@bonsai/domain/importing';
@@ -21,7 +23,7 @@ export interface PastImport {
   /** More than one if it was cut off and then finished. */
   importedAt: string[];
   state: 'cutOff' | 'done' | 'undone';
-  readAs?: Pick<SheetTable, 'headers' | 'hasHeader'> & { choices: ImportChoices };
+  readAs?: Pick<SheetTable, 'headers' | 'hasHeader'> & { choices: PastChoices };
 }
 
 export const cutOffImportOf = (
@@ -35,14 +37,14 @@ export function lastReadingOf(
   source: string,
   past: readonly PastImport[],
   collection: Collection,
+  today: Day,
 ): TableReading | undefined {
   const { readAs } =
     past.filter((each) => each.source === source && each.state !== 'undone').at(-1) ?? {};
   if (!readAs) return undefined;
   const { headers, hasHeader, choices } = readAs;
   const table = findTable(sheet, hasHeader);
-  const offered = rolesFor(choices.kind, collection).map(({ key }) => key);
-  const stillFits =
-    dequal(table.headers, headers) && choices.roles.every((role) => offered.includes(role));
-  return stillFits ? { table, choices } : undefined;
+  if (table.isOwn || !dequal(table.headers, headers)) return undefined;
+  const guessed = guessChoices(table, collection, today, choices.kind);
+  return { table, choices: withPastChoices(guessed, choices, collection) };
 }

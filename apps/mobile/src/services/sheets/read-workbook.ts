@@ -13,17 +13,20 @@ function dayOrTime(value: Date): string {
 /** A spreadsheet shows 15 digits of a number. */
 const shownDigits = (value: number): number => Number(value.toPrecision(15));
 
-/** What a number's format puts after its digits, in quotes or letter by letter. */
-const FORMAT_SUFFIX = /(?:"[^"]*"|\\.| )+$/;
+/** What a number's format puts after its digits, in quotes or letter by letter. `_x` is a gap. */
+const FORMAT_SUFFIX = /(?:"[^"]*"|[\\_].| )+$/;
+
+/** As text, "1.125" could be thousands, and "1.1250" cannot. */
+const unmistakable = (value: number): string => `${value}`.replace(/\.\d{3}$/, '$&0');
 
 /** A number whose format gives it a unit, a per cent sign or leading zeros is what the keeper sees. */
 function withFormat(value: number, formats = ''): Cell {
   const [format = ''] = formats.split(';');
-  if (/^[0#.,]+%$/.test(format)) return `${shownDigits(value * 100)}%`;
+  if (/^[0#.,]+%$/.test(format)) return `${unmistakable(shownDigits(value * 100))}%`;
   if (/^00+$/.test(format) && /^\d+$/.test(`${value}`))
     return `${value}`.padStart(format.length, '0');
-  const suffix = FORMAT_SUFFIX.exec(format)?.[0].replace(/"([^"]*)"|\\(.)/g, '$1$2');
-  return suffix && lengthUnitIn(suffix) ? `${value} ${suffix.trim()}` : value;
+  const suffix = FORMAT_SUFFIX.exec(format)?.[0].replace(/"([^"]*)"|\\(.)|_./g, '$1$2');
+  return suffix && lengthUnitIn(suffix) ? `${unmistakable(value)} ${suffix.trim()}` : value;
 }
 
 function toCell(value: CellValue, format: () => string | undefined): Cell {
