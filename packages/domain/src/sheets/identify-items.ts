@@ -45,7 +45,8 @@ export function workAsWritten({
 
 /** Gives each item its origin and its batch. A hash is slow, so each tree and each work has one. */
 export function identifier(): (item: LogItem) => Identified {
-  const [repeatOfRow, repeatOfWork] = [repeatCounter(), repeatCounter()];
+  const repeatOfRow = repeatCounter();
+  const repeatsOfWork = remembered<string, (treeId: string) => string>(repeatCounter);
   const hashOf = remembered((text: string) => originFrom(text));
   const batches = new Map<string, Batch>();
 
@@ -61,13 +62,12 @@ export function identifier(): (item: LogItem) => Identified {
     if (isOwn) {
       return Object.assign(item, { origin: originOf(record.id), batch: undefined });
     }
-    const withTree = (text: string): string => joinOrigins(hashOf(text), hashOf(record.bonsaiId));
     const work = workKey(record);
-    const first = withTree(written ?? work);
+    const first = joinOrigins(hashOf(written ?? work), hashOf(record.bonsaiId));
     const count = repeatOfRow(first);
     // The values of one day go together whatever they are, as those of a measuring round do.
     const batch = batchOf(
-      `${repeatOfWork(withTree(work))}\n${record.change ? record.date : work}`,
+      `${repeatsOfWork(work)(record.bonsaiId)}\n${record.change ? record.date : work}`,
       item,
     );
     return Object.assign(item, { origin: count === '0' ? first : originFrom(first, count), batch });

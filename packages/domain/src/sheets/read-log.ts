@@ -2,6 +2,7 @@ import { readBy } from '../forms/typed-field';
 import { NotPossible } from '../model/collection';
 import { treesOpenToWork } from '../model/covered-trees';
 import type { Day } from '../model/day';
+import { remembered } from '../model/remembered';
 import { ROW_FIELDS, type Tree } from '../model/rows';
 import type { TreeValues } from '../model/tree-values';
 import type { AppData } from './app-data';
@@ -71,8 +72,8 @@ export function logTrees(rows: readonly LogRow[], sheet: SheetReader): LogTrees 
   const { named, collection, table, choices } = sheet;
   const findByCells = treeFinder(collection);
   const nameIn = ({ tree, treeNumber }: LogRow): string => tree || `Tree ${treeNumber}`;
-  const madeFor = (row: LogRow): Tree | undefined =>
-    collection.trees.get(named.idMadeFor('bonsai', nameIn(row)) ?? '');
+  const idMadeFor = remembered((name: string) => named.idMadeFor('bonsai', name) ?? '');
+  const madeFor = (row: LogRow): Tree | undefined => collection.trees.get(idMadeFor(nameIn(row)));
   const find = (row: LogRow): Tree[][] => {
     const found = findByCells(row.tree, row.treeNumber);
     const made = found.length === 0 && madeFor(row);
