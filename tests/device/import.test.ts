@@ -33,13 +33,13 @@ test.for([
   ]);
 });
 
-test('a workbook gives its days and numbers as it shows them', async () => {
+test('a workbook gives its days, numbers and truth values as it shows them', async () => {
   const rows = [
     [],
-    [new Date('2020-03-14T23:30Z'), 0.1 + 0.2, '007', new Date('1899-12-31T09:15Z')],
+    [new Date('2020-03-14T23:30Z'), 0.1 + 0.2, '007', new Date('1899-12-31T09:15Z'), true, false],
   ];
   expect(await cellsIn(await writeXlsx({ sheets: [{ name: 'Log', rows }] }))).toEqual([
-    [2, '2020-03-14', 0.3, '007', '09:15'],
+    [2, '2020-03-14', 0.3, '007', '09:15', 'TRUE', 'FALSE'],
   ]);
 });
 

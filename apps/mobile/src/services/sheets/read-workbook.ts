@@ -31,6 +31,7 @@ function withFormat(value: number, formats = ''): Cell {
 
 function toCell(value: CellValue, format: () => string | undefined): Cell {
   if (value instanceof Date) return dayOrTime(value);
+  if (typeof value === 'boolean') return value ? 'TRUE' : 'FALSE';
   return typeof value === 'number' ? withFormat(shownDigits(value), format()) : String(value ?? '');
 }
 
