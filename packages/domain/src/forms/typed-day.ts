@@ -5,7 +5,7 @@ import { questionYear, yearEndingIn } from './typed-field';
 import { readNumber, type Reading } from './typed-number';
 import { plainText } from './typed-text';
 
-const DAY_ORDERS = ['day-first', 'month-first', 'year-first'] as const;
+export const DAY_ORDERS = ['day-first', 'month-first', 'year-first'] as const;
 export type DayOrder = (typeof DAY_ORDERS)[number];
 
 const YEAR_LAST: readonly DayOrder[] = ['day-first', 'month-first'];

@@ -2,12 +2,8 @@ import { instantOf } from '../model/day';
 import { derivedId } from '../model/derived-id';
 import { remembered } from '../model/remembered';
 import type { TreeRecord } from '../model/rows';
-import { headerKey } from './header-words';
 import { joinOrigins, originFrom, originOf, repeatCounter } from './imported-ids';
 import { workKey, type LogItem } from './log-items';
-import type { LogRow } from './read-log';
-import { rolesFor } from './roles';
-import type { SheetReader } from './sheet-reader';
 
 /** Like work on one day on several trees is one batch, as if it had been recorded in the app. */
 interface Batch {
@@ -25,24 +21,6 @@ export interface Identified extends LogItem {
 
 export const contentOf = (record: TreeRecord): string => `${record.bonsaiId}\n${workKey(record)}`;
 
-/** Gives what a row says of its work, whichever of its columns are left out or go into the notes. */
-export function workAsWritten({
-  table,
-  choices,
-  collection,
-}: SheetReader): (row: LogRow) => string {
-  const ofValues = rolesFor('log', collection).flatMap(({ property, headers }) =>
-    property ? headers : [],
-  );
-  const tellsWork = table.headers.map(
-    (header, at) =>
-      !['date', 'tree', 'treeNumber'].includes(choices.roles[at] ?? '') &&
-      !ofValues.includes(headerKey(header)),
-  );
-  return ({ date, cells }) =>
-    [date, ...cells.filter((cell, at) => cell !== '' && tellsWork[at]).sort()].join('\n');
-}
-
 /** Gives each item its origin and its batch. A hash is slow, so each tree and each work has one. */
 export function identifier(): (item: LogItem) => Identified {
   const repeatOfRow = repeatCounter();
@@ -58,12 +36,12 @@ export function identifier(): (item: LogItem) => Identified {
   }
 
   return (item) => {
-    const { record, isOwn, written } = item;
+    const { record, isOwn, written = '' } = item;
     if (isOwn) {
       return Object.assign(item, { origin: originOf(record.id), batch: undefined });
     }
     const work = workKey(record);
-    const first = joinOrigins(hashOf(written ?? work), hashOf(record.bonsaiId));
+    const first = joinOrigins(hashOf(written), hashOf(record.bonsaiId));
     const count = repeatOfRow(first);
     // The values of one day go together whatever they are, as those of a measuring round do.
     const batch = batchOf(

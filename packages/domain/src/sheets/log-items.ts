@@ -9,6 +9,7 @@ import { changeTo, loggedValue } from '../model/property-log';
 import { ROW_FIELDS, type Tree, type TreeRecord } from '../model/rows';
 import { keysIn, valuesOfKey, type TreeValues } from '../model/tree-values';
 import { labelsOf } from '../model/work-types';
+import type { AsWritten } from './as-written';
 import { DETAIL_FIELDS } from './columns';
 import type { NamedWork } from './find-kinds';
 import { checkedRow } from './named-rows';
@@ -24,7 +25,7 @@ export interface LogItem {
   values?: TreeValues;
   /** It comes whole from our own sheet. */
   isOwn?: true;
-  /** For work in any other sheet, its row as it is written and its place among that row's kinds. */
+  /** In any other sheet, its cells as they are written. Work adds its place among its row's kinds. */
   written?: string;
 }
 
@@ -96,7 +97,7 @@ export function itemsOf(
   row: LogRow,
   trees: Tree[],
   work: NamedWork,
-  written: string,
+  written: AsWritten,
   sheet: SheetReader,
 ): LogItem[] {
   const { number, date } = row;
@@ -112,7 +113,7 @@ export function itemsOf(
   return trees.flatMap(({ id: bonsaiId }): LogItem[] => [
     ...records.map((record, at) => ({
       number,
-      written: `${at}\n${written}`,
+      written: `${at}\n${written.work(row)}`,
       record: { ...record, bonsaiId },
       ...(record === repot && potted.length > 0 && { values: potting }),
     })),
@@ -123,6 +124,7 @@ export function itemsOf(
         const entry = { id: '', bonsaiId, type: 'propertyChange', date, change } as const;
         return {
           number,
+          written: written.value(row, field),
           record: newRecord(entry, sheet.moment),
           values: valuesOfKey(values, field),
         };

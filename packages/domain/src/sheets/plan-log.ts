@@ -4,14 +4,9 @@ import { withIdsReplaced } from '../model/ids-within';
 import { compareText } from '../model/row-order';
 import type { Tree, TreeRecord } from '../model/rows';
 import { create, type Write } from '../wire/writes';
+import { asWritten } from './as-written';
 import { kindFinder } from './find-kinds';
-import {
-  contentOf,
-  identifier,
-  savingTimes,
-  workAsWritten,
-  type Identified,
-} from './identify-items';
+import { contentOf, identifier, savingTimes, type Identified } from './identify-items';
 import { idPrefixOf, originFrom, originOf, withoutStored } from './imported-ids';
 import { itemsOf, ownItem, type LogItem } from './log-items';
 import { logTrees, readLogRow, type LogTrees } from './read-log';
@@ -74,17 +69,13 @@ export async function planLog(
 ): Promise<PlannedRows & { trees: LogTrees }> {
   const rows = await sheet.each(sheet.rowsWithOwnIds(), [0, 0.25], (row) => readLogRow(row, sheet));
   const trees = logTrees(rows, sheet);
-  const [findKind, identify, asWritten] = [
-    kindFinder(sheet.named),
-    identifier(),
-    workAsWritten(sheet),
-  ];
+  const [findKind, identify, written] = [kindFinder(sheet.named), identifier(), asWritten(sheet)];
   const items = await sheet.each(rows, [0.25, 0.75], (row) => {
     const [ofRow, work] = [trees.of(row), () => findKind(row.work)];
     const ownTree = row.stored?.id && ofRow[0];
     const asked = ownTree
       ? [ownItem(row, ownTree, work, sheet)]
-      : itemsOf(row, ofRow, work(), asWritten(row), sheet);
+      : itemsOf(row, ofRow, work(), written, sheet);
     return asked.map(identify);
   });
 
@@ -101,8 +92,8 @@ export async function planLog(
     [({ record, isOwn }) => !isOwn && contentOf(record), contentOf],
   ]);
   const write = itemWriter(items, stored, sheet);
-  const written = await sheet.each(fresh, [0.75, 1], (item) => [write(item)]);
-  const steps = written.filter((writes) => writes.length > 0);
+  const ofItems = await sheet.each(fresh, [0.75, 1], (item) => [write(item)]);
+  const steps = ofItems.filter((writes) => writes.length > 0);
   const newRows = new Set(fresh.map(({ number }) => number));
   return { steps, newRows, alreadyHere: items.length - steps.length, namesHere: [], trees };
 }

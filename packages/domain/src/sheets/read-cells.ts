@@ -1,4 +1,5 @@
 import {
+  DAY_ORDERS,
   dayMeanings,
   dayOrdersOf,
   distinctDays,
@@ -64,6 +65,11 @@ export class ColumnReader {
   // A log names each day, tree and kind of work many times.
   private readonly cleanLine = remembered((cell?: Cell) => this.text(cell).replace(/\s+/g, ' '));
   private readonly days = new Map<Cell, Reading<WrittenDay> | null>();
+
+  /** One text for a day's cell, whatever its spelling and whichever order its column is read in. */
+  readonly possibleDays = remembered((cell?: Cell) =>
+    distinctDays(dayMeanings(withoutDoubt(String(cell)), this.settings.today, DAY_ORDERS)).join(),
+  );
 
   constructor(
     private readonly table: SheetTable,
