@@ -44,11 +44,19 @@ test('a workbook gives its days, numbers and truth values as it shows them', asy
 });
 
 test('a number keeps the unit, per cent sign or zeros that its format shows', async () => {
-  const formats = ['0" mm"_);(0)', '0.0\\ "cm"', '0\\"', '0%', '000', '#,##0.00\\ "€"', "#\\'##0"];
+  const formats = [
+    '0" mm"_);(0)',
+    '0.0\\ "cm"',
+    '0\\"',
+    '0%_)',
+    '000',
+    '#,##0.00\\ "€"',
+    "#\\'##0",
+  ];
   const cells = new Map(formats.map((numFmt, at) => [`0,${at}`, { style: { numFmt } }]));
-  const rows = [[25, 32.125, 12, 0.07, 7, 1250.5, 1200]];
+  const rows = [[25, 32.125, 0.125, 0.07, 7, 1250.5, 1200]];
   expect(await cellsIn(await writeXlsx({ sheets: [{ name: 'Trees', rows, cells }] }))).toEqual([
-    [1, '25 mm', '32.1250 cm', '12 "', '7%', '007', 1250.5, 1200],
+    [1, '25 mm', '32.1250 cm', '0.125 "', '7%', '007', 1250.5, 1200],
   ]);
 });
 
@@ -88,6 +96,18 @@ test('a merged cell holds for each of its rows, and comments and links go into t
     { gardenId: null, name: 'Yew', story: 'Not decided' },
   ]);
   expect(plan.problems).toEqual([{ row: 5, cause: expect.stringContaining('merged') }]);
+});
+
+test('the unit of a group ends with its merged cells', async () => {
+  const { phone } = await newKeeper(0, ticking);
+  const rows = [
+    [null, 'Tree size (mm)'],
+    ['Name', 'Height', 'Trunk', 'Pot length'],
+    ['Elm', 300, 20, 25],
+  ];
+  const merges = [{ startRow: 0, endRow: 0, startCol: 1, endCol: 2 }];
+  const { plan } = await planOf(phone, await writeXlsx({ sheets: [{ name: 'A', rows, merges }] }));
+  expect(plan.made.bonsai).toMatchObject([{ heightCm: 30, trunkWidthCm: 2, potLengthCm: 25 }]);
 });
 
 test('a thread of comments is read once, without the notice for older programs', async () => {

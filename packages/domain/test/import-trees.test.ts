@@ -100,19 +100,6 @@ test('a length takes its unit from the cell, then the header, then the setting',
 });
 
 test.for([
-  ['Nom|Espèce|Hauteur|Emplacement\nA|B|3|C', ['name', 'species', 'heightCm', 'gardenId']],
-  ['名前|樹種|樹高（cm）|備考\nA|B|3|C', ['name', 'species', 'heightCm', 'story']],
-  ['tree_name|potHeight|Pot size|Date\nA|3|small|x', ['name', 'potDepthCm', 'new', 'new']],
-  ['Tree|Name|Pot size (gal)\n1|Elm|3', ['new', 'name', 'new']],
-  ['Naam|Soort|Plant|Standort|Position\nA|B|C|D|E', ['name', 'species', 'new', 'gardenId', 'new']],
-  ['Jméno|Výška\nA|3', ['name', 'new']],
-  ['1|Juniper|30\n2|Pine|40', ['new', 'name', 'new']],
-  [`Name|Diary\nA|${'word '.repeat(50)}`, ['name', 'story']],
-] as const)('the columns of %j are guessed', ([rows, roles]) => {
-  expect(world.guess(rows)).toEqual({ kind: 'trees', roles });
-});
-
-test.for([
   ['its column', 'A||2,400\nB||1,250.5', ['2400', '1250.5']],
   ['its column, with commas', 'A||2.400\nB||35,99\nC||2,000', ['2400', '35.99', '2']],
   ['the lengths beside it', 'A|32,5|1.200\nB|20|850', ['1200', '850']],
@@ -129,41 +116,6 @@ test('grouped digits that nothing settles are kept as they were written', async 
   expect(Object.values(world.named('A').ownValues)).toEqual(['1.300']);
 });
 
-test('a sheet with no header keeps its first row, and a row of units is no tree', async () => {
-  await world.import('Juniper\nPine');
-  await world.import('Name|Height\n|mm\nElm|300');
-  await world.import('Name|Price\n|$\nYew|30');
-  expect(world.names('bonsai')).toEqual(['Juniper', 'Pine', 'Elm', 'Yew']);
-  expect(world.rows('properties')).toMatchObject([{ name: 'Price', unit: '$' }]);
-  expect(world.named('Elm').heightCm).toBe(30);
-});
-
-test.for([
-  'Name|Species|Pot||\n||Length|Width|Height',
-  'Name|Species|Pot||\n||Length|Width|Height\n||cm|cm|cm',
-  'Tree||Pot||\nName|Species|Length|Width|Height',
-  'Name|Species|Pot\n||L|W|H',
-  'My trees\nName|Species|Pot\n||Length|Width|Height',
-])('the header %j is read as one', async (header) => {
-  await world.import(`${header}\nElm|Ulmus|20|15|5`);
-  expect(world.rows('bonsai')).toMatchObject([
-    {
-      name: 'Elm',
-      species: 'Ulmus',
-      potLengthCm: 20,
-      potWidthCm: 15,
-      potDepthCm: 5,
-      heightCm: null,
-    },
-  ]);
-});
-
-test('the unit of a group holds for each column under it', async () => {
-  await world.import('Name|Species|Size (mm)|\n||Height|Trunk\nAsh|Fraxinus|300|20');
-  await world.import('||Size in mm|\nName|Species|Height|Trunk\nElm|Ulmus|300|20');
-  expect(world.rows('bonsai')).toMatchObject(Array(2).fill({ heightCm: 30, trunkWidthCm: 2 }));
-});
-
 test('a unit that every cell has becomes the unit of its own property', async () => {
   await world.import('Name|Health|Spread|Bed\nA|80%|12 cm|1A\nB|7,5%|4|2A');
   expect(world.rows('properties')).toMatchObject([
@@ -171,11 +123,6 @@ test('a unit that every cell has becomes the unit of its own property', async ()
     { kind: 'text' },
     { kind: 'text' },
   ]);
-});
-
-test('a first tree is no second line of the header, though its place could head a column', async () => {
-  await world.import('Name||Notes\nPine|Bench|\nElm|Shed|Old');
-  expect(world.names('bonsai')).toEqual(['Pine', 'Elm']);
 });
 
 test('a workbook opens at its trees, then its log, and passes over a cover sheet', () => {

@@ -9,7 +9,7 @@ import { workTypeNamed } from './cell-words';
 import type { ImportChoices } from './choices';
 import { recordColumns, treeColumns } from './columns';
 import { findTable, sampleOf, type SheetTable } from './find-table';
-import { headerKey, isVague, namesVolume } from './header-words';
+import { headerKey, isVague, namesVolume, needsPotWidth } from './header-words';
 import { ColumnReader, isReadable } from './read-cells';
 import { FALLBACK_ROLE, rolesFor, SHARED_ROLES, type Role, type SheetKind } from './roles';
 import { textOf, type Cell, type Sheet } from './sheet';
@@ -18,6 +18,8 @@ interface Column {
   key: string;
   sample: Cell[];
   reader: ColumnReader;
+  /** The names of the account's trees. */
+  treeNames: ReadonlySet<string>;
 }
 
 const SAMPLED_ROWS = 200;
@@ -32,6 +34,8 @@ const hasFigures = ({ sample }: Column): boolean =>
   sample.some((cell) => /\p{Nd}/u.test(`${cell}`));
 const holdsWork = (column: Column): boolean => mostly(column, (cell) => workTypeNamed(`${cell}`));
 const holdsWords = (column: Column): boolean => mostly(column, (cell) => /\p{L}/u.test(`${cell}`));
+const holdsTrees = (column: Column): boolean =>
+  mostly(column, (cell) => column.treeNames.has(nameKey(`${cell}`)));
 
 function roleByHeader(column: Column, roles: readonly Role[]): Role | undefined {
   const isSides = mostly(column, (cell) => /\d ?[x×*] ?\d/i.test(`${cell}`));
@@ -45,12 +49,16 @@ function roleByHeader(column: Column, roles: readonly Role[]): Role | undefined 
   return isFigure && !hasFigures(column) ? undefined : role;
 }
 
-const CELLS_FIT: Partial<Record<string, (column: Column) => boolean>> = {
-  name: holdsWords,
-  tree: holdsWords,
-  date: holdsDays,
-  kind: holdsWork,
+const CELLS_FIT: Partial<Record<string, ((column: Column) => boolean)[]>> = {
+  name: [holdsWords],
+  tree: [holdsTrees, holdsWords],
+  date: [holdsDays],
+  kind: [holdsWork],
 };
+
+/** The app's own label is plainest. Its other words for a role are alike, in whatever language. */
+const vaguenessOf = ({ key }: Column, { headers }: Role): number =>
+  key === headers[0] ? 0 : isVague(key) ? 2 : 1;
 
 /**
  * Of two columns that ask for one role, such as Timestamp and Date, it goes to the one whose cells fit
@@ -60,11 +68,12 @@ function rolesByHeaders(
   columns: readonly Column[],
   roles: readonly Role[],
 ): (string | undefined)[] {
+  const hasPotWidth = columns.some((column) => roleByHeader(column, roles)?.key === 'potWidthCm');
   const claims = columns.flatMap((column, at) => {
     const role = column.sample.length > 0 && roleByHeader(column, roles);
-    if (!role) return [];
-    const misfits = Number(CELLS_FIT[role.key]?.(column) === false);
-    return { at, key: role.key, misfits, vagueness: Number(isVague(column.key)) };
+    if (!role || (needsPotWidth(column.key) && !hasPotWidth)) return [];
+    const misfits = CELLS_FIT[role.key]?.filter((fits) => !fits(column)).length ?? 0;
+    return { at, key: role.key, misfits, vagueness: vaguenessOf(column, role) };
   });
   const given = columns.map(({ sample }): string | undefined =>
     sample.length === 0 ? 'skip' : undefined,
@@ -119,10 +128,12 @@ export function guessChoices(
   if (table.isOwn) return ownChoices(table, collection);
   const settings = { today, units: collection.settings.units, dayOrder: 'day-first' } as const;
   const top = { ...table, rows: table.rows.slice(0, SAMPLED_ROWS) };
+  const treeNames = new Set([...collection.trees.values()].map(({ name }) => nameKey(name)));
   const columns = table.headers.map((header, at) => ({
     key: headerKey(header),
     sample: sampleOf(table, at, SAMPLED_ROWS),
     reader: new ColumnReader(top, at, settings),
+    treeNames,
   }));
   const kind = chosenKind ?? guessKind(columns, collection);
   const roles = rolesByHeaders(columns, rolesFor(kind, collection));
@@ -133,10 +144,9 @@ export function guessChoices(
   };
   if (kind === 'trees') fillIn('name', holdsWords, ['name', 'species', 'commonName']);
   else {
-    const names = new Set([...collection.trees.values()].map(({ name }) => nameKey(name)));
     fillIn('date', holdsDays);
     fillIn('kind', holdsWork);
-    fillIn('tree', (column) => mostly(column, (cell) => names.has(nameKey(`${cell}`))));
+    fillIn('tree', holdsTrees);
     fillIn('tree', (column) => !table.hasHeader || holdsWords(column), ['tree', 'treeNumber']);
   }
 

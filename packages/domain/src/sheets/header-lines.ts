@@ -3,12 +3,20 @@ import { headerKey, headerKeysOf } from './header-words';
 import { rolesFor } from './roles';
 import { filled, isFigure, textOf, type SheetRow } from './sheet';
 
+const ROLES = (['trees', 'log'] as const).flatMap((kind) =>
+  rolesFor(kind, { properties: new Map() }),
+);
+
 const KNOWN_HEADERS = new Set([
-  ...(['trees', 'log'] as const).flatMap((kind) =>
-    rolesFor(kind, { properties: new Map() }).flatMap(({ headers }) => headers),
-  ),
+  ...ROLES.flatMap(({ headers }) => headers),
   ...headerKeysOf('treeNumber'),
 ]);
+
+const LENGTH_HEADERS = new Set(
+  ROLES.flatMap(({ property, headers }) => (property?.kind === 'length' ? headers : [])),
+);
+
+const namesLength = (text: string): boolean => LENGTH_HEADERS.has(headerKey(text));
 
 export const isKnownHeader = (text: string): boolean =>
   text.length < 100 && KNOWN_HEADERS.has(headerKey(text));
@@ -30,25 +38,49 @@ function columnLetters(index: number): string {
 
 export const unnamedColumn = (index: number): string => `Column ${columnLetters(index)}`;
 
+/** A unit ends a group's heading. "In" and "M." may be its words, unless they are set apart. */
+const GROUP_UNIT = /(?:[([]|\s[ie]n\s)(\S+?)[)\]]?$|[\s,](?!in$)(\p{L}{2,})$/iu;
+
+function unitOfGroup(group: string): string | undefined {
+  const [, setApart, lastWord = ''] = GROUP_UNIT.exec(group.normalize('NFKC')) ?? [];
+  return lengthUnitIn(setApart ?? lastWord);
+}
+
+const ONE_WORD = /^[([]?([\p{L}\p{Sc}%"']+)\.?[)\]]?$/u;
+
+/** The name of a column that has a heading of its own under that of a group. */
+function nameInGroup(group: string, own: string): string {
+  const [, word = ''] = ONE_WORD.exec(own) ?? [];
+  if (isUnit(word)) return `${group} (${word})`;
+  const saysMore = (name: string): boolean =>
+    isKnownHeader(name) && headerKey(name) !== headerKey(own);
+  // "Height" over "Tree" is the tree's height, but "Details" over "Tree" is the tree.
+  const keepsOwn = (name: string): boolean =>
+    headerKey(name) !== headerKey(group) || namesLength(group) || !isKnownHeader(own);
+  const joined = [`${group} ${own}`, `${own} ${group}`].find(
+    (name) => saysMore(name) && keepsOwn(name),
+  );
+  if (joined) return joined;
+  const unit = namesLength(own) && !lengthUnitIn(own) && unitOfGroup(group);
+  return unit ? `${own} (${unit})` : own;
+}
+
 /** The names that two rows give, if they are one header, as with "Pot" over "Length" and "Height". */
 function namesOfTwo(
   upper: SheetRow | undefined,
   lower: SheetRow | undefined,
 ): string[] | undefined {
   if (!upper || !lower || filled(lower).some(isFigure)) return undefined;
-  let [group, unit] = ['', ''];
+  let group = '';
+  const isMerged = (at: number): boolean => upper.mergedLeft?.includes(at) ?? false;
   const width = Math.max(upper.cells.length, lower.cells.length);
   const columns = Array.from({ length: width }, (_, at) => {
     const [above, below] = [textOf(upper.cells[at]), textOf(lower.cells[at])];
-    // What stands in the first column may be a title, whose words are no unit.
-    if (above) [group, unit] = [below && above, (at > 0 && below && lengthUnitIn(above)) || ''];
-    const joined = `${group} ${below}`;
-    const isJoined =
-      isKnownHeader(joined) && ![group, below].map(headerKey).includes(headerKey(joined));
-    const lacksUnit = !!unit && !!below && !lengthUnitIn(below);
-    const name = isJoined ? joined : lacksUnit ? `${below} (${unit})` : below || above;
+    // Only a workbook's merged cells tell where a group ends. Others run on to the next.
+    if (above || (isMerged(at - 1) && !isMerged(at))) group = below && above;
+    const name = group && below ? nameInGroup(group, below) : below || above;
     const isInGroup = !!group && !!below && isKnownHeader(name);
-    const needsUpper = isJoined || lacksUnit || (!below && isKnownHeader(above));
+    const needsUpper = below ? name !== below : isKnownHeader(above);
     return { name, above, isInGroup, needsUpper };
   });
   // A first tree has no two headers side by side, and a title adds nothing to any name.

@@ -26,7 +26,7 @@ const WORDS: Record<string, string> = {
   potSize: 'pot dimensions,schalengröße,topfgröße,taille pot,tamaño maceta,鉢サイズ,размер горшка',
   potLengthCm: 'pot l',
   potWidthCm: 'pot w',
-  potDepthCm: 'pot height,pot h',
+  potDepthCm: 'pot height,pot h,pot d',
   potDescription:
     'pot,container,pot type,schale,topf,maceta,tiesto,vaso,doniczka,kruka,горшок,鉢,盆,화분',
   substrateId:
@@ -81,6 +81,9 @@ const VAGUE_KEYS = new Set(
 
 /** Such a header means its role only in a sheet that has no plainer one for it. */
 export const isVague = (key: string): boolean => VAGUE_KEYS.has(key);
+
+/** These may as well be a pot's litres and its diameter, unless its width stands beside them. */
+export const needsPotWidth = (key: string): boolean => ['potl', 'potd'].includes(key);
 
 const NUMBER_KEYS = new Set(headerKeysOf('treeNumber'));
 

@@ -7,6 +7,8 @@ export interface SheetRow {
   cells: readonly Cell[];
   /** The columns in which a workbook merges this row's cell with the one above. */
   mergedUp?: number[];
+  /** Those in which it merges the cell with the one before. */
+  mergedLeft?: number[];
   /** The comments and links that a workbook holds behind its cells. */
   remarks?: { column: number; text: string }[];
 }

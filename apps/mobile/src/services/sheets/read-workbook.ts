@@ -1,5 +1,5 @@
 import { lengthUnitIn } from '@bonsai/domain';
-import type { Cell, Sheet } from '@bonsai/domain/importing';
+import { IMPORT_LIMITS, type Cell, type Sheet } from '@bonsai/domain/importing';
 import { parseCellRef, readXlsx, type CellValue, type Sheet as Worksheet } from 'hucre/xlsx';
 import { refuseHugeWorkbook } from './sheet-limits';
 import { toSheet } from './to-sheet';
@@ -17,12 +17,13 @@ const shownDigits = (value: number): number => Number(value.toPrecision(15));
 const FORMAT_SUFFIX = /(?:"[^"]*"|[\\_].| )+$/;
 
 /** As text, "1.125" could be thousands, and "1.1250" cannot. */
-const unmistakable = (value: number): string => `${value}`.replace(/\.\d{3}$/, '$&0');
+const unmistakable = (value: number): string =>
+  `${value}`.replace(/^-?[1-9]\d{0,2}\.\d{3}$/, '$&0');
 
 /** A number whose format gives it a unit, a per cent sign or leading zeros is what the keeper sees. */
 function withFormat(value: number, formats = ''): Cell {
   const [format = ''] = formats.split(';');
-  if (/^[0#.,]+%$/.test(format)) return `${unmistakable(shownDigits(value * 100))}%`;
+  if (/^[0#.,]+%(?:_.)*$/.test(format)) return `${unmistakable(shownDigits(value * 100))}%`;
   if (/^00+$/.test(format) && /^\d+$/.test(`${value}`))
     return `${value}`.padStart(format.length, '0');
   const suffix = FORMAT_SUFFIX.exec(format)?.[0].replace(/"([^"]*)"|\\(.)|_./g, '$1$2');
@@ -67,8 +68,12 @@ function sheetOf(worksheet: Worksheet): Sheet {
     toCell(value, () => cells?.get(`${row},${column}`)?.style?.numFmt),
   );
   const byIndex = new Map(sheet.rows.map((row) => [row.number - 1, row]));
-  for (const { startRow, startCol, endRow } of merges) {
+  for (const { startRow, startCol, endRow, endCol } of merges) {
     if ((values[startRow]?.[startCol] ?? '') === '') continue;
+    const first = byIndex.get(startRow);
+    for (let at = startCol + 1; first && at <= Math.min(endCol, IMPORT_LIMITS.columns); at++) {
+      (first.mergedLeft ??= []).push(at);
+    }
     for (let index = startRow + 1; index <= Math.min(endRow, values.length); index++) {
       const row = byIndex.get(index);
       if (row) (row.mergedUp ??= []).push(startCol);
