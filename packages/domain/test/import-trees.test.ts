@@ -116,6 +116,27 @@ test('grouped digits that nothing settles are kept as they were written', async 
   expect(Object.values(world.named('A').ownValues)).toEqual(['1.300']);
 });
 
+test('a column in another unit than its own property is kept as text, and says so', async () => {
+  await world.import('Name|Weight (g)|Spread (in)\nElm|800|12');
+  const plan = await world.import('Name|Weight (kg)|Spread (inches)\nAsh|2|14');
+  expect(plan.keptAsText).toEqual([{ row: 2, cause: expect.stringContaining('is kept in g') }]);
+  expect(world.named('Ash').story).toBe('Weight (kg): 2');
+  expect(Object.values(world.named('Ash').ownValues)).toEqual(['14']);
+});
+
+test('a range or a score with a slash is no fraction', async () => {
+  await world.import('Name|Grain|Vigour\nElm|2/5 mm|3/5');
+  expect(Object.values(world.named('Elm').ownValues)).toEqual(['2/5 mm', '3/5']);
+});
+
+test('a comment is left out with its column, and kept where a column has no values', async () => {
+  const { name, rows } = sheetOf('Name|Price|Style\nElm||\nAsh|5|');
+  const remarks = ['Secret', 'Undecided', 'Aside'].map((text, at) => ({ column: at + 1, text }));
+  const sheet = { name, rows: rows.map((row, at) => (at === 1 ? { ...row, remarks } : row)) };
+  await world.import(sheet, { roles: ['name', 'skip', 'skip'] });
+  expect(world.named('Elm').story).toBe('Undecided\n\nAside');
+});
+
 test('a unit that every cell has becomes the unit of its own property', async () => {
   await world.import('Name|Health|Spread|Bed\nA|80%|12 cm|1A\nB|7,5%|4|2A');
   expect(world.rows('properties')).toMatchObject([

@@ -6,13 +6,15 @@ import {
   planUndoOfImport,
   type Cell,
   type ImportChoices,
+  type Sheet,
 } from '../src/sheets/importing';
 import { World } from './world';
 
 /** Rows as a file gives them. In a text, a bar stands between cells. */
-type Rows = string | Cell[][];
+type Rows = string | Cell[][] | Sheet;
 
-export function sheetOf(rows: Rows) {
+export function sheetOf(rows: Rows): Sheet {
+  if (typeof rows === 'object' && 'rows' in rows) return rows;
   const cells =
     typeof rows === 'string' ? rows.split('\n').map((line) => line.trim().split('|')) : rows;
   const numbered = cells.map((each, at) => ({ number: at + 1, cells: each }));

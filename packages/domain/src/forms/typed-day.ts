@@ -110,20 +110,25 @@ function meaningsOf(typed: string, today: Day): Meanings {
   };
 }
 
+/** "24/04/31" is more likely a day that April lacks than one in 1931. */
+const ENDS_A_MONTH = /^\d\d\D+\d\d?\D+(?:29|30|31)$/;
+
 /**
- * The orders in which a whole column can be read. A column that mixes days and months leaves both
- * open. A slip such as "32/05/21" reads only year first, so that order never rules the others out.
+ * The orders in which a whole column can be read. A column that no order fits leaves all open. A slip
+ * such as "32/05/21" reads only year first, so that order never rules the others out.
  */
 export function dayOrdersOf(cells: readonly string[], today: Day): readonly DayOrder[] {
-  const all = cells.map((cell) => meaningsOf(cell, today));
-  const readsEvery = (among: readonly DayOrder[]) => (order: DayOrder) =>
-    all.every((meanings) => meanings[order] ?? !among.some((each) => meanings[each]));
-  const yearLast = YEAR_LAST.filter(readsEvery(YEAR_LAST));
-  const mayBeYearFirst = readsEvery(DAY_ORDERS)('year-first');
-  return [
-    ...(yearLast.length > 0 ? yearLast : YEAR_LAST),
-    ...(mayBeYearFirst ? ['year-first' as const] : []),
-  ];
+  const all = cells.map((cell) => ({ cell, meanings: meaningsOf(cell, today) }));
+  const unread = (order: DayOrder, among: readonly DayOrder[]): string[] =>
+    all.flatMap(({ cell, meanings }) =>
+      !meanings[order] && among.some((each) => meanings[each]) ? cell : [],
+    );
+  const yearLast = YEAR_LAST.filter((order) => unread(order, YEAR_LAST).length === 0);
+  if (yearLast.length === 0) return DAY_ORDERS;
+  const mayBeYearFirst = unread('year-first', DAY_ORDERS).every((cell) =>
+    ENDS_A_MONTH.test(plainText(cell)),
+  );
+  return mayBeYearFirst ? [...yearLast, 'year-first'] : yearLast;
 }
 
 export interface DayMeaning extends WrittenDay {
@@ -148,8 +153,10 @@ export function readWrittenDay(
   orders: readonly DayOrder[] = YEAR_LAST,
 ): Reading<WrittenDay> {
   const inOrder = dayMeanings(typed, today, orders);
-  // "4/25/2020" can mean only one day, even among days that come first.
-  const meanings = inOrder.length > 0 ? inOrder : dayMeanings(typed, today, YEAR_LAST);
+  // "4/25/2020" can mean only one day in any column, but a short year is not sought at the other end.
+  const mayEndInYear = /\p{Nd}{4}/u.test(typed) || orders.some((order) => order !== 'year-first');
+  const meanings =
+    inOrder.length === 0 && mayEndInYear ? dayMeanings(typed, today, YEAR_LAST) : inOrder;
   if (!meanings[0]) {
     return { problem: `${label} must be a calendar day with its year, such as ${today}` };
   }

@@ -24,7 +24,7 @@ function unitOfEvery(cells: readonly Cell[]): string {
   return another === undefined && isUnit(unit) ? unit : '';
 }
 
-/** A column of numbers becomes a number, which gets a chart. A code such as "007" stays text. */
+/** A column of numbers becomes a number, which gets a chart. Codes and scores, as "007" and "2/5", stay text. */
 function planFor(reader: ColumnReader): OwnPropertyPlan {
   const cells = reader.distinctCells();
   const { name, unit: inHeader } = splitUnit(reader.header);
@@ -36,7 +36,7 @@ function planFor(reader: ColumnReader): OwnPropertyPlan {
     cells.some((cell) => /\p{Nd}/u.test(textOf(cell))) &&
     cells.every(
       (cell) =>
-        !/^0\d/.test(textOf(cell)) && isReadable(() => reader.values(cell, asNumber, 'value')),
+        !/^0\d|\//.test(textOf(cell)) && isReadable(() => reader.values(cell, asNumber, 'value')),
     );
   return isNumber
     ? { name: shortened(name), kind: 'number', unit, choices: [] }

@@ -18,7 +18,7 @@ import {
   type DecimalMark,
   type Reading,
 } from '../forms/typed-number';
-import { withoutDoubt } from '../forms/typed-text';
+import { plainText, withoutDoubt } from '../forms/typed-text';
 import { NotPossible } from '../model/collection';
 import type { Day } from '../model/day';
 import { storable, textField, type Field } from '../model/fields';
@@ -30,6 +30,7 @@ import { remembered } from '../model/remembered';
 import { fieldLabel } from './columns';
 import type { SheetTable } from './find-table';
 import { unguardText } from './formula-guard';
+import { splitUnit } from './header-words';
 import type { Cell } from './sheet';
 
 export interface CellSettings {
@@ -52,6 +53,8 @@ export function valueOf<Value>(reading: Reading<Value>): Value {
   if ('problem' in reading) throw new NotPossible(reading.problem);
   return reading.value;
 }
+
+const unitKey = (unit: string): string => lengthUnitIn(unit) ?? plainText(unit);
 
 const EXPONENT = /^-?\d(?:[.,]\d+)?e[+-]?\d+$/i;
 
@@ -158,6 +161,7 @@ export class ColumnReader {
     const [text, mark] = this.figure(cell);
     if (text === '') return {};
     if (property.kind === 'number') {
+      this.refuseOtherUnit(property.label, property.unit);
       return only(String(valueOf(readNumber(text, label, RANGES.ownNumber, property.unit, mark))));
     }
     if (property.kind !== 'length')
@@ -169,6 +173,15 @@ export class ColumnReader {
     const sides = valueOf(readSides(text, label, property.range, unit, mark));
     if (sides.length > fields.length) throw new NotPossible(`${label} has too many sides`);
     return Object.fromEntries(fields.slice(0, sides.length).map((name, at) => [name, sides[at]]));
+  }
+
+  /** A weight under "Weight (kg)" is no value of a property that is kept in grams. */
+  private refuseOtherUnit(label: string, unit: string): void {
+    const header = this.header.replace(label, 'Name');
+    const named = splitUnit(header).unit || lengthUnitIn(header);
+    if (!unit || !named || header.includes(`(${unit})`)) return;
+    if (unitKey(named) === unitKey(unit)) return;
+    throw new NotPossible(`${label} is kept in ${unit}, and this column is in ${named}`);
   }
 
   private dayOrders(): readonly DayOrder[] {

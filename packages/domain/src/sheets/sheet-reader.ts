@@ -2,10 +2,11 @@ import { decimalMarkOf, type DecimalMark } from '../forms/typed-number';
 import { NotPossible, type Collection, type Moment } from '../model/collection';
 import { storable } from '../model/fields';
 import type { Property } from '../model/properties';
+import { remembered } from '../model/remembered';
 import type { Write } from '../wire/writes';
 import { readAppData, type AppData } from './app-data';
 import { APP_DATA_HEADER } from './columns';
-import type { RowProblem, SheetTable } from './find-table';
+import { sampleOf, type RowProblem, type SheetTable } from './find-table';
 import type { ImportChoices } from './choices';
 import { headerKey } from './header-words';
 import { NamedRows } from './named-rows';
@@ -47,6 +48,11 @@ export class SheetReader {
   readonly problems: RowProblem[];
   /** The cells that could not be read, and went into a story or notes. */
   readonly keptAsText: RowProblem[] = [];
+  /** The keeper is not shown a column that has no values, so they have not left out its comments. */
+  private readonly isSkippedUnasked = remembered(
+    (at: number) =>
+      (this.choices.roles[at] ?? 'skip') === 'skip' && sampleOf(this.table, at, 1).length === 0,
+  );
 
   constructor(
     readonly table: SheetTable,
@@ -102,9 +108,8 @@ export class SheetReader {
         if (at === column.reader.index) texts.push(column.lead + column.reader.text(text));
       }
     }
-    // A column with no values is skipped unasked, so that must not cost its comments.
     for (const { column: at, text } of remarks) {
-      if (this.choices.roles[at] === 'skip' && !textOf(cells[at])) texts.push(storable(text));
+      if (this.isSkippedUnasked(at)) texts.push(storable(text));
     }
   }
 
