@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { addDays, changeTrees } from '@bonsai/domain';
 import { writeXlsx } from 'hucre/xlsx';
 import { expect, test } from './support/fixtures';
@@ -109,6 +110,10 @@ test('a file that another device has imported meanwhile is not imported again', 
   }
   await phone.tap('Import 2 trees');
   await stored(({ bonsai }) => bonsai.length).toBe(2);
+  // A slow server is still asked first.
+  await tablet.page.route('**/sync?*', (route) => setTimeout(6000).then(() => route.continue()), {
+    times: 1,
+  });
   await tablet.tap('Import 2 trees');
   await tablet.see('Your collection has changed meanwhile', '2 are here already');
   await tablet.allSent();
@@ -193,5 +198,7 @@ test('an import goes on behind other screens while the server is silent', async 
   await phone.chooseSheet('trees.csv', 'Name,Garden\nAsh,Bench\nElm,Bench');
   await phone.tap('Import 2 trees');
   await phone.tap('Back');
-  await phone.see('Imported 2 trees', 'Bench');
+  // A request is given up after 15 seconds of silence.
+  await expect(phone.text('Imported 2 trees')).toBeVisible({ timeout: 40_000 });
+  await phone.see('Bench');
 });

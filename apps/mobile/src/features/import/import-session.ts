@@ -26,6 +26,7 @@ import {
 } from '@/services/sheets/past-imports';
 import { pickFile } from '@/services/sheets/pick-file';
 import { readSheets } from '@/services/sheets/read-sheets';
+import { isAnswering } from '@/services/sync/syncer';
 import { countsOf, sparedText, undoQuestion } from './import-words';
 
 interface SheetOfFile {
@@ -67,8 +68,7 @@ const WAITS_FOR_SERVER = 'The rest waits until the server has taken the unsent c
 const CHANGED_MEANWHILE =
   'Your collection has changed meanwhile. Look at the preview again before you import.';
 
-/** A server that is slower than this counts as out of reach, and the import goes on without it. */
-const WAIT_FOR_SYNC_MS = 5000;
+const CHECK_REACH_MS = 5000;
 
 const wait = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
 const letScreenDraw = (): Promise<void> => wait(0);
@@ -196,9 +196,17 @@ export class ImportSession {
 
   /** Another device may have imported the same file a moment ago, or renamed one of its trees. */
   private async upToDate({ table, choices }: ChosenSheet, plan: ImportPlan): Promise<ImportPlan> {
-    await Promise.race([this.account.syncNow(), wait(WAIT_FOR_SYNC_MS)]);
+    await this.syncWhileInReach();
     if (shallow(this.plannedAt, this.collectionVersion())) return plan;
     return this.importer.plan(table, choices, { pause: letScreenDraw, now: plan.importedAt });
+  }
+
+  /** A slow server is waited for. Once one is known to be out of reach, the import goes on without it. */
+  private async syncWhileInReach(): Promise<void> {
+    const synced = this.account.syncNow().then(() => true);
+    while (!(await Promise.race([synced, wait(CHECK_REACH_MS)]))) {
+      if (!isAnswering(this.account.syncer.state.getState())) return;
+    }
   }
 
   private async saving<Result>(
