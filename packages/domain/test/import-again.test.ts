@@ -51,9 +51,12 @@ test('a column that has become a property adds its values, and no work', async (
   expect(made.records).toMatchObject([{ change: { to: '40' } }]);
 });
 
-test('the same log adds nothing when its days are read in another order', async () => {
+test('the same log adds nothing when its days are spelled in another way', async () => {
   const world = await afterImport();
-  expect((await world.plan(LOG, { dayOrder: 'day-first' })).steps).toEqual([]);
+  const work = world.history().find(({ type }) => type === 'prune')!;
+  world.apply([update('records', work, { notes: 'Apex' })]);
+  const rows = LOG.replace(/(\d\d)\/(\d\d)\/2024/g, '2024-$1-$2');
+  expect((await world.plan(rows)).steps).toEqual([]);
 });
 
 test('like work on a day that has the same numbers the other way round is new', async () => {
@@ -61,4 +64,10 @@ test('like work on a day that has the same numbers the other way round is new', 
   const rows = LOG.replace('09/10/2024', '10/09/2024');
   const { made } = await world.plan(rows, { dayOrder: 'month-first' });
   expect(made.records).toMatchObject([{ date: '2024-10-09' }]);
+});
+
+test('a value that is corrected in the sheet adds no work', async () => {
+  const world = await afterImport();
+  const rows = LOG.replace('|40', '|45');
+  expect((await world.plan(rows, { dayOrder: 'month-first' })).steps).toEqual([]);
 });

@@ -19,7 +19,13 @@ test.for([
   ['Name|Origin|Source|Form|Style\nA|B|C|D|E', ['name', 'new', 'source', 'new', 'style']],
   ['Name|Pot L|Pot D\nElm|3|20', ['name', 'new', 'new']],
   ['Name|Pot, l\nElm|3', ['name', 'new']],
-  ['Name|Pot L|Pot W|Pot D\nElm|20|15|5', ['name', 'potLengthCm', 'potWidthCm', 'potDepthCm']],
+  ['Name|Pot L|Pot B|Pot H\nElm|20|15|5', ['name', 'potLengthCm', 'new', 'potDepthCm']],
+  ['Name|Pot L (cm)\nElm|20', ['name', 'potLengthCm']],
+  ['Name|Pot W|Pot D|Pot H\nElm|20|15|5', ['name', 'potWidthCm', 'new', 'potDepthCm']],
+  ['Name|Pot depth|Pot height\nElm|15|5', ['name', 'new', 'potDepthCm']],
+  ['Tree|Name\nJuniper 1|Dragon\nJuniper 2|', ['name', 'new']],
+  ['Name|Nickname\nJuniper|Dragon\nJuniper|Cloud', ['new', 'name']],
+  ['Name|Botanical name|Species\nA|Ulmus|Elm', ['name', 'species', 'new']],
   ['Jméno|Výška\nA|3', ['name', 'new']],
   ['1|Juniper|30\n2|Pine|40', ['new', 'name', 'new']],
   [`Name|Diary\nA|${'word '.repeat(50)}`, ['name', 'story']],
@@ -49,7 +55,7 @@ test.for([
   'Name|Species|Pot||\n||Length|Width|Height\n||cm|cm|cm',
   'Tree||Pot||\nName|Species|Length|Width|Height',
   'Name|Species|Pot\n||L|W|H',
-  'Name|Species|Pot\n||L|W|D',
+  'Name|Species|Pot size (cm)\n||Length|Width|Depth',
   'Name|Species|Pot (cm)\n||Length|Width|Height',
   'My trees\nName|Species|Pot\n||Length|Width|Height',
 ])('the header %j is read as one', async (header) => {
@@ -82,6 +88,9 @@ test.for([
   ['|Collection de M. Dupont\n|Nom|Espèce|Hauteur|Tronc', 'Column A|Nom|Espèce|Hauteur|Tronc'],
   ['Weber, M.\nName|Height|Trunk|Pot', 'Name|Height|Trunk|Pot'],
   ['|Size (mm)\nName|Height|Trunk|Top(cm)', 'Name|Height (mm)|Trunk (mm)|Top(cm)'],
+  ['Bonsai list MM\nName|Height|Trunk|Pot', 'Name|Height|Trunk|Pot'],
+  ['|Bonsai bis 1 Meter\nName|Art|Höhe|Stamm', 'Name|Art|Höhe|Stamm'],
+  ['Name|Species|Size (in)\n||Height|Width', 'Name|Species|Height (in)|Width'],
   ['||Potted in\nName|Species|Pot|Soil|Pot length', 'Name|Species|Pot|Soil|Pot length'],
   [
     '|Size mm\nName|Height|Trunk|Price|Weight (kg)',
@@ -100,3 +109,11 @@ test.for([
 ])('the rows %j give the headers %s', ([rows, headers]) => {
   expect(findTable(sheetOf(`${rows}\nElm|1|2|3`)).headers.join('|')).toBe(headers);
 });
+
+test.for(['Maße (in mm)', 'mm', 'Size/mm', 'Size (mm) 2024', 'Размеры, мм.', '尺寸/毫米'])(
+  'the group %j is in millimetres',
+  async (group) => {
+    await world.import(`Name|Species|${group}|\n||Height|Trunk\nElm|Ulmus|300|20`);
+    expect(world.rows('bonsai')).toMatchObject([{ heightCm: 30, trunkWidthCm: 2 }]);
+  },
+);

@@ -129,6 +129,13 @@ test('a range or a score with a slash is no fraction', async () => {
   expect(Object.values(world.named('Elm').ownValues)).toEqual(['2/5 mm', '3/5']);
 });
 
+test('a column of numbers may hold an “N/A”, and fractions of an inch', async () => {
+  await world.import('Name|Weight (lbs)|Nebari (in)\nElm|4|2 1/2\nAsh|N/A|3/4');
+  await world.import('Name|Weight (lb)|Nebari (widest)\nYew|5|3');
+  const values = world.rows('bonsai').map(({ ownValues }) => Object.values(ownValues));
+  expect(values).toEqual([['4', '2.5'], ['0.75'], ['5', '3']]);
+});
+
 test('a comment is left out with its column, and kept where a column has no values', async () => {
   const { name, rows } = sheetOf('Name|Price|Style\nElm||\nAsh|5|');
   const remarks = ['Secret', 'Undecided', 'Aside'].map((text, at) => ({ column: at + 1, text }));

@@ -185,6 +185,7 @@ describe('days', () => {
     expect(orders('3/4/2020', '5/6/2020')).toEqual(['day-first', 'month-first']);
     expect(orders('3/4/2020', '25/4/2020', '4/25/2020')).toEqual(all);
     expect(orders('24/03/15', '24/04/20', '4/25/2024')).toEqual(all);
+    expect(orders('24.03.15.', '24.03.32. 10:00')).toEqual(['day-first', 'year-first']);
     expect(orders('24/03/15', '24/04/31')).toEqual(['day-first', 'year-first']);
     expect(readWrittenDay('24/04/31', 'Date', TODAY, ['year-first'])).toHaveProperty('problem');
     expect(orders('2020-03-04', '2015')).toEqual(all);

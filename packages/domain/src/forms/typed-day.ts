@@ -5,7 +5,7 @@ import { questionYear, yearEndingIn } from './typed-field';
 import { readNumber, type Reading } from './typed-number';
 import { plainText } from './typed-text';
 
-export const DAY_ORDERS = ['day-first', 'month-first', 'year-first'] as const;
+const DAY_ORDERS = ['day-first', 'month-first', 'year-first'] as const;
 export type DayOrder = (typeof DAY_ORDERS)[number];
 
 const YEAR_LAST: readonly DayOrder[] = ['day-first', 'month-first'];
@@ -111,7 +111,7 @@ function meaningsOf(typed: string, today: Day): Meanings {
 }
 
 /** "24/04/31" is more likely a day that April lacks than one in 1931. */
-const ENDS_A_MONTH = /^\d\d\D+\d\d?\D+(?:29|30|31)$/;
+const ENDS_A_MONTH = /^\d\d\D+\d\d?\D+(?:29|3\d)\b/;
 
 /**
  * The orders in which a whole column can be read. A column that no order fits leaves all open. A slip

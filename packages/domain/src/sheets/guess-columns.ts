@@ -1,3 +1,4 @@
+import { lengthUnitIn } from '../forms/typed-length';
 import { nameKey } from '../forms/typed-text';
 import type { Collection } from '../model/collection';
 import type { Day } from '../model/day';
@@ -9,7 +10,7 @@ import { workTypeNamed } from './cell-words';
 import type { ImportChoices } from './choices';
 import { recordColumns, treeColumns } from './columns';
 import { findTable, sampleOf, type SheetTable } from './find-table';
-import { headerKey, isVague, namesVolume, needsPotWidth } from './header-words';
+import { headerKey, namesVolume, vaguenessOf } from './header-words';
 import { ColumnReader, isReadable } from './read-cells';
 import { FALLBACK_ROLE, rolesFor, SHARED_ROLES, type Role, type SheetKind } from './roles';
 import { textOf, type Cell, type Sheet } from './sheet';
@@ -17,6 +18,7 @@ import { textOf, type Cell, type Sheet } from './sheet';
 interface Column {
   key: string;
   sample: Cell[];
+  isFull: boolean;
   reader: ColumnReader;
   /** The names of the account's trees. */
   treeNames: ReadonlySet<string>;
@@ -36,6 +38,8 @@ const holdsWork = (column: Column): boolean => mostly(column, (cell) => workType
 const holdsWords = (column: Column): boolean => mostly(column, (cell) => /\p{L}/u.test(`${cell}`));
 const holdsTrees = (column: Column): boolean =>
   mostly(column, (cell) => column.treeNames.has(nameKey(`${cell}`)));
+const isFull = (column: Column): boolean => column.isFull;
+const tellsRowsApart = ({ sample }: Column): boolean => new Set(sample).size >= sample.length * 0.9;
 
 function roleByHeader(column: Column, roles: readonly Role[]): Role | undefined {
   const isSides = mostly(column, (cell) => /\d ?[x×*] ?\d/i.test(`${cell}`));
@@ -50,15 +54,17 @@ function roleByHeader(column: Column, roles: readonly Role[]): Role | undefined 
 }
 
 const CELLS_FIT: Partial<Record<string, ((column: Column) => boolean)[]>> = {
-  name: [holdsWords],
-  tree: [holdsTrees, holdsWords],
+  name: [holdsWords, isFull, tellsRowsApart],
+  tree: [holdsTrees, holdsWords, isFull],
   date: [holdsDays],
   kind: [holdsWork],
 };
 
-/** The app's own label is plainest. Its other words for a role are alike, in whatever language. */
-const vaguenessOf = ({ key }: Column, { headers }: Role): number =>
-  key === headers[0] ? 0 : isVague(key) ? 2 : 1;
+/** "Pot L" is in litres, unless it has a unit of length or another of the pot's sides beside it. */
+const isLitres = ({ key, reader }: Column, headed: readonly (string | undefined)[]): boolean =>
+  key === 'potl' &&
+  !lengthUnitIn(reader.header) &&
+  !['potWidthCm', 'potDepthCm'].some((side) => headed.includes(side));
 
 /**
  * Of two columns that ask for one role, such as Timestamp and Date, it goes to the one whose cells fit
@@ -68,12 +74,14 @@ function rolesByHeaders(
   columns: readonly Column[],
   roles: readonly Role[],
 ): (string | undefined)[] {
-  const hasPotWidth = columns.some((column) => roleByHeader(column, roles)?.key === 'potWidthCm');
+  const headed = columns.map((column) =>
+    column.sample.length > 0 ? roleByHeader(column, roles)?.key : undefined,
+  );
   const claims = columns.flatMap((column, at) => {
-    const role = column.sample.length > 0 && roleByHeader(column, roles);
-    if (!role || (needsPotWidth(column.key) && !hasPotWidth)) return [];
-    const misfits = CELLS_FIT[role.key]?.filter((fits) => !fits(column)).length ?? 0;
-    return { at, key: role.key, misfits, vagueness: vaguenessOf(column, role) };
+    const key = headed[at];
+    if (!key || isLitres(column, headed)) return [];
+    const misfits = CELLS_FIT[key]?.filter((fits) => !fits(column)).length ?? 0;
+    return { at, key, misfits, vagueness: vaguenessOf(column.key, key) };
   });
   const given = columns.map(({ sample }): string | undefined =>
     sample.length === 0 ? 'skip' : undefined,
@@ -132,6 +140,7 @@ export function guessChoices(
   const columns = table.headers.map((header, at) => ({
     key: headerKey(header),
     sample: sampleOf(table, at, SAMPLED_ROWS),
+    isFull: sampleOf(top, at, SAMPLED_ROWS).length >= top.rows.length * 0.9,
     reader: new ColumnReader(top, at, settings),
     treeNames,
   }));

@@ -1,5 +1,5 @@
 import { lengthUnitIn } from '../forms/typed-length';
-import { headerKey, headerKeysOf } from './header-words';
+import { headerKey, headerKeysOf, isUnit, splitUnit } from './header-words';
 import { rolesFor } from './roles';
 import { filled, isFigure, textOf, type SheetRow } from './sheet';
 
@@ -21,9 +21,6 @@ const namesLength = (text: string): boolean => LENGTH_HEADERS.has(headerKey(text
 export const isKnownHeader = (text: string): boolean =>
   text.length < 100 && KNOWN_HEADERS.has(headerKey(text));
 
-export const isUnit = (text: string): boolean =>
-  !!lengthUnitIn(text) || /^[([]?(?:[\p{Sc}%]|k?g)[)\]]?$/u.test(text);
-
 function isUnitsRow(row: SheetRow | undefined, next: SheetRow | undefined): boolean {
   if (!row || !filled(row).every((text) => text.length <= 8 && !/\p{Nd}/u.test(text))) return false;
   return row.cells.some(
@@ -38,18 +35,13 @@ function columnLetters(index: number): string {
 
 export const unnamedColumn = (index: number): string => `Column ${columnLetters(index)}`;
 
-/** A unit ends a group's heading. "In" and "M." may be its words, unless they are set apart. */
-const GROUP_UNIT = /(?:[([]|\s[ie]n\s)(\S+?)[)\]]?$|[\s,](?!in$)(\p{L}{2,})$/iu;
-
-function unitOfGroup(group: string): string | undefined {
-  const [, setApart, lastWord = ''] = GROUP_UNIT.exec(group.normalize('NFKC')) ?? [];
-  return lengthUnitIn(setApart ?? lastWord);
-}
+/** An initial, a measure such as "2 feet", and the end of "Potted in" name no column's unit. */
+const PROSE = /(?<!\p{L})[MМ](?!\p{L})|\d ?\p{L}+|(?<=\p{L}) in$/gu;
 
 const ONE_WORD = /^[([]?([\p{L}\p{Sc}%"']+)\.?[)\]]?$/u;
 
-/** The name of a column that has a heading of its own under that of a group. */
-function nameInGroup(group: string, own: string): string {
+/** The name that a column's own heading makes together with its group's, if it needs both. */
+function joinedName(group: string, own: string): string | undefined {
   const [, word = ''] = ONE_WORD.exec(own) ?? [];
   if (isUnit(word)) return `${group} (${word})`;
   const saysMore = (name: string): boolean =>
@@ -57,12 +49,8 @@ function nameInGroup(group: string, own: string): string {
   // "Height" over "Tree" is the tree's height, but "Details" over "Tree" is the tree.
   const keepsOwn = (name: string): boolean =>
     headerKey(name) !== headerKey(group) || namesLength(group) || !isKnownHeader(own);
-  const joined = [`${group} ${own}`, `${own} ${group}`].find(
-    (name) => saysMore(name) && keepsOwn(name),
-  );
-  if (joined) return joined;
-  const unit = namesLength(own) && !lengthUnitIn(own) && unitOfGroup(group);
-  return unit ? `${own} (${unit})` : own;
+  const measured = group.replace(/ (?:size|dimensions)\b/i, '');
+  return [`${measured} ${own}`, `${own} ${group}`].find((name) => saysMore(name) && keepsOwn(name));
 }
 
 /** The names that two rows give, if they are one header, as with "Pot" over "Length" and "Height". */
@@ -71,21 +59,36 @@ function namesOfTwo(
   lower: SheetRow | undefined,
 ): string[] | undefined {
   if (!upper || !lower || filled(lower).some(isFigure)) return undefined;
-  let group = '';
+  let [group, unit] = ['', ''];
   const isMerged = (at: number): boolean => upper.mergedLeft?.includes(at) ?? false;
   const width = Math.max(upper.cells.length, lower.cells.length);
   const columns = Array.from({ length: width }, (_, at) => {
     const [above, below] = [textOf(upper.cells[at]), textOf(lower.cells[at])];
-    // Only a workbook's merged cells tell where a group ends. Others run on to the next.
-    if (above || (isMerged(at - 1) && !isMerged(at))) group = below && above;
-    const name = group && below ? nameInGroup(group, below) : below || above;
-    const isInGroup = !!group && !!below && isKnownHeader(name);
-    const needsUpper = below ? name !== below : isKnownHeader(above);
-    return { name, above, isInGroup, needsUpper };
+    // Only a workbook's merged cells tell where a group ends. Others may run on to the next.
+    if (above || (isMerged(at - 1) && !isMerged(at))) {
+      group = below && above;
+      // What stands in the first column may be a title, whose words are no unit.
+      unit = (at > 0 && lengthUnitIn(group.replace(PROSE, ''))) || '';
+    }
+    if (!group || !below) {
+      return { name: below || above, above, needsUpper: !below && isKnownHeader(above) };
+    }
+    const isMeasured = namesLength(below) || ((!!above || isMerged(at)) && !isKnownHeader(below));
+    const lacksUnit = unit && isMeasured && !lengthUnitIn(below) && !splitUnit(below).unit;
+    const name = joinedName(group, below) ?? (lacksUnit ? `${below} (${unit})` : below);
+    return {
+      name,
+      above,
+      isInGroup: true,
+      isKnown: isKnownHeader(name),
+      needsUpper: name !== below,
+    };
   });
-  // A first tree has no two headers side by side, and a title adds nothing to any name.
+  // A first tree has a name and no two headers side by side, and a title adds nothing to any name.
+  const isNameless = !textOf(lower.cells[0]);
   const hasGroup = columns.some(
-    ({ above, isInGroup }, at) => !above && isInGroup && columns[at - 1]?.isInGroup,
+    ({ above, isInGroup, isKnown }, at) =>
+      !above && isInGroup && columns[at - 1]?.isKnown && (isKnown || isNameless),
   );
   const isOneHeader = hasGroup && columns.some(({ needsUpper }) => needsUpper);
   return isOneHeader ? columns.map(({ name }) => name) : undefined;

@@ -26,7 +26,7 @@ const WORDS: Record<string, string> = {
   potSize: 'pot dimensions,schalengröße,topfgröße,taille pot,tamaño maceta,鉢サイズ,размер горшка',
   potLengthCm: 'pot l',
   potWidthCm: 'pot w',
-  potDepthCm: 'pot height,pot h,pot d',
+  potDepthCm: 'pot height,pot h',
   potDescription:
     'pot,container,pot type,schale,topf,maceta,tiesto,vaso,doniczka,kruka,горшок,鉢,盆,화분',
   substrateId:
@@ -65,6 +65,9 @@ export function headerKey(header: string): string {
   return foldText((telling.length > 0 ? telling : words).join(''));
 }
 
+export const isUnit = (text: string): boolean =>
+  !!lengthUnitIn(text) || /^[([]?(?:[\p{Sc}%]|k?g|lbs?|oz)[)\]]?$/u.test(text);
+
 const VOLUME = /^(?:l|ltr?|lit(?:er|re|ro)s?|gal(?:lon)?s?|qt|quarts?|л|号)\.?$/;
 
 /** A nursery sizes its pots by what they hold, and that is no length. */
@@ -75,15 +78,21 @@ export function headerKeysOf(role: string): string[] {
   return WORDS[role]?.split(',').map(headerKey) ?? [];
 }
 
-const VAGUE_KEYS = new Set(
-  'timestamp,日時,day,tag,jour,type,kind,what,title'.split(',').map(headerKey),
-);
+/** Headers that have another meaning where a sheet has a plainer one for their role. The vaguest last. */
+const VAGUE: Record<string, string> = {
+  name: 'tree,bonsai,plant,title',
+  tree: 'title',
+  gardenId: 'position',
+  style: 'form',
+  source: 'origin',
+  status: 'state',
+  potDepthCm: 'pot depth',
+  date: 'day,tag,jour,timestamp,日時',
+  kind: 'type,kind,what',
+};
 
-/** Such a header means its role only in a sheet that has no plainer one for it. */
-export const isVague = (key: string): boolean => VAGUE_KEYS.has(key);
-
-/** These may as well be a pot's litres and its diameter, unless its width stands beside them. */
-export const needsPotWidth = (key: string): boolean => ['potl', 'potd'].includes(key);
+export const vaguenessOf = (key: string, role: string): number =>
+  (VAGUE[role]?.split(',').map(headerKey).indexOf(key) ?? -1) + 1;
 
 const NUMBER_KEYS = new Set(headerKeysOf('treeNumber'));
 

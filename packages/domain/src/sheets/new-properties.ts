@@ -1,12 +1,12 @@
 import type { OwnPropertyPlan } from '../actions/own-properties';
 import { distinctNames } from '../forms/distinct-names';
+import { lengthUnitIn } from '../forms/typed-length';
 import { fitsLength } from '../model/fields';
 import { LIMITS } from '../model/limits';
 import { propertyByKey } from '../model/own-properties';
 import { PROPERTIES, type Property } from '../model/properties';
 import { readAppData } from './app-data';
-import { isUnit } from './header-lines';
-import { namesTreeNumber, splitUnit } from './header-words';
+import { isUnit, namesTreeNumber, splitUnit } from './header-words';
 import { isReadable, type ColumnReader } from './read-cells';
 import { textOf, type Cell } from './sheet';
 import type { SheetReader } from './sheet-reader';
@@ -24,7 +24,11 @@ function unitOfEvery(cells: readonly Cell[]): string {
   return another === undefined && isUnit(unit) ? unit : '';
 }
 
-/** A column of numbers becomes a number, which gets a chart. Codes and scores, as "007" and "2/5", stay text. */
+/** "007" is a code, and "2/5" a score or a range unless it is in inches. */
+const onlyLooksLikeNumber = (text: string, unit: string): boolean =>
+  /^0\d/.test(text) || (/^\d+ ?\/ ?\d/.test(text) && lengthUnitIn(unit) !== 'in');
+
+/** A column of numbers becomes a number, which gets a chart. */
 function planFor(reader: ColumnReader): OwnPropertyPlan {
   const cells = reader.distinctCells();
   const { name, unit: inHeader } = splitUnit(reader.header);
@@ -36,7 +40,8 @@ function planFor(reader: ColumnReader): OwnPropertyPlan {
     cells.some((cell) => /\p{Nd}/u.test(textOf(cell))) &&
     cells.every(
       (cell) =>
-        !/^0\d|\//.test(textOf(cell)) && isReadable(() => reader.values(cell, asNumber, 'value')),
+        !onlyLooksLikeNumber(textOf(cell), unit) &&
+        isReadable(() => reader.values(cell, asNumber, 'value')),
     );
   return isNumber
     ? { name: shortened(name), kind: 'number', unit, choices: [] }

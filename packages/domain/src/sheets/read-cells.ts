@@ -1,5 +1,4 @@
 import {
-  DAY_ORDERS,
   dayMeanings,
   dayOrdersOf,
   distinctDays,
@@ -18,7 +17,7 @@ import {
   type DecimalMark,
   type Reading,
 } from '../forms/typed-number';
-import { plainText, withoutDoubt } from '../forms/typed-text';
+import { withoutDoubt } from '../forms/typed-text';
 import { NotPossible } from '../model/collection';
 import type { Day } from '../model/day';
 import { storable, textField, type Field } from '../model/fields';
@@ -30,7 +29,7 @@ import { remembered } from '../model/remembered';
 import { fieldLabel } from './columns';
 import type { SheetTable } from './find-table';
 import { unguardText } from './formula-guard';
-import { splitUnit } from './header-words';
+import { isUnit, splitUnit } from './header-words';
 import type { Cell } from './sheet';
 
 export interface CellSettings {
@@ -54,7 +53,7 @@ export function valueOf<Value>(reading: Reading<Value>): Value {
   return reading.value;
 }
 
-const unitKey = (unit: string): string => lengthUnitIn(unit) ?? plainText(unit);
+const unitKey = (unit: string): string => lengthUnitIn(unit) ?? unit.replace(/s$/, '');
 
 const EXPONENT = /^-?\d(?:[.,]\d+)?e[+-]?\d+$/i;
 
@@ -68,11 +67,6 @@ export class ColumnReader {
   // A log names each day, tree and kind of work many times.
   private readonly cleanLine = remembered((cell?: Cell) => this.text(cell).replace(/\s+/g, ' '));
   private readonly days = new Map<Cell, Reading<WrittenDay> | null>();
-
-  /** One text for a day's cell, whatever its spelling and whichever order its column is read in. */
-  readonly possibleDays = remembered((cell?: Cell) =>
-    distinctDays(dayMeanings(withoutDoubt(String(cell)), this.settings.today, DAY_ORDERS)).join(),
-  );
 
   constructor(
     private readonly table: SheetTable,
@@ -178,9 +172,8 @@ export class ColumnReader {
   /** A weight under "Weight (kg)" is no value of a property that is kept in grams. */
   private refuseOtherUnit(label: string, unit: string): void {
     const header = this.header.replace(label, 'Name');
-    const named = splitUnit(header).unit || lengthUnitIn(header);
-    if (!unit || !named || header.includes(`(${unit})`)) return;
-    if (unitKey(named) === unitKey(unit)) return;
+    const named = splitUnit(header).unit || (lengthUnitIn(header) ?? '');
+    if (!isUnit(unit) || !isUnit(named) || unitKey(named) === unitKey(unit)) return;
     throw new NotPossible(`${label} is kept in ${unit}, and this column is in ${named}`);
   }
 
