@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
@@ -11,6 +12,8 @@ const slow = { testTimeout: 120_000, hookTimeout: 120_000 };
 
 export default defineConfig({
   test: {
+    // Vitest leaves a core free, which on two cores runs the files one at a time.
+    maxWorkers: Math.max(2, availableParallelism() - 1),
     projects: [
       project('domain-east', 'packages/domain/test', { ...slow, env: { TZ: 'Asia/Tokyo' } }),
       project('domain-west', 'packages/domain/test', {
