@@ -52,11 +52,13 @@ test('a number keeps the unit, per cent sign or zeros that its format shows', as
     '000',
     '#,##0.00\\ "€"',
     "#\\'##0",
+    '0\\"',
+    '0%',
   ];
   const cells = new Map(formats.map((numFmt, at) => [`0,${at}`, { style: { numFmt } }]));
-  const rows = [[25, 32.125, 0.125, 0.07, 7, 1250.5, 1200]];
+  const rows = [[25, 32.125, 0.125, 0.07, 7, 1250.5, 1200, 12, 0.07]];
   expect(await cellsIn(await writeXlsx({ sheets: [{ name: 'Trees', rows, cells }] }))).toEqual([
-    [1, '25 mm', '32.1250 cm', '0.125 "', '7%', '007', 1250.5, 1200],
+    [1, '25 mm', '32.1250 cm', '0.125 "', '7%', '007', 1250.5, 1200, '12 "', '7%'],
   ]);
 });
 

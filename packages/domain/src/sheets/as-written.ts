@@ -1,7 +1,7 @@
 import { isKnownHeader } from './header-lines';
 import { headerKey } from './header-words';
 import type { LogRow } from './read-log';
-import { rolesFor } from './roles';
+import { builtInHeaders } from './roles';
 import { isFigure, type Cell } from './sheet';
 import type { SheetReader } from './sheet-reader';
 
@@ -16,9 +16,7 @@ export interface AsWritten {
 }
 
 /** A height or a pot that is filled in later leaves the row's work the same. */
-const VALUE_HEADERS = rolesFor('log', { properties: new Map() }).flatMap(({ property, headers }) =>
-  property ? headers : [],
-);
+const VALUE_HEADERS = builtInHeaders('log', ({ property }) => property);
 
 export function asWritten({ table, choices, columns }: SheetReader): AsWritten {
   const isOfWork = table.headers.map(

@@ -1,19 +1,15 @@
 import { lengthUnitIn } from '../forms/typed-length';
 import { headerKey, headerKeysOf, isUnit, splitUnit } from './header-words';
-import { rolesFor } from './roles';
+import { builtInHeaders } from './roles';
 import { filled, isFigure, textOf, type SheetRow } from './sheet';
 
-const ROLES = (['trees', 'log'] as const).flatMap((kind) =>
-  rolesFor(kind, { properties: new Map() }),
-);
-
 const KNOWN_HEADERS = new Set([
-  ...ROLES.flatMap(({ headers }) => headers),
+  ...(['trees', 'log'] as const).flatMap((kind) => builtInHeaders(kind, () => true)),
   ...headerKeysOf('treeNumber'),
 ]);
 
 const LENGTH_HEADERS = new Set(
-  ROLES.flatMap(({ property, headers }) => (property?.kind === 'length' ? headers : [])),
+  builtInHeaders('trees', ({ property }) => property?.kind === 'length'),
 );
 
 const namesLength = (text: string): boolean => LENGTH_HEADERS.has(headerKey(text));

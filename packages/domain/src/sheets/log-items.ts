@@ -110,10 +110,11 @@ export function itemsOf(
   const repot = records.find(({ type }) => type === 'repot');
   const potted = repot ? keys.filter(isPotting) : [];
   const potting = Object.assign({}, ...potted.map((key) => valuesOfKey(values, key))) as TreeValues;
+  const writtenWork = written.work(row);
   return trees.flatMap(({ id: bonsaiId }): LogItem[] => [
     ...records.map((record, at) => ({
       number,
-      written: `${at}\n${written.work(row)}`,
+      written: `${at}\n${writtenWork}`,
       record: { ...record, bonsaiId },
       ...(record === repot && potted.length > 0 && { values: potting }),
     })),

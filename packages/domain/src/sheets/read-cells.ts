@@ -9,7 +9,7 @@ import {
   type WrittenDay,
 } from '../forms/typed-day';
 import { readBy } from '../forms/typed-field';
-import { lengthUnitIn, readLength, readSides } from '../forms/typed-length';
+import { lengthUnitIn, readLength, readSides, type LengthUnit } from '../forms/typed-length';
 import {
   decimalMarkOf,
   readNumber,
@@ -53,19 +53,32 @@ export function valueOf<Value>(reading: Reading<Value>): Value {
   return reading.value;
 }
 
+type NumberProperty = Extract<Property, { kind: 'number' }>;
+
 const unitKey = (unit: string): string => lengthUnitIn(unit) ?? unit.replace(/s$/, '');
+
+/** The unit that a header names, if it is not the property's: "Weight (kg)" for one kept in grams. */
+function otherUnitIn(header: string, { label, unit }: NumberProperty): string {
+  const rest = header.replace(label, 'Name');
+  const named = splitUnit(rest).unit || (lengthUnitIn(rest) ?? '');
+  return isUnit(unit) && isUnit(named) && unitKey(named) !== unitKey(unit) ? named : '';
+}
 
 const EXPONENT = /^-?\d(?:[.,]\d+)?e[+-]?\d+$/i;
 
 /** Turns the cells of one column into values. What a cell leaves open, the whole column settles. */
 export class ColumnReader {
   readonly header: string;
+  private readonly headerUnit: LengthUnit | undefined;
   /** How many of its days gave only a year or a month. */
   roughDays = 0;
   private mark: DecimalMark | undefined;
   private orders: readonly DayOrder[] | undefined;
   // A log names each day, tree and kind of work many times.
   private readonly cleanLine = remembered((cell?: Cell) => this.text(cell).replace(/\s+/g, ' '));
+  private readonly otherUnitFor = remembered((property: NumberProperty) =>
+    otherUnitIn(this.header, property),
+  );
   private readonly days = new Map<Cell, Reading<WrittenDay> | null>();
 
   constructor(
@@ -74,6 +87,7 @@ export class ColumnReader {
     private readonly settings: CellSettings,
   ) {
     this.header = unguardText(table.headers[index] ?? '');
+    this.headerUnit = lengthUnitIn(this.header);
   }
 
   distinctCells(): Cell[] {
@@ -155,26 +169,22 @@ export class ColumnReader {
     const [text, mark] = this.figure(cell);
     if (text === '') return {};
     if (property.kind === 'number') {
-      this.refuseOtherUnit(property.label, property.unit);
+      const other = this.otherUnitFor(property);
+      if (other)
+        throw new NotPossible(
+          `${label} is kept in ${property.unit}, and this column is in ${other}`,
+        );
       return only(String(valueOf(readNumber(text, label, RANGES.ownNumber, property.unit, mark))));
     }
     if (property.kind !== 'length')
       return only(valueOf(readYear(text, label, this.settings.today)));
-    const [fields, unit] = [fieldsOf(property), lengthUnitIn(this.header) ?? this.settings.units];
+    const [fields, unit] = [fieldsOf(property), this.headerUnit ?? this.settings.units];
     if (role !== property.key || fields.length === 1) {
       return only(valueOf(readLength(text, label, property.range, unit, mark)));
     }
     const sides = valueOf(readSides(text, label, property.range, unit, mark));
     if (sides.length > fields.length) throw new NotPossible(`${label} has too many sides`);
     return Object.fromEntries(fields.slice(0, sides.length).map((name, at) => [name, sides[at]]));
-  }
-
-  /** A weight under "Weight (kg)" is no value of a property that is kept in grams. */
-  private refuseOtherUnit(label: string, unit: string): void {
-    const header = this.header.replace(label, 'Name');
-    const named = splitUnit(header).unit || (lengthUnitIn(header) ?? '');
-    if (!isUnit(unit) || !isUnit(named) || unitKey(named) === unitKey(unit)) return;
-    throw new NotPossible(`${label} is kept in ${unit}, and this column is in ${named}`);
   }
 
   private dayOrders(): readonly DayOrder[] {

@@ -68,3 +68,9 @@ export function rolesFor(kind: SheetKind, collection: Own): Role[] {
     SKIP,
   ];
 }
+
+/** The keys of the headers that mean these roles in any account, whatever its own properties. */
+export function builtInHeaders(kind: SheetKind, isWanted: (role: Role) => unknown): string[] {
+  const roles = rolesFor(kind, { properties: new Map() });
+  return roles.filter(isWanted).flatMap(({ headers }) => headers);
+}
